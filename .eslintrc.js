@@ -1,4 +1,57 @@
+const nativeLibraries = {
+  group: [
+    '@react-native-async-storage/async-storage',
+    '@react-native-clipboard/clipboard',
+    '@react-native-community/geolocation',
+    '@react-native-community/netinfo',
+    'react-native-blob-util',
+    'react-native-bootsplash',
+    'react-native-compressor',
+    'react-native-image-picker',
+    'react-native-keychain',
+    'react-native-maps',
+    'react-native-nitro-sound',
+    'react-native-permissions',
+    'react-native-video',
+    '**/services/native',
+  ],
+  message: 'Reach the device through getServices().',
+};
+
+const developmentCode = {
+  group: ['**/dev', '**/test', 'react-native-web', 'react-dom', 'leaflet'],
+  message: 'A release bundle must not contain development or test code.',
+};
+
 module.exports = {
   root: true,
   extends: '@react-native',
+  reportUnusedDisableDirectives: true,
+  ignorePatterns: ['/android', '/ios', '/server', '/src/api/generated'],
+  overrides: [
+    {
+      files: ['App.tsx', 'src/**'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          { patterns: [nativeLibraries, developmentCode] },
+        ],
+      },
+    },
+    {
+      files: ['index.js', 'src/services/native/**'],
+      rules: {
+        'no-restricted-imports': ['error', { patterns: [developmentCode] }],
+      },
+    },
+    {
+      files: ['*.ts', '*.tsx'],
+      rules: { '@typescript-eslint/no-explicit-any': 'error' },
+    },
+    { files: ['test/**'], env: { jest: true, node: true } },
+    {
+      files: ['dev/preview/**', 'test/e2e/**', 'test/screens/**'],
+      env: { browser: true },
+    },
+  ],
 };
