@@ -1,4 +1,4 @@
-import type { Services } from './types';
+import type { KeyValueStorage, Services } from './types';
 
 let currentServices: Services | undefined;
 
@@ -11,4 +11,15 @@ export function getServices(): Services {
     throw new Error('getServices was called before setServices');
   }
   return currentServices;
+}
+
+export type StorageName = 'storage' | 'secureStorage';
+
+/** Returns a storage that modules can hold before the services are set. */
+export function selectStorage(name: StorageName): KeyValueStorage {
+  return {
+    getItem: key => getServices()[name].getItem(key),
+    setItem: (key, value) => getServices()[name].setItem(key, value),
+    removeItem: key => getServices()[name].removeItem(key),
+  };
 }

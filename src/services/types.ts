@@ -59,6 +59,8 @@ export type SharingService = {
 export type Services = {
   /** The server's origin, without a trailing slash. */
   apiBaseUrl: string;
+  /** The URL prefixes that the OS opens this app for. */
+  deepLinkPrefixes: string[];
   /** Null in an Android build that has no Google Maps key. */
   MapView: ComponentType<MapViewProps> | null;
   VideoPlayer: ComponentType<VideoPlayerProps>;

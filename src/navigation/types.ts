@@ -1,0 +1,52 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Explore: undefined;
+  NewReportTab: undefined;
+  MyReports: { segment: 'mine' | 'following' } | undefined;
+  Account: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  MyArea: undefined;
+
+  NewReport: undefined;
+  SendingReport: { reportId: string };
+
+  ReportDetail: { reportId: string };
+  AddUpdate: { reportId: string; outboxItemId?: string };
+  ResolveReport: { reportId: string };
+  EditReport: { reportId: string };
+
+  SignIn: undefined;
+  SignUp: undefined;
+  PhoneCode: { phone: string };
+  ChooseName: undefined;
+  ForgotPassword: { email: string } | undefined;
+  ResetPassword: { email: string };
+
+  EditProfile: undefined;
+  ChooseArea: undefined;
+  VerifyContact: { contactType: 'phone' | 'email' };
+  About: undefined;
+  DeleteData: undefined;
+
+  AlertSettings: undefined;
+  Notifications: undefined;
+
+  Flag: { reportId: string; updateId?: string };
+  BlockedPeople: undefined;
+  Moderation: undefined;
+  MarkDuplicate: { reportId: string };
+};
+
+export type ScreenProps<RouteName extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, RouteName>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
