@@ -50,8 +50,12 @@ export type KeyValueStorage = {
   removeItem(key: string): Promise<void>;
 };
 
+export type TextFile = { fileName: string; mimeType: string; text: string };
+
+/** Dismissing the share sheet is not an error. */
 export type SharingService = {
   shareText(text: string): Promise<void>;
+  shareFile(file: TextFile): Promise<void>;
   copyText(text: string): Promise<void>;
 };
 
