@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { spacing } from '../../config/theme';
+
+type Props = {
+  children: ReactNode;
+  contentContainerStyle?: StyleProp<ViewStyle>;
+};
+
+/** Space under the focused field for its error and a BottomActionBar. */
+const KEYBOARD_BOTTOM_OFFSET = 136;
+
+export default function FormScrollView({
+  children,
+  contentContainerStyle,
+}: Props) {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_BOTTOM_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
+});

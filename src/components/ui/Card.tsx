@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { radii, shadows, spacing } from '../../config/theme';
+import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
+import Touchable from './Touchable';
+
+type Props = {
+  children: ReactNode;
+  variant?: 'outlined' | 'muted' | 'highlighted' | 'floating';
+  onPress?(): void;
+  /** Names a pressable card. */
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+export default function Card({
+  children,
+  variant = 'outlined',
+  onPress,
+  'aria-label': ariaLabel,
+  style,
+}: Props) {
+  const styles = useStyles();
+  const cardStyle = [styles.card, styles[variant], style];
+
+  return onPress ? (
+    <Touchable
+      aria-label={ariaLabel}
+      onPress={() => onPress()}
+      style={cardStyle}
+    >
+      {children}
+    </Touchable>
+  ) : (
+    <View style={cardStyle}>{children}</View>
+  );
+}
+
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    card: {
+      padding: spacing.md,
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: radii.card,
+      backgroundColor: colors.surface,
+    },
+    outlined: {},
+    muted: { backgroundColor: colors.background },
+    highlighted: { borderColor: colors.primary },
+    floating: { boxShadow: shadows.floating },
+  }),
+);

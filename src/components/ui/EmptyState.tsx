@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../../config/theme';
+import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
+import Button from './Button';
+import Icon, { type IconName } from './Icon';
+import Text from './Text';
+
+type Props = {
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: { label: string; icon?: IconName; onPress(): void };
+  /** Secondary actions, shown under the button. */
+  children?: ReactNode;
+};
+
+export default function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  children,
+}: Props) {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.illustration}>
+        <View style={[styles.tile, styles.backTile]} />
+        <View style={[styles.tile, styles.frontTile]}>
+          <Icon name={icon} size={56} />
+        </View>
+      </View>
+      <Text role="heading" variant="heading" align="center">
+        {title}
+      </Text>
+      {message ? (
+        <Text color="textSecondary" align="center" style={styles.message}>
+          {message}
+        </Text>
+      ) : null}
+      {action && <Button {...action} style={styles.action} />}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    container: {
+      flexGrow: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.sm,
+      padding: spacing.lg,
+    },
+    illustration: { width: 112, height: 112, marginBottom: spacing.md },
+    tile: {
+      position: 'absolute',
+      width: '100%',
+      height: '100%',
+      borderRadius: radii.card,
+    },
+    backTile: {
+      backgroundColor: colors.warningSoft,
+      transform: [{ rotate: '-8deg' }],
+    },
+    frontTile: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    message: { maxWidth: 310 },
+    action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },
+  }),
+);

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { radii, spacing, type Tone } from '../../config/theme';
+import { useTheme } from '../../hooks/theme/useTheme';
+import Icon, { type IconName } from './Icon';
+import Text from './Text';
+
+type Props = {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  /** Actions, shown under the message. */
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+};
+
+const DEFAULT_ICONS: Record<Tone, IconName> = {
+  neutral: 'information-outline',
+  info: 'information-outline',
+  warning: 'alert-outline',
+  success: 'check-circle-outline',
+  danger: 'alert-circle-outline',
+};
+
+export default function Notice({
+  message,
+  title,
+  tone = 'neutral',
+  icon = DEFAULT_ICONS[tone],
+  children,
+  style,
+}: Props) {
+  const { colors } = useTheme();
+
+  return (
+    <View
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: colors[`${tone}Soft`] }, style]}
+    >
+      <View style={styles.row}>
+        <Icon name={icon} color={tone} />
+        <View style={styles.text}>
+          {title ? (
+            <Text variant="bodyStrong" color={tone}>
+              {title}
+            </Text>
+          ) : null}
+          <Text
+            role={tone === 'danger' ? 'alert' : undefined}
+            variant="captionStrong"
+            color={tone}
+          >
+            {message}
+          </Text>
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.media },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  text: { flex: 1 },
+});

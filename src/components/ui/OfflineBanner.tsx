@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
+import Icon from './Icon';
+import Text from './Text';
+
+type Props = { message?: string };
+
+export default function OfflineBanner({
+  message = 'Offline, showing saved results',
+}: Props) {
+  const styles = useStyles();
+
+  return (
+    <View aria-live="polite" style={styles.banner}>
+      <Icon name="cloud-off-outline" color="onInverse" />
+      <Text variant="captionStrong" color="onInverse" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    banner: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 10,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.sm,
+      backgroundColor: colors.inverse,
+    },
+    message: { flex: 1 },
+  }),
+);

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../hooks/theme/useTheme';
+
+type Props = {
+  children: ReactNode;
+  background?: 'background' | 'surface';
+  /** A tab bar or a BottomActionBar covers the bottom inset itself. */
+  hasBottomBar?: boolean;
+};
+
+/** Keeps its content inside the safe area and above the keyboard. */
+export default function Screen({
+  children,
+  background = 'background',
+  hasBottomBar = false,
+}: Props) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const safeAreaPadding = {
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: hasBottomBar ? 0 : insets.bottom,
+  };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The open keyboard covers the bottom inset, so that padding goes under it.
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.fill, { backgroundColor: colors[background] }]}
+    >
+      <View style={{ height: insets.top, backgroundColor: colors.surface }} />
+      <View style={[styles.fill, safeAreaPadding]}>{children}</View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

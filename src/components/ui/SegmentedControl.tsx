@@ -1,0 +1,88 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { radii, sizes, spacing } from '../../config/theme';
+import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
+import Icon, { type IconName } from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+export type SegmentOption<Value> = {
+  value: Value;
+  label: string;
+  icon?: IconName;
+};
+
+type Props<Value> = {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly SegmentOption<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+  style?: StyleProp<ViewStyle>;
+};
+
+const SEGMENT_HEIGHT = 38;
+const VERTICAL_HIT_SLOP = (sizes.touchTarget - SEGMENT_HEIGHT) / 2;
+
+export default function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  style,
+}: Props<Value>) {
+  const styles = useStyles();
+
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'onInverse' : 'textSecondary';
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            hitSlop={{ top: VERTICAL_HIT_SLOP, bottom: VERTICAL_HIT_SLOP }}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            {option.icon && <Icon name={option.icon} size={16} color={color} />}
+            <Text
+              variant="label"
+              color={color}
+              align="center"
+              style={styles.label}
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    group: {
+      flexDirection: 'row',
+      padding: 3,
+      borderRadius: radii.control + 2,
+      backgroundColor: colors.surfaceMuted,
+    },
+    segment: {
+      flexGrow: 1,
+      flexShrink: 1,
+      minHeight: SEGMENT_HEIGHT,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.xs,
+      paddingHorizontal: spacing.sm,
+      borderRadius: radii.control,
+    },
+    selected: { backgroundColor: colors.inverse },
+    label: { flexShrink: 1 },
+  }),
+);

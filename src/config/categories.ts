@@ -1,0 +1,18 @@
+import type { IconName } from '../components/ui/Icon';
+import type { MapPin } from '../services/mapTypes';
+
+type Category = MapPin['category'];
+
+export const CATEGORIES: Record<Category, { label: string; icon: IconName }> = {
+  road: { label: 'Road', icon: 'road-variant' },
+  flooding: { label: 'Flooding', icon: 'home-flood' },
+  drainage: { label: 'Drainage', icon: 'waves' },
+  waste_dumping: { label: 'Waste dumping', icon: 'trash-can-outline' },
+  streetlight: { label: 'Streetlight', icon: 'lightbulb-on-outline' },
+  sanitation: { label: 'Sanitation', icon: 'toilet' },
+  water: { label: 'Water', icon: 'water-pump' },
+  other: { label: 'Other', icon: 'dots-horizontal' },
+};
+
+/** Every category, in display order. */
+export const CATEGORY_VALUES = Object.keys(CATEGORIES) as Category[];
