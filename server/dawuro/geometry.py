@@ -1,0 +1,73 @@
+"""Coordinates, bounding boxes and the spatial conditions built from them."""
+
+import math
+from typing import Annotated, NamedTuple
+
+from geoalchemy2 import WKBElement
+from pydantic import Field
+from sqlalchemy import ColumnElement, Float, and_, func
+from sqlalchemy.orm import InstrumentedAttribute
+
+from dawuro.errors import ApiError, ErrorCode
+from dawuro.schemas import Schema
+
+WGS84_SRID = 4326
+# The shortest degree of latitude, so that a box sized with it always contains its circle.
+MIN_METRES_PER_DEGREE = 110_574
+
+Latitude = Annotated[float, Field(ge=-90, le=90)]
+Longitude = Annotated[float, Field(ge=-180, le=180)]
+PointColumn = InstrumentedAttribute[WKBElement]
+
+
+class Point(Schema):
+    lat: Latitude
+    lng: Longitude
+
+
+class BoundingBox(NamedTuple):
+    west: float
+    south: float
+    east: float
+    north: float
+
+    def contains_point(self, lat: float, lng: float) -> bool:
+        return self.south <= lat <= self.north and self.west <= lng <= self.east
+
+
+GHANA_BOUNDS = BoundingBox(west=-3.3, south=4.5, east=1.3, north=11.2)
+
+
+def require_inside_ghana(lat: float, lng: float) -> None:
+    if not GHANA_BOUNDS.contains_point(lat, lng):
+        message = f"point lat={lat}, lng={lng} is outside {GHANA_BOUNDS}"
+        raise ApiError(
+            ErrorCode.OUTSIDE_GHANA, message, field_errors={"lat": message, "lng": message}
+        )
+
+
+def build_point(lat: float, lng: float) -> ColumnElement[WKBElement]:
+    return func.ST_Point(lng, lat, WGS84_SRID)
+
+
+def measure_distance_m(column: PointColumn, lat: float, lng: float) -> ColumnElement[float]:
+    """Build the great-circle distance from `column` to the point. It uses no index."""
+    use_spheroid = False
+    return func.ST_Distance(
+        func.geography(column), func.geography(build_point(lat, lng)), use_spheroid, type_=Float
+    )
+
+
+def is_within_box(column: PointColumn, box: BoundingBox) -> ColumnElement[bool]:
+    return func.ST_Intersects(column, func.ST_MakeEnvelope(*box, WGS84_SRID))
+
+
+def is_within_radius(
+    column: PointColumn, lat: float, lng: float, radius_m: float
+) -> ColumnElement[bool]:
+    """Build an exact radius condition that can use the GiST index on `column`."""
+    radius_degrees = radius_m / (MIN_METRES_PER_DEGREE * math.cos(math.radians(lat)))
+    return and_(
+        column.bool_op("&&")(func.ST_Expand(build_point(lat, lng), radius_degrees)),
+        measure_distance_m(column, lat, lng) <= radius_m,
+    )

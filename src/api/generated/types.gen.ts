@@ -1,0 +1,302 @@
+// @ts-nocheck
+
+export type ClientOptions = {
+    baseURL: `${string}://${string}` | (string & {});
+};
+
+/**
+ * ContactKind
+ */
+export type ContactKind = 'email' | 'phone';
+
+/**
+ * ErrorCode
+ */
+export type ErrorCode = 'validation_failed' | 'unauthenticated' | 'invalid_credentials' | 'invalid_refresh_token' | 'sign_in_locked' | 'account_deleted' | 'account_suspended' | 'email_taken' | 'phone_taken' | 'invalid_code' | 'code_locked' | 'code_resend_too_soon' | 'code_limit_reached' | 'channel_unavailable' | 'contact_not_verified' | 'forbidden' | 'not_found' | 'method_not_allowed' | 'id_conflict' | 'outside_ghana' | 'report_limit_reached' | 'update_limit_reached' | 'upload_limit_reached' | 'edit_window_closed' | 'own_report' | 'own_content' | 'already_confirmed' | 'invalid_status' | 'invalid_duplicate_target' | 'media_too_large' | 'media_too_long' | 'image_too_many_pixels' | 'unsupported_media' | 'media_not_found' | 'invalid_media_set' | 'request_too_large' | 'export_too_large' | 'service_unavailable' | 'internal_error';
+
+/**
+ * ErrorResponse
+ */
+export type ErrorResponse = {
+    code: ErrorCode;
+    /**
+     * Message
+     */
+    message: string;
+    /**
+     * Fielderrors
+     */
+    fieldErrors?: {
+        [key: string]: string;
+    } | null;
+    /**
+     * Retryafters
+     */
+    retryAfterS?: number | null;
+};
+
+/**
+ * Point
+ */
+export type Point = {
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+};
+
+/**
+ * RefreshTokenRequest
+ */
+export type RefreshTokenRequest = {
+    /**
+     * Refreshtoken
+     */
+    refreshToken: string;
+};
+
+/**
+ * SessionResponse
+ */
+export type SessionResponse = {
+    /**
+     * Accesstoken
+     */
+    accessToken: string;
+    /**
+     * Refreshtoken
+     */
+    refreshToken: string;
+    user: UserResponse;
+};
+
+/**
+ * SignInRequest
+ */
+export type SignInRequest = {
+    /**
+     * Email
+     */
+    email: string;
+    /**
+     * Password
+     */
+    password: string;
+};
+
+/**
+ * SignUpRequest
+ */
+export type SignUpRequest = {
+    /**
+     * Email
+     */
+    email: string;
+    /**
+     * Password
+     */
+    password: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+};
+
+/**
+ * UserResponse
+ *
+ * A user's own account. It is never sent to anyone else.
+ */
+export type UserResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    signUpContact: ContactKind;
+    /**
+     * Email
+     */
+    email: string | null;
+    /**
+     * Emailverified
+     */
+    emailVerified: boolean;
+    /**
+     * Phonee164
+     */
+    phoneE164: string | null;
+    /**
+     * Phoneverified
+     */
+    phoneVerified: boolean;
+    /**
+     * Homearea
+     */
+    homeArea: string | null;
+    homePoint: Point | null;
+    /**
+     * Ismoderator
+     */
+    isModerator: boolean;
+    /**
+     * Issuspended
+     */
+    isSuspended: boolean;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+export type CheckHealthData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/health';
+};
+
+export type CheckHealthErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type CheckHealthError = CheckHealthErrors[keyof CheckHealthErrors];
+
+export type CheckHealthResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type CheckHealthResponse = CheckHealthResponses[keyof CheckHealthResponses];
+
+export type SignUpData = {
+    body: SignUpRequest;
+    path?: never;
+    query?: never;
+    url: '/auth/signup';
+};
+
+export type SignUpErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type SignUpError = SignUpErrors[keyof SignUpErrors];
+
+export type SignUpResponses = {
+    /**
+     * Successful Response
+     */
+    201: SessionResponse;
+};
+
+export type SignUpResponse = SignUpResponses[keyof SignUpResponses];
+
+export type SignInData = {
+    body: SignInRequest;
+    path?: never;
+    query?: never;
+    url: '/auth/login';
+};
+
+export type SignInErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type SignInError = SignInErrors[keyof SignInErrors];
+
+export type SignInResponses = {
+    /**
+     * Successful Response
+     */
+    200: SessionResponse;
+};
+
+export type SignInResponse = SignInResponses[keyof SignInResponses];
+
+export type RefreshSessionData = {
+    body: RefreshTokenRequest;
+    path?: never;
+    query?: never;
+    url: '/auth/refresh';
+};
+
+export type RefreshSessionErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type RefreshSessionError = RefreshSessionErrors[keyof RefreshSessionErrors];
+
+export type RefreshSessionResponses = {
+    /**
+     * Successful Response
+     */
+    200: SessionResponse;
+};
+
+export type RefreshSessionResponse = RefreshSessionResponses[keyof RefreshSessionResponses];
+
+export type SignOutData = {
+    body: RefreshTokenRequest;
+    path?: never;
+    query?: never;
+    url: '/auth/logout';
+};
+
+export type SignOutErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type SignOutError = SignOutErrors[keyof SignOutErrors];
+
+export type SignOutResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type SignOutResponse = SignOutResponses[keyof SignOutResponses];
