@@ -1,0 +1,62 @@
+from datetime import timedelta
+
+from celery.schedules import crontab
+from sqlalchemy import delete, select
+from sqlalchemy.orm import Session
+
+from dawuro.background import CODES_QUEUE, celery_app, enqueue_after_commit, schedule_task
+from dawuro.clock import get_current_time
+from dawuro.database import open_transaction
+from dawuro.messaging.channels import Channel
+from dawuro.messaging.content import CODE_LIFETIME, MessageContent
+from dawuro.messaging.delivery import POLL_INTERVAL, attempt_delivery, drain_channel
+from dawuro.messaging.models import DeliveryState, OutgoingMessage
+
+# Long enough for the last retry and for the count of today's codes.
+MESSAGE_RETENTION = timedelta(days=2)
+
+
+@celery_app.task(queue=CODES_QUEUE)
+def send_queued_messages(channel: str) -> None:
+    drain_channel(send_queued_messages, Channel(channel), _send_next_message)
+
+
+@celery_app.task(queue=CODES_QUEUE)
+def enqueue_due_messages() -> None:
+    with open_transaction() as session:
+        channels = select(OutgoingMessage.channel).where(OutgoingMessage.is_due()).distinct()
+        for channel in session.scalars(channels):
+            enqueue_after_commit(session, send_queued_messages, channel)
+
+
+@celery_app.task
+def delete_old_messages() -> None:
+    cutoff = get_current_time() - MESSAGE_RETENTION
+    with open_transaction() as session:
+        session.execute(delete(OutgoingMessage).where(OutgoingMessage.created_at < cutoff))
+
+
+def _send_next_message(session: Session, channel: Channel) -> bool:
+    message = session.scalar(
+        select(OutgoingMessage)
+        .where(OutgoingMessage.channel == channel, OutgoingMessage.is_due())
+        .order_by(OutgoingMessage.next_attempt_at)
+        .limit(1)
+        .with_for_update(skip_locked=True)
+    )
+    if message is None:
+        return False
+
+    if message.is_code and message.created_at + CODE_LIFETIME <= get_current_time():
+        message.state = DeliveryState.SKIPPED
+    else:
+        content = MessageContent.model_validate_json(message.content_json)
+        attempt_delivery(message, message.recipient, content)
+
+    if message.state != DeliveryState.PENDING:
+        message.recipient = message.content_json = ""
+    return True
+
+
+schedule_task(enqueue_due_messages, POLL_INTERVAL)
+schedule_task(delete_old_messages, crontab(minute=30))

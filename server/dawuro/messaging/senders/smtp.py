@@ -1,0 +1,73 @@
+import asyncio
+from dataclasses import dataclass
+from email import policy
+from email.message import EmailMessage
+from email.utils import format_datetime, formataddr, parseaddr
+
+import aiosmtplib
+
+from dawuro.clock import get_current_time
+from dawuro.messaging.rendering import Message
+from dawuro.messaging.senders.base import SEND_TIMEOUT_S, SendError
+from dawuro.settings import Settings
+
+DEFAULT_SENDER_NAME = "Dawuro"
+MIN_PERMANENT_REPLY_CODE = 500
+# RFC 5322's limit. Folding at the default of 78 turns the unsubscribe URL into encoded words.
+MAX_HEADER_LINE_LENGTH = 998
+
+
+@dataclass(frozen=True)
+class SmtpSender:
+    host: str
+    from_address: str
+    settings: Settings
+
+    def send_message(self, message: Message) -> None:
+        try:
+            asyncio.run(self._send_email(message))
+        except aiosmtplib.SMTPRecipientsRefused as error:
+            raise _build_reply_error(error.recipients[0].code) from None
+        except aiosmtplib.SMTPResponseException as error:
+            raise _build_reply_error(error.code) from None
+
+    async def _send_email(self, message: Message) -> None:
+        sender_name, sender_address = parseaddr(self.from_address)
+        email = _build_email(message, sender_name or DEFAULT_SENDER_NAME, sender_address)
+        needs_utf8 = not message.recipient.isascii()
+        wire_policy = policy.SMTP.clone(max_line_length=MAX_HEADER_LINE_LENGTH, utf8=needs_utf8)
+        password = self.settings.smtp_password
+        await aiosmtplib.send(
+            email.as_bytes(policy=wire_policy),
+            sender=sender_address,
+            recipients=[message.recipient],
+            mail_options=["SMTPUTF8"] if needs_utf8 else [],
+            hostname=self.host,
+            port=self.settings.smtp_port,
+            username=self.settings.smtp_username,
+            password=password.get_secret_value() if password else None,
+            use_tls=self.settings.smtp_security == "tls",
+            start_tls=self.settings.smtp_security == "starttls",
+            timeout=SEND_TIMEOUT_S,
+        )
+
+
+def _build_email(message: Message, sender_name: str, sender_address: str) -> EmailMessage:
+    email = EmailMessage()
+    email["From"] = formataddr((sender_name, sender_address))
+    email["To"] = message.recipient
+    # The header parser decodes "=?charset?...?=", with which a title could add a line break.
+    email["Subject"] = (message.subject or "").replace("=?", "= ?")
+    email["Date"] = format_datetime(get_current_time())
+    email["Message-ID"] = f"<{message.id}@{sender_address.rpartition('@')[2]}>"
+    email["Auto-Submitted"] = "auto-generated"
+    if message.unsubscribe_url:
+        email["List-Unsubscribe"] = f"<{message.unsubscribe_url}>"
+        email["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
+    email.set_content(message.text, cte="quoted-printable")
+    email.add_alternative(message.html, subtype="html", cte="quoted-printable")
+    return email
+
+
+def _build_reply_error(reply_code: int) -> SendError:
+    return SendError(f"SMTP reply {reply_code}", is_permanent=reply_code >= MIN_PERMANENT_REPLY_CODE)
