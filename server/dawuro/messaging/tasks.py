@@ -1,10 +1,12 @@
+"""These tasks are routed to the codes queue, so that alerts never delay a sign-in code."""
+
 from datetime import timedelta
 
 from celery.schedules import crontab
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from dawuro.background import CODES_QUEUE, celery_app, enqueue_after_commit, schedule_task
+from dawuro.background import celery_app, enqueue_after_commit, schedule_task
 from dawuro.clock import get_current_time
 from dawuro.database import open_transaction
 from dawuro.messaging.channels import Channel
@@ -16,12 +18,12 @@ from dawuro.messaging.models import DeliveryState, OutgoingMessage
 MESSAGE_RETENTION = timedelta(days=2)
 
 
-@celery_app.task(queue=CODES_QUEUE)
+@celery_app.task
 def send_queued_messages(channel: str) -> None:
     drain_channel(send_queued_messages, Channel(channel), _send_next_message)
 
 
-@celery_app.task(queue=CODES_QUEUE)
+@celery_app.task
 def enqueue_due_messages() -> None:
     with open_transaction() as session:
         channels = select(OutgoingMessage.channel).where(OutgoingMessage.is_due()).distinct()

@@ -15,8 +15,11 @@ class RecordingSender:
 
 
 @pytest.fixture(autouse=True)
-def sender(monkeypatch):
-    """Replace every gateway, so that no test sends a message by accident."""
+def sender(monkeypatch, settings):
+    """Make every channel available, with a recording fake in place of its gateway."""
+    settings.smtp_host = "smtp.invalid"
+    settings.email_from = "alerts@dawuro.example"
+    settings.sms_webhook_url = settings.whatsapp_webhook_url = "https://gateway.invalid"
     recording_sender = RecordingSender()
     monkeypatch.setattr(
         "dawuro.messaging.delivery.create_sender", lambda settings, channel: recording_sender

@@ -2,7 +2,7 @@
 
 import type { Client, Options as Options2, TDataShape } from './client';
 import { client } from './client.gen';
-import type { CheckHealthData, CheckHealthErrors, CheckHealthResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses } from './types.gen';
+import type { CheckHealthData, CheckHealthErrors, CheckHealthResponses, GetServerConfigData, GetServerConfigErrors, GetServerConfigResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -78,4 +78,13 @@ export const signOut = <ThrowOnError extends boolean = true>(options: Options<Si
         'Content-Type': 'application/json',
         ...options.headers
     }
+});
+
+/**
+ * Get Server Config
+ */
+export const getServerConfig = <ThrowOnError extends boolean = true>(options?: Options<GetServerConfigData, ThrowOnError>) => (options?.client ?? client).get<GetServerConfigResponses, GetServerConfigErrors, ThrowOnError>({
+    responseType: 'json',
+    url: '/config',
+    ...options
 });

@@ -5,6 +5,24 @@ export type ClientOptions = {
 };
 
 /**
+ * ChannelAvailability
+ */
+export type ChannelAvailability = {
+    /**
+     * Email
+     */
+    email: boolean;
+    /**
+     * Sms
+     */
+    sms: boolean;
+    /**
+     * Whatsapp
+     */
+    whatsapp: boolean;
+};
+
+/**
  * ContactKind
  */
 export type ContactKind = 'email' | 'phone';
@@ -57,6 +75,28 @@ export type RefreshTokenRequest = {
      * Refreshtoken
      */
     refreshToken: string;
+};
+
+/**
+ * ServerConfig
+ */
+export type ServerConfig = {
+    /**
+     * Where the server can send codes.
+     */
+    channels: ChannelAvailability;
+    /**
+     * Where the server can send alerts.
+     */
+    alertChannels: ChannelAvailability;
+    /**
+     * Operatorname
+     */
+    operatorName: string;
+    /**
+     * Operatoremail
+     */
+    operatorEmail: string | null;
 };
 
 /**
@@ -300,3 +340,32 @@ export type SignOutResponses = {
 };
 
 export type SignOutResponse = SignOutResponses[keyof SignOutResponses];
+
+export type GetServerConfigData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/config';
+};
+
+export type GetServerConfigErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type GetServerConfigError = GetServerConfigErrors[keyof GetServerConfigErrors];
+
+export type GetServerConfigResponses = {
+    /**
+     * Successful Response
+     */
+    200: ServerConfig;
+};
+
+export type GetServerConfigResponse = GetServerConfigResponses[keyof GetServerConfigResponses];

@@ -70,4 +70,6 @@ def _build_email(message: Message, sender_name: str, sender_address: str) -> Ema
 
 
 def _build_reply_error(reply_code: int) -> SendError:
-    return SendError(f"SMTP reply {reply_code}", is_permanent=reply_code >= MIN_PERMANENT_REPLY_CODE)
+    return SendError(
+        f"SMTP reply {reply_code}", is_permanent=reply_code >= MIN_PERMANENT_REPLY_CODE
+    )
