@@ -14,28 +14,20 @@ from celery.schedules import crontab
 from sqlalchemy import event
 from sqlalchemy.orm import Session
 
-from dawuro.settings import get_settings
-
 logger = logging.getLogger(__name__)
 
 DEFAULT_QUEUE = "celery"
 CODES_QUEUE = "codes"
 PENDING_TASKS_KEY = "pending_tasks"
 
-beat_schedule: dict[str, dict[str, object]] = {}
-
+# Celery reads CELERY_BROKER_URL from the environment itself.
 celery_app = Celery("dawuro")
-# A callable defers reading the environment until the configuration is first used.
-celery_app.add_defaults(
-    lambda: {
-        "beat_schedule": beat_schedule,
-        "broker_url": get_settings().celery_broker_url,
-        "broker_connection_max_retries": None,
-        "task_queues": {DEFAULT_QUEUE: {}, CODES_QUEUE: {"routing_key": CODES_QUEUE}},
-        "task_ignore_result": True,
-        "task_publish_retry": False,
-        "worker_prefetch_multiplier": 1,
-    }
+celery_app.conf.update(
+    broker_connection_max_retries=None,
+    task_ignore_result=True,
+    task_publish_retry=False,
+    task_queues={DEFAULT_QUEUE: {}, CODES_QUEUE: {"routing_key": CODES_QUEUE}},
+    task_routes={"dawuro.messaging.tasks.*": {"queue": CODES_QUEUE}},
 )
 
 # Publishing on its own thread keeps a slow or unreachable broker from delaying responses.
@@ -48,7 +40,7 @@ class NamedTask(Protocol):
 
 def schedule_task(task: NamedTask, schedule: timedelta | crontab) -> None:
     """Have beat run `task` periodically. A crontab is in UTC, which is Ghana time."""
-    beat_schedule[task.name] = {"task": task.name, "schedule": schedule}
+    celery_app.conf.beat_schedule[task.name] = {"task": task.name, "schedule": schedule}
 
 
 def enqueue_after_commit(session: Session, task: NamedTask, *args: str | int) -> None:

@@ -19,6 +19,8 @@ from dawuro.models import Base
 from dawuro.settings import Settings, get_settings
 from dev import databases
 
+pytest_plugins = ["tests.messaging.fixtures"]
+
 
 @pytest.fixture(scope="session", autouse=True)
 def database():
