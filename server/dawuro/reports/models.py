@@ -64,11 +64,21 @@ class Report(Base):
         CheckConstraint("duplicate_of_id <> id", name="not_own_duplicate"),
         Index(None, "author_id", "created_at"),
         Index(None, "duplicate_of_id", postgresql_where="duplicate_of_id IS NOT NULL"),
+        # The included columns let the map and the statistics scan recent reports index-only.
         Index(
             "ix_reports_newest",
             "created_at",
             "report_number",
-            postgresql_include=["category", "status", "tile_x", "tile_y", "lat", "lng"],
+            postgresql_include=[
+                "category",
+                "status",
+                "tile_x",
+                "tile_y",
+                "lat",
+                "lng",
+                "resolved_at",
+                "confirm_count",
+            ],
             postgresql_where="is_public",
         ),
         Index(

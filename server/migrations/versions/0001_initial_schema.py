@@ -35,7 +35,8 @@ UPDATE_KIND = sa.Enum("comment", "progress", "status_change", name="update_kind"
 
 # fold_text removes case, accents and punctuation. It maps the letters of Ghanaian languages, and
 # the look-alikes that people type for them, to ASCII. A search vector holds each word as written
-# and as its English stem.
+# and as its English stem. A search query requires each word as a prefix or by its stem, and drops
+# stop words (which have no stem) unless it has no others.
 SEARCH_FUNCTIONS = r"""
 CREATE FUNCTION fold_text(source text) RETURNS text
 LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
@@ -52,6 +53,19 @@ CREATE FUNCTION build_search_vector(source text) RETURNS tsvector
 LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
 RETURN strip(
     to_tsvector('simple', fold_text(source)) || to_tsvector('english', fold_text(source))
+);
+
+CREATE FUNCTION build_search_query(source text) RETURNS tsquery
+LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+RETURN (
+    SELECT coalesce(
+        string_agg(term, ' & ') FILTER (WHERE stem IS NOT NULL), string_agg(term, ' & ')
+    )::tsquery
+    FROM string_to_table(fold_text(source), ' ') AS word,
+        LATERAL (SELECT (ts_lexize('english_stem', word))[1] AS stem) AS stems,
+        concat(
+            '(', word, CASE WHEN word ~ '^\D\D' THEN ':*' END, ' | ' || nullif(stem, word), ')'
+        ) AS term
 );
 """
 
@@ -147,7 +161,9 @@ def downgrade() -> None:
         UPDATE_KIND,
     ):
         enum_type.drop(op.get_bind())
-    op.execute("DROP FUNCTION update_tile_counts, build_search_vector, fold_text")
+    op.execute(
+        "DROP FUNCTION update_tile_counts, build_search_query, build_search_vector, fold_text"
+    )
 
 
 def create_users() -> None:
@@ -340,7 +356,16 @@ def create_reports() -> None:
         "ix_reports_newest",
         "reports",
         ["created_at", "report_number"],
-        postgresql_include=["category", "status", "tile_x", "tile_y", "lat", "lng"],
+        postgresql_include=[
+            "category",
+            "status",
+            "tile_x",
+            "tile_y",
+            "lat",
+            "lng",
+            "resolved_at",
+            "confirm_count",
+        ],
         postgresql_where="is_public",
     )
     op.create_index(
