@@ -4,6 +4,7 @@ const nativeLibraries = {
     '@react-native-clipboard/clipboard',
     '@react-native-community/geolocation',
     '@react-native-community/netinfo',
+    '@sayem314/react-native-keep-awake',
     'react-native-blob-util',
     'react-native-bootsplash',
     'react-native-compressor',
