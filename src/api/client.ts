@@ -1,0 +1,56 @@
+import axios, { type AxiosError, type InternalAxiosRequestConfig } from 'axios';
+import { getCurrentUser, useSessionStore } from '../stores/sessionStore';
+import { hasErrorCode } from './errors';
+import { client } from './generated/client.gen';
+import { refreshAccessToken } from './tokenRefresh';
+
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    /** The user whose access token the request carries. */
+    userId?: string;
+    isRetry?: boolean;
+  }
+}
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+const axiosInstance = axios.create({ timeout: REQUEST_TIMEOUT_MS });
+
+function getAuthorizationHeader(): string | undefined {
+  const { session } = useSessionStore.getState();
+  return session ? `Bearer ${session.accessToken}` : undefined;
+}
+
+function addAccessToken(
+  request: InternalAxiosRequestConfig,
+): InternalAxiosRequestConfig {
+  request.headers.Authorization = getAuthorizationHeader();
+  request.userId = getCurrentUser()?.id;
+  return request;
+}
+
+async function retryWithNewToken(error: AxiosError): Promise<unknown> {
+  const request = error.config;
+  if (
+    !request?.userId ||
+    request.isRetry ||
+    !hasErrorCode(error, 'unauthenticated')
+  ) {
+    throw error;
+  }
+  // A different header means that another request has already refreshed it.
+  if (request.headers.Authorization === getAuthorizationHeader()) {
+    await refreshAccessToken();
+  }
+  if (getCurrentUser()?.id !== request.userId) {
+    throw error;
+  }
+  return axiosInstance.request({ ...request, isRetry: true });
+}
+
+axiosInstance.interceptors.request.use(addAccessToken);
+axiosInstance.interceptors.response.use(undefined, retryWithNewToken);
+
+export function configureApiClient(baseUrl: string): void {
+  client.setConfig({ axios: axiosInstance, baseURL: baseUrl });
+}

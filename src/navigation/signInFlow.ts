@@ -1,0 +1,37 @@
+import { StackActions } from '@react-navigation/native';
+import { getCurrentUser } from '../stores/sessionStore';
+import { navigationRef } from './navigationRef';
+
+let pendingAction: (() => void) | undefined;
+
+/** Opens sign-in. `action` runs if the user completes it. */
+export function openSignIn(action?: () => void): void {
+  pendingAction = action;
+  navigationRef.navigate('SignIn');
+}
+
+/** Runs `action` now for a signed-in user, and after sign-in for a guest. */
+export function requireSignIn(action: () => void): void {
+  if (getCurrentUser()) {
+    action();
+  } else {
+    openSignIn(action);
+  }
+}
+
+/** Closes SignIn and every screen above it, then runs the pending action. */
+export function finishSignIn(): void {
+  const routes = navigationRef.getRootState()?.routes ?? [];
+  const signInIndex = routes.findIndex(route => route.name === 'SignIn');
+  if (signInIndex === -1) {
+    // The user left the flow while its request was in flight.
+    return;
+  }
+  navigationRef.dispatch(StackActions.pop(routes.length - signInIndex));
+  pendingAction?.();
+  pendingAction = undefined;
+}
+
+export function openNewReport(): void {
+  requireSignIn(() => navigationRef.navigate('NewReport'));
+}
