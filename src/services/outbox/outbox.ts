@@ -1,0 +1,89 @@
+import { v4 as createUuid } from 'uuid';
+import {
+  addOutboxItem,
+  findOutboxItem,
+  getOutboxItems,
+  removeOutboxItem,
+  updateOutboxItem,
+} from '../../stores/outboxStore';
+import { getCurrentUser } from '../../stores/sessionStore';
+import { deleteLocalMedia } from '../media/localMedia';
+import { getActionMedia, getTargetKey, hasContent } from './actions';
+import { fetchIsPosted } from './requests';
+import { runWithReportLock, sendDueItems } from './scheduler';
+import { completeItem } from './sendItem';
+import type { OutboxAction, OutboxItem } from './types';
+
+const FIRST_ATTEMPT = {
+  state: 'queued',
+  attempts: 0,
+  lastError: null,
+  nextAttemptAt: 0,
+  isRateLimited: false,
+} as const;
+
+/**
+ * Resolves once the action is stored on the phone, and rejects if it cannot be.
+ * It replaces any failed item with the same target.
+ */
+export async function enqueueOutboxItem(action: OutboxAction): Promise<void> {
+  const userId = getCurrentUser()?.id;
+  if (!userId) {
+    throw new Error(`cannot enqueue action ${action.kind} without a session`);
+  }
+  const replacedItem = getOutboxItems().find(
+    item =>
+      item.state === 'failed' &&
+      getTargetKey(item.action) === getTargetKey(action),
+  );
+  const localId = createUuid();
+  try {
+    await addOutboxItem({
+      localId,
+      userId,
+      action,
+      wasSent: false,
+      ...FIRST_ATTEMPT,
+    });
+  } catch (error) {
+    await removeOutboxItem(localId);
+    throw error;
+  }
+  if (replacedItem) {
+    await removeOutboxItem(replacedItem.localId);
+  }
+  sendDueItems();
+}
+
+export async function retryOutboxItem({ localId }: OutboxItem): Promise<void> {
+  await updateOutboxItem(localId, FIRST_ATTEMPT);
+  sendDueItems();
+}
+
+/**
+ * Stops the item's upload and runs `runTask`, unless the item turns out to have
+ * posted. Rejects if the server has to be asked and cannot be reached.
+ */
+export function runIfUnposted(
+  { localId, action }: OutboxItem,
+  runTask: () => Promise<void> | void,
+): Promise<void> {
+  return runWithReportLock(action.reportId, async () => {
+    const item = findOutboxItem(localId);
+    if (!item) {
+      return;
+    }
+    if (item.wasSent && hasContent(action) && (await fetchIsPosted(action))) {
+      await completeItem(item);
+    } else {
+      await runTask();
+    }
+  });
+}
+
+export function discardOutboxItem(item: OutboxItem): Promise<void> {
+  return runIfUnposted(item, async () => {
+    await removeOutboxItem(item.localId);
+    await deleteLocalMedia(getActionMedia(item.action));
+  });
+}

@@ -1,0 +1,40 @@
+import type { ApiFailure } from '../../api/errors';
+import type { OutboxItem } from './types';
+
+const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
+
+/** True if repeating the same request cannot change the answer. */
+export function isRefusal({
+  code,
+  isTransient,
+  retryAfterS,
+}: ApiFailure): boolean {
+  return !isTransient && !retryAfterS && code !== 'media_not_found';
+}
+
+/** Returns the changes that record a failed attempt and schedule the next. */
+export function planNextAttempt(
+  item: OutboxItem,
+  failure: ApiFailure,
+): Partial<OutboxItem> {
+  const lastError = failure.code;
+  if (failure.retryAfterS) {
+    const nextAttemptAt = Date.now() + failure.retryAfterS * 1000;
+    return { state: 'queued', lastError, nextAttemptAt, isRateLimited: true };
+  }
+
+  const attempts = item.attempts + 1;
+  if (isRefusal(failure) || attempts > RETRY_DELAYS_MS.length) {
+    return { state: 'failed', lastError, attempts };
+  }
+
+  // Expired uploads are sent again at once: the connection is known to work.
+  const delayMs =
+    lastError === 'media_not_found' ? 0 : RETRY_DELAYS_MS[attempts - 1];
+  return {
+    state: 'queued',
+    lastError,
+    attempts,
+    nextAttemptAt: Date.now() + delayMs,
+  };
+}

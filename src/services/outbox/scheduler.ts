@@ -1,0 +1,121 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { getOutboxItems, useOutboxStore } from '../../stores/outboxStore';
+import { subscribeToUserChange } from '../../stores/sessionStore';
+import type { Unsubscribe } from '../types';
+import { sendItem } from './sendItem';
+import type { OutboxItem } from './types';
+
+type Lock = { controller: AbortController; task: Promise<unknown> };
+
+/** One task at a time for each report keeps that report's items in order. */
+const locksByReportId = new Map<string, Lock>();
+let retryTimer: ReturnType<typeof setTimeout> | undefined;
+let isStarted = false;
+
+/** Aborts the report's running task, waits for it to end, then runs `runTask`. */
+export async function runWithReportLock<Result>(
+  reportId: string,
+  runTask: (signal: AbortSignal) => Promise<Result>,
+): Promise<Result> {
+  const currentLock = locksByReportId.get(reportId);
+  currentLock?.controller.abort();
+
+  const controller = new AbortController();
+  const task = Promise.allSettled([currentLock?.task]).then(() =>
+    runTask(controller.signal),
+  );
+  locksByReportId.set(reportId, { controller, task });
+  try {
+    return await task;
+  } finally {
+    if (locksByReportId.get(reportId)?.task === task) {
+      locksByReportId.delete(reportId);
+      sendDueItems();
+    }
+  }
+}
+
+/** Returns the oldest unfailed item of each report that is not locked. */
+function getNextItems(): OutboxItem[] {
+  const itemsByReportId = new Map<string, OutboxItem>();
+  for (const item of getOutboxItems()) {
+    const { reportId } = item.action;
+    if (
+      item.state !== 'failed' &&
+      !itemsByReportId.has(reportId) &&
+      !locksByReportId.has(reportId)
+    ) {
+      itemsByReportId.set(reportId, item);
+    }
+  }
+  return [...itemsByReportId.values()];
+}
+
+/** Starts every item that is due, and sets a timer for the next one. */
+export function sendDueItems(): void {
+  clearTimeout(retryTimer);
+  if (!isStarted || !onlineManager.isOnline()) {
+    return;
+  }
+  const delaysMs: number[] = [];
+  for (const item of getNextItems()) {
+    const delayMs = item.nextAttemptAt - Date.now();
+    if (delayMs > 0) {
+      delaysMs.push(delayMs);
+    } else {
+      runWithReportLock(item.action.reportId, signal => sendItem(item, signal));
+    }
+  }
+  if (delaysMs.length > 0) {
+    retryTimer = setTimeout(sendDueItems, Math.min(...delaysMs));
+  }
+}
+
+function abortRunningTasks(): void {
+  locksByReportId.forEach(({ controller }) => controller.abort());
+}
+
+function sendWithoutBackoff(): void {
+  useOutboxStore.setState(({ items }) => ({
+    items: items.map(item =>
+      item.isRateLimited ? item : { ...item, nextAttemptAt: 0 },
+    ),
+  }));
+  sendDueItems();
+}
+
+function requeueInterruptedItems(): void {
+  useOutboxStore.setState(({ items }) => ({
+    items: items.map(item =>
+      item.state === 'uploading' ? { ...item, state: 'queued' } : item,
+    ),
+  }));
+}
+
+/** Sends the outbox now, and on each reconnect, foreground and sign-in. */
+export function startOutbox(): Unsubscribe {
+  const subscriptions = [
+    onlineManager.subscribe(isOnline =>
+      isOnline ? sendWithoutBackoff() : abortRunningTasks(),
+    ),
+    focusManager.subscribe(isFocused => {
+      if (isFocused) {
+        sendWithoutBackoff();
+      }
+    }),
+    subscribeToUserChange(() => {
+      abortRunningTasks();
+      sendWithoutBackoff();
+    }),
+  ];
+  isStarted = true;
+  requeueInterruptedItems();
+  sendWithoutBackoff();
+
+  return () => {
+    isStarted = false;
+    subscriptions.forEach(unsubscribe => unsubscribe());
+    clearTimeout(retryTimer);
+    abortRunningTasks();
+  };
+}

@@ -1,0 +1,122 @@
+import { getFailureMessage } from '../../api/errorMessages';
+import { parseApiError, type ApiFailure } from '../../api/errors';
+import type { ReportDetail } from '../../api/generated';
+import { queryClient } from '../../api/queryClient';
+import { uploadLocalMedia } from '../../api/upload';
+import { reportKeys } from '../../hooks/reports/reportKeys';
+import {
+  addUploadedMediaId,
+  isMediaUploaded,
+  removeOutboxItem,
+  removeUploadedMediaIds,
+  updateOutboxItem,
+  useUploadProgressStore,
+} from '../../stores/outboxStore';
+import { showToast } from '../../stores/toastStore';
+import { getTotalBytes } from '../../utils/mediaSize';
+import { deleteLocalMedia } from '../media/localMedia';
+import { getActionMedia, hasContent } from './actions';
+import { postAction } from './requests';
+import { isRefusal, planNextAttempt } from './retryPolicy';
+import type { OutboxAction, OutboxItem } from './types';
+
+async function uploadMissingMedia(
+  { localId, action }: OutboxItem,
+  signal: AbortSignal,
+): Promise<void> {
+  const allMedia = getActionMedia(action);
+  for (const [order, media] of allMedia.entries()) {
+    const precedingBytes = getTotalBytes(allMedia.slice(0, order));
+    const onProgress = (fraction: number) =>
+      useUploadProgressStore.setState({
+        [localId]:
+          (precedingBytes + fraction * media.bytes) / getTotalBytes(allMedia),
+      });
+    if (!isMediaUploaded(media.id)) {
+      onProgress(0);
+      const { reportId } = action;
+      await uploadLocalMedia(media, { reportId, order, onProgress, signal });
+      await addUploadedMediaId(media.id);
+    }
+    onProgress(1);
+  }
+}
+
+async function updateQueryCache(
+  { reportId }: OutboxAction,
+  report: ReportDetail | undefined,
+): Promise<void> {
+  if (report) {
+    await queryClient.cancelQueries({ queryKey: reportKeys.detail(reportId) });
+    queryClient.setQueryData(reportKeys.detail(reportId), report);
+    queryClient.invalidateQueries({ queryKey: reportKeys.updates(reportId) });
+    queryClient.invalidateQueries({ queryKey: reportKeys.collections });
+  } else {
+    await queryClient.invalidateQueries({
+      queryKey: reportKeys.report(reportId),
+    });
+  }
+}
+
+export async function completeItem(
+  { localId, action }: OutboxItem,
+  report?: ReportDetail,
+): Promise<void> {
+  // Screens overlay pending items on cached data, so the cache changes first.
+  await updateQueryCache(action, report);
+  await removeOutboxItem(localId);
+  await deleteLocalMedia(getActionMedia(action));
+  if (hasContent(action)) {
+    showToast(`Your ${action.kind} is posted.`, 'success');
+  }
+}
+
+async function recordFailure(
+  item: OutboxItem,
+  failure: ApiFailure,
+): Promise<void> {
+  if (isRefusal(failure) && !hasContent(item.action)) {
+    await removeOutboxItem(item.localId);
+    showToast(getFailureMessage(failure.code), 'error');
+    return;
+  }
+  if (failure.code === 'media_not_found') {
+    await removeUploadedMediaIds(
+      getActionMedia(item.action).map(({ id }) => id),
+    );
+  }
+  await updateOutboxItem(item.localId, planNextAttempt(item, failure));
+}
+
+/**
+ * Makes one attempt. An attempt that `signal` interrupts is not counted. The
+ * final request is never aborted, so that its outcome is known if possible.
+ */
+export async function sendItem(
+  item: OutboxItem,
+  signal: AbortSignal,
+): Promise<void> {
+  const { localId, action } = item;
+  try {
+    await updateOutboxItem(localId, {
+      state: 'uploading',
+      isRateLimited: false,
+    });
+    await uploadMissingMedia(item, signal);
+    await updateOutboxItem(localId, { wasSent: true });
+    if (signal.aborted) {
+      await updateOutboxItem(localId, { state: 'queued' });
+      return;
+    }
+    await completeItem(item, await postAction(action));
+  } catch (error) {
+    const failure = parseApiError(error);
+    if (failure.code === 'already_confirmed') {
+      await completeItem(item);
+    } else if (signal.aborted) {
+      await updateOutboxItem(localId, { state: 'queued' });
+    } else {
+      await recordFailure(item, failure);
+    }
+  }
+}
