@@ -1,9 +1,38 @@
-import { setServices } from './src/services/registry';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { queryClient } from './src/api/queryClient';
+import ConfirmDialog from './src/components/ui/ConfirmDialog';
+import Toast from './src/components/ui/Toast';
+import { useTheme } from './src/hooks/theme/useTheme';
+import { useStartup } from './src/hooks/useStartup';
+import RootNavigator from './src/navigation/RootNavigator';
+import StartupErrorScreen from './src/screens/onboarding/StartupErrorScreen';
 import type { Services } from './src/services/types';
 
 type Props = { services: Services };
 
 export default function App({ services }: Props) {
-  setServices(services);
-  return null;
+  const { isDark } = useTheme();
+  const { status, retryStartup } = useStartup(services);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <QueryClientProvider client={queryClient}>
+            <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+            {status === 'ready' && <RootNavigator />}
+            {status === 'failed' && (
+              <StartupErrorScreen onRetry={retryStartup} />
+            )}
+            <ConfirmDialog />
+            <Toast />
+          </QueryClientProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
 }

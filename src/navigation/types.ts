@@ -3,7 +3,6 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParamList = {
   Explore: undefined;
-  NewReportTab: undefined;
   MyReports: { segment: 'mine' | 'following' } | undefined;
   Account: undefined;
 };

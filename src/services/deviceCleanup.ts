@@ -1,0 +1,40 @@
+import { getDraft, setDraft, useDraftStore } from '../stores/draftStore';
+import { removeUploadedMediaIds, useOutboxStore } from '../stores/outboxStore';
+import type { LocalMedia } from '../types/media';
+import { deleteFiles, getMediaFileNames } from './media/localMedia';
+import { getActionMedia } from './outbox/actions';
+import { getServices } from './registry';
+
+function getReferencedMedia(): LocalMedia[] {
+  const drafts = Object.values(useDraftStore.getState().draftsByUserId);
+  const { items } = useOutboxStore.getState();
+  return [
+    ...drafts.flatMap(draft => draft?.media ?? []),
+    ...items.flatMap(item => getActionMedia(item.action)),
+  ];
+}
+
+/** A process that ends during Submit or Edit leaves a report in both stores. */
+export async function removeSubmittedDrafts(): Promise<void> {
+  for (const { userId, action } of useOutboxStore.getState().items) {
+    if (getDraft(userId)?.reportId === action.reportId) {
+      await setDraft(userId, undefined);
+    }
+  }
+}
+
+/** Deletes the files, and the upload records, that no draft or item uses. */
+export async function deleteUnreferencedMedia(): Promise<void> {
+  const { files } = getServices();
+  const media = getReferencedMedia();
+  const referencedFileNames = getMediaFileNames(media);
+  const unreferencedUris = (await files.listFileNames())
+    .filter(fileName => !referencedFileNames.includes(fileName))
+    .map(fileName => files.getUri(fileName));
+  await deleteFiles(unreferencedUris);
+
+  const { uploadedMediaIds } = useOutboxStore.getState();
+  await removeUploadedMediaIds(
+    uploadedMediaIds.filter(mediaId => !media.some(({ id }) => id === mediaId)),
+  );
+}

@@ -1,0 +1,27 @@
+import { signOut as revokeSession } from '../api/generated';
+import { setDraft } from '../stores/draftStore';
+import { getOutboxItems, removeOutboxItem } from '../stores/outboxStore';
+import { clearRecentPlaces } from '../stores/recentPlacesStore';
+import { endSession, useSessionStore } from '../stores/sessionStore';
+import { deleteUnreferencedMedia } from './deviceCleanup';
+
+/**
+ * Removes the account's session, cache, draft, unsent items and files from the
+ * phone. It works offline: the server is told if it can be reached.
+ */
+export async function signOut(): Promise<void> {
+  const { session } = useSessionStore.getState();
+  if (!session) {
+    return;
+  }
+  const items = getOutboxItems();
+  endSession();
+  revokeSession({
+    body: { refreshToken: session.refreshToken },
+    throwOnError: false,
+  });
+  clearRecentPlaces();
+  await setDraft(session.user.id, undefined);
+  await Promise.all(items.map(item => removeOutboxItem(item.localId)));
+  await deleteUnreferencedMedia();
+}

@@ -1,0 +1,74 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { configureApiClient } from '../api/client';
+import {
+  clearOfflineCache,
+  restoreOfflineCache,
+  startOfflineCache,
+} from '../api/offlineCache';
+import { useDraftStore } from '../stores/draftStore';
+import { useOutboxStore } from '../stores/outboxStore';
+import { usePreferencesStore } from '../stores/preferencesStore';
+import { useRecentPlacesStore } from '../stores/recentPlacesStore';
+import { subscribeToUserChange, useSessionStore } from '../stores/sessionStore';
+import {
+  deleteUnreferencedMedia,
+  removeSubmittedDrafts,
+} from './deviceCleanup';
+import { startOutbox } from './outbox/scheduler';
+import { setServices } from './registry';
+import type { Services, Unsubscribe } from './types';
+
+const PERSISTED_STORES = [
+  useSessionStore,
+  useDraftStore,
+  useOutboxStore,
+  usePreferencesStore,
+  useRecentPlacesStore,
+];
+
+function subscribeToForeground(
+  listener: (isForeground: boolean) => void,
+): Unsubscribe {
+  const subscription = AppState.addEventListener('change', status =>
+    listener(status !== 'background'),
+  );
+  return () => subscription.remove();
+}
+
+export function connectServices(services: Services): void {
+  setServices(services);
+  configureApiClient(services.apiBaseUrl);
+  onlineManager.setEventListener(services.connectivity.subscribe);
+  focusManager.setEventListener(subscribeToForeground);
+}
+
+/**
+ * Loads what the app stored on the phone. Resolves false if drafts or the outbox
+ * are unreadable: the app must not run then, because it would overwrite them.
+ */
+export async function restoreDeviceState(): Promise<boolean> {
+  await Promise.all(PERSISTED_STORES.map(store => store.persist.rehydrate()));
+  if (
+    !useDraftStore.persist.hasHydrated() ||
+    !useOutboxStore.persist.hasHydrated()
+  ) {
+    return false;
+  }
+  // None of these holds the user's work, so a failure does not stop the launch.
+  await Promise.allSettled([
+    restoreOfflineCache(),
+    removeSubmittedDrafts(),
+    deleteUnreferencedMedia(),
+  ]);
+  return true;
+}
+
+export function startSynchronization(): Unsubscribe {
+  const subscriptions = [
+    startOfflineCache(),
+    subscribeToUserChange(clearOfflineCache),
+    startOutbox(),
+  ];
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}
