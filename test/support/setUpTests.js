@@ -1,0 +1,23 @@
+import { configure } from '@testing-library/react-native';
+import { queryClient } from '../../src/api/queryClient';
+import { resolveConfirmation } from '../../src/stores/dialogStore';
+import { hideToast } from '../../src/stores/toastStore';
+import { apiServer } from './apiServer';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+beforeAll(() => {
+  apiServer.listen();
+  // Tests run the whole app, whose timers and requests finish outside `act`.
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
+beforeEach(() => {
+  hideToast();
+  resolveConfirmation(false);
+});
+afterEach(() => {
+  queryClient.clear();
+  apiServer.resetHandlers();
+  jest.useRealTimers();
+});
+afterAll(() => apiServer.close());
