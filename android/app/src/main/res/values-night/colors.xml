@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#0B1120</color>
+</resources>
