@@ -1,0 +1,136 @@
+import { v4 as createUuid } from 'uuid';
+import type { LocalMedia } from '../../types/media';
+import type { CompressorService, PickedAsset } from '../mediaTypes';
+import { getServices } from '../registry';
+import { stripJpegMetadata } from './jpegMetadata';
+import {
+  DURATION_TOLERANCE_S,
+  MAX_PHOTO_BYTES,
+  MAX_VIDEO_BYTES,
+  MAX_VIDEO_DURATION_S,
+  MIN_VOICE_NOTE_DURATION_S,
+} from './limits';
+import { deleteFiles } from './localMedia';
+import { MediaError } from './mediaError';
+import { copyMp4WithoutMetadata } from './mp4Metadata';
+
+type CompressionOptions = Parameters<CompressorService['compressVideo']>[1];
+
+/** Deletes the temporary file at `asset.uri`, on failure too. */
+export async function preparePhoto(asset: PickedAsset): Promise<LocalMedia> {
+  const { compressor, files } = getServices();
+  const id = createUuid();
+  const fileName = `${id}.jpg`;
+  try {
+    const jpeg = stripJpegMetadata(await compressor.compressPhoto(asset.uri));
+    checkSize('photo', jpeg.length, MAX_PHOTO_BYTES);
+    await files.appendBytes(fileName, jpeg);
+    return {
+      id,
+      kind: 'photo',
+      fileName,
+      posterFileName: null,
+      mimeType: 'image/jpeg',
+      bytes: jpeg.length,
+      durationS: null,
+    };
+  } catch (error) {
+    await deleteFiles([files.getUri(fileName)]);
+    throw error;
+  } finally {
+    await deleteFiles([asset.uri]);
+  }
+}
+
+/** Deletes the temporary file at `asset.uri`, on failure too. */
+export async function prepareVideo(
+  asset: PickedAsset,
+  options: CompressionOptions,
+): Promise<LocalMedia> {
+  const { compressor, files } = getServices();
+  const id = createUuid();
+  const fileName = `${id}.mp4`;
+  const temporaryUris = [asset.uri];
+  try {
+    checkVideoDuration(asset.durationS);
+    const compressedUri = await compressor.compressVideo(asset.uri, options);
+    temporaryUris.push(compressedUri);
+    const bytes = await files.getSizeBytes(compressedUri);
+    checkSize('video', bytes, MAX_VIDEO_BYTES);
+    await copyMp4WithoutMetadata(compressedUri, fileName);
+    return {
+      id,
+      kind: 'video',
+      fileName,
+      // The video is usable without a local preview frame.
+      posterFileName: await savePoster(compressedUri, id).catch(() => null),
+      mimeType: 'video/mp4',
+      bytes,
+      durationS: asset.durationS,
+    };
+  } catch (error) {
+    await deleteFiles([files.getUri(fileName)]);
+    throw error;
+  } finally {
+    await deleteFiles(temporaryUris);
+  }
+}
+
+/** Moves the temporary file at `uri`, or deletes it on failure. */
+export async function prepareVoiceNote(
+  uri: string,
+  durationS: number,
+): Promise<LocalMedia> {
+  const { files } = getServices();
+  const id = createUuid();
+  const fileName = `${id}.m4a`;
+  try {
+    if (durationS < MIN_VOICE_NOTE_DURATION_S) {
+      throw new MediaError(
+        'recording_too_short',
+        `durationS ${durationS} is below minimum ${MIN_VOICE_NOTE_DURATION_S}`,
+      );
+    }
+    const bytes = await files.getSizeBytes(uri);
+    await files.moveFile(uri, fileName);
+    return {
+      id,
+      kind: 'audio',
+      fileName,
+      posterFileName: null,
+      mimeType: 'audio/mp4',
+      bytes,
+      durationS,
+    };
+  } catch (error) {
+    await deleteFiles([uri]);
+    throw error;
+  }
+}
+
+async function savePoster(videoUri: string, mediaId: string): Promise<string> {
+  const { compressor, files } = getServices();
+  const fileName = `${mediaId}-poster.jpg`;
+  await files.moveFile(await compressor.createVideoPoster(videoUri), fileName);
+  return fileName;
+}
+
+function checkSize(kind: 'photo' | 'video', bytes: number, maxBytes: number) {
+  if (bytes > maxBytes) {
+    throw new MediaError(
+      `${kind}_too_large`,
+      `${kind} size ${bytes} bytes exceeds limit ${maxBytes}`,
+    );
+  }
+}
+
+function checkVideoDuration(durationS: number | null) {
+  // Inclusive, because Android truncates durationS: 62 can stand for 62.9.
+  const limitS = MAX_VIDEO_DURATION_S + DURATION_TOLERANCE_S;
+  if (durationS !== null && durationS >= limitS) {
+    throw new MediaError(
+      'video_too_long',
+      `durationS ${durationS} exceeds limit ${MAX_VIDEO_DURATION_S}`,
+    );
+  }
+}
