@@ -1,8 +1,8 @@
 // @ts-nocheck
 
-import type { Client, Options as Options2, TDataShape } from './client';
+import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { CheckHealthData, CheckHealthErrors, CheckHealthResponses, GetServerConfigData, GetServerConfigErrors, GetServerConfigResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses } from './types.gen';
+import type { CheckHealthData, CheckHealthErrors, CheckHealthResponses, GetMediaFileData, GetMediaFileErrors, GetMediaFileResponses, GetMediaThumbnailData, GetMediaThumbnailErrors, GetMediaThumbnailResponses, GetServerConfigData, GetServerConfigErrors, GetServerConfigResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -88,3 +88,30 @@ export const getServerConfig = <ThrowOnError extends boolean = true>(options?: O
     url: '/config',
     ...options
 });
+
+/**
+ * Upload Media
+ *
+ * The returned URLs answer 404 until a report or an update attaches the media.
+ */
+export const uploadMedia = <ThrowOnError extends boolean = true>(options: Options<UploadMediaData, ThrowOnError>) => (options.client ?? client).post<UploadMediaResponses, UploadMediaErrors, ThrowOnError>({
+    ...formDataBodySerializer,
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/media',
+    ...options,
+    headers: {
+        'Content-Type': null,
+        ...options.headers
+    }
+});
+
+/**
+ * Get Media File
+ */
+export const getMediaFile = <ThrowOnError extends boolean = true>(options: Options<GetMediaFileData, ThrowOnError>) => (options.client ?? client).get<GetMediaFileResponses, GetMediaFileErrors, ThrowOnError>({ url: '/media/{id}.{extension}', ...options });
+
+/**
+ * Get Media Thumbnail
+ */
+export const getMediaThumbnail = <ThrowOnError extends boolean = true>(options: Options<GetMediaThumbnailData, ThrowOnError>) => (options.client ?? client).get<GetMediaThumbnailResponses, GetMediaThumbnailErrors, ThrowOnError>({ url: '/media/{id}/thumb.jpg', ...options });

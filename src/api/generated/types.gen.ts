@@ -54,6 +54,65 @@ export type ErrorResponse = {
 };
 
 /**
+ * MediaKind
+ */
+export type MediaKind = 'photo' | 'video' | 'audio';
+
+/**
+ * MediaResponse
+ */
+export type MediaResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    kind: MediaKind;
+    /**
+     * Remoteurl
+     */
+    remoteUrl: string;
+    /**
+     * Thumburl
+     */
+    thumbUrl: string | null;
+    /**
+     * Durations
+     */
+    durationS: number | null;
+    /**
+     * Bytes
+     */
+    bytes: number;
+    /**
+     * Order
+     */
+    order: number;
+};
+
+/**
+ * MediaUploadRequest
+ */
+export type MediaUploadRequest = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Reportid
+     */
+    reportId: string;
+    kind: MediaKind;
+    /**
+     * Order
+     */
+    order: number;
+    /**
+     * File
+     */
+    file: Blob | File;
+};
+
+/**
  * Point
  */
 export type Point = {
@@ -369,3 +428,110 @@ export type GetServerConfigResponses = {
 };
 
 export type GetServerConfigResponse = GetServerConfigResponses[keyof GetServerConfigResponses];
+
+export type UploadMediaData = {
+    body: MediaUploadRequest;
+    path?: never;
+    query?: never;
+    url: '/media';
+};
+
+export type UploadMediaErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type UploadMediaError = UploadMediaErrors[keyof UploadMediaErrors];
+
+export type UploadMediaResponses = {
+    /**
+     * Successful Response
+     */
+    201: MediaResponse;
+};
+
+export type UploadMediaResponse = UploadMediaResponses[keyof UploadMediaResponses];
+
+export type GetMediaFileData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Extension
+         */
+        extension: 'jpg' | 'mp4' | 'm4a';
+    };
+    query?: {
+        /**
+         * Token
+         */
+        token?: string | null;
+    };
+    url: '/media/{id}.{extension}';
+};
+
+export type GetMediaFileErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type GetMediaFileError = GetMediaFileErrors[keyof GetMediaFileErrors];
+
+export type GetMediaFileResponses = {
+    /**
+     * Successful Response
+     */
+    200: unknown;
+};
+
+export type GetMediaThumbnailData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: {
+        /**
+         * Token
+         */
+        token?: string | null;
+    };
+    url: '/media/{id}/thumb.jpg';
+};
+
+export type GetMediaThumbnailErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type GetMediaThumbnailError = GetMediaThumbnailErrors[keyof GetMediaThumbnailErrors];
+
+export type GetMediaThumbnailResponses = {
+    /**
+     * Successful Response
+     */
+    200: unknown;
+};
