@@ -1,0 +1,58 @@
+import { toByteArray } from 'base64-js';
+import { createVideoThumbnail, Image, Video } from 'react-native-compressor';
+import type { CompressorService } from '../mediaTypes';
+import { convertPathToUri } from './filePaths';
+import { files } from './files';
+
+const PHOTO_MAX_SIDE_PX = 1280;
+const PHOTO_JPEG_QUALITY = 0.7;
+/** 480p, which the library encodes at up to 1.2 Mbit/s: 10 MB a minute with sound. */
+const VIDEO_MAX_SIDE_PX = 854;
+const PROGRESS_STEP_PERCENT = 1;
+
+export const compressor: CompressorService = {
+  async compressPhoto(uri) {
+    // On iOS a missing or empty file raises a native exception, not a rejection.
+    if ((await files.getSizeBytes(uri)) === 0) {
+      throw new Error(`photo at ${uri} is empty`);
+    }
+    // With a URI as output, the library returns the original when it is smaller.
+    const base64 = await Image.compress(uri, {
+      maxWidth: PHOTO_MAX_SIDE_PX,
+      maxHeight: PHOTO_MAX_SIDE_PX,
+      quality: PHOTO_JPEG_QUALITY,
+      returnableOutputType: 'base64',
+    });
+    // Android inserts line breaks.
+    return toByteArray(base64.replace(/\s/g, ''));
+  },
+
+  compressVideo(uri, { onProgress, signal }) {
+    return new Promise((resolve, reject) => {
+      const abortError = new Error(`compression of ${uri} was aborted`);
+      if (signal.aborted) {
+        reject(abortError);
+        return;
+      }
+      function cancelOnAbort(cancellationId: string) {
+        signal.addEventListener('abort', () => {
+          Video.cancelCompression(cancellationId);
+          // The library ignores a cancellation that precedes the start of encoding.
+          reject(abortError);
+        });
+      }
+      const options = {
+        maxSize: VIDEO_MAX_SIDE_PX,
+        progressDivider: PROGRESS_STEP_PERCENT,
+        getCancellationId: cancelOnAbort,
+      };
+      Video.compress(uri, options, onProgress).then(resolve, reject);
+    });
+  },
+
+  async createVideoPoster(uri) {
+    // `path` has the file:// scheme on Android only.
+    const { path } = await createVideoThumbnail(uri);
+    return convertPathToUri(path);
+  },
+};

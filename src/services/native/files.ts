@@ -1,0 +1,102 @@
+import { fromByteArray, toByteArray } from 'base64-js';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+import type { FileService } from '../mediaTypes';
+import {
+  convertPathToUri,
+  convertUriToPath,
+  createTemporaryPath,
+} from './filePaths';
+
+const { fs } = BlobUtil;
+
+const MEDIA_DIRECTORY = `${fs.dirs.DocumentDir}/media`;
+
+function getMediaPath(fileName: string): string {
+  return `${MEDIA_DIRECTORY}/${fileName}`;
+}
+
+function getUri(fileName: string): string {
+  return convertPathToUri(getMediaPath(fileName));
+}
+
+async function ensureMediaDirectory(): Promise<void> {
+  await fs.mkdir(MEDIA_DIRECTORY).catch((error: { code?: string }) => {
+    if (error.code !== 'EEXIST') {
+      throw error;
+    }
+  });
+  if (Platform.OS === 'ios') {
+    await BlobUtil.ios.excludeFromBackupKey(MEDIA_DIRECTORY);
+  }
+}
+
+async function deletePath(path: string): Promise<void> {
+  if (await fs.exists(path)) {
+    await fs.unlink(path);
+  }
+}
+
+/** blob-util reaches a byte range only by copying it into another file. */
+async function processSlice<Result>(
+  uri: string,
+  start: number,
+  end: number,
+  processFile: (slicePath: string) => Promise<Result>,
+): Promise<Result> {
+  const slicePath = createTemporaryPath('slice');
+  try {
+    await fs.slice(convertUriToPath(uri), slicePath, start, end);
+    return await processFile(slicePath);
+  } finally {
+    await deletePath(slicePath);
+  }
+}
+
+export const files: FileService = {
+  getUri,
+
+  async listFileNames() {
+    await ensureMediaDirectory();
+    return fs.ls(MEDIA_DIRECTORY);
+  },
+
+  async moveFile(uri, fileName) {
+    await ensureMediaDirectory();
+    // `mv` overwrites only on Android.
+    await deletePath(getMediaPath(fileName));
+    await fs.mv(convertUriToPath(uri), getMediaPath(fileName));
+  },
+
+  async appendBytes(fileName, bytes) {
+    await ensureMediaDirectory();
+    await fs.appendFile(getMediaPath(fileName), fromByteArray(bytes), 'base64');
+  },
+
+  async appendRange(fileName, uri, start, end) {
+    await ensureMediaDirectory();
+    await processSlice(uri, start, end, slicePath =>
+      fs.appendFile(getMediaPath(fileName), slicePath, 'uri'),
+    );
+  },
+
+  async readRange(uri, start, end) {
+    const base64 = await processSlice<string>(uri, start, end, slicePath =>
+      fs.readFile(slicePath, 'base64'),
+    );
+    return toByteArray(base64);
+  },
+
+  async getSizeBytes(uri) {
+    const { size } = await fs.stat(convertUriToPath(uri));
+    return size;
+  },
+
+  deleteFile: uri => deletePath(convertUriToPath(uri)),
+
+  createUploadPart: (fileName, mimeType) => ({
+    uri: getUri(fileName),
+    name: fileName,
+    type: mimeType,
+  }),
+};

@@ -1,0 +1,66 @@
+import type { LatLng, Region } from 'react-native-maps';
+import type { Bounds, Coordinates } from '../../../types/geo';
+import type { MapCamera, MapViewport } from '../../mapTypes';
+
+/** In points. */
+export type MapSize = { width: number; height: number };
+
+const DEGREES_PER_POINT_AT_ZOOM_0 = 360 / 256;
+/** Keeps the pins at the edge of fitted bounds on the screen. */
+const BOUNDS_PADDING_FACTOR = 1.4;
+/** About 110 m, so that the bounds of a single point have a finite zoom. */
+const MIN_SPAN_DEGREES = 0.001;
+
+export function convertToLatLng({ lat, lng }: Coordinates): LatLng {
+  return { latitude: lat, longitude: lng };
+}
+
+export function convertToCoordinates(point: LatLng): Coordinates {
+  return { lat: point.latitude, lng: point.longitude };
+}
+
+/** Apple Maps has no zoom level, so both platforms are driven by regions. */
+export function convertCameraToRegion(
+  camera: MapCamera,
+  size: MapSize,
+): Region {
+  const degreesPerPoint = DEGREES_PER_POINT_AT_ZOOM_0 / 2 ** camera.zoom;
+  const mercatorScale = Math.cos((camera.center.lat * Math.PI) / 180);
+  return {
+    ...convertToLatLng(camera.center),
+    latitudeDelta: size.height * degreesPerPoint * mercatorScale,
+    longitudeDelta: size.width * degreesPerPoint,
+  };
+}
+
+function padSpan(degrees: number): number {
+  return Math.max(degrees * BOUNDS_PADDING_FACTOR, MIN_SPAN_DEGREES);
+}
+
+export function convertBoundsToRegion(bounds: Bounds): Region {
+  return {
+    latitude: (bounds.south + bounds.north) / 2,
+    longitude: (bounds.west + bounds.east) / 2,
+    latitudeDelta: padSpan(bounds.north - bounds.south),
+    longitudeDelta: padSpan(bounds.east - bounds.west),
+  };
+}
+
+/** The API takes a whole zoom level, and bounds within the valid coordinates. */
+export function convertRegionToViewport(
+  region: Region,
+  size: MapSize,
+): MapViewport {
+  const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
+  const degreesPerPoint = longitudeDelta / size.width;
+  return {
+    center: convertToCoordinates(region),
+    zoom: Math.round(Math.log2(DEGREES_PER_POINT_AT_ZOOM_0 / degreesPerPoint)),
+    bounds: {
+      west: Math.max(longitude - longitudeDelta / 2, -180),
+      south: Math.max(latitude - latitudeDelta / 2, -90),
+      east: Math.min(longitude + longitudeDelta / 2, 180),
+      north: Math.min(latitude + latitudeDelta / 2, 90),
+    },
+  };
+}

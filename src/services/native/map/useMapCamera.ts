@@ -1,0 +1,71 @@
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import type MapView from 'react-native-maps';
+import type { Region } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { Bounds } from '../../../types/geo';
+import type { MapCamera, MapViewProps } from '../../mapTypes';
+import {
+  convertBoundsToRegion,
+  convertCameraToRegion,
+  convertRegionToViewport,
+  type MapSize,
+} from './regions';
+
+const ANIMATION_DURATION_MS = 350;
+
+/** Returns the camera props of the library's MapView, or null until `size` is known. */
+export function useMapCamera(
+  { ref, initialCamera, onViewportChange }: MapViewProps,
+  size: MapSize | null,
+) {
+  const mapRef = useRef<MapView>(null);
+  const lastRegionRef = useRef<Region | null>(null);
+  const [firstCamera] = useState(initialCamera);
+  const [isReady, setIsReady] = useState(false);
+  // The native map drops a move that is requested before it is ready.
+  const [pendingTarget, setPendingTarget] = useState<MapCamera | Bounds | null>(
+    null,
+  );
+  const durationMs = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
+
+  useImperativeHandle(
+    ref,
+    () => ({ moveCamera: setPendingTarget, fitBounds: setPendingTarget }),
+    [],
+  );
+
+  useEffect(() => {
+    if (isReady && size && pendingTarget) {
+      const region =
+        'zoom' in pendingTarget
+          ? convertCameraToRegion(pendingTarget, size)
+          : convertBoundsToRegion(pendingTarget);
+      mapRef.current?.animateToRegion(region, durationMs);
+      setPendingTarget(null);
+    }
+  }, [durationMs, isReady, pendingTarget, size]);
+
+  if (!size) {
+    return null;
+  }
+
+  const initialRegion = convertCameraToRegion(firstCamera, size);
+
+  const reportViewport = (region: Region) => {
+    // Android reports an empty region until its view is laid out.
+    if (region.longitudeDelta > 0) {
+      lastRegionRef.current = region;
+      onViewportChange?.(convertRegionToViewport(region, size));
+    }
+  };
+
+  return {
+    ref: mapRef,
+    initialRegion,
+    onRegionChangeComplete: reportViewport,
+    onMapReady() {
+      setIsReady(true);
+      reportViewport(lastRegionRef.current ?? initialRegion);
+    },
+  };
+}

@@ -1,0 +1,141 @@
+import Geolocation from '@react-native-community/geolocation';
+import { createLocation } from '../../../src/services/native/location';
+import { setPlatform } from './support/platform';
+
+const mockWatches = new Map();
+
+jest.mock('@react-native-community/geolocation', () => ({
+  setRNConfiguration: jest.fn(),
+  getCurrentPosition: jest.fn(),
+  watchPosition(onPosition, onError, options) {
+    // The library derives an id from the watch count, so ids can collide.
+    const id = mockWatches.size + 1000;
+    mockWatches.set(id, { onPosition, onError, options });
+    return id;
+  },
+  clearWatch: id => mockWatches.delete(id),
+}));
+
+const DENIED = { code: 1 };
+const UNAVAILABLE = { code: 2 };
+const TIMEOUT = { code: 3 };
+
+function createPosition(accuracy, timestamp = Date.now()) {
+  return { coords: { latitude: 5.57, longitude: -0.24, accuracy }, timestamp };
+}
+
+function watchPosition(location = createLocation()) {
+  const onFix = jest.fn();
+  const onError = jest.fn();
+  return {
+    onFix,
+    onError,
+    unsubscribe: location.watchPosition(onFix, onError),
+  };
+}
+
+function getGpsWatch() {
+  return [...mockWatches.values()][0];
+}
+
+function getNetworkRequest() {
+  const [onPosition, onError] = Geolocation.getCurrentPosition.mock.lastCall;
+  return { onPosition, onError };
+}
+
+beforeEach(() => mockWatches.clear());
+
+it('leaves permission requests to the app and avoids Play services', () => {
+  createLocation();
+
+  expect(Geolocation.setRNConfiguration.mock.lastCall[0]).toMatchObject({
+    skipPermissionRequests: true,
+    locationProvider: 'android',
+  });
+});
+
+it('watches GPS without a distance filter', () => {
+  watchPosition();
+
+  expect(getGpsWatch().options).toEqual({
+    enableHighAccuracy: true,
+    distanceFilter: 0,
+  });
+});
+
+it('reports the network fix and then the GPS fix', () => {
+  const { onFix } = watchPosition();
+
+  getNetworkRequest().onPosition(createPosition(900));
+  getGpsWatch().onPosition(createPosition(15));
+
+  expect(onFix.mock.calls).toEqual([
+    [{ lat: 5.57, lng: -0.24, accuracyM: 900 }],
+    [{ lat: 5.57, lng: -0.24, accuracyM: 15 }],
+  ]);
+});
+
+it('reports no error when only GPS fails, as with approximate location', () => {
+  const { onError } = watchPosition();
+
+  getGpsWatch().onError(UNAVAILABLE);
+
+  expect(onError).not.toHaveBeenCalled();
+});
+
+it('reports unavailable when both providers fail', () => {
+  const { onError } = watchPosition();
+
+  getGpsWatch().onError(UNAVAILABLE);
+  getNetworkRequest().onError(TIMEOUT);
+
+  expect(onError.mock.calls).toEqual([['unavailable']]);
+});
+
+it('reports a denied permission at once', () => {
+  const { onError } = watchPosition();
+
+  getGpsWatch().onError(DENIED);
+
+  expect(onError).toHaveBeenCalledWith('denied');
+});
+
+it.each([
+  ['ios', 0],
+  ['android', 1],
+])('on %s reports %i fixes for an old timestamp', (platform, expectedCount) => {
+  setPlatform(platform);
+  const { onFix } = watchPosition();
+
+  getGpsWatch().onPosition(createPosition(5, Date.now() - 3_600_000));
+
+  expect(onFix).toHaveBeenCalledTimes(expectedCount);
+});
+
+it('ignores a network fix that arrives after unsubscribing', () => {
+  const { onFix, unsubscribe } = watchPosition();
+  unsubscribe();
+
+  getNetworkRequest().onPosition(createPosition(900));
+
+  expect(onFix).not.toHaveBeenCalled();
+});
+
+it('stops GPS after the last subscriber leaves', () => {
+  watchPosition().unsubscribe();
+
+  expect(mockWatches.size).toBe(0);
+});
+
+it('keeps a subscriber whose library watch id would collide', () => {
+  const location = createLocation();
+  const first = watchPosition(location);
+  const second = watchPosition(location);
+  first.unsubscribe();
+  const third = watchPosition(location);
+  second.unsubscribe();
+
+  getGpsWatch().onPosition(createPosition(15));
+
+  expect(third.onFix).toHaveBeenCalledTimes(1);
+});
