@@ -1,0 +1,44 @@
+.map {
+  position: absolute;
+  inset: 0;
+  z-index: 0;
+  background: light-dark(#e8ecf0, #1a2436);
+}
+
+/* Leaflet's blend mode, meant for image tiles, draws seams between these. */
+.map .leaflet-tile {
+  mix-blend-mode: normal;
+}
+
+.map-marker {
+  position: absolute;
+  padding: 0;
+  border: 0;
+  background: none;
+  cursor: inherit;
+}
+
+.map-marker-center {
+  transform: translate(-50%, -50%);
+}
+
+.map-marker-bottom {
+  transform: translate(-50%, -100%);
+}
+
+.map-cluster {
+  width: 42px;
+  border-radius: 50%;
+  background: light-dark(#0f172a, #f1f5f9);
+  box-shadow: 0 0 0 6px light-dark(#0f172a33, #f1f5f933);
+  color: light-dark(#ffffff, #0f172a);
+  font: 14px/42px Inter-Bold;
+}
+
+.map-accuracy-circle {
+  fill: #2563eb;
+  fill-opacity: 0.14;
+  stroke: #2563eb;
+  stroke-opacity: 0.45;
+  stroke-width: 1;
+}
