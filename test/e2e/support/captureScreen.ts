@@ -1,0 +1,68 @@
+import path from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page, test } from '@playwright/test';
+
+const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY || 'screenshots';
+// The last entries are the defaults, which the page is left with.
+const VIEWPORTS = [
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+];
+const COLOR_SCHEMES = ['dark', 'light'] as const;
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
+// These concern a browser's keyboard focus, which a phone does not have.
+const BROWSER_ONLY_RULES = ['scrollable-region-focusable', 'aria-hidden-focus'];
+const IDLE_INTERVAL_MS = 250;
+const LAYOUT_TIMEOUT_MS = 2000;
+const CAPTURE_TIMEOUT_MS = 30_000;
+
+/** Waits until the DOM stops changing. A running animation ends the wait by timeout. */
+function waitForLayout(page: Page): Promise<void> {
+  return page.evaluate(
+    async ([idleIntervalMs, timeoutMs]) => {
+      let hasChanged = true;
+      const observer = new MutationObserver(() => (hasChanged = true));
+      observer.observe(document.body, {
+        subtree: true,
+        childList: true,
+        attributes: true,
+      });
+      for (let ms = 0; hasChanged && ms < timeoutMs; ms += idleIntervalMs) {
+        hasChanged = false;
+        await new Promise(resolve => setTimeout(resolve, idleIntervalMs));
+        await new Promise(requestAnimationFrame);
+      }
+      observer.disconnect();
+    },
+    [IDLE_INTERVAL_MS, LAYOUT_TIMEOUT_MS],
+  );
+}
+
+async function findAccessibilityViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .withTags(WCAG_TAGS)
+    .disableRules(BROWSER_ONLY_RULES)
+    // The app has no frames, so axe needs no second page.
+    .setLegacyMode()
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
+  );
+}
+
+/** Saves `<name>-<scheme>-<width>.png` for each scheme and viewport, and runs axe. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  test.setTimeout(test.info().timeout + CAPTURE_TIMEOUT_MS);
+  for (const colorScheme of COLOR_SCHEMES) {
+    await page.emulateMedia({ colorScheme });
+    for (const viewport of VIEWPORTS) {
+      await page.setViewportSize(viewport);
+      await waitForLayout(page);
+      const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
+      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+    }
+    const violations = await findAccessibilityViolations(page);
+    expect.soft(violations, `axe on ${name}, ${colorScheme}`).toEqual([]);
+  }
+}

@@ -1,0 +1,40 @@
+import { expect } from '@playwright/test';
+import { getUrls } from './urls';
+
+type SinkMessage = {
+  channel: 'email' | 'sms' | 'whatsapp';
+  recipient: string;
+  text: string;
+  subject?: string;
+};
+
+/** Returns the messages sent to an email address or E.164 number, oldest first. */
+export async function readMessages(recipient: string): Promise<SinkMessage[]> {
+  const response = await fetch(`${getUrls().sink}/messages`);
+  const messages: SinkMessage[] = await response.json();
+  return messages.filter(message => message.recipient === recipient);
+}
+
+/** Waits for the recipient's message at `index`, counted from the oldest. */
+export async function waitForMessage(
+  recipient: string,
+  index = 0,
+): Promise<SinkMessage> {
+  await expect
+    .poll(
+      async () => (await readMessages(recipient)).length,
+      `messages to ${recipient}`,
+    )
+    .toBeGreaterThan(index);
+  return (await readMessages(recipient))[index];
+}
+
+export async function waitForCode(
+  recipient: string,
+  index = 0,
+): Promise<string> {
+  const { text } = await waitForMessage(recipient, index);
+  const [code] = text.match(/\b\d{6}\b/) ?? [];
+  if (!code) throw new Error(`message has no 6-digit code: ${text}`);
+  return code;
+}
