@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import { useLocationPicker } from '../../hooks/places/useLocationPicker';
+import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
+import { getServices } from '../../services/registry';
+import type { ReportLocation } from '../../types/draft';
+import LocationCard from './LocationCard';
+import LocationModeButton from './LocationModeButton';
+import PlaceSearchButton from './PlaceSearchButton';
+import PlaceSearchOverlay from './PlaceSearchOverlay';
+
+type Props = {
+  location: ReportLocation | null;
+  onChange(location: ReportLocation): void;
+};
+
+/** Fills its parent, edge to edge. */
+export default function LocationPicker({ location, onChange }: Props) {
+  const styles = useStyles();
+  const { MapView } = getServices();
+  const picker = useLocationPicker(location, onChange);
+  const [isSearching, setIsSearching] = useState(false);
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.modes}>
+        <LocationModeButton
+          label="Use my location"
+          icon="crosshairs-gps"
+          isSelected={picker.isGps}
+          isBusy={picker.status === 'locating'}
+          onPress={picker.startGpsMode}
+        />
+        <LocationModeButton
+          label="Set manually"
+          icon="map-marker-outline"
+          isSelected={picker.isManual}
+          onPress={
+            MapView ? picker.startManualMode : () => setIsSearching(true)
+          }
+        />
+      </View>
+      <View style={MapView ? styles.mapArea : styles.searchArea}>
+        {MapView && <MapView {...picker.mapProps} style={styles.map} />}
+        <PlaceSearchButton onPress={() => setIsSearching(true)} />
+      </View>
+      <View style={[styles.summary, !MapView && styles.summaryWithoutMap]}>
+        <LocationCard
+          location={location}
+          status={picker.status}
+          isManual={picker.isManual}
+        />
+      </View>
+      {isSearching && (
+        <PlaceSearchOverlay
+          onSelect={picker.selectPlace}
+          onClose={() => setIsSearching(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+/**
+ * The card covers this much of the map, as much as the search button does, so
+ * that the pin stays midway between them however tall the card grows.
+ */
+const CARD_OVERLAP = 78;
+
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    container: { flex: 1 },
+    modes: {
+      flexDirection: 'row',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.md,
+    },
+    mapArea: {
+      flex: 1,
+      marginBottom: -CARD_OVERLAP,
+      paddingHorizontal: spacing.lg,
+      paddingTop: spacing.md,
+    },
+    map: { position: 'absolute', inset: 0 },
+    searchArea: { padding: spacing.lg, backgroundColor: colors.background },
+    summary: {
+      paddingHorizontal: spacing.lg,
+      paddingBottom: spacing.md,
+      pointerEvents: 'box-none',
+    },
+    summaryWithoutMap: { flex: 1, backgroundColor: colors.background },
+  }),
+);

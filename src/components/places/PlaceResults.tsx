@@ -1,0 +1,64 @@
+import { StyleSheet } from 'react-native';
+import { getErrorMessage } from '../../api/errorMessages';
+import type { PlaceResult } from '../../api/generated';
+import { sizes, spacing } from '../../config/theme';
+import { usePlaceSearch } from '../../hooks/places/usePlaceSearch';
+import Button from '../ui/Button';
+import Notice from '../ui/Notice';
+import Skeleton from '../ui/Skeleton';
+import SkeletonGroup from '../ui/SkeletonGroup';
+import PlaceRow from './PlaceRow';
+
+type Props = { text: string; onSelect(place: PlaceResult): void };
+
+export default function PlaceResults({ text, onSelect }: Props) {
+  const { data: places, error, isPaused, refetch } = usePlaceSearch(text);
+
+  if (isPaused) {
+    return (
+      <Notice
+        icon="cloud-off-outline"
+        message="Search needs a connection. Clear it to choose from your recent places."
+      />
+    );
+  }
+  if (error) {
+    return (
+      <Notice tone="danger" message={getErrorMessage(error)}>
+        <Button
+          label="Retry"
+          variant="secondary"
+          size="compact"
+          onPress={refetch}
+        />
+      </Notice>
+    );
+  }
+  if (!places) {
+    return (
+      <SkeletonGroup style={styles.skeletons}>
+        <Skeleton height={sizes.touchTarget} />
+        <Skeleton height={sizes.touchTarget} />
+      </SkeletonGroup>
+    );
+  }
+  if (places.length === 0) {
+    return (
+      <Notice
+        icon="map-search-outline"
+        message="No place found. Check the spelling, or try the nearest town."
+      />
+    );
+  }
+  return places.map(place => (
+    <PlaceRow
+      key={`${place.areaName},${place.lat},${place.lng}`}
+      place={place}
+      onSelect={onSelect}
+    />
+  ));
+}
+
+const styles = StyleSheet.create({
+  skeletons: { gap: spacing.md },
+});

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { PlaceResult } from '../../api/generated';
+import { spacing } from '../../config/theme';
+import { MAX_SEARCH_LENGTH } from '../../hooks/places/usePlaceSearch';
+import { addRecentPlace } from '../../stores/recentPlacesStore';
+import SearchField from '../form/SearchField';
+import PlaceResults from './PlaceResults';
+import PlaceSuggestions from './PlaceSuggestions';
+
+type Props = { onSelect(place: PlaceResult): void };
+
+export const PLACE_SEARCH_LABEL = 'Search a town or neighbourhood';
+
+export default function PlaceSearch({ onSelect }: Props) {
+  const [text, setText] = useState('');
+
+  function selectPlace(place: PlaceResult) {
+    addRecentPlace(place);
+    onSelect(place);
+  }
+
+  return (
+    <View style={styles.container}>
+      <SearchField
+        placeholder={PLACE_SEARCH_LABEL}
+        value={text}
+        onChangeText={setText}
+        maxLength={MAX_SEARCH_LENGTH}
+        autoFocus
+        style={styles.field}
+      />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.results}
+      >
+        {text.trim() ? (
+          <PlaceResults text={text} onSelect={selectPlace} />
+        ) : (
+          <PlaceSuggestions onSelect={selectPlace} />
+        )}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  field: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+  results: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

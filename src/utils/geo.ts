@@ -1,0 +1,22 @@
+import type { Bounds, Coordinates } from '../types/geo';
+
+export const ACCRA: Coordinates = { lat: 5.58, lng: -0.21 };
+
+const GHANA_BOUNDS: Bounds = { west: -3.3, south: 4.5, east: 1.3, north: 11.2 };
+const METRES_PER_DEGREE = 111_195;
+
+export function isInsideGhana({ lat, lng }: Coordinates): boolean {
+  const { west, south, east, north } = GHANA_BOUNDS;
+  return lat >= south && lat <= north && lng >= west && lng <= east;
+}
+
+/** An equirectangular approximation, which holds at Ghana's low latitudes. */
+export function measureDistanceM(from: Coordinates, to: Coordinates): number {
+  const meanLatRadians = ((from.lat + to.lat) / 2) * (Math.PI / 180);
+  const eastDegrees = (to.lng - from.lng) * Math.cos(meanLatRadians);
+  return Math.hypot(to.lat - from.lat, eastDegrees) * METRES_PER_DEGREE;
+}
+
+export function formatCoordinates({ lat, lng }: Coordinates): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}
