@@ -1,4 +1,4 @@
-import type { Category, LocationSource } from '../api/generated';
+import type { ReportCategory, LocationSource } from '../api/generated';
 import type { Coordinates } from './geo';
 import type { LocalMedia } from './media';
 
@@ -8,7 +8,7 @@ export type ReportLocation = Coordinates & {
 };
 
 export type ReportDetails = {
-  category: Category;
+  category: ReportCategory;
   title: string;
   description: string;
   anonymous: boolean;

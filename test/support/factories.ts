@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { SessionResponse, UserResponse } from '../../src/api/generated';
+import type {
+  MediaResponse,
+  ReportDetail,
+  ReportSummary,
+  SessionResponse,
+  UserResponse,
+} from '../../src/api/generated';
 import type { LocalMedia } from '../../src/types/media';
 import type { FakeServices } from '../fakes/services';
 
@@ -30,6 +36,66 @@ export function buildSession(
     accessToken: 'access-token',
     refreshToken: 'refresh-token',
     user: buildUser(),
+    ...fields,
+  };
+}
+
+export function buildReportSummary(
+  fields: Partial<ReportSummary> = {},
+): ReportSummary {
+  return {
+    id: randomUUID(),
+    reportNumber: 4821,
+    title: 'Deep pothole near the trotro station',
+    category: 'road',
+    status: 'open',
+    areaName: 'Dansoman, Accra',
+    lat: 5.545,
+    lng: -0.265,
+    confirmCount: 0,
+    createdAt: CREATED_AT,
+    mediaKind: 'photo',
+    thumbUrl: '/thumbnail.jpg',
+    durationS: null,
+    ...fields,
+  };
+}
+
+export function buildMedia(fields: Partial<MediaResponse> = {}): MediaResponse {
+  return {
+    id: randomUUID(),
+    kind: 'photo',
+    remoteUrl: '/photo.jpg',
+    thumbUrl: '/thumbnail.jpg',
+    durationS: null,
+    bytes: 120 * 1024,
+    order: 0,
+    ...fields,
+  };
+}
+
+export function buildReportDetail(
+  fields: Partial<ReportDetail> = {},
+): ReportDetail {
+  return {
+    ...buildReportSummary(),
+    description: 'It takes up the whole lane.',
+    authorName: 'Kofi A.',
+    anonymous: false,
+    media: [buildMedia()],
+    resolutionPhoto: null,
+    duplicateOfId: null,
+    duplicateOf: null,
+    followerCount: 0,
+    shareUrl: 'https://dawuro.example/r/4821',
+    updatedAt: CREATED_AT,
+    resolvedAt: null,
+    editableUntil: '2027-01-03T07:32:00Z',
+    locationSource: null,
+    accuracyM: null,
+    isAuthor: false,
+    isFollowing: false,
+    hasConfirmed: false,
     ...fields,
   };
 }

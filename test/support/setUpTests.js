@@ -1,5 +1,6 @@
 import { configure } from '@testing-library/react-native';
 import { queryClient } from '../../src/api/queryClient';
+import { setDevicePoint } from '../../src/hooks/device/useDevicePoint';
 import { resolveConfirmation } from '../../src/stores/dialogStore';
 import { hideToast } from '../../src/stores/toastStore';
 import { apiServer } from './apiServer';
@@ -13,6 +14,7 @@ beforeAll(() => {
 });
 beforeEach(() => {
   hideToast();
+  setDevicePoint(undefined);
   resolveConfirmation(false);
 });
 afterEach(() => {
