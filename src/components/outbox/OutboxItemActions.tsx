@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import { useOutboxItemActions } from '../../hooks/outbox/useOutboxItemActions';
+import { retryOutboxItem } from '../../services/outbox/outbox';
+import type { OutboxItem } from '../../services/outbox/types';
+import Button from '../ui/Button';
+
+type Props = { item: OutboxItem };
+
+export default function OutboxItemActions({ item }: Props) {
+  const { edit, discard } = useOutboxItemActions(item);
+  const hasFailed = item.state === 'failed';
+  // An update stays in the outbox while it is edited, so it must not be due.
+  const isEditable =
+    item.action.kind === 'report' ||
+    (item.action.kind === 'update' && hasFailed);
+
+  return (
+    <View style={styles.actions}>
+      {hasFailed && (
+        <Button
+          label="Retry"
+          icon="refresh"
+          size="compact"
+          onPress={() => retryOutboxItem(item)}
+          style={styles.button}
+        />
+      )}
+      {isEditable && (
+        <Button
+          label="Edit"
+          variant="secondary"
+          size="compact"
+          isBusy={edit.isPending}
+          onPress={edit.mutate}
+          style={styles.button}
+        />
+      )}
+      <Button
+        label="Discard"
+        variant="secondary"
+        size="compact"
+        isBusy={discard.isPending}
+        onPress={discard.mutate}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+import { getFailureMessage } from '../../api/errorMessages';
+import { spacing, type Tone } from '../../config/theme';
+import { useIsOffline } from '../../hooks/device/useIsOffline';
+import type { OutboxItem } from '../../services/outbox/types';
+import { formatDateTime } from '../../utils/formatDate';
+import Icon, { type IconName } from '../ui/Icon';
+import Text from '../ui/Text';
+
+type Props = { item: OutboxItem };
+
+const STATES: Record<
+  OutboxItem['state'],
+  { label: string; icon: IconName; tone: Tone }
+> = {
+  queued: {
+    label: 'Waiting to upload',
+    icon: 'clock-outline',
+    tone: 'warning',
+  },
+  uploading: { label: 'Uploading', icon: 'cloud-upload-outline', tone: 'info' },
+  failed: {
+    label: 'Could not upload',
+    icon: 'alert-circle-outline',
+    tone: 'danger',
+  },
+};
+
+function explainState(item: OutboxItem, isOffline: boolean): string {
+  const { state, lastError } = item;
+  const reason =
+    lastError && lastError !== 'network_error'
+      ? `${getFailureMessage(lastError)}\n`
+      : '';
+  if (state === 'failed') {
+    return `${reason}It is still saved on this phone.`;
+  }
+  if (isOffline) {
+    return 'Sends when you are back online.';
+  }
+  if (state === 'queued' && item.nextAttemptAt > 0) {
+    return `${reason}Next try: ${formatDateTime(
+      new Date(item.nextAttemptAt).toISOString(),
+    )}`;
+  }
+  return 'Keep Dawuro open.';
+}
+
+export default function OutboxItemStatus({ item }: Props) {
+  const isOffline = useIsOffline();
+  const { label, icon, tone } = STATES[item.state];
+
+  return (
+    <View aria-live="polite">
+      <View style={styles.state}>
+        <Icon name={icon} size={16} color={tone} />
+        <Text variant="label" color={tone} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+      <Text variant="caption" color="textMuted">
+        {explainState(item, isOffline)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  label: { flex: 1 },
+});

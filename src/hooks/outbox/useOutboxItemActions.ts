@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { getErrorMessage } from '../../api/errorMessages';
+import { hasErrorCode } from '../../api/errors';
+import { moveReportToDraft } from '../../services/drafts';
+import { hasContent } from '../../services/outbox/actions';
+import { discardOutboxItem, runIfUnposted } from '../../services/outbox/outbox';
+import type { OutboxItem } from '../../services/outbox/types';
+import { requestConfirmation } from '../../stores/dialogStore';
+import { getDraft, isDraftEmpty } from '../../stores/draftStore';
+import { showToast } from '../../stores/toastStore';
+
+async function confirmDraftReplacement(userId: string): Promise<boolean> {
+  const draft = getDraft(userId);
+  return (
+    !draft ||
+    isDraftEmpty(draft) ||
+    requestConfirmation({
+      title: 'Replace your draft?',
+      message:
+        'You have started another report. Editing this one deletes that draft.',
+      confirmLabel: 'Replace',
+      isDestructive: true,
+    })
+  );
+}
+
+async function confirmDiscard({ action }: OutboxItem): Promise<boolean> {
+  return (
+    !hasContent(action) ||
+    requestConfirmation({
+      title: `Discard this ${action.kind}?`,
+      message:
+        'Its text and files will be deleted from this phone, and it will not be posted.',
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    })
+  );
+}
+
+function showActionError(error: unknown): void {
+  const message = hasErrorCode(error, 'network_error')
+    ? 'This may already be posted. Connect so that Dawuro can check.'
+    : getErrorMessage(error);
+  showToast(message, 'error');
+}
+
+export function useOutboxItemActions(item: OutboxItem) {
+  const navigation = useNavigation();
+  const { action, localId, userId } = item;
+
+  async function editItem() {
+    if (action.kind !== 'report') {
+      await runIfUnposted(item, () =>
+        navigation.navigate('AddUpdate', {
+          reportId: action.reportId,
+          outboxItemId: localId,
+        }),
+      );
+    } else if (await confirmDraftReplacement(userId)) {
+      await runIfUnposted(item, async () => {
+        await moveReportToDraft(item, action);
+        navigation.navigate('NewReport');
+      });
+    }
+  }
+
+  async function discardItem() {
+    if (await confirmDiscard(item)) {
+      await discardOutboxItem(item);
+    }
+  }
+
+  return {
+    edit: useMutation({ mutationFn: editItem, onError: showActionError }),
+    discard: useMutation({ mutationFn: discardItem, onError: showActionError }),
+  };
+}
