@@ -33,14 +33,19 @@ export default function MapMarker({
       keyboard: false,
     }),
   );
+  const handlePress = useEffectEvent(() => onPress?.());
   const handleDragEnd = useEffectEvent(() =>
     onDragEnd?.({ ...layer.getLatLng() }),
   );
 
   useEffect(() => {
-    layer.addTo(map).on('dragend', () => handleDragEnd());
+    const listeners = {
+      click: () => handlePress(),
+      dragend: () => handleDragEnd(),
+    };
+    layer.addTo(map).on(listeners);
     return () => {
-      layer.remove().off('dragend');
+      layer.remove().off(listeners);
     };
   }, [layer, map]);
 
@@ -51,7 +56,7 @@ export default function MapMarker({
   const className = `map-marker map-marker-${anchor}`;
   return createPortal(
     onPress ? (
-      <button className={className} aria-label={label} onClick={onPress}>
+      <button className={className} aria-label={label}>
         {children}
       </button>
     ) : (

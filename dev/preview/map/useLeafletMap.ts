@@ -1,5 +1,11 @@
-import { Map as LeafletMap } from 'leaflet';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { latLngBounds, Map as LeafletMap } from 'leaflet';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { useColorScheme } from 'react-native';
 import type { MapViewport, MapViewProps } from '../../../src/services/mapTypes';
 import { BasemapLayer } from './BasemapLayer';
@@ -8,6 +14,7 @@ import { DARK_PALETTE, LIGHT_PALETTE } from './palette';
 
 const MIN_ZOOM = 5;
 const MAX_ZOOM = 20;
+const FIT_PADDING_PX = 48;
 
 function getViewport(map: LeafletMap): MapViewport {
   const bounds = map.getBounds();
@@ -26,6 +33,7 @@ function getViewport(map: LeafletMap): MapViewport {
 /** Mounts a map with its base layer. `map` is null until the first effect. */
 export function useLeafletMap(props: MapViewProps) {
   const containerRef = useRef<HTMLDivElement>(null);
+  const mapRef = useRef<LeafletMap>(null);
   const [map, setMap] = useState<LeafletMap | null>(null);
   const [{ initialCamera, isStatic }] = useState(props);
   const palette = useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
@@ -42,6 +50,7 @@ export function useLeafletMap(props: MapViewProps) {
       trackResize: false,
       keyboard: !isStatic,
     });
+    mapRef.current = leafletMap;
     leafletMap
       .on('moveend', () =>
         getProps().onViewportChange?.(getViewport(leafletMap)),
@@ -72,6 +81,17 @@ export function useLeafletMap(props: MapViewProps) {
       layer?.remove();
     };
   }, [map, palette]);
+
+  // A parent's mount effect can call the handle before `map` is set.
+  useImperativeHandle(props.ref, () => ({
+    moveCamera: ({ center, zoom }) =>
+      mapRef.current?.setView(center, zoom, { animate: false }),
+    fitBounds: ({ west, south, east, north }) =>
+      mapRef.current?.fitBounds(latLngBounds([south, west], [north, east]), {
+        padding: [FIT_PADDING_PX, FIT_PADDING_PX],
+        animate: false,
+      }),
+  }));
 
   return { containerRef, map };
 }
