@@ -56,6 +56,9 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_framework_error(request: Request, error: HTTPException) -> JSONResponse:
+        # FastAPI wraps the error of a multipart body that it cannot spool to disk.
+        if isinstance(error.__cause__, OSError):
+            return await handle_full_disk(request, error.__cause__)
         # The framework's only other error is a body that it cannot parse.
         code = CODE_BY_FRAMEWORK_STATUS.get(error.status_code, ErrorCode.VALIDATION_FAILED)
         response = build_error_response(ApiError(code, error.detail))

@@ -34,7 +34,25 @@ class BoundingBox(NamedTuple):
     def contains_point(self, lat: float, lng: float) -> bool:
         return self.south <= lat <= self.north and self.west <= lng <= self.east
 
+    def clamp_to(self, limits: "BoundingBox") -> "BoundingBox":
+        return BoundingBox(
+            west=min(max(self.west, limits.west), limits.east),
+            south=min(max(self.south, limits.south), limits.north),
+            east=min(max(self.east, limits.west), limits.east),
+            north=min(max(self.north, limits.south), limits.north),
+        )
 
+    def round_outward(self, decimals: int) -> "BoundingBox":
+        scale = 10**decimals
+        return BoundingBox(
+            west=math.floor(self.west * scale) / scale,
+            south=math.floor(self.south * scale) / scale,
+            east=math.ceil(self.east * scale) / scale,
+            north=math.ceil(self.north * scale) / scale,
+        )
+
+
+WORLD_BOUNDS = BoundingBox(west=-180, south=-90, east=180, north=90)
 GHANA_BOUNDS = BoundingBox(west=-3.3, south=4.5, east=1.3, north=11.2)
 
 

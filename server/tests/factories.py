@@ -43,7 +43,7 @@ def create_auth_headers(user):
 
 def create_media(uploader, target_report_id, **overrides):
     """Create an unattached media row, without files."""
-    defaults = {"kind": MediaKind.PHOTO, "byte_count": 1000, "width": 40, "height": 20}
+    defaults = {"kind": MediaKind.PHOTO, "byte_count": 1000}
     return insert_row(
         Media(uploader_id=uploader.id, target_report_id=target_report_id, **defaults | overrides)
     )

@@ -41,6 +41,7 @@ class ReportUpdate(Base):
     )
     kind: Mapped[UpdateKind] = mapped_column(build_enum_type(UpdateKind))
     text: Mapped[str | None]
+    previous_status: Mapped[ReportStatus | None] = mapped_column(build_enum_type(ReportStatus))
     new_status: Mapped[ReportStatus | None] = mapped_column(build_enum_type(ReportStatus))
     hidden: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreatedAt]

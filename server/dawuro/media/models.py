@@ -46,7 +46,5 @@ class Media(Base):
     kind: Mapped[MediaKind] = mapped_column(build_enum_type(MediaKind))
     order: Mapped[int] = mapped_column(default=0)
     byte_count: Mapped[int]
-    width: Mapped[int | None]
-    height: Mapped[int | None]
     duration_s: Mapped[float | None]
     created_at: Mapped[CreatedAt]

@@ -1,3 +1,23 @@
-from fastapi import APIRouter
+from typing import Annotated
 
-router = APIRouter(tags=["places"])
+from fastapi import APIRouter, Query
+
+from dawuro.database import DatabaseSession
+from dawuro.geometry import Point
+from dawuro.places import service
+from dawuro.places.schemas import AreaResponse, PlaceSearchQuery, PlaceSearchResponse
+
+router = APIRouter(prefix="/places", tags=["places"])
+
+
+@router.get("/search")
+def search_places(
+    session: DatabaseSession, query: Annotated[PlaceSearchQuery, Query()]
+) -> PlaceSearchResponse:
+    """Find places by name. Typed coordinates give that one point, even outside Ghana."""
+    return PlaceSearchResponse(items=service.search_places(session, query.q))
+
+
+@router.get("/reverse")
+def reverse_geocode(session: DatabaseSession, point: Annotated[Point, Query()]) -> AreaResponse:
+    return service.find_area(session, point.lat, point.lng)

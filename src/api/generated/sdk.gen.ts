@@ -2,7 +2,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { CheckHealthData, CheckHealthErrors, CheckHealthResponses, GetMediaFileData, GetMediaFileErrors, GetMediaFileResponses, GetMediaThumbnailData, GetMediaThumbnailErrors, GetMediaThumbnailResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetServerConfigData, GetServerConfigErrors, GetServerConfigResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, RequestEmailVerificationData, RequestEmailVerificationErrors, RequestEmailVerificationResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, RequestPhoneVerificationData, RequestPhoneVerificationErrors, RequestPhoneVerificationResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, SignInData, SignInErrors, SignInResponses, SignInWithPhoneData, SignInWithPhoneErrors, SignInWithPhoneResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyEmailData, VerifyEmailErrors, VerifyEmailResponses, VerifyPhoneData, VerifyPhoneErrors, VerifyPhoneResponses } from './types.gen';
+import type { CheckHealthData, CheckHealthErrors, CheckHealthResponses, CreateReportData, CreateReportErrors, CreateReportResponses, GetMediaFileData, GetMediaFileErrors, GetMediaFileResponses, GetMediaThumbnailData, GetMediaThumbnailErrors, GetMediaThumbnailResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReportData, GetReportErrors, GetReportMapData, GetReportMapErrors, GetReportMapResponses, GetReportResponses, GetServerConfigData, GetServerConfigErrors, GetServerConfigResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListMyReportsData, ListMyReportsErrors, ListMyReportsResponses, ListReportsData, ListReportsErrors, ListReportsResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, RequestEmailVerificationData, RequestEmailVerificationErrors, RequestEmailVerificationResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, RequestPhoneVerificationData, RequestPhoneVerificationErrors, RequestPhoneVerificationResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, ReverseGeocodeData, ReverseGeocodeErrors, ReverseGeocodeResponses, SearchPlacesData, SearchPlacesErrors, SearchPlacesResponses, SignInData, SignInErrors, SignInResponses, SignInWithPhoneData, SignInWithPhoneErrors, SignInWithPhoneResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyEmailData, VerifyEmailErrors, VerifyEmailResponses, VerifyPhoneData, VerifyPhoneErrors, VerifyPhoneResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -249,3 +249,95 @@ export const getMediaFile = <ThrowOnError extends boolean = true>(options: Optio
  * Get Media Thumbnail
  */
 export const getMediaThumbnail = <ThrowOnError extends boolean = true>(options: Options<GetMediaThumbnailData, ThrowOnError>) => (options.client ?? client).get<GetMediaThumbnailResponses, GetMediaThumbnailErrors, ThrowOnError>({ url: '/media/{id}/thumb.jpg', ...options });
+
+/**
+ * List Reports
+ */
+export const listReports = <ThrowOnError extends boolean = true>(options?: Options<ListReportsData, ThrowOnError>) => (options?.client ?? client).get<ListReportsResponses, ListReportsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports',
+    ...options
+});
+
+/**
+ * Create Report
+ *
+ * Publish a report with its uploaded media. A repeat returns the existing report.
+ */
+export const createReport = <ThrowOnError extends boolean = true>(options: Options<CreateReportData, ThrowOnError>) => (options.client ?? client).post<CreateReportResponses, CreateReportErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Report Map
+ *
+ * Return pins and clusters that together count every matching report in `bbox`.
+ */
+export const getReportMap = <ThrowOnError extends boolean = true>(options: Options<GetReportMapData, ThrowOnError>) => (options.client ?? client).get<GetReportMapResponses, GetReportMapErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/map',
+    ...options
+});
+
+/**
+ * List Duplicate Candidates
+ *
+ * Return the nearest unresolved reports of the category within 100 m and 14 days.
+ */
+export const listDuplicateCandidates = <ThrowOnError extends boolean = true>(options: Options<ListDuplicateCandidatesData, ThrowOnError>) => (options.client ?? client).get<ListDuplicateCandidatesResponses, ListDuplicateCandidatesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/duplicate-candidates',
+    ...options
+});
+
+/**
+ * Get Report
+ */
+export const getReport = <ThrowOnError extends boolean = true>(options: Options<GetReportData, ThrowOnError>) => (options.client ?? client).get<GetReportResponses, GetReportErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/{id}',
+    ...options
+});
+
+/**
+ * List My Reports
+ *
+ * List the caller's reports, hidden and duplicate ones included.
+ */
+export const listMyReports = <ThrowOnError extends boolean = true>(options?: Options<ListMyReportsData, ThrowOnError>) => (options?.client ?? client).get<ListMyReportsResponses, ListMyReportsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/reports',
+    ...options
+});
+
+/**
+ * Search Places
+ *
+ * Find places by name. Typed coordinates give that one point, even outside Ghana.
+ */
+export const searchPlaces = <ThrowOnError extends boolean = true>(options: Options<SearchPlacesData, ThrowOnError>) => (options.client ?? client).get<SearchPlacesResponses, SearchPlacesErrors, ThrowOnError>({
+    responseType: 'json',
+    url: '/places/search',
+    ...options
+});
+
+/**
+ * Reverse Geocode
+ */
+export const reverseGeocode = <ThrowOnError extends boolean = true>(options: Options<ReverseGeocodeData, ThrowOnError>) => (options.client ?? client).get<ReverseGeocodeResponses, ReverseGeocodeErrors, ThrowOnError>({
+    responseType: 'json',
+    url: '/places/reverse',
+    ...options
+});

@@ -5,6 +5,20 @@ export type ClientOptions = {
 };
 
 /**
+ * AreaResponse
+ */
+export type AreaResponse = {
+    /**
+     * Areaname
+     */
+    areaName: string;
+    /**
+     * Region
+     */
+    region: string;
+};
+
+/**
  * ChannelAvailability
  */
 export type ChannelAvailability = {
@@ -26,6 +40,56 @@ export type ChannelAvailability = {
  * ContactKind
  */
 export type ContactKind = 'email' | 'phone';
+
+/**
+ * CreateReportRequest
+ */
+export type CreateReportRequest = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Mediaids
+     */
+    mediaIds: Array<string>;
+    category: ReportCategory;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Description
+     */
+    description?: string;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Accuracym
+     */
+    accuracyM?: number | null;
+    locationSource: LocationSource;
+    /**
+     * Anonymous
+     */
+    anonymous?: boolean;
+};
+
+/**
+ * DuplicateCandidatesResponse
+ */
+export type DuplicateCandidatesResponse = {
+    /**
+     * Items
+     */
+    items: Array<ReportSummary>;
+};
 
 /**
  * EmailRequest
@@ -62,6 +126,11 @@ export type ErrorResponse = {
      */
     retryAfterS?: number | null;
 };
+
+/**
+ * LocationSource
+ */
+export type LocationSource = 'gps' | 'manual';
 
 /**
  * MediaKind
@@ -152,6 +221,38 @@ export type PhoneSessionResponse = {
 };
 
 /**
+ * PlaceResult
+ */
+export type PlaceResult = {
+    /**
+     * Areaname
+     */
+    areaName: string;
+    /**
+     * Region
+     */
+    region: string;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+};
+
+/**
+ * PlaceSearchResponse
+ */
+export type PlaceSearchResponse = {
+    /**
+     * Items
+     */
+    items: Array<PlaceResult>;
+};
+
+/**
  * Point
  */
 export type Point = {
@@ -173,6 +274,287 @@ export type RefreshTokenRequest = {
      * Refreshtoken
      */
     refreshToken: string;
+};
+
+/**
+ * ReportCategory
+ */
+export type ReportCategory = 'road' | 'sanitation' | 'streetlight' | 'flooding' | 'waste_dumping' | 'water' | 'drainage' | 'other';
+
+/**
+ * ReportCluster
+ */
+export type ReportCluster = {
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Reportcount
+     */
+    reportCount: number;
+    /**
+     * Bbox
+     *
+     * West, south, east, north. `GET /reports?bbox=` lists the cluster's reports.
+     */
+    bbox: [
+        number,
+        number,
+        number,
+        number
+    ];
+};
+
+/**
+ * ReportDetail
+ */
+export type ReportDetail = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Reportnumber
+     */
+    reportNumber: number;
+    /**
+     * Title
+     */
+    title: string;
+    category: ReportCategory;
+    status: ReportStatus;
+    /**
+     * Areaname
+     */
+    areaName: string;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Confirmcount
+     */
+    confirmCount: number;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    mediaKind: MediaKind;
+    /**
+     * Thumburl
+     */
+    thumbUrl: string | null;
+    /**
+     * Durations
+     */
+    durationS: number | null;
+    /**
+     * Description
+     */
+    description: string;
+    /**
+     * Authorname
+     */
+    authorName: string;
+    /**
+     * Anonymous
+     */
+    anonymous: boolean;
+    /**
+     * Media
+     */
+    media: Array<MediaResponse>;
+    resolutionPhoto: MediaResponse | null;
+    /**
+     * Duplicateofid
+     */
+    duplicateOfId: string | null;
+    /**
+     * Null if the caller cannot open it.
+     */
+    duplicateOf: ReportReference | null;
+    /**
+     * Followercount
+     */
+    followerCount: number;
+    /**
+     * Shareurl
+     */
+    shareUrl: string;
+    /**
+     * Updatedat
+     */
+    updatedAt: string;
+    /**
+     * Resolvedat
+     */
+    resolvedAt: string | null;
+    /**
+     * Editableuntil
+     */
+    editableUntil: string;
+    /**
+     * Null except for the author.
+     */
+    locationSource: LocationSource | null;
+    /**
+     * Accuracym
+     *
+     * Null except for the author.
+     */
+    accuracyM: number | null;
+    /**
+     * Isauthor
+     */
+    isAuthor: boolean;
+    /**
+     * Isfollowing
+     */
+    isFollowing: boolean;
+    /**
+     * Hasconfirmed
+     */
+    hasConfirmed: boolean;
+};
+
+/**
+ * ReportMapResponse
+ */
+export type ReportMapResponse = {
+    /**
+     * Pins
+     */
+    pins: Array<ReportPin>;
+    /**
+     * Clusters
+     */
+    clusters: Array<ReportCluster>;
+};
+
+/**
+ * ReportPage
+ */
+export type ReportPage = {
+    /**
+     * Items
+     */
+    items: Array<ReportSummary>;
+    /**
+     * Nextpage
+     */
+    nextPage: number | null;
+    /**
+     * Createdbefore
+     */
+    createdBefore: string;
+};
+
+/**
+ * ReportPin
+ */
+export type ReportPin = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    category: ReportCategory;
+    status: ReportStatus;
+};
+
+/**
+ * ReportReference
+ */
+export type ReportReference = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Reportnumber
+     */
+    reportNumber: number;
+    /**
+     * Title
+     */
+    title: string;
+};
+
+/**
+ * ReportSort
+ */
+export type ReportSort = 'newest' | 'nearest' | 'most_confirmed';
+
+/**
+ * ReportStatus
+ */
+export type ReportStatus = 'open' | 'acknowledged_by_community' | 'resolved' | 'hidden' | 'duplicate';
+
+/**
+ * ReportSummary
+ *
+ * What a report's card shows.
+ */
+export type ReportSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Reportnumber
+     */
+    reportNumber: number;
+    /**
+     * Title
+     */
+    title: string;
+    category: ReportCategory;
+    status: ReportStatus;
+    /**
+     * Areaname
+     */
+    areaName: string;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Confirmcount
+     */
+    confirmCount: number;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    mediaKind: MediaKind;
+    /**
+     * Thumburl
+     */
+    thumbUrl: string | null;
+    /**
+     * Durations
+     */
+    durationS: number | null;
 };
 
 /**
@@ -927,3 +1309,346 @@ export type GetMediaThumbnailResponses = {
      */
     200: unknown;
 };
+
+export type ListReportsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Page
+         */
+        page?: number;
+        /**
+         * Createdbefore
+         *
+         * The first page's `createdBefore`, so that new rows do not shift later pages.
+         */
+        createdBefore?: string;
+        /**
+         * Category
+         */
+        category?: Array<ReportCategory>;
+        /**
+         * Status
+         *
+         * By default, all but duplicate.
+         */
+        status?: Array<ReportStatus>;
+        /**
+         * Days
+         */
+        days?: number | null;
+        /**
+         * Bbox
+         */
+        bbox?: string | null;
+        /**
+         * Q
+         *
+         * Words, a report number, a report id or a shared link.
+         */
+        q?: string;
+        sort?: ReportSort;
+        /**
+         * Lat
+         */
+        lat?: number | null;
+        /**
+         * Lng
+         */
+        lng?: number | null;
+    };
+    url: '/reports';
+};
+
+export type ListReportsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type ListReportsError = ListReportsErrors[keyof ListReportsErrors];
+
+export type ListReportsResponses = {
+    /**
+     * Successful Response
+     */
+    200: ReportPage;
+};
+
+export type ListReportsResponse = ListReportsResponses[keyof ListReportsResponses];
+
+export type CreateReportData = {
+    body: CreateReportRequest;
+    path?: never;
+    query?: never;
+    url: '/reports';
+};
+
+export type CreateReportErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type CreateReportError = CreateReportErrors[keyof CreateReportErrors];
+
+export type CreateReportResponses = {
+    /**
+     * Successful Response
+     */
+    201: ReportDetail;
+};
+
+export type CreateReportResponse = CreateReportResponses[keyof CreateReportResponses];
+
+export type GetReportMapData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Category
+         */
+        category?: Array<ReportCategory>;
+        /**
+         * Status
+         *
+         * By default, all but duplicate.
+         */
+        status?: Array<ReportStatus>;
+        /**
+         * Days
+         */
+        days?: number | null;
+        /**
+         * Bbox
+         *
+         * west,south,east,north
+         */
+        bbox: string;
+        /**
+         * Zoom
+         */
+        zoom: number;
+    };
+    url: '/reports/map';
+};
+
+export type GetReportMapErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type GetReportMapError = GetReportMapErrors[keyof GetReportMapErrors];
+
+export type GetReportMapResponses = {
+    /**
+     * Successful Response
+     */
+    200: ReportMapResponse;
+};
+
+export type GetReportMapResponse = GetReportMapResponses[keyof GetReportMapResponses];
+
+export type ListDuplicateCandidatesData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Lat
+         */
+        lat: number;
+        /**
+         * Lng
+         */
+        lng: number;
+        category: ReportCategory;
+    };
+    url: '/reports/duplicate-candidates';
+};
+
+export type ListDuplicateCandidatesErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type ListDuplicateCandidatesError = ListDuplicateCandidatesErrors[keyof ListDuplicateCandidatesErrors];
+
+export type ListDuplicateCandidatesResponses = {
+    /**
+     * Successful Response
+     */
+    200: DuplicateCandidatesResponse;
+};
+
+export type ListDuplicateCandidatesResponse = ListDuplicateCandidatesResponses[keyof ListDuplicateCandidatesResponses];
+
+export type GetReportData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/reports/{id}';
+};
+
+export type GetReportErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type GetReportError = GetReportErrors[keyof GetReportErrors];
+
+export type GetReportResponses = {
+    /**
+     * Successful Response
+     */
+    200: ReportDetail;
+};
+
+export type GetReportResponse = GetReportResponses[keyof GetReportResponses];
+
+export type ListMyReportsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Page
+         */
+        page?: number;
+        /**
+         * Createdbefore
+         *
+         * The first page's `createdBefore`, so that new rows do not shift later pages.
+         */
+        createdBefore?: string;
+    };
+    url: '/me/reports';
+};
+
+export type ListMyReportsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type ListMyReportsError = ListMyReportsErrors[keyof ListMyReportsErrors];
+
+export type ListMyReportsResponses = {
+    /**
+     * Successful Response
+     */
+    200: ReportPage;
+};
+
+export type ListMyReportsResponse = ListMyReportsResponses[keyof ListMyReportsResponses];
+
+export type SearchPlacesData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Q
+         *
+         * A name or coordinates.
+         */
+        q: string;
+    };
+    url: '/places/search';
+};
+
+export type SearchPlacesErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type SearchPlacesError = SearchPlacesErrors[keyof SearchPlacesErrors];
+
+export type SearchPlacesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PlaceSearchResponse;
+};
+
+export type SearchPlacesResponse = SearchPlacesResponses[keyof SearchPlacesResponses];
+
+export type ReverseGeocodeData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Lat
+         */
+        lat: number;
+        /**
+         * Lng
+         */
+        lng: number;
+    };
+    url: '/places/reverse';
+};
+
+export type ReverseGeocodeErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type ReverseGeocodeError = ReverseGeocodeErrors[keyof ReverseGeocodeErrors];
+
+export type ReverseGeocodeResponses = {
+    /**
+     * Successful Response
+     */
+    200: AreaResponse;
+};
+
+export type ReverseGeocodeResponse = ReverseGeocodeResponses[keyof ReverseGeocodeResponses];
