@@ -1,9 +1,10 @@
+import type { ReportCategory } from '../api/generated';
 import type { IconName } from '../components/ui/Icon';
-import type { MapPin } from '../services/mapTypes';
 
-type Category = MapPin['category'];
-
-export const CATEGORIES: Record<Category, { label: string; icon: IconName }> = {
+export const CATEGORIES: Record<
+  ReportCategory,
+  { label: string; icon: IconName }
+> = {
   road: { label: 'Road', icon: 'road-variant' },
   flooding: { label: 'Flooding', icon: 'home-flood' },
   drainage: { label: 'Drainage', icon: 'waves' },
@@ -15,4 +16,4 @@ export const CATEGORIES: Record<Category, { label: string; icon: IconName }> = {
 };
 
 /** Every category, in display order. */
-export const CATEGORY_VALUES = Object.keys(CATEGORIES) as Category[];
+export const CATEGORY_VALUES = Object.keys(CATEGORIES) as ReportCategory[];

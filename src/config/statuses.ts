@@ -1,5 +1,5 @@
+import type { ReportStatus } from '../api/generated';
 import type { IconName } from '../components/ui/Icon';
-import type { MapPin } from '../services/mapTypes';
 import type { Tone } from './theme';
 
 type StatusMetadata = {
@@ -10,7 +10,7 @@ type StatusMetadata = {
   tone: Tone;
 };
 
-export const STATUSES: Record<MapPin['status'], StatusMetadata> = {
+export const STATUSES: Record<ReportStatus, StatusMetadata> = {
   open: {
     label: 'Open',
     shortLabel: 'Open',

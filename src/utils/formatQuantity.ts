@@ -55,3 +55,15 @@ export function formatDuration(durationS: number): string {
   const seconds = Math.floor(durationS % 60);
   return `${minutes}:${String(seconds).padStart(2, '0')}`;
 }
+
+/** "25 min", "5 hours" or "9 days", rounded to the nearest. */
+export function formatTimeSpan(spanS: number): string {
+  const minutes = Math.max(Math.round(spanS / 60), 1);
+  if (minutes < 60) {
+    return `${minutes} min`;
+  }
+  const hours = Math.round(minutes / 60);
+  return hours < 24
+    ? formatCount(hours, 'hour')
+    : formatCount(Math.round(minutes / 60 / 24), 'day');
+}

@@ -6,7 +6,7 @@ import Touchable from './Touchable';
 
 type Props = {
   children: ReactNode;
-  variant?: 'outlined' | 'muted' | 'highlighted' | 'floating';
+  variant?: 'outlined' | 'plain' | 'muted' | 'highlighted' | 'floating';
   onPress?(): void;
   /** Names a pressable card. */
   'aria-label'?: string;
@@ -46,6 +46,7 @@ const useStyles = createThemedStyles(colors =>
       backgroundColor: colors.surface,
     },
     outlined: {},
+    plain: { padding: 0, borderWidth: 0 },
     muted: { backgroundColor: colors.background },
     highlighted: { borderColor: colors.primary },
     floating: { boxShadow: shadows.floating },

@@ -1,0 +1,28 @@
+import { memo } from 'react';
+import type { ReportSummary } from '../../api/generated';
+import type { Coordinates } from '../../types/geo';
+import { describeReport } from '../../utils/describeReport';
+import Card from '../ui/Card';
+import ReportCardContent from './ReportCardContent';
+
+type Props = {
+  report: ReportSummary;
+  onPress(reportId: string): void;
+  /** The point that the distance is measured from. */
+  origin?: Coordinates | null;
+  variant?: 'outlined' | 'plain';
+};
+
+function ReportCard({ report, onPress, origin, variant }: Props) {
+  return (
+    <Card
+      variant={variant}
+      aria-label={describeReport(report, origin)}
+      onPress={() => onPress(report.id)}
+    >
+      <ReportCardContent report={report} origin={origin} />
+    </Card>
+  );
+}
+
+export default memo(ReportCard);

@@ -1,0 +1,32 @@
+import type { ReportSummary } from '../api/generated';
+import { CATEGORIES } from '../config/categories';
+import { STATUSES } from '../config/statuses';
+import type { Coordinates } from '../types/geo';
+import { formatRelativeTime } from './formatDate';
+import { formatCount, formatDistance } from './formatQuantity';
+import { measureDistanceM } from './geo';
+
+/** "Kaneshie, Accra", followed by the distance from `origin` if there is one. */
+export function describeReportLocation(
+  report: ReportSummary,
+  origin?: Coordinates | null,
+): string {
+  return origin
+    ? `${report.areaName} · ${formatDistance(measureDistanceM(origin, report))}`
+    : report.areaName;
+}
+
+/** What a screen reader says for a report's card. */
+export function describeReport(
+  report: ReportSummary,
+  origin?: Coordinates | null,
+): string {
+  return [
+    report.title,
+    CATEGORIES[report.category].label,
+    STATUSES[report.status].label,
+    describeReportLocation(report, origin),
+    formatRelativeTime(report.createdAt),
+    formatCount(report.confirmCount, 'confirmation'),
+  ].join('. ');
+}
