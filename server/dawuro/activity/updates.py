@@ -1,0 +1,81 @@
+"""Comments and progress updates."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import delete
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from dawuro.activity.models import ReportUpdate, UpdateKind
+from dawuro.activity.schemas import CreateUpdateRequest
+from dawuro.activity.status import require_not_hidden
+from dawuro.errors import ApiError, ErrorCode
+from dawuro.limits.service import RateLimit, consume_limit, lock_user
+from dawuro.media.attachment import attach_update_photo
+from dawuro.media.tasks import enqueue_file_removal
+from dawuro.notifications.events import record_report_event
+from dawuro.realtime.publishing import publish_report_changed
+from dawuro.reports.visibility import get_visible_report, get_visible_update
+from dawuro.users.models import User
+
+UPDATE_LIMIT = RateLimit(
+    action="update",
+    max_count=50,
+    window=timedelta(hours=24),
+    error_code=ErrorCode.UPDATE_LIMIT_REACHED,
+)
+
+
+def create_update(
+    session: Session, report_id: UUID, author: User, request: CreateUpdateRequest
+) -> ReportUpdate:
+    lock_user(session, author)
+    report = get_visible_report(session, report_id, author, for_update=True)
+    update = session.scalar(
+        insert(ReportUpdate)
+        .values(
+            id=request.id,
+            report_id=report.id,
+            author_id=author.id,
+            kind=request.kind,
+            text=request.text,
+        )
+        .on_conflict_do_nothing()
+        .returning(ReportUpdate)
+    )
+    if update is None:
+        return get_repeated_update(session, request.id, report.id, author)
+
+    require_not_hidden(report)
+    consume_limit(session, author, UPDATE_LIMIT)
+    if request.media_id is not None:
+        attach_update_photo(session, update, request.media_id, author)
+    record_report_event(session, report, author, update)
+    publish_report_changed(session, report.id)
+    return update
+
+
+def get_repeated_update(
+    session: Session, update_id: UUID, report_id: UUID, author: User
+) -> ReportUpdate:
+    update = session.get(ReportUpdate, update_id)
+    if update is None or update.author_id != author.id or update.report_id != report_id:
+        raise ApiError(ErrorCode.ID_CONFLICT, f"update id {update_id} is already in use")
+    return update
+
+
+def get_own_update(session: Session, update_id: UUID, user: User) -> ReportUpdate:
+    update = get_visible_update(session, update_id, user)
+    if update.author_id != user.id:
+        raise ApiError(ErrorCode.FORBIDDEN, f"user is not the author of update {update_id}")
+    return update
+
+
+def delete_update(session: Session, update_id: UUID, user: User) -> None:
+    update = get_own_update(session, update_id, user)
+    if update.kind is UpdateKind.STATUS_CHANGE:
+        raise ApiError(ErrorCode.FORBIDDEN, "an update of kind status_change cannot be deleted")
+    session.execute(delete(ReportUpdate).where(ReportUpdate.id == update.id))
+    enqueue_file_removal(session)
+    publish_report_changed(session, update.report_id)
