@@ -2,7 +2,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { CheckHealthData, CheckHealthErrors, CheckHealthResponses, CreateReportData, CreateReportErrors, CreateReportResponses, GetMediaFileData, GetMediaFileErrors, GetMediaFileResponses, GetMediaThumbnailData, GetMediaThumbnailErrors, GetMediaThumbnailResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReportData, GetReportErrors, GetReportMapData, GetReportMapErrors, GetReportMapResponses, GetReportResponses, GetServerConfigData, GetServerConfigErrors, GetServerConfigResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListMyReportsData, ListMyReportsErrors, ListMyReportsResponses, ListReportsData, ListReportsErrors, ListReportsResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, RequestEmailVerificationData, RequestEmailVerificationErrors, RequestEmailVerificationResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, RequestPhoneVerificationData, RequestPhoneVerificationErrors, RequestPhoneVerificationResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, ReverseGeocodeData, ReverseGeocodeErrors, ReverseGeocodeResponses, SearchPlacesData, SearchPlacesErrors, SearchPlacesResponses, SignInData, SignInErrors, SignInResponses, SignInWithPhoneData, SignInWithPhoneErrors, SignInWithPhoneResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyEmailData, VerifyEmailErrors, VerifyEmailResponses, VerifyPhoneData, VerifyPhoneErrors, VerifyPhoneResponses } from './types.gen';
+import type { CheckHealthData, CheckHealthErrors, CheckHealthResponses, ConfirmReportData, ConfirmReportErrors, ConfirmReportResponses, CreateReportData, CreateReportErrors, CreateReportResponses, CreateUpdateData, CreateUpdateErrors, CreateUpdateResponses, DeleteReportData, DeleteReportErrors, DeleteReportResponses, DeleteUpdateData, DeleteUpdateErrors, DeleteUpdateResponses, EditReportData, EditReportErrors, EditReportResponses, FollowReportData, FollowReportErrors, FollowReportResponses, GetMediaFileData, GetMediaFileErrors, GetMediaFileResponses, GetMediaThumbnailData, GetMediaThumbnailErrors, GetMediaThumbnailResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReportData, GetReportErrors, GetReportMapData, GetReportMapErrors, GetReportMapResponses, GetReportResponses, GetServerConfigData, GetServerConfigErrors, GetServerConfigResponses, GetUpdateData, GetUpdateErrors, GetUpdateResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListFollowedReportsData, ListFollowedReportsErrors, ListFollowedReportsResponses, ListMyReportsData, ListMyReportsErrors, ListMyReportsResponses, ListReportsData, ListReportsErrors, ListReportsResponses, ListUpdatesData, ListUpdatesErrors, ListUpdatesResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, ReopenReportData, ReopenReportErrors, ReopenReportResponses, RequestEmailVerificationData, RequestEmailVerificationErrors, RequestEmailVerificationResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, RequestPhoneVerificationData, RequestPhoneVerificationErrors, RequestPhoneVerificationResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, ResolveReportData, ResolveReportErrors, ResolveReportResponses, ReverseGeocodeData, ReverseGeocodeErrors, ReverseGeocodeResponses, SearchPlacesData, SearchPlacesErrors, SearchPlacesResponses, SignInData, SignInErrors, SignInResponses, SignInWithPhoneData, SignInWithPhoneErrors, SignInWithPhoneResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, UnfollowReportData, UnfollowReportErrors, UnfollowReportResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyEmailData, VerifyEmailErrors, VerifyEmailResponses, VerifyPhoneData, VerifyPhoneErrors, VerifyPhoneResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -301,6 +301,17 @@ export const listDuplicateCandidates = <ThrowOnError extends boolean = true>(opt
 });
 
 /**
+ * Delete Report
+ *
+ * Delete one's own report with its media, updates, follows and confirmations.
+ */
+export const deleteReport = <ThrowOnError extends boolean = true>(options: Options<DeleteReportData, ThrowOnError>) => (options.client ?? client).delete<DeleteReportResponses, DeleteReportErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/{id}',
+    ...options
+});
+
+/**
  * Get Report
  */
 export const getReport = <ThrowOnError extends boolean = true>(options: Options<GetReportData, ThrowOnError>) => (options.client ?? client).get<GetReportResponses, GetReportErrors, ThrowOnError>({
@@ -308,6 +319,22 @@ export const getReport = <ThrowOnError extends boolean = true>(options: Options<
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/reports/{id}',
     ...options
+});
+
+/**
+ * Edit Report
+ *
+ * Edit one's own report within 24 h. `{anonymous: true}` alone is accepted at any time.
+ */
+export const editReport = <ThrowOnError extends boolean = true>(options: Options<EditReportData, ThrowOnError>) => (options.client ?? client).patch<EditReportResponses, EditReportErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/{id}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
 });
 
 /**
@@ -319,6 +346,133 @@ export const listMyReports = <ThrowOnError extends boolean = true>(options?: Opt
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/me/reports',
+    ...options
+});
+
+/**
+ * Resolve Report
+ *
+ * Mark an open or acknowledged report resolved, as its author or a moderator.
+ */
+export const resolveReport = <ThrowOnError extends boolean = true>(options: Options<ResolveReportData, ThrowOnError>) => (options.client ?? client).post<ResolveReportResponses, ResolveReportErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/{id}/resolve',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Reopen Report
+ *
+ * Reopen one's own resolved report. It keeps its confirmations.
+ */
+export const reopenReport = <ThrowOnError extends boolean = true>(options: Options<ReopenReportData, ThrowOnError>) => (options.client ?? client).post<ReopenReportResponses, ReopenReportErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/{id}/reopen',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Confirm Report
+ *
+ * Confirm another user's unresolved report, once. The fifth confirmation acknowledges it.
+ */
+export const confirmReport = <ThrowOnError extends boolean = true>(options: Options<ConfirmReportData, ThrowOnError>) => (options.client ?? client).post<ConfirmReportResponses, ConfirmReportErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/{id}/confirm',
+    ...options
+});
+
+/**
+ * Unfollow Report
+ */
+export const unfollowReport = <ThrowOnError extends boolean = true>(options: Options<UnfollowReportData, ThrowOnError>) => (options.client ?? client).delete<UnfollowReportResponses, UnfollowReportErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/{id}/follow',
+    ...options
+});
+
+/**
+ * Follow Report
+ */
+export const followReport = <ThrowOnError extends boolean = true>(options: Options<FollowReportData, ThrowOnError>) => (options.client ?? client).post<FollowReportResponses, FollowReportErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/{id}/follow',
+    ...options
+});
+
+/**
+ * List Followed Reports
+ *
+ * List the reports that the caller follows, most recently followed first.
+ */
+export const listFollowedReports = <ThrowOnError extends boolean = true>(options?: Options<ListFollowedReportsData, ThrowOnError>) => (options?.client ?? client).get<ListFollowedReportsResponses, ListFollowedReportsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/following',
+    ...options
+});
+
+/**
+ * List Updates
+ *
+ * List the report's comments, progress updates and status changes, oldest first.
+ */
+export const listUpdates = <ThrowOnError extends boolean = true>(options: Options<ListUpdatesData, ThrowOnError>) => (options.client ?? client).get<ListUpdatesResponses, ListUpdatesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/{id}/updates',
+    ...options
+});
+
+/**
+ * Create Update
+ *
+ * Post a comment or a progress update. A repeat returns the existing update.
+ */
+export const createUpdate = <ThrowOnError extends boolean = true>(options: Options<CreateUpdateData, ThrowOnError>) => (options.client ?? client).post<CreateUpdateResponses, CreateUpdateErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/{id}/updates',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Delete Update
+ *
+ * Delete one's own comment or progress update, with its photo.
+ */
+export const deleteUpdate = <ThrowOnError extends boolean = true>(options: Options<DeleteUpdateData, ThrowOnError>) => (options.client ?? client).delete<DeleteUpdateResponses, DeleteUpdateErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/updates/{id}',
+    ...options
+});
+
+/**
+ * Get Update
+ *
+ * Return one's own update, so that a client that lost a response can tell that it posted.
+ */
+export const getUpdate = <ThrowOnError extends boolean = true>(options: Options<GetUpdateData, ThrowOnError>) => (options.client ?? client).get<GetUpdateResponses, GetUpdateErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/updates/{id}',
     ...options
 });
 

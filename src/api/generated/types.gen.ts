@@ -82,6 +82,28 @@ export type CreateReportRequest = {
 };
 
 /**
+ * CreateUpdateRequest
+ */
+export type CreateUpdateRequest = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Kind
+     */
+    kind: 'comment' | 'progress';
+    /**
+     * Text
+     */
+    text: string;
+    /**
+     * Mediaid
+     */
+    mediaId?: string | null;
+};
+
+/**
  * DuplicateCandidatesResponse
  */
 export type DuplicateCandidatesResponse = {
@@ -89,6 +111,45 @@ export type DuplicateCandidatesResponse = {
      * Items
      */
     items: Array<ReportSummary>;
+};
+
+/**
+ * EditReportRequest
+ *
+ * An omitted or null field keeps its value.
+ */
+export type EditReportRequest = {
+    /**
+     * Title
+     */
+    title?: string | null;
+    /**
+     * Description
+     */
+    description?: string | null;
+    category?: ReportCategory | null;
+    /**
+     * Anonymous
+     */
+    anonymous?: boolean | null;
+    /**
+     * Lat
+     */
+    lat?: number | null;
+    /**
+     * Lng
+     */
+    lng?: number | null;
+    /**
+     * Accuracym
+     *
+     * Replaced with the point.
+     */
+    accuracyM?: number | null;
+    /**
+     * Replaced with the point; manual by default.
+     */
+    locationSource?: LocationSource | null;
 };
 
 /**
@@ -643,6 +704,89 @@ export type SignUpRequest = {
      */
     displayName: string;
 };
+
+/**
+ * StatusChangeRequest
+ */
+export type StatusChangeRequest = {
+    /**
+     * Text
+     */
+    text?: string | null;
+    /**
+     * Mediaid
+     */
+    mediaId?: string | null;
+};
+
+/**
+ * TimelineEntry
+ */
+export type TimelineEntry = {
+    /**
+     * Id
+     */
+    id: string;
+    kind: UpdateKind;
+    /**
+     * Text
+     */
+    text: string | null;
+    media: MediaResponse | null;
+    previousStatus: ReportStatus | null;
+    newStatus: ReportStatus | null;
+    /**
+     * Authorname
+     *
+     * Null for a status change by the community or a moderator.
+     */
+    authorName: string | null;
+    /**
+     * Isbyreporter
+     *
+     * Whether the report's author wrote the entry.
+     */
+    isByReporter: boolean;
+    /**
+     * Isauthor
+     *
+     * Whether the caller wrote the entry.
+     */
+    isAuthor: boolean;
+    /**
+     * Hidden
+     *
+     * Only its author and moderators receive a hidden entry.
+     */
+    hidden: boolean;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * TimelinePage
+ */
+export type TimelinePage = {
+    /**
+     * Items
+     */
+    items: Array<TimelineEntry>;
+    /**
+     * Nextpage
+     */
+    nextPage: number | null;
+    /**
+     * Createdbefore
+     */
+    createdBefore: string;
+};
+
+/**
+ * UpdateKind
+ */
+export type UpdateKind = 'comment' | 'progress' | 'status_change';
 
 /**
  * UpdateProfileRequest
@@ -1505,6 +1649,40 @@ export type ListDuplicateCandidatesResponses = {
 
 export type ListDuplicateCandidatesResponse = ListDuplicateCandidatesResponses[keyof ListDuplicateCandidatesResponses];
 
+export type DeleteReportData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/reports/{id}';
+};
+
+export type DeleteReportErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type DeleteReportError = DeleteReportErrors[keyof DeleteReportErrors];
+
+export type DeleteReportResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DeleteReportResponse = DeleteReportResponses[keyof DeleteReportResponses];
+
 export type GetReportData = {
     body?: never;
     path: {
@@ -1538,6 +1716,40 @@ export type GetReportResponses = {
 };
 
 export type GetReportResponse = GetReportResponses[keyof GetReportResponses];
+
+export type EditReportData = {
+    body: EditReportRequest;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/reports/{id}';
+};
+
+export type EditReportErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type EditReportError = EditReportErrors[keyof EditReportErrors];
+
+export type EditReportResponses = {
+    /**
+     * Successful Response
+     */
+    200: ReportDetail;
+};
+
+export type EditReportResponse = EditReportResponses[keyof EditReportResponses];
 
 export type ListMyReportsData = {
     body?: never;
@@ -1578,6 +1790,369 @@ export type ListMyReportsResponses = {
 };
 
 export type ListMyReportsResponse = ListMyReportsResponses[keyof ListMyReportsResponses];
+
+export type ResolveReportData = {
+    /**
+     * Body
+     */
+    body?: StatusChangeRequest | null;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/reports/{id}/resolve';
+};
+
+export type ResolveReportErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type ResolveReportError = ResolveReportErrors[keyof ResolveReportErrors];
+
+export type ResolveReportResponses = {
+    /**
+     * Successful Response
+     */
+    200: ReportDetail;
+};
+
+export type ResolveReportResponse = ResolveReportResponses[keyof ResolveReportResponses];
+
+export type ReopenReportData = {
+    /**
+     * Body
+     */
+    body?: StatusChangeRequest | null;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/reports/{id}/reopen';
+};
+
+export type ReopenReportErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type ReopenReportError = ReopenReportErrors[keyof ReopenReportErrors];
+
+export type ReopenReportResponses = {
+    /**
+     * Successful Response
+     */
+    200: ReportDetail;
+};
+
+export type ReopenReportResponse = ReopenReportResponses[keyof ReopenReportResponses];
+
+export type ConfirmReportData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/reports/{id}/confirm';
+};
+
+export type ConfirmReportErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type ConfirmReportError = ConfirmReportErrors[keyof ConfirmReportErrors];
+
+export type ConfirmReportResponses = {
+    /**
+     * Successful Response
+     */
+    200: ReportDetail;
+};
+
+export type ConfirmReportResponse = ConfirmReportResponses[keyof ConfirmReportResponses];
+
+export type UnfollowReportData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/reports/{id}/follow';
+};
+
+export type UnfollowReportErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type UnfollowReportError = UnfollowReportErrors[keyof UnfollowReportErrors];
+
+export type UnfollowReportResponses = {
+    /**
+     * Successful Response
+     */
+    200: ReportDetail;
+};
+
+export type UnfollowReportResponse = UnfollowReportResponses[keyof UnfollowReportResponses];
+
+export type FollowReportData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/reports/{id}/follow';
+};
+
+export type FollowReportErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type FollowReportError = FollowReportErrors[keyof FollowReportErrors];
+
+export type FollowReportResponses = {
+    /**
+     * Successful Response
+     */
+    200: ReportDetail;
+};
+
+export type FollowReportResponse = FollowReportResponses[keyof FollowReportResponses];
+
+export type ListFollowedReportsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Page
+         */
+        page?: number;
+        /**
+         * Createdbefore
+         *
+         * The first page's `createdBefore`, so that new rows do not shift later pages.
+         */
+        createdBefore?: string;
+    };
+    url: '/me/following';
+};
+
+export type ListFollowedReportsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type ListFollowedReportsError = ListFollowedReportsErrors[keyof ListFollowedReportsErrors];
+
+export type ListFollowedReportsResponses = {
+    /**
+     * Successful Response
+     */
+    200: ReportPage;
+};
+
+export type ListFollowedReportsResponse = ListFollowedReportsResponses[keyof ListFollowedReportsResponses];
+
+export type ListUpdatesData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: {
+        /**
+         * Page
+         */
+        page?: number;
+        /**
+         * Createdbefore
+         *
+         * The first page's `createdBefore`, so that new rows do not shift later pages.
+         */
+        createdBefore?: string;
+    };
+    url: '/reports/{id}/updates';
+};
+
+export type ListUpdatesErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type ListUpdatesError = ListUpdatesErrors[keyof ListUpdatesErrors];
+
+export type ListUpdatesResponses = {
+    /**
+     * Successful Response
+     */
+    200: TimelinePage;
+};
+
+export type ListUpdatesResponse = ListUpdatesResponses[keyof ListUpdatesResponses];
+
+export type CreateUpdateData = {
+    body: CreateUpdateRequest;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/reports/{id}/updates';
+};
+
+export type CreateUpdateErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type CreateUpdateError = CreateUpdateErrors[keyof CreateUpdateErrors];
+
+export type CreateUpdateResponses = {
+    /**
+     * Successful Response
+     */
+    201: TimelineEntry;
+};
+
+export type CreateUpdateResponse = CreateUpdateResponses[keyof CreateUpdateResponses];
+
+export type DeleteUpdateData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/updates/{id}';
+};
+
+export type DeleteUpdateErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type DeleteUpdateError = DeleteUpdateErrors[keyof DeleteUpdateErrors];
+
+export type DeleteUpdateResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DeleteUpdateResponse = DeleteUpdateResponses[keyof DeleteUpdateResponses];
+
+export type GetUpdateData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/updates/{id}';
+};
+
+export type GetUpdateErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type GetUpdateError = GetUpdateErrors[keyof GetUpdateErrors];
+
+export type GetUpdateResponses = {
+    /**
+     * Successful Response
+     */
+    200: TimelineEntry;
+};
+
+export type GetUpdateResponse = GetUpdateResponses[keyof GetUpdateResponses];
 
 export type SearchPlacesData = {
     body?: never;

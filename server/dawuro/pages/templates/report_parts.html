@@ -1,0 +1,61 @@
+{% set TONE_BY_STATUS = {
+  "open": "info",
+  "acknowledged_by_community": "warning",
+  "resolved": "success",
+  "duplicate": "neutral",
+} %}
+{% set MAX_ENTRY_TEXT_LENGTH = 200 %}
+
+{% macro format_time(time) -%}
+{{ time.day }} {{ time.strftime("%b %Y, %H:%M") }} GMT
+{%- endmacro %}
+
+{% macro render_status(status) -%}
+<span class="badge {{ TONE_BY_STATUS[status] }}">{{ status | replace("_", " ") | capitalize }}</span>
+{%- endmacro %}
+
+{# Recordings download only when played, and further photos only when swiped to. #}
+{% macro render_media(media, position, count) -%}
+{% if media.kind == "video" %}
+<video src="{{ media.remote_url }}" poster="{{ media.thumb_url }}" controls playsinline preload="none"></video>
+{% elif media.kind == "audio" %}
+<p class="voice-note"><strong>Voice note</strong><audio src="{{ media.remote_url }}" controls preload="none"></audio></p>
+{% else %}
+<img src="{{ media.remote_url }}" alt="Photo {{ position }} of {{ count }}" loading="{{ 'eager' if position == 1 else 'lazy' }}">
+{% endif %}
+{%- endmacro %}
+
+{% macro describe_status_change(entry) -%}
+{% if entry.new_status == "hidden" %}
+Hidden by moderators
+{%- elif entry.new_status == "duplicate" %}
+Marked as a duplicate
+{%- elif entry.previous_status in ("hidden", "duplicate") %}
+Report restored
+{%- elif entry.new_status == "acknowledged_by_community" %}
+Acknowledged by community
+{%- elif entry.new_status == "resolved" %}
+Marked resolved by {{ "the reporter" if entry.is_by_reporter else "a moderator" }}
+{%- else %}
+Reopened by the reporter
+{%- endif %}
+{%- endmacro %}
+
+{% macro render_entry(entry) -%}
+{% if entry.new_status %}
+<li class="status-change"><strong>{{ describe_status_change(entry) }}</strong>
+{% else %}
+<li><strong>{{ entry.author_name }}</strong>
+{% endif %}
+{% if entry.kind == "progress" %}
+<span class="badge neutral">Progress</span>
+{% endif %}
+<br><span class="caption">{{ format_time(entry.created_at) }}</span>
+{% if entry.text %}
+<p class="user-text">{{ entry.text | truncate(MAX_ENTRY_TEXT_LENGTH, end="…") }}</p>
+{% endif %}
+{% if entry.media %}
+<p><a href="{{ entry.media.remote_url }}"><img src="{{ entry.media.thumb_url }}" alt="Photo with this update" loading="lazy"></a></p>
+{% endif %}
+</li>
+{%- endmacro %}
