@@ -76,6 +76,11 @@ def measure_distance_m(column: PointColumn, lat: float, lng: float) -> ColumnEle
     )
 
 
+def measure_distance_degrees(column: PointColumn, lat: float, lng: float) -> ColumnElement[float]:
+    """Build the planar distance, by which the GiST index on `column` can order."""
+    return column.op("<->", return_type=Float)(build_point(lat, lng))
+
+
 def is_within_box(column: PointColumn, box: BoundingBox) -> ColumnElement[bool]:
     return func.ST_Intersects(column, func.ST_MakeEnvelope(*box, WGS84_SRID))
 

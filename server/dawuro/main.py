@@ -13,6 +13,7 @@ from dawuro.body_limit import BodyLimitMiddleware
 from dawuro.error_handlers import add_error_handlers
 from dawuro.errors import ErrorResponse
 from dawuro.health import router as health_router
+from dawuro.log_redaction import install_log_redaction
 from dawuro.media.router import router as media_router
 from dawuro.messaging.router import router as messaging_router
 from dawuro.moderation.router import router as moderation_router
@@ -22,6 +23,7 @@ from dawuro.pages.router import router as pages_router
 from dawuro.places.router import router as places_router
 from dawuro.privacy.router import router as privacy_router
 from dawuro.realtime.router import router as realtime_router
+from dawuro.realtime.router import webhooks as realtime_webhooks
 from dawuro.reports.router import router as reports_router
 from dawuro.settings import get_settings
 from dawuro.statistics.router import router as statistics_router
@@ -53,6 +55,7 @@ ROUTERS = (
 
 
 def create_app() -> FastAPI:
+    install_log_redaction()
     settings = get_settings()
     app = FastAPI(
         title="Dawuro",
@@ -60,6 +63,7 @@ def create_app() -> FastAPI:
         # The route function's name becomes the generated client's function name.
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+        webhooks=realtime_webhooks,
         # Both documentation pages load their scripts from another host.
         docs_url=None,
         redoc_url=None,

@@ -1,7 +1,10 @@
 """Entry point of `celery -A dawuro.worker worker --beat`."""
 
 from dawuro.background import celery_app
+from dawuro.log_redaction import install_log_redaction
 from dawuro.settings import get_settings
+
+install_log_redaction()
 
 # Tasks mostly wait on the network, and each holds at most one pooled connection.
 celery_app.conf.update(

@@ -8,8 +8,8 @@ from sqlalchemy.orm import Session
 from dawuro.geometry import (
     GHANA_BOUNDS,
     Point,
-    build_point,
     is_within_radius,
+    measure_distance_degrees,
     measure_distance_m,
     require_inside_ghana,
 )
@@ -46,7 +46,7 @@ def find_area(session: Session, lat: float, lng: float) -> AreaResponse:
     candidates = session.execute(
         select(Place, distance.label("distance_m"))
         .where(Place.kind != PlaceKind.NEIGHBOURHOOD)
-        .order_by(Place.point.op("<->")(build_point(lat, lng)))
+        .order_by(measure_distance_degrees(Place.point, lat, lng))
         .limit(SETTLEMENT_CANDIDATE_COUNT)
     )
     settlement, distance_m = min(candidates, key=lambda candidate: candidate.distance_m)

@@ -8,7 +8,13 @@ from sqlalchemy.orm import Session
 
 from dawuro.clock import get_current_time
 from dawuro.errors import ApiError, ErrorCode
-from dawuro.geometry import Latitude, Longitude, build_point, is_within_radius, measure_distance_m
+from dawuro.geometry import (
+    Latitude,
+    Longitude,
+    is_within_radius,
+    measure_distance_degrees,
+    measure_distance_m,
+)
 from dawuro.paging import PAGE_FETCH_SIZE, PageQuery, select_page
 from dawuro.reports.filters import ReportSearchFilters, build_search_conditions
 from dawuro.reports.models import UNRESOLVED_STATUSES, Report
@@ -53,7 +59,7 @@ def select_nearest_page(statement: SummarySelect, query: ReportListQuery) -> Sum
         raise ApiError(ErrorCode.VALIDATION_FAILED, message, field_errors={"sort": message})
 
     # The spatial index cannot serve a second sort key, so an outer query breaks the ties.
-    distance = Report.point.op("<->")(build_point(query.lat, query.lng)).label("distance")
+    distance = measure_distance_degrees(Report.point, query.lat, query.lng).label("distance")
     nearest = (
         statement.add_columns(distance)
         .where(Report.created_at <= query.created_before)

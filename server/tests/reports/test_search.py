@@ -1,0 +1,84 @@
+import pytest
+
+from dawuro.reports.models import ReportStatus
+from tests.factories import create_report
+from tests.reports.helpers import get_titles
+
+
+def search_titles(client, text, **params):
+    return get_titles(client.get("/reports", params={"q": text, **params}))
+
+
+@pytest.mark.parametrize(
+    ("text", "title"),
+    [
+        ("odo", "Ɔdɔ Street flood"),
+        ("ƆDƆ", "Odo Street flood"),
+        ("ekwan asee", "Ɛkwan no asɛe 🌊"),
+        ("ngmeni", "Ŋgmeni borehole"),
+        ("cafe", "Rubbish by the café"),
+        ("potholes", "Deep pothole"),
+        ("streetl", "Streetlights off"),
+        ("gutter choked", "Choked gutter"),
+        ("gutter", "Road/gutter blocked"),
+        ("the flood in kaneshie", "Flooding again"),
+        ("night’s rain", "After last night's rain"),
+        ("gutter & !(choked:*", "Choked gutter"),
+        ("37", "Pothole at 37 Station"),
+    ],
+)
+def test_search_finds_a_title(client, text, title):
+    create_report(title=title)
+    create_report(title="Unrelated", report_number=999_999)
+
+    assert search_titles(client, text) == [title]
+
+
+@pytest.mark.parametrize("column", ["description", "area_name"])
+def test_search_covers_the_description_and_area(client, column):
+    report = create_report(**{column: "Dansoman"})
+
+    assert search_titles(client, "dansoman") == [report.title]
+
+
+@pytest.mark.parametrize("text", ["market fire", "🌊", "%", "9" * 20])
+def test_search_without_a_match_is_empty(client, text):
+    create_report(title="Market road under water")
+
+    assert search_titles(client, text) == []
+
+
+def test_blank_search_is_no_filter(client):
+    report = create_report()
+
+    assert search_titles(client, "  ") == [report.title]
+
+
+@pytest.mark.parametrize(
+    "text", ["4821", "#4821", "Report 4821", "report #4821", "https://dawuro.example/r/4821"]
+)
+def test_search_finds_a_report_number(client, text):
+    create_report(title="Expected", report_number=4821)
+    create_report(title="Unrelated", report_number=48210)
+
+    assert search_titles(client, text) == ["Expected"]
+
+
+def test_search_finds_a_report_id(client):
+    report = create_report(title="Expected")
+    create_report(title="Unrelated")
+
+    assert search_titles(client, str(report.id).upper()) == ["Expected"]
+
+
+def test_search_does_not_find_a_hidden_report_by_number(client):
+    create_report(report_number=4821, status=ReportStatus.HIDDEN)
+
+    assert search_titles(client, "#4821") == []
+
+
+def test_search_combines_with_filters(client):
+    create_report(title="Market flooded", category="flooding")
+    create_report(title="Market pothole", category="road")
+
+    assert search_titles(client, "market", category="road") == ["Market pothole"]

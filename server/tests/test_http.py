@@ -1,0 +1,95 @@
+"""Behaviour that every route shares."""
+
+import errno
+import json
+from unittest.mock import Mock
+
+import pytest
+from fastapi.testclient import TestClient
+from sqlalchemy import event
+from sqlalchemy.exc import OperationalError
+
+from dawuro.database import get_engine
+from dawuro.main import create_app
+from dawuro.users.models import User
+from tests.factories import PASSWORD, create_report
+from tests.helpers import count_rows, get_error, run_concurrently
+
+SIGN_UP_BODY = {"email": "ama@example.com", "password": PASSWORD, "displayName": "Ama"}
+OVERSIZED_BODY = b" " * (64 * 1024 + 1)
+
+
+def post_raw_json(client, content):
+    return client.post(
+        "/auth/signup", content=content, headers={"Content-Type": "application/json"}
+    )
+
+
+@pytest.mark.parametrize("method", ["GET", "HEAD"])
+def test_health_check_answers_204(client, method):
+    assert client.request(method, "/health").status_code == 204
+
+
+def test_unknown_path_has_an_error_code(client):
+    assert get_error(client.get("/unknown")) == (404, "not_found")
+
+
+def test_unsupported_method_has_an_error_code(client):
+    assert get_error(client.put("/reports")) == (405, "method_not_allowed")
+
+
+@pytest.mark.parametrize(
+    "content",
+    [b"", b"{", b"[]", b"\xff\xfe\xfd", json.dumps(SIGN_UP_BODY | {"displayName": "Ama\ud83c"})],
+)
+def test_malformed_body_fails_validation(client, content):
+    assert get_error(post_raw_json(client, content)) == (422, "validation_failed")
+
+
+def test_oversized_body_is_refused(client):
+    assert get_error(post_raw_json(client, OVERSIZED_BODY)) == (413, "request_too_large")
+
+
+def test_oversized_chunked_body_is_refused(client):
+    assert get_error(post_raw_json(client, iter([OVERSIZED_BODY]))) == (413, "request_too_large")
+
+
+def test_json_is_compressed(client):
+    response = client.get(f"/reports/{create_report().id}")
+
+    assert response.headers["Content-Encoding"] == "gzip"
+
+
+@pytest.mark.parametrize(
+    ("origin", "is_allowed"), [("https://app.example", True), ("https://other.example", False)]
+)
+def test_cors_allows_only_the_configured_origins(settings, origin, is_allowed):
+    settings.cors_origins = ["https://app.example"]
+
+    response = TestClient(create_app()).get("/unknown", headers={"Origin": origin})
+
+    assert ("Access-Control-Allow-Origin" in response.headers) is is_allowed
+
+
+def test_failed_commit_answers_503_and_stores_nothing(client):
+    def fail_commit(connection):
+        raise OperationalError("COMMIT", None, ConnectionResetError())
+
+    event.listen(get_engine(), "commit", fail_commit, once=True)
+
+    response = client.post("/auth/signup", json=SIGN_UP_BODY)
+
+    assert get_error(response) == (503, "service_unavailable")
+    assert count_rows(User) == 0
+
+
+def test_full_disk_answers_503(client, monkeypatch):
+    monkeypatch.setattr("dawuro.auth.service.sign_up", Mock(side_effect=OSError(errno.ENOSPC, "")))
+
+    assert get_error(client.post("/auth/signup", json=SIGN_UP_BODY)) == (503, "service_unavailable")
+
+
+def test_more_requests_than_threads_and_connections_all_complete(client):
+    responses = run_concurrently(client.get, ["/reports"] * 100)
+
+    assert {response.status_code for response in responses} == {200}
