@@ -31,6 +31,11 @@ async function ensureMediaDirectory(): Promise<void> {
   }
 }
 
+async function getSize(path: string): Promise<number> {
+  const { size } = await fs.stat(path);
+  return size;
+}
+
 async function deletePath(path: string): Promise<void> {
   if (await fs.exists(path)) {
     await fs.unlink(path);
@@ -75,9 +80,18 @@ export const files: FileService = {
 
   async appendRange(fileName, uri, start, end) {
     await ensureMediaDirectory();
+    const path = getMediaPath(fileName);
+    const initialSize = (await fs.exists(path)) ? await getSize(path) : 0;
     await processSlice(uri, start, end, slicePath =>
-      fs.appendFile(getMediaPath(fileName), slicePath, 'uri'),
+      fs.appendFile(path, slicePath, 'uri'),
     );
+    // On iOS a copy between files ignores write errors, such as a full disk.
+    const byteCount = (await getSize(path)) - initialSize;
+    if (byteCount !== end - start) {
+      throw new Error(
+        `appended ${byteCount} bytes to ${fileName}, expected ${end - start}`,
+      );
+    }
   },
 
   async readRange(uri, start, end) {
@@ -87,10 +101,7 @@ export const files: FileService = {
     return toByteArray(base64);
   },
 
-  async getSizeBytes(uri) {
-    const { size } = await fs.stat(convertUriToPath(uri));
-    return size;
-  },
+  getSizeBytes: uri => getSize(convertUriToPath(uri)),
 
   deleteFile: uri => deletePath(convertUriToPath(uri)),
 

@@ -75,6 +75,16 @@ it('deletes the temporary slice when an append fails', async () => {
   expect([...storedFiles.keys()]).toEqual(['/cache/clip.mp4']);
 });
 
+it('rejects an append that wrote too few bytes', async () => {
+  storedFiles.set('/cache/clip.mp4', Buffer.of(0, 1));
+  await files.appendBytes('a.mp4', Uint8Array.of(255));
+  jest.spyOn(BlobUtil.fs, 'appendFile').mockResolvedValueOnce(2);
+
+  const append = files.appendRange('a.mp4', 'file:///cache/clip.mp4', 0, 2);
+
+  await expect(append).rejects.toThrow('appended 0 bytes to a.mp4, expected 2');
+});
+
 it('resolves the deletion of a missing file', async () => {
   await expect(
     files.deleteFile('file:///cache/missing.jpg'),
