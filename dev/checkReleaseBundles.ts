@@ -25,6 +25,7 @@ function buildBundle(platform: string, bundlePath: string): string[] {
     '--dev=false',
     '--minify=false',
     `--bundle-output=${bundlePath}`,
+    `--assets-dest=${OUTPUT_DIRECTORY}/${platform}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
   const sourceMap: { sources: string[] } = JSON.parse(

@@ -8,7 +8,6 @@ export function renderSvg(svg: string, sizePx: number): Sharp {
   return sharp(Buffer.from(svg.replace('<svg ', `<svg ${size} `)));
 }
 
-/** A palette makes these flat drawings about a third of the size. */
 export async function writePalettePng(
   image: Sharp,
   path: string,
