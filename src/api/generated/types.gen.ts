@@ -4,6 +4,8 @@ export type ClientOptions = {
     baseURL: `${string}://${string}` | (string & {});
 };
 
+export type Webhooks = DescribeRealtimeMessagesrealtimePostWebhookRequest;
+
 /**
  * AreaResponse
  */
@@ -16,6 +18,22 @@ export type AreaResponse = {
      * Region
      */
     region: string;
+};
+
+/**
+ * AuthenticateMessage
+ *
+ * Subscribes to the user's notifications, until the token's session ends.
+ */
+export type AuthenticateMessage = {
+    /**
+     * Type
+     */
+    type: 'authenticate';
+    /**
+     * Accesstoken
+     */
+    accessToken: string;
 };
 
 /**
@@ -189,6 +207,16 @@ export type ErrorResponse = {
 };
 
 /**
+ * HTTPValidationError
+ */
+export type HttpValidationError = {
+    /**
+     * Detail
+     */
+    detail?: Array<ValidationError>;
+};
+
+/**
  * LocationSource
  */
 export type LocationSource = 'gps' | 'manual';
@@ -253,6 +281,20 @@ export type MediaUploadRequest = {
 };
 
 /**
+ * NotificationEvent
+ */
+export type NotificationEvent = {
+    /**
+     * Type
+     */
+    type: 'notification';
+    /**
+     * Notificationid
+     */
+    notificationId: string;
+};
+
+/**
  * PhoneRequest
  */
 export type PhoneRequest = {
@@ -279,6 +321,18 @@ export type PhoneSessionResponse = {
      * Isnewuser
      */
     isNewUser: boolean;
+};
+
+/**
+ * PingMessage
+ *
+ * Its `pong` also confirms that every earlier message has taken effect.
+ */
+export type PingMessage = {
+    /**
+     * Type
+     */
+    type: 'ping';
 };
 
 /**
@@ -328,6 +382,20 @@ export type Point = {
 };
 
 /**
+ * RealtimeEvent
+ *
+ * From the server to the client.
+ */
+export type RealtimeEvent = ReportChangedEvent | NotificationEvent | SignalEvent;
+
+/**
+ * RealtimeMessage
+ *
+ * From the client to the server.
+ */
+export type RealtimeMessage = AuthenticateMessage | SubscribeMessage | PingMessage;
+
+/**
  * RefreshTokenRequest
  */
 export type RefreshTokenRequest = {
@@ -341,6 +409,20 @@ export type RefreshTokenRequest = {
  * ReportCategory
  */
 export type ReportCategory = 'road' | 'sanitation' | 'streetlight' | 'flooding' | 'waste_dumping' | 'water' | 'drainage' | 'other';
+
+/**
+ * ReportChangedEvent
+ */
+export type ReportChangedEvent = {
+    /**
+     * Type
+     */
+    type: 'report_changed';
+    /**
+     * Reportid
+     */
+    reportId: string;
+};
 
 /**
  * ReportCluster
@@ -706,6 +788,18 @@ export type SignUpRequest = {
 };
 
 /**
+ * SignalEvent
+ *
+ * `resync` means that events may have been lost; `unauthenticated` refuses a token.
+ */
+export type SignalEvent = {
+    /**
+     * Type
+     */
+    type: 'reports_created' | 'resync' | 'unauthenticated' | 'pong';
+};
+
+/**
  * StatusChangeRequest
  */
 export type StatusChangeRequest = {
@@ -717,6 +811,26 @@ export type StatusChangeRequest = {
      * Mediaid
      */
     mediaId?: string | null;
+};
+
+/**
+ * SubscribeMessage
+ *
+ * Replaces the connection's report subscriptions.
+ */
+export type SubscribeMessage = {
+    /**
+     * Type
+     */
+    type: 'subscribe';
+    /**
+     * Reportids
+     */
+    reportIds: Array<string>;
+    /**
+     * Newreports
+     */
+    newReports: boolean;
 };
 
 /**
@@ -853,6 +967,34 @@ export type UserResponse = {
      * Createdat
      */
     createdAt: string;
+};
+
+/**
+ * ValidationError
+ */
+export type ValidationError = {
+    /**
+     * Location
+     */
+    loc: Array<string | number>;
+    /**
+     * Message
+     */
+    msg: string;
+    /**
+     * Error Type
+     */
+    type: string;
+    /**
+     * Input
+     */
+    input?: unknown;
+    /**
+     * Context
+     */
+    ctx?: {
+        [key: string]: unknown;
+    };
 };
 
 /**
@@ -2227,3 +2369,12 @@ export type ReverseGeocodeResponses = {
 };
 
 export type ReverseGeocodeResponse = ReverseGeocodeResponses[keyof ReverseGeocodeResponses];
+
+export type DescribeRealtimeMessagesrealtimePostWebhookPayload = RealtimeMessage;
+
+export type DescribeRealtimeMessagesrealtimePostWebhookRequest = {
+    body: DescribeRealtimeMessagesrealtimePostWebhookPayload;
+    key: 'realtime';
+    path?: never;
+    query?: never;
+};

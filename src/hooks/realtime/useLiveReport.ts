@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+import { queryClient } from '../../api/queryClient';
+import { addRealtimeListener } from '../../services/realtime/realtime';
+import { reportKeys } from '../reports/reportKeys';
+
+/** Refetches a report and its timeline whenever they change on the server. */
+export function useLiveReport(reportId: string): void {
+  useEffect(() => {
+    const queryKey = reportKeys.report(reportId);
+    const removeListener = addRealtimeListener(
+      event => {
+        if (
+          event.type === 'resync' ||
+          (event.type === 'report_changed' && event.reportId === reportId)
+        ) {
+          queryClient.invalidateQueries({ queryKey });
+        }
+      },
+      { reportId },
+    );
+    return () => {
+      removeListener();
+      // Changes from now on go unnoticed, so the next visit must refetch.
+      queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+    };
+  }, [reportId]);
+}
