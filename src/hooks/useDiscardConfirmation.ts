@@ -1,0 +1,40 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { requestConfirmation } from '../stores/dialogStore';
+
+type Options = { title: string; message: string; onDiscard?(): void };
+
+/**
+ * Asks before the screen closes with unsaved changes, whether by its header,
+ * Android's back or iOS's swipe. Returns a function that closes it after a save.
+ */
+export function useDiscardConfirmation(
+  hasUnsavedChanges: boolean,
+  { title, message, onDiscard }: Options,
+): () => void {
+  const navigation = useNavigation();
+  const isSavedRef = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    if (isSavedRef.current) {
+      navigation.dispatch(data.action);
+      return;
+    }
+    const isConfirmed = await requestConfirmation({
+      title,
+      message,
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+    if (isConfirmed && !isSavedRef.current) {
+      onDiscard?.();
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return function closeAfterSave() {
+    isSavedRef.current = true;
+    navigation.goBack();
+  };
+}
