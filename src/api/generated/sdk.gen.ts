@@ -2,7 +2,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { CheckHealthData, CheckHealthErrors, CheckHealthResponses, ConfirmReportData, ConfirmReportErrors, ConfirmReportResponses, CreateReportData, CreateReportErrors, CreateReportResponses, CreateUpdateData, CreateUpdateErrors, CreateUpdateResponses, DeleteReportData, DeleteReportErrors, DeleteReportResponses, DeleteUpdateData, DeleteUpdateErrors, DeleteUpdateResponses, EditReportData, EditReportErrors, EditReportResponses, FollowReportData, FollowReportErrors, FollowReportResponses, GetMediaFileData, GetMediaFileErrors, GetMediaFileResponses, GetMediaThumbnailData, GetMediaThumbnailErrors, GetMediaThumbnailResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReportData, GetReportErrors, GetReportMapData, GetReportMapErrors, GetReportMapResponses, GetReportResponses, GetServerConfigData, GetServerConfigErrors, GetServerConfigResponses, GetUpdateData, GetUpdateErrors, GetUpdateResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListFollowedReportsData, ListFollowedReportsErrors, ListFollowedReportsResponses, ListMyReportsData, ListMyReportsErrors, ListMyReportsResponses, ListReportsData, ListReportsErrors, ListReportsResponses, ListUpdatesData, ListUpdatesErrors, ListUpdatesResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, ReopenReportData, ReopenReportErrors, ReopenReportResponses, RequestEmailVerificationData, RequestEmailVerificationErrors, RequestEmailVerificationResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, RequestPhoneVerificationData, RequestPhoneVerificationErrors, RequestPhoneVerificationResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, ResolveReportData, ResolveReportErrors, ResolveReportResponses, ReverseGeocodeData, ReverseGeocodeErrors, ReverseGeocodeResponses, SearchPlacesData, SearchPlacesErrors, SearchPlacesResponses, SignInData, SignInErrors, SignInResponses, SignInWithPhoneData, SignInWithPhoneErrors, SignInWithPhoneResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, UnfollowReportData, UnfollowReportErrors, UnfollowReportResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyEmailData, VerifyEmailErrors, VerifyEmailResponses, VerifyPhoneData, VerifyPhoneErrors, VerifyPhoneResponses } from './types.gen';
+import type { CheckHealthData, CheckHealthErrors, CheckHealthResponses, ConfirmReportData, ConfirmReportErrors, ConfirmReportResponses, CreateReportData, CreateReportErrors, CreateReportResponses, CreateUpdateData, CreateUpdateErrors, CreateUpdateResponses, DeleteReportData, DeleteReportErrors, DeleteReportResponses, DeleteUpdateData, DeleteUpdateErrors, DeleteUpdateResponses, EditReportData, EditReportErrors, EditReportResponses, ExportReportsCsvData, ExportReportsCsvErrors, ExportReportsCsvResponses, ExportReportsGeojsonData, ExportReportsGeojsonErrors, ExportReportsGeojsonResponses, FollowReportData, FollowReportErrors, FollowReportResponses, GetMediaFileData, GetMediaFileErrors, GetMediaFileResponses, GetMediaThumbnailData, GetMediaThumbnailErrors, GetMediaThumbnailResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReportData, GetReportErrors, GetReportMapData, GetReportMapErrors, GetReportMapResponses, GetReportResponses, GetServerConfigData, GetServerConfigErrors, GetServerConfigResponses, GetStatisticsData, GetStatisticsErrors, GetStatisticsResponses, GetUpdateData, GetUpdateErrors, GetUpdateResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListFollowedReportsData, ListFollowedReportsErrors, ListFollowedReportsResponses, ListMyReportsData, ListMyReportsErrors, ListMyReportsResponses, ListReportsData, ListReportsErrors, ListReportsResponses, ListUpdatesData, ListUpdatesErrors, ListUpdatesResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, ReopenReportData, ReopenReportErrors, ReopenReportResponses, RequestEmailVerificationData, RequestEmailVerificationErrors, RequestEmailVerificationResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, RequestPhoneVerificationData, RequestPhoneVerificationErrors, RequestPhoneVerificationResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, ResolveReportData, ResolveReportErrors, ResolveReportResponses, ReverseGeocodeData, ReverseGeocodeErrors, ReverseGeocodeResponses, SearchPlacesData, SearchPlacesErrors, SearchPlacesResponses, SignInData, SignInErrors, SignInResponses, SignInWithPhoneData, SignInWithPhoneErrors, SignInWithPhoneResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, UnfollowReportData, UnfollowReportErrors, UnfollowReportResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyEmailData, VerifyEmailErrors, VerifyEmailResponses, VerifyPhoneData, VerifyPhoneErrors, VerifyPhoneResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -251,6 +251,28 @@ export const getMediaFile = <ThrowOnError extends boolean = true>(options: Optio
 export const getMediaThumbnail = <ThrowOnError extends boolean = true>(options: Options<GetMediaThumbnailData, ThrowOnError>) => (options.client ?? client).get<GetMediaThumbnailResponses, GetMediaThumbnailErrors, ThrowOnError>({ url: '/media/{id}/thumb.jpg', ...options });
 
 /**
+ * Export Reports Csv
+ *
+ * Public reports, newest first. More than 50,000 matches are refused with `export_too_large`.
+ */
+export const exportReportsCsv = <ThrowOnError extends boolean = true>(options?: Options<ExportReportsCsvData, ThrowOnError>) => (options?.client ?? client).get<ExportReportsCsvResponses, ExportReportsCsvErrors, ThrowOnError>({
+    responseType: 'text',
+    url: '/reports/export.csv',
+    ...options
+});
+
+/**
+ * Export Reports Geojson
+ *
+ * Public reports, newest first. More than 50,000 matches are refused with `export_too_large`.
+ */
+export const exportReportsGeojson = <ThrowOnError extends boolean = true>(options?: Options<ExportReportsGeojsonData, ThrowOnError>) => (options?.client ?? client).get<ExportReportsGeojsonResponses, ExportReportsGeojsonErrors, ThrowOnError>({
+    responseType: 'json',
+    url: '/reports/export.geojson',
+    ...options
+});
+
+/**
  * List Reports
  */
 export const listReports = <ThrowOnError extends boolean = true>(options?: Options<ListReportsData, ThrowOnError>) => (options?.client ?? client).get<ListReportsResponses, ListReportsErrors, ThrowOnError>({
@@ -493,5 +515,15 @@ export const searchPlaces = <ThrowOnError extends boolean = true>(options: Optio
 export const reverseGeocode = <ThrowOnError extends boolean = true>(options: Options<ReverseGeocodeData, ThrowOnError>) => (options.client ?? client).get<ReverseGeocodeResponses, ReverseGeocodeErrors, ThrowOnError>({
     responseType: 'json',
     url: '/places/reverse',
+    ...options
+});
+
+/**
+ * Get Statistics
+ */
+export const getStatistics = <ThrowOnError extends boolean = true>(options: Options<GetStatisticsData, ThrowOnError>) => (options.client ?? client).get<GetStatisticsResponses, GetStatisticsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/statistics',
     ...options
 });

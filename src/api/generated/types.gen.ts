@@ -37,6 +37,17 @@ export type AuthenticateMessage = {
 };
 
 /**
+ * CategoryCount
+ */
+export type CategoryCount = {
+    category: ReportCategory;
+    /**
+     * Reportcount
+     */
+    reportCount: number;
+};
+
+/**
  * ChannelAvailability
  */
 export type ChannelAvailability = {
@@ -800,6 +811,56 @@ export type SignalEvent = {
 };
 
 /**
+ * StatisticsResponse
+ *
+ * Describes the public reports, duplicates excepted, created in the area and period.
+ */
+export type StatisticsResponse = {
+    /**
+     * Reportcount
+     */
+    reportCount: number;
+    /**
+     * Resolvedcount
+     */
+    resolvedCount: number;
+    /**
+     * Medianresolutions
+     *
+     * Null if no report is resolved.
+     */
+    medianResolutionS: number | null;
+    /**
+     * Bucketdays
+     */
+    bucketDays: number;
+    /**
+     * Buckets
+     *
+     * Oldest first. The first may be shorter.
+     */
+    buckets: Array<TimeBucket>;
+    /**
+     * Categories
+     *
+     * Largest first, without empty ones.
+     */
+    categories: Array<CategoryCount>;
+    /**
+     * Mostconfirmed
+     *
+     * Unresolved reports only.
+     */
+    mostConfirmed: Array<ReportSummary>;
+    /**
+     * Exportrowlimit
+     *
+     * The most reports that an open data file holds.
+     */
+    exportRowLimit: number;
+};
+
+/**
  * StatusChangeRequest
  */
 export type StatusChangeRequest = {
@@ -831,6 +892,28 @@ export type SubscribeMessage = {
      * Newreports
      */
     newReports: boolean;
+};
+
+/**
+ * TimeBucket
+ */
+export type TimeBucket = {
+    /**
+     * Startsat
+     */
+    startsAt: string;
+    /**
+     * Reportcount
+     *
+     * Reports created in the bucket.
+     */
+    reportCount: number;
+    /**
+     * Resolvedcount
+     *
+     * Reports resolved in the bucket.
+     */
+    resolvedCount: number;
 };
 
 /**
@@ -1590,6 +1673,138 @@ export type GetMediaThumbnailErrors = {
 export type GetMediaThumbnailError = GetMediaThumbnailErrors[keyof GetMediaThumbnailErrors];
 
 export type GetMediaThumbnailResponses = {
+    /**
+     * Successful Response
+     */
+    200: unknown;
+};
+
+export type ExportReportsCsvData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Category
+         */
+        category?: Array<ReportCategory>;
+        /**
+         * Status
+         *
+         * By default, all but duplicate.
+         */
+        status?: Array<ReportStatus>;
+        /**
+         * Days
+         */
+        days?: number | null;
+        /**
+         * Bbox
+         */
+        bbox?: string | null;
+        /**
+         * Q
+         *
+         * Words, a report number, a report id or a shared link.
+         */
+        q?: string;
+        /**
+         * Lat
+         */
+        lat?: number | null;
+        /**
+         * Lng
+         */
+        lng?: number | null;
+        /**
+         * Radiuskm
+         *
+         * With `lat` and `lng`, the area that `/statistics` counts.
+         */
+        radiusKm?: number | null;
+    };
+    url: '/reports/export.csv';
+};
+
+export type ExportReportsCsvErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type ExportReportsCsvError = ExportReportsCsvErrors[keyof ExportReportsCsvErrors];
+
+export type ExportReportsCsvResponses = {
+    /**
+     * Successful Response
+     */
+    200: unknown;
+};
+
+export type ExportReportsGeojsonData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Category
+         */
+        category?: Array<ReportCategory>;
+        /**
+         * Status
+         *
+         * By default, all but duplicate.
+         */
+        status?: Array<ReportStatus>;
+        /**
+         * Days
+         */
+        days?: number | null;
+        /**
+         * Bbox
+         */
+        bbox?: string | null;
+        /**
+         * Q
+         *
+         * Words, a report number, a report id or a shared link.
+         */
+        q?: string;
+        /**
+         * Lat
+         */
+        lat?: number | null;
+        /**
+         * Lng
+         */
+        lng?: number | null;
+        /**
+         * Radiuskm
+         *
+         * With `lat` and `lng`, the area that `/statistics` counts.
+         */
+        radiusKm?: number | null;
+    };
+    url: '/reports/export.geojson';
+};
+
+export type ExportReportsGeojsonErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type ExportReportsGeojsonError = ExportReportsGeojsonErrors[keyof ExportReportsGeojsonErrors];
+
+export type ExportReportsGeojsonResponses = {
     /**
      * Successful Response
      */
@@ -2369,6 +2584,52 @@ export type ReverseGeocodeResponses = {
 };
 
 export type ReverseGeocodeResponse = ReverseGeocodeResponses[keyof ReverseGeocodeResponses];
+
+export type GetStatisticsData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Lat
+         */
+        lat: number;
+        /**
+         * Lng
+         */
+        lng: number;
+        /**
+         * Radiuskm
+         */
+        radiusKm?: number;
+        /**
+         * Days
+         */
+        days?: number;
+    };
+    url: '/statistics';
+};
+
+export type GetStatisticsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type GetStatisticsError = GetStatisticsErrors[keyof GetStatisticsErrors];
+
+export type GetStatisticsResponses = {
+    /**
+     * Successful Response
+     */
+    200: StatisticsResponse;
+};
+
+export type GetStatisticsResponse = GetStatisticsResponses[keyof GetStatisticsResponses];
 
 export type DescribeRealtimeMessagesrealtimePostWebhookPayload = RealtimeMessage;
 

@@ -1,0 +1,23 @@
+import math
+from typing import Annotated
+
+from pydantic import Field
+from sqlalchemy import ColumnElement
+
+from dawuro.reports.models import Report
+
+KM_PER_DEGREE = 111.195
+MAX_RADIUS_KM = 50
+
+RadiusKm = Annotated[float, Field(gt=0, le=MAX_RADIUS_KM)]
+
+
+def is_in_area(lat: float, lng: float, radius_km: float) -> ColumnElement[bool]:
+    """Match the reports within `radius_km` of the point, on a local flat projection.
+
+    Unlike `geometry.is_within_radius`, it reads only columns of ix_reports_newest, so a city's
+    reports are counted without visiting the table. In Ghana the error is under 0.1%.
+    """
+    north_km = (Report.lat - lat) * KM_PER_DEGREE
+    east_km = (Report.lng - lng) * (KM_PER_DEGREE * math.cos(math.radians(lat)))
+    return north_km * north_km + east_km * east_km <= radius_km**2
