@@ -1,15 +1,19 @@
 """Prepares the development database: `python -m dev.prepare_database`."""
 
+from ipaddress import ip_address
 from typing import Annotated
 
 import psycopg
 import typer
 from kombu import Connection, Queue
+from sqlalchemy import select
 from sqlalchemy.exc import DBAPIError
 
 from dawuro.background import CODES_QUEUE, DEFAULT_QUEUE
-from dawuro.database import get_engine
-from dev.databases import create_database, drop_database, migrate_database
+from dawuro.database import get_engine, open_transaction
+from dawuro.users.models import User
+from dev.databases import connect_to_server, create_database, drop_database, migrate_database
+from dev.seed import seed_database
 
 FIX_BY_ERROR_CLASS: dict[type[BaseException], str] = {
     psycopg.errors.InsufficientPrivilege: "Allow the role to create databases and extensions.",
@@ -29,6 +33,18 @@ def prepare_database(
     create_database()
     migrate_database()
     clear_broker_messages()
+    if seed and is_server_local():
+        with open_transaction() as session:
+            if session.scalar(select(User.id).limit(1)) is None:
+                seed_database(session)
+
+
+def is_server_local() -> bool:
+    """The sample accounts have a published password, so they must not reach a shared server."""
+    with connect_to_server() as connection:
+        address = connection.info.hostaddr
+    # A Unix socket has no address.
+    return not address or ip_address(address).is_loopback
 
 
 def clear_broker_messages() -> None:
