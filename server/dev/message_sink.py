@@ -5,18 +5,18 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import UTC, datetime
 from email import message_from_bytes, policy
-from pathlib import Path
 
 import typer
 import uvicorn
 from aiosmtpd.smtp import SMTP, Envelope, Session
 from fastapi import FastAPI
 from fastapi.responses import HTMLResponse
-from jinja2 import Template
+from jinja2 import Environment, PackageLoader
 from pydantic import BaseModel, Field
 
 HOST = "127.0.0.1"
-PAGE_TEMPLATE = Template(Path(__file__).with_suffix(".html").read_text("utf-8"), autoescape=True)
+
+templates = Environment(loader=PackageLoader("dev", ""), autoescape=True)
 
 
 class ReceivedMessage(BaseModel):
@@ -82,7 +82,7 @@ def create_sink_app(smtp_port: int) -> FastAPI:
 
     @app.get("/", response_class=HTMLResponse)
     async def show_messages() -> str:
-        return PAGE_TEMPLATE.render(messages=inbox.messages)
+        return templates.get_template("message_sink.html").render(messages=inbox.messages)
 
     return app
 

@@ -1,4 +1,9 @@
+from datetime import UTC, datetime
+
 import pytest
+
+from dawuro.background import celery_app
+from dawuro.messaging.delivery import POLL_INTERVAL
 
 
 class RecordingSender:
@@ -30,3 +35,22 @@ def sender(monkeypatch, settings):
 @pytest.fixture
 def sent_messages(sender):
     return sender.messages
+
+
+@pytest.fixture
+def clock_at_noon(time_machine):
+    time_machine.move_to(datetime(2027, 3, 1, 12, tzinfo=UTC), tick=False)
+
+
+@pytest.fixture
+def run_beat_after(time_machine, run_tasks):
+    """A function that advances the clock and runs what beat would: the polling tasks."""
+
+    def run_beat_after(delay):
+        time_machine.shift(delay)
+        for entry in celery_app.conf.beat_schedule.values():
+            if entry["schedule"] == POLL_INTERVAL:
+                celery_app.tasks[entry["task"]]()
+        run_tasks()
+
+    return run_beat_after

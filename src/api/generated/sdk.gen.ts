@@ -2,7 +2,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { CheckHealthData, CheckHealthErrors, CheckHealthResponses, ConfirmReportData, ConfirmReportErrors, ConfirmReportResponses, CreateReportData, CreateReportErrors, CreateReportResponses, CreateUpdateData, CreateUpdateErrors, CreateUpdateResponses, DeleteReportData, DeleteReportErrors, DeleteReportResponses, DeleteUpdateData, DeleteUpdateErrors, DeleteUpdateResponses, EditReportData, EditReportErrors, EditReportResponses, ExportReportsCsvData, ExportReportsCsvErrors, ExportReportsCsvResponses, ExportReportsGeojsonData, ExportReportsGeojsonErrors, ExportReportsGeojsonResponses, FollowReportData, FollowReportErrors, FollowReportResponses, GetMediaFileData, GetMediaFileErrors, GetMediaFileResponses, GetMediaThumbnailData, GetMediaThumbnailErrors, GetMediaThumbnailResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReportData, GetReportErrors, GetReportMapData, GetReportMapErrors, GetReportMapResponses, GetReportResponses, GetServerConfigData, GetServerConfigErrors, GetServerConfigResponses, GetStatisticsData, GetStatisticsErrors, GetStatisticsResponses, GetUpdateData, GetUpdateErrors, GetUpdateResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListFollowedReportsData, ListFollowedReportsErrors, ListFollowedReportsResponses, ListMyReportsData, ListMyReportsErrors, ListMyReportsResponses, ListReportsData, ListReportsErrors, ListReportsResponses, ListUpdatesData, ListUpdatesErrors, ListUpdatesResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, ReopenReportData, ReopenReportErrors, ReopenReportResponses, RequestEmailVerificationData, RequestEmailVerificationErrors, RequestEmailVerificationResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, RequestPhoneVerificationData, RequestPhoneVerificationErrors, RequestPhoneVerificationResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, ResolveReportData, ResolveReportErrors, ResolveReportResponses, ReverseGeocodeData, ReverseGeocodeErrors, ReverseGeocodeResponses, SearchPlacesData, SearchPlacesErrors, SearchPlacesResponses, SignInData, SignInErrors, SignInResponses, SignInWithPhoneData, SignInWithPhoneErrors, SignInWithPhoneResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, UnfollowReportData, UnfollowReportErrors, UnfollowReportResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyEmailData, VerifyEmailErrors, VerifyEmailResponses, VerifyPhoneData, VerifyPhoneErrors, VerifyPhoneResponses } from './types.gen';
+import type { CheckHealthData, CheckHealthErrors, CheckHealthResponses, ConfirmReportData, ConfirmReportErrors, ConfirmReportResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateReportData, CreateReportErrors, CreateReportResponses, CreateUpdateData, CreateUpdateErrors, CreateUpdateResponses, DeletePushTokenData, DeletePushTokenErrors, DeletePushTokenResponses, DeleteReportData, DeleteReportErrors, DeleteReportResponses, DeleteUpdateData, DeleteUpdateErrors, DeleteUpdateResponses, EditReportData, EditReportErrors, EditReportResponses, ExportReportsCsvData, ExportReportsCsvErrors, ExportReportsCsvResponses, ExportReportsGeojsonData, ExportReportsGeojsonErrors, ExportReportsGeojsonResponses, FollowReportData, FollowReportErrors, FollowReportResponses, GetAlertPreferencesData, GetAlertPreferencesErrors, GetAlertPreferencesResponses, GetMediaFileData, GetMediaFileErrors, GetMediaFileResponses, GetMediaThumbnailData, GetMediaThumbnailErrors, GetMediaThumbnailResponses, GetNotificationData, GetNotificationErrors, GetNotificationResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReportData, GetReportErrors, GetReportMapData, GetReportMapErrors, GetReportMapResponses, GetReportResponses, GetServerConfigData, GetServerConfigErrors, GetServerConfigResponses, GetStatisticsData, GetStatisticsErrors, GetStatisticsResponses, GetUpdateData, GetUpdateErrors, GetUpdateResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListFollowedReportsData, ListFollowedReportsErrors, ListFollowedReportsResponses, ListMyReportsData, ListMyReportsErrors, ListMyReportsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListReportsData, ListReportsErrors, ListReportsResponses, ListUpdatesData, ListUpdatesErrors, ListUpdatesResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, ReopenReportData, ReopenReportErrors, ReopenReportResponses, RequestEmailVerificationData, RequestEmailVerificationErrors, RequestEmailVerificationResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, RequestPhoneVerificationData, RequestPhoneVerificationErrors, RequestPhoneVerificationResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, ResolveReportData, ResolveReportErrors, ResolveReportResponses, ReverseGeocodeData, ReverseGeocodeErrors, ReverseGeocodeResponses, SavePushTokenData, SavePushTokenErrors, SavePushTokenResponses, SearchPlacesData, SearchPlacesErrors, SearchPlacesResponses, SignInData, SignInErrors, SignInResponses, SignInWithPhoneData, SignInWithPhoneErrors, SignInWithPhoneResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, UnfollowReportData, UnfollowReportErrors, UnfollowReportResponses, UpdateAlertPreferencesData, UpdateAlertPreferencesErrors, UpdateAlertPreferencesResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyEmailData, VerifyEmailErrors, VerifyEmailResponses, VerifyPhoneData, VerifyPhoneErrors, VerifyPhoneResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -220,6 +220,101 @@ export const updateProfile = <ThrowOnError extends boolean = true>(options: Opti
 export const getServerConfig = <ThrowOnError extends boolean = true>(options?: Options<GetServerConfigData, ThrowOnError>) => (options?.client ?? client).get<GetServerConfigResponses, GetServerConfigErrors, ThrowOnError>({
     responseType: 'json',
     url: '/config',
+    ...options
+});
+
+/**
+ * Get Alert Preferences
+ */
+export const getAlertPreferences = <ThrowOnError extends boolean = true>(options?: Options<GetAlertPreferencesData, ThrowOnError>) => (options?.client ?? client).get<GetAlertPreferencesResponses, GetAlertPreferencesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/alerts',
+    ...options
+});
+
+/**
+ * Update Alert Preferences
+ */
+export const updateAlertPreferences = <ThrowOnError extends boolean = true>(options: Options<UpdateAlertPreferencesData, ThrowOnError>) => (options.client ?? client).patch<UpdateAlertPreferencesResponses, UpdateAlertPreferencesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/alerts',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Delete Push Token
+ */
+export const deletePushToken = <ThrowOnError extends boolean = true>(options: Options<DeletePushTokenData, ThrowOnError>) => (options.client ?? client).delete<DeletePushTokenResponses, DeletePushTokenErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/push-token',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Save Push Token
+ *
+ * The token is deleted when the session ends.
+ */
+export const savePushToken = <ThrowOnError extends boolean = true>(options: Options<SavePushTokenData, ThrowOnError>) => (options.client ?? client).post<SavePushTokenResponses, SavePushTokenErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/push-token',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Notifications
+ */
+export const listNotifications = <ThrowOnError extends boolean = true>(options?: Options<ListNotificationsData, ThrowOnError>) => (options?.client ?? client).get<ListNotificationsResponses, ListNotificationsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/notifications',
+    ...options
+});
+
+/**
+ * Count Unread Notifications
+ */
+export const countUnreadNotifications = <ThrowOnError extends boolean = true>(options?: Options<CountUnreadNotificationsData, ThrowOnError>) => (options?.client ?? client).get<CountUnreadNotificationsResponses, CountUnreadNotificationsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/notifications/unread-count',
+    ...options
+});
+
+/**
+ * Mark Notifications Read
+ */
+export const markNotificationsRead = <ThrowOnError extends boolean = true>(options?: Options<MarkNotificationsReadData, ThrowOnError>) => (options?.client ?? client).post<MarkNotificationsReadResponses, MarkNotificationsReadErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/notifications/read',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options?.headers
+    }
+});
+
+/**
+ * Get Notification
+ */
+export const getNotification = <ThrowOnError extends boolean = true>(options: Options<GetNotificationData, ThrowOnError>) => (options.client ?? client).get<GetNotificationResponses, GetNotificationErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/notifications/{id}',
     ...options
 });
 

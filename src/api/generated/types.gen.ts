@@ -7,6 +7,42 @@ export type ClientOptions = {
 export type Webhooks = DescribeRealtimeMessagesrealtimePostWebhookRequest;
 
 /**
+ * AlertPreferencesResponse
+ */
+export type AlertPreferencesResponse = {
+    /**
+     * Push
+     */
+    push: boolean;
+    /**
+     * Email
+     */
+    email: boolean;
+    /**
+     * Sms
+     */
+    sms: boolean;
+    /**
+     * Whatsapp
+     */
+    whatsapp: boolean;
+    /**
+     * Onmine
+     */
+    onMine: boolean;
+    /**
+     * Onfollowed
+     */
+    onFollowed: boolean;
+    /**
+     * Nearbyradiuskm
+     *
+     * 0 turns nearby alerts off.
+     */
+    nearbyRadiusKm: 0 | 1 | 5 | 10;
+};
+
+/**
  * AreaResponse
  */
 export type AreaResponse = {
@@ -133,6 +169,16 @@ export type CreateUpdateRequest = {
 };
 
 /**
+ * DeletePushTokenRequest
+ */
+export type DeletePushTokenRequest = {
+    /**
+     * Token
+     */
+    token: string;
+};
+
+/**
  * DuplicateCandidatesResponse
  */
 export type DuplicateCandidatesResponse = {
@@ -218,6 +264,11 @@ export type ErrorResponse = {
 };
 
 /**
+ * EventKind
+ */
+export type EventKind = 'new_report' | 'comment' | 'progress' | 'acknowledged' | 'resolved' | 'reopened' | 'hidden' | 'duplicate' | 'restored';
+
+/**
  * HTTPValidationError
  */
 export type HttpValidationError = {
@@ -231,6 +282,18 @@ export type HttpValidationError = {
  * LocationSource
  */
 export type LocationSource = 'gps' | 'manual';
+
+/**
+ * MarkNotificationsReadRequest
+ */
+export type MarkNotificationsReadRequest = {
+    /**
+     * Reportid
+     *
+     * Without it, all are marked.
+     */
+    reportId?: string | null;
+};
 
 /**
  * MediaKind
@@ -303,6 +366,60 @@ export type NotificationEvent = {
      * Notificationid
      */
     notificationId: string;
+};
+
+/**
+ * NotificationPage
+ */
+export type NotificationPage = {
+    /**
+     * Items
+     */
+    items: Array<NotificationResponse>;
+    /**
+     * Nextpage
+     */
+    nextPage: number | null;
+    /**
+     * Createdbefore
+     */
+    createdBefore: string;
+};
+
+/**
+ * NotificationResponse
+ */
+export type NotificationResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    kind: EventKind;
+    /**
+     * Headline
+     */
+    headline: string;
+    /**
+     * Reportid
+     */
+    reportId: string;
+    /**
+     * Reporttitle
+     */
+    reportTitle: string;
+    mediaKind: MediaKind;
+    /**
+     * Thumburl
+     */
+    thumbUrl: string | null;
+    /**
+     * Isread
+     */
+    isRead: boolean;
+    /**
+     * Createdat
+     */
+    createdAt: string;
 };
 
 /**
@@ -390,6 +507,20 @@ export type Point = {
      * Lng
      */
     lng: number;
+};
+
+/**
+ * PushTokenRequest
+ */
+export type PushTokenRequest = {
+    /**
+     * Token
+     */
+    token: string;
+    /**
+     * Platform
+     */
+    platform: string;
 };
 
 /**
@@ -978,6 +1109,54 @@ export type TimelinePage = {
      * Createdbefore
      */
     createdBefore: string;
+};
+
+/**
+ * UnreadCountResponse
+ */
+export type UnreadCountResponse = {
+    /**
+     * Unreadcount
+     *
+     * Counting stops at 100.
+     */
+    unreadCount: number;
+};
+
+/**
+ * UpdateAlertPreferencesRequest
+ *
+ * A field that is absent or null keeps its value.
+ */
+export type UpdateAlertPreferencesRequest = {
+    /**
+     * Push
+     */
+    push?: boolean | null;
+    /**
+     * Email
+     */
+    email?: boolean | null;
+    /**
+     * Sms
+     */
+    sms?: boolean | null;
+    /**
+     * Whatsapp
+     */
+    whatsapp?: boolean | null;
+    /**
+     * Onmine
+     */
+    onMine?: boolean | null;
+    /**
+     * Onfollowed
+     */
+    onFollowed?: boolean | null;
+    /**
+     * Nearbyradiuskm
+     */
+    nearbyRadiusKm?: 0 | 1 | 5 | 10 | null;
 };
 
 /**
@@ -1571,6 +1750,257 @@ export type GetServerConfigResponses = {
 };
 
 export type GetServerConfigResponse = GetServerConfigResponses[keyof GetServerConfigResponses];
+
+export type GetAlertPreferencesData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/alerts';
+};
+
+export type GetAlertPreferencesErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type GetAlertPreferencesError = GetAlertPreferencesErrors[keyof GetAlertPreferencesErrors];
+
+export type GetAlertPreferencesResponses = {
+    /**
+     * Successful Response
+     */
+    200: AlertPreferencesResponse;
+};
+
+export type GetAlertPreferencesResponse = GetAlertPreferencesResponses[keyof GetAlertPreferencesResponses];
+
+export type UpdateAlertPreferencesData = {
+    body: UpdateAlertPreferencesRequest;
+    path?: never;
+    query?: never;
+    url: '/me/alerts';
+};
+
+export type UpdateAlertPreferencesErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type UpdateAlertPreferencesError = UpdateAlertPreferencesErrors[keyof UpdateAlertPreferencesErrors];
+
+export type UpdateAlertPreferencesResponses = {
+    /**
+     * Successful Response
+     */
+    200: AlertPreferencesResponse;
+};
+
+export type UpdateAlertPreferencesResponse = UpdateAlertPreferencesResponses[keyof UpdateAlertPreferencesResponses];
+
+export type DeletePushTokenData = {
+    body: DeletePushTokenRequest;
+    path?: never;
+    query?: never;
+    url: '/me/push-token';
+};
+
+export type DeletePushTokenErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type DeletePushTokenError = DeletePushTokenErrors[keyof DeletePushTokenErrors];
+
+export type DeletePushTokenResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DeletePushTokenResponse = DeletePushTokenResponses[keyof DeletePushTokenResponses];
+
+export type SavePushTokenData = {
+    body: PushTokenRequest;
+    path?: never;
+    query?: never;
+    url: '/me/push-token';
+};
+
+export type SavePushTokenErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type SavePushTokenError = SavePushTokenErrors[keyof SavePushTokenErrors];
+
+export type SavePushTokenResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type SavePushTokenResponse = SavePushTokenResponses[keyof SavePushTokenResponses];
+
+export type ListNotificationsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Page
+         */
+        page?: number;
+        /**
+         * Createdbefore
+         *
+         * The first page's `createdBefore`, so that new rows do not shift later pages.
+         */
+        createdBefore?: string;
+    };
+    url: '/me/notifications';
+};
+
+export type ListNotificationsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type ListNotificationsError = ListNotificationsErrors[keyof ListNotificationsErrors];
+
+export type ListNotificationsResponses = {
+    /**
+     * Successful Response
+     */
+    200: NotificationPage;
+};
+
+export type ListNotificationsResponse = ListNotificationsResponses[keyof ListNotificationsResponses];
+
+export type CountUnreadNotificationsData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/notifications/unread-count';
+};
+
+export type CountUnreadNotificationsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type CountUnreadNotificationsError = CountUnreadNotificationsErrors[keyof CountUnreadNotificationsErrors];
+
+export type CountUnreadNotificationsResponses = {
+    /**
+     * Successful Response
+     */
+    200: UnreadCountResponse;
+};
+
+export type CountUnreadNotificationsResponse = CountUnreadNotificationsResponses[keyof CountUnreadNotificationsResponses];
+
+export type MarkNotificationsReadData = {
+    /**
+     * Request
+     */
+    body?: MarkNotificationsReadRequest | null;
+    path?: never;
+    query?: never;
+    url: '/me/notifications/read';
+};
+
+export type MarkNotificationsReadErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type MarkNotificationsReadError = MarkNotificationsReadErrors[keyof MarkNotificationsReadErrors];
+
+export type MarkNotificationsReadResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type MarkNotificationsReadResponse = MarkNotificationsReadResponses[keyof MarkNotificationsReadResponses];
+
+export type GetNotificationData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/me/notifications/{id}';
+};
+
+export type GetNotificationErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type GetNotificationError = GetNotificationErrors[keyof GetNotificationErrors];
+
+export type GetNotificationResponses = {
+    /**
+     * Successful Response
+     */
+    200: NotificationResponse;
+};
+
+export type GetNotificationResponse = GetNotificationResponses[keyof GetNotificationResponses];
 
 export type UploadMediaData = {
     body: MediaUploadRequest;

@@ -1,0 +1,104 @@
+import pytest
+from sqlalchemy import delete
+
+from dawuro.activity.models import Follow
+from dawuro.clock import get_current_time
+from dawuro.notifications import tasks
+from dawuro.reports.models import Report
+from tests.factories import create_block, create_report, create_user
+from tests.helpers import update_row
+from tests.notifications.factories import create_follower, patch_preferences, post_comment
+
+ALL_CHANNELS = {"email": True, "sms": True, "whatsapp": True}
+
+
+def test_each_enabled_channel_gets_one_message(run_tasks, sent_messages):
+    report = create_report()
+    follower = create_follower(report, email=True, whatsapp=True)
+    post_comment(report)
+
+    run_tasks()
+
+    assert sorted((message.channel, message.recipient) for message in sent_messages) == [
+        ("email", follower.email),
+        ("whatsapp", follower.phone_e164),
+    ]
+
+
+@pytest.mark.parametrize("channel", ALL_CHANNELS)
+def test_alert_links_to_its_report(run_tasks, sent_messages, channel):
+    report = create_report()
+    create_follower(report, **{channel: True})
+    post_comment(report)
+
+    run_tasks()
+
+    assert f"https://dawuro.example/r/{report.report_number}" in sent_messages[0].text
+
+
+class TestChangeBetweenFanOutAndSending:
+    @pytest.fixture(autouse=True)
+    def queued_alerts(self, sender):
+        self.author = create_user(display_name="Ama O.")
+        self.report = create_report(self.author)
+        self.follower = create_follower(self.report, **ALL_CHANNELS)
+        self.comment = post_comment(self.report, self.author)
+        tasks.fan_out_events()
+
+    @pytest.fixture
+    def send_alerts(self, run_tasks, sent_messages):
+        def send_alerts():
+            run_tasks()
+            return sent_messages
+
+        return send_alerts
+
+    def test_hidden_name_is_not_sent(self, send_alerts):
+        update_row(self.report, anonymous=True)
+
+        messages = send_alerts()
+
+        assert len(messages) == 3
+        assert "Ama O." not in repr(messages)
+
+    def test_hidden_report_is_not_sent(self, send_alerts):
+        update_row(self.report, status="hidden")
+
+        assert send_alerts() == []
+
+    def test_hidden_comment_is_not_sent(self, send_alerts):
+        update_row(self.comment, hidden=True)
+
+        assert send_alerts() == []
+
+    def test_deleted_report_is_not_sent(self, send_alerts, session):
+        session.execute(delete(Report))
+        session.commit()
+
+        assert send_alerts() == []
+
+    def test_blocked_person_is_not_sent(self, send_alerts):
+        create_block(self.follower, blocked_user_id=self.author.id)
+
+        assert send_alerts() == []
+
+    def test_unfollowed_report_is_not_sent(self, send_alerts, session):
+        session.execute(delete(Follow))
+        session.commit()
+
+        assert send_alerts() == []
+
+    def test_deleted_account_gets_nothing(self, send_alerts):
+        update_row(self.follower, deletion_requested_at=get_current_time())
+
+        assert send_alerts() == []
+
+    def test_channel_turned_off_gets_nothing(self, send_alerts, client):
+        patch_preferences(client, self.follower, sms=False, whatsapp=False)
+
+        assert [message.channel for message in send_alerts()] == ["email"]
+
+    def test_unverified_email_gets_nothing(self, send_alerts):
+        update_row(self.follower, email_verified=False)
+
+        assert {message.channel for message in send_alerts()} == {"sms", "whatsapp"}
