@@ -16,6 +16,7 @@ import {
   removeSubmittedDrafts,
 } from './deviceCleanup';
 import { startOutbox } from './outbox/scheduler';
+import { startRealtime } from './realtime/realtime';
 import { setServices } from './registry';
 import type { Services, Unsubscribe } from './types';
 
@@ -69,6 +70,7 @@ export function startSynchronization(): Unsubscribe {
     startOfflineCache(),
     subscribeToUserChange(clearOfflineCache),
     startOutbox(),
+    startRealtime(),
   ];
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

@@ -5,4 +5,4 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-global.WebSocket = require('ws');
+global.WebSocket = require('../fakes/webSocket').FakeWebSocket;
