@@ -4,10 +4,7 @@ import { queryClient } from '../../src/api/queryClient';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { createFakeServices, type FakeServices } from '../fakes/services';
 import { buildSession } from './factories';
-
-export function writeStoredState(storage, key: string, state: object) {
-  storage.valuesByKey.set(key, JSON.stringify({ state, version: 1 }));
-}
+import { writeStoredState } from './storedState';
 
 /** Starts the app on whatever `services` has stored. */
 export async function launchApp(services: FakeServices) {

@@ -1,0 +1,63 @@
+import '../support/installNativeFormData';
+import { client } from '../../src/api/generated/client.gen';
+import {
+  UPLOAD_STALL_TIMEOUT_MS,
+  uploadLocalMedia,
+} from '../../src/api/upload';
+import { connectServices } from '../../src/services/startup';
+import { createFakeServices } from '../fakes/services';
+import { createLocalMedia } from '../support/factories';
+import { advanceTime, installFakeClock } from '../support/outbox';
+
+const FILE_PART = {
+  uri: 'file:///photo.jpg',
+  name: 'photo.jpg',
+  type: 'image/jpeg',
+};
+
+/** Starts an upload as on a phone, and returns the request that axios would send. */
+async function startUpload() {
+  const services = createFakeServices();
+  services.files.createUploadPart = () => FILE_PART;
+  connectServices(services);
+  const adapter = jest.fn(() => new Promise(() => {}));
+  client.setConfig({ adapter });
+
+  uploadLocalMedia(createLocalMedia(services), {
+    reportId: 'report-1',
+    order: 0,
+  });
+  await advanceTime();
+  return adapter.mock.calls[0][0];
+}
+
+beforeEach(() => {
+  installFakeClock();
+});
+
+it("gives React Native's FormData the file as a part with a URI", async () => {
+  const request = await startUpload();
+
+  expect(request.data.getParts()).toEqual(
+    expect.arrayContaining([
+      expect.objectContaining({ fieldName: 'file', ...FILE_PART }),
+      expect.objectContaining({ fieldName: 'order', string: '0' }),
+    ]),
+  );
+});
+
+it('sets no overall timeout', async () => {
+  const request = await startUpload();
+
+  expect(request.timeout).toBe(0);
+});
+
+it('continues past the stall timeout while bytes are sent', async () => {
+  const request = await startUpload();
+
+  await advanceTime(UPLOAD_STALL_TIMEOUT_MS - 1);
+  request.onUploadProgress({ progress: 0.1 });
+  await advanceTime(UPLOAD_STALL_TIMEOUT_MS - 1);
+
+  expect(request.signal.aborted).toBe(false);
+});

@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import type {
+  OutboxAction,
+  OutboxItem,
+  ReportAction,
+} from '../../src/services/outbox/types';
+import {
+  connectServices,
+  restoreDeviceState,
+} from '../../src/services/startup';
+import { startOutbox } from '../../src/services/outbox/scheduler';
+import { createFakeServices, type FakeServices } from '../fakes/services';
+import { mockRoute } from './apiServer';
+import {
+  buildMedia,
+  buildReportDetail,
+  buildSession,
+  createLocalMedia,
+} from './factories';
+import { writeStoredState } from './storedState';
+
+export function createReportAction(
+  services: FakeServices,
+  fields: Partial<ReportAction> = {},
+): ReportAction {
+  return {
+    kind: 'report',
+    reportId: randomUUID(),
+    media: fields.media ?? [createLocalMedia(services)],
+    location: { lat: 5.566, lng: -0.235, accuracyM: 12, locationSource: 'gps' },
+    details: {
+      category: 'flooding',
+      title: 'Market road under water',
+      description: '',
+      anonymous: false,
+    },
+    ...fields,
+  };
+}
+
+export function buildOutboxItem(
+  action: OutboxAction,
+  fields: Partial<OutboxItem> = {},
+): OutboxItem {
+  return {
+    localId: randomUUID(),
+    userId: buildSession().user.id,
+    action,
+    state: 'queued',
+    attempts: 0,
+    lastError: null,
+    nextAttemptAt: 0,
+    isRateLimited: false,
+    wasSent: false,
+    ...fields,
+  };
+}
+
+/** Mocks the routes of a report that posts at the first attempt. */
+export function mockSubmitRoutes() {
+  mockRoute('POST /auth/refresh', buildSession());
+  return {
+    uploadRequests: mockRoute('POST /media', buildMedia()),
+    reportRequests: mockRoute('POST /reports', ({ body }) =>
+      buildReportDetail({ ...body, isAuthor: true }),
+    ),
+  };
+}
+
+export function createSignedInServices(): FakeServices {
+  const services = createFakeServices();
+  writeStoredState(services.secureStorage, 'dawuro.session', {
+    session: buildSession(),
+  });
+  return services;
+}
+
+/** Runs the outbox without the screens. Resolves the function that stops it. */
+export async function launchOutbox(services: FakeServices) {
+  connectServices(services);
+  await restoreDeviceState();
+  return startOutbox();
+}
+
+export function installFakeClock() {
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+}
+
+/** Advances the fake clock, and lets the requests that are due finish. */
+export async function advanceTime(durationMs = 0) {
+  await jest.advanceTimersByTimeAsync(durationMs);
+  for (let turnIndex = 0; turnIndex < 20; turnIndex++) {
+    await new Promise(setImmediate);
+  }
+}
