@@ -10,6 +10,7 @@ from dawuro.errors import ApiError, ErrorCode
 from dawuro.media.limits import MAX_PHOTO_COUNT
 from dawuro.media.models import Media, MediaKind
 from dawuro.reports.models import Report
+from dawuro.users.models import User
 
 
 def attach_report_media(session: Session, report: Report, media_ids: list[UUID]) -> None:
@@ -36,10 +37,12 @@ def attach_report_media(session: Session, report: Report, media_ids: list[UUID])
     session.flush()
 
 
-def attach_update_photo(session: Session, update: ReportUpdate, media_id: UUID) -> None:
+def attach_update_photo(
+    session: Session, update: ReportUpdate, media_id: UUID, uploader: User
+) -> None:
     """Attach `media_id` to `update`, which is already in `session`."""
     session.flush()
-    [media] = lock_unattached_media(session, [media_id], update.author_id, update.report_id)
+    [media] = lock_unattached_media(session, [media_id], uploader.id, update.report_id)
     if media.kind is not MediaKind.PHOTO:
         raise ApiError(ErrorCode.INVALID_MEDIA_SET, f"mediaId has kind {media.kind}, not photo")
     media.report_id = update.report_id
@@ -48,7 +51,7 @@ def attach_update_photo(session: Session, update: ReportUpdate, media_id: UUID) 
 
 
 def lock_unattached_media(
-    session: Session, media_ids: list[UUID], uploader_id: UUID | None, report_id: UUID
+    session: Session, media_ids: list[UUID], uploader_id: UUID, report_id: UUID
 ) -> list[Media]:
     """Return the rows in the order of `media_ids`. The lock keeps them from expiring."""
     rows = session.scalars(

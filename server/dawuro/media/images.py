@@ -3,7 +3,7 @@
 from io import BytesIO
 from typing import BinaryIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image
 
 from dawuro.errors import ApiError, ErrorCode
 from dawuro.media.limits import MAX_PIXEL_COUNT, check_pixel_count
@@ -16,6 +16,15 @@ THUMBNAIL_MAX_SIDE_PX = 360
 THUMBNAIL_QUALITY = 55
 THUMBNAIL_SCALE_STEP = 0.85
 MAX_THUMBNAIL_BYTES = 12_000
+TRANSPOSE_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 def decode_photo(file: BinaryIO) -> Image.Image:
@@ -25,14 +34,18 @@ def decode_photo(file: BinaryIO) -> Image.Image:
         check_pixel_count(source.width, source.height)
         # libjpeg decodes at 1/2, 1/4 or 1/8 scale for a fraction of the cost of a resize.
         source.draft(None, fit_size(source.size, DRAFT_MIN_SIDE_PX))
-        ImageOps.exif_transpose(source, in_place=True)
-        return shrink_image(convert_to_rgb(source), PHOTO_MAX_SIDE_PX)
+        photo = shrink_image(convert_to_rgb(source), PHOTO_MAX_SIDE_PX)
+        orientation = source.getexif().get(ExifTags.Base.Orientation)
     except Image.DecompressionBombError as error:
         message = f"image size exceeds limit of {MAX_PIXEL_COUNT} pixels"
         raise ApiError(ErrorCode.IMAGE_TOO_MANY_PIXELS, message) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (OSError, IndexError, SyntaxError, ValueError) as error:
         message = "file is not a complete JPEG, PNG or WebP image"
         raise ApiError(ErrorCode.UNSUPPORTED_MEDIA, message) from error
+    # ImageOps.exif_transpose also rewrites the EXIF block, and raises on a malformed tag.
+    if orientation in TRANSPOSE_BY_ORIENTATION:
+        return photo.transpose(TRANSPOSE_BY_ORIENTATION[orientation])
+    return photo
 
 
 def convert_to_rgb(image: Image.Image) -> Image.Image:

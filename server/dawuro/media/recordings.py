@@ -34,7 +34,7 @@ class StreamTiming:
     """In units of the stream's time base."""
 
     end_pts: int = 0
-    # iPhones write packets with pts < dts, which the muxer rejects until dts is moved back.
+    # An iPhone video can have packets with pts < dts, which the muxer rejects.
     dts_offset: int = 0
 
 
@@ -44,8 +44,8 @@ def remux_recording(file: BinaryIO, kind: MediaKind) -> Recording:
         check_duration(kind, duration_s)
         poster = decode_poster(file) if kind is MediaKind.VIDEO else None
         return Recording(copy_streams(file, timings), duration_s, poster)
-    except av.FFmpegError as error:
-        if error.errno in DISK_FULL_ERRNOS:
+    except (av.FFmpegError, ValueError) as error:
+        if isinstance(error, OSError) and error.errno in DISK_FULL_ERRNOS:
             raise
         message = "file is not a complete MP4, MOV or M4A file"
         raise ApiError(ErrorCode.UNSUPPORTED_MEDIA, message) from error

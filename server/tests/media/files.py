@@ -40,10 +40,10 @@ def create_exif(orientation=1):
     return exif
 
 
-def create_video(duration_s=2, codec="h264", container_format="mp4", rotation=0, options=None):
+def create_video(duration_s=2, codec="h264", container_format="mp4", rotation=0):
     """Return a 64x32 video of one frame a second, with audio, a location and a title."""
     output = BytesIO()
-    with av.open(output, "w", container_format, container_options=options) as container:
+    with av.open(output, "w", container_format) as container:
         container.metadata.update(location=LOCATION, title="Private title")
         video = container.add_stream(codec, rate=1, width=64, height=32)
         video.set_display_rotation(rotation)

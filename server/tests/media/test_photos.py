@@ -1,5 +1,5 @@
 import pytest
-from PIL import Image
+from PIL import Image, ImageOps
 
 from tests.helpers import get_error
 from tests.media.files import (
@@ -23,6 +23,17 @@ def test_photo_with_orientation_6_is_served_upright(client, url_field):
     content = create_photo((40, 20), exif=create_exif(orientation=6))
 
     assert download_photo(client, content, url_field).size == (20, 40)
+
+
+@pytest.mark.parametrize("orientation", range(1, 9))
+def test_every_orientation_is_applied_to_the_pixels(client, orientation):
+    image = Image.new("L", (32, 16))
+    image.paste(255, (0, 0, 8, 8))
+    content = encode_image(image, exif=create_exif(orientation))
+
+    photo = download_photo(client, content)
+
+    assert photo.getbbox() == ImageOps.exif_transpose(decode_image(content)).getbbox()
 
 
 @pytest.mark.parametrize("url_field", ["remoteUrl", "thumbUrl"])
