@@ -1,0 +1,25 @@
+import type { EventKind } from '../../api/generated';
+import { STATUSES } from '../../config/statuses';
+import type { Tone } from '../../config/theme';
+import type { IconName } from '../ui/Icon';
+import IconTile from '../ui/IconTile';
+
+type Props = { kind: EventKind };
+
+const ICONS: Record<EventKind, { icon: IconName; tone: Tone }> = {
+  new_report: { icon: 'map-marker-radius', tone: 'info' },
+  comment: { icon: 'comment-outline', tone: 'neutral' },
+  progress: { icon: 'progress-wrench', tone: 'info' },
+  acknowledged: STATUSES.acknowledged_by_community,
+  resolved: { icon: 'check-bold', tone: 'success' },
+  reopened: { icon: 'refresh', tone: 'info' },
+  hidden: STATUSES.hidden,
+  duplicate: STATUSES.duplicate,
+  restored: { icon: 'eye-outline', tone: 'success' },
+};
+
+export default function NotificationIcon({ kind }: Props) {
+  const { icon, tone } = ICONS[kind];
+
+  return <IconTile icon={icon} tone={tone} shape="circle" />;
+}

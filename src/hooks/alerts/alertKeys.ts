@@ -1,0 +1,3 @@
+export const alertKeys = {
+  preferences: ['alerts', 'preferences'] as const,
+};

@@ -1,0 +1,29 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { getErrorMessage } from '../../api/errorMessages';
+import {
+  updateAlertPreferences,
+  type AlertPreferencesResponse,
+} from '../../api/generated';
+import { showToast } from '../../stores/toastStore';
+import { alertKeys } from './alertKeys';
+
+export function useUpdateAlertPreferences() {
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationKey: alertKeys.preferences,
+    // Quick toggles are saved one at a time, so that the last one wins.
+    scope: { id: 'alertPreferences' },
+    mutationFn: async (body: Partial<AlertPreferencesResponse>) =>
+      (await updateAlertPreferences({ body })).data,
+    async onSuccess(preferences) {
+      await queryClient.cancelQueries({ queryKey: alertKeys.preferences });
+      queryClient.setQueryData(alertKeys.preferences, preferences);
+    },
+    onError(error) {
+      showToast(getErrorMessage(error), 'error');
+      // The server may have saved a change whose response was lost.
+      queryClient.invalidateQueries({ queryKey: alertKeys.preferences });
+    },
+  });
+}
