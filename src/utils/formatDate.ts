@@ -20,13 +20,18 @@ export function countCalendarDaysSince(timestamp: string): number {
   );
 }
 
+/** "2 Jan". */
+export function formatDayAndMonth(timestamp: string): string {
+  const date = new Date(timestamp);
+  return `${date.getUTCDate()} ${MONTH_NAMES[date.getUTCMonth()]}`;
+}
+
 /** "2 Jan", or "2 Jan 2024" outside the current year. */
 export function formatDate(timestamp: string): string {
-  const date = new Date(timestamp);
-  const dayAndMonth = `${date.getUTCDate()} ${MONTH_NAMES[date.getUTCMonth()]}`;
-  return date.getUTCFullYear() === new Date().getUTCFullYear()
-    ? dayAndMonth
-    : `${dayAndMonth} ${date.getUTCFullYear()}`;
+  const year = new Date(timestamp).getUTCFullYear();
+  return year === new Date().getUTCFullYear()
+    ? formatDayAndMonth(timestamp)
+    : `${formatDayAndMonth(timestamp)} ${year}`;
 }
 
 /** "Today, 07:32 GMT" or "2 Jan, 07:32 GMT". */

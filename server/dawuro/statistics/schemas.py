@@ -34,6 +34,7 @@ class StatisticsResponse(Schema):
     median_resolution_s: float | None = Field(description="Null if no report is resolved.")
     bucket_days: int
     buckets: list[TimeBucket] = Field(description="Oldest first. The first may be shorter.")
+    ends_at: datetime
     categories: list[CategoryCount] = Field(description="Largest first, without empty ones.")
     most_confirmed: list[ReportSummary] = Field(description="Unresolved reports only.")
     export_row_limit: int = Field(description="The most reports that an open data file holds.")

@@ -22,8 +22,9 @@ MOST_CONFIRMED_COUNT = 3
 def compute_statistics(
     session: Session, query: StatisticsQuery, viewer: User | None
 ) -> StatisticsResponse:
+    now = get_current_time()
     bucket_days = 1 if query.days <= MAX_DAILY_BUCKETS else DAYS_PER_WEEK
-    bucket_starts = list_bucket_starts(query.days, bucket_days)
+    bucket_starts = list_bucket_starts(now, query.days, bucket_days)
     thresholds = literal(bucket_starts, ARRAY(DateTime(timezone=True)))
     reports = select_area_reports(query, created_after=bucket_starts[0])
 
@@ -53,15 +54,15 @@ def compute_statistics(
             )
             for bucket_number, starts_at in enumerate(bucket_starts, start=1)
         ],
+        ends_at=now,
         categories=rank_categories(by_category),
         most_confirmed=load_most_confirmed(session, report_numbers, viewer),
         export_row_limit=MAX_EXPORT_ROWS,
     )
 
 
-def list_bucket_starts(days: int, bucket_days: int) -> list[datetime]:
+def list_bucket_starts(now: datetime, days: int, bucket_days: int) -> list[datetime]:
     """Divide the last `days` into buckets that end now, so that the newest one is complete."""
-    now = get_current_time()
     ages_in_days = [days, *reversed(range(bucket_days, days, bucket_days))]
     return [now - timedelta(days=age) for age in ages_in_days]
 

@@ -972,6 +972,10 @@ export type StatisticsResponse = {
      */
     buckets: Array<TimeBucket>;
     /**
+     * Endsat
+     */
+    endsAt: string;
+    /**
      * Categories
      *
      * Largest first, without empty ones.

@@ -3,10 +3,12 @@ import { radii, spacing } from '../../config/theme';
 import Card from '../ui/Card';
 import Skeleton from '../ui/Skeleton';
 
-export default function ReportCardSkeleton() {
+type Props = { variant?: 'outlined' | 'plain' };
+
+export default function ReportCardSkeleton({ variant }: Props) {
   return (
-    <Card style={styles.card}>
-      <Skeleton width="29%" height={112} radius={radii.media} />
+    <Card variant={variant} style={styles.card}>
+      <Skeleton width="28%" height={112} radius={radii.media} />
       <View style={styles.lines}>
         <Skeleton width="40%" />
         <Skeleton width="95%" />

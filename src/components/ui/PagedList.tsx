@@ -29,7 +29,7 @@ type Props<Item> = {
   onRefresh?(): Promise<unknown>;
 };
 
-const SKELETON_ROW_COUNT = 4;
+const SKELETON_ROW_KEYS = [1, 2, 3, 4];
 
 export default function PagedList<Item>({
   query,
@@ -65,8 +65,8 @@ export default function PagedList<Item>({
   const fallback = (
     <QueryFallback
       query={query}
-      skeleton={Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-        <Fragment key={index}>{skeleton}</Fragment>
+      skeleton={SKELETON_ROW_KEYS.map(key => (
+        <Fragment key={key}>{skeleton}</Fragment>
       ))}
     />
   );

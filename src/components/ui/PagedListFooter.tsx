@@ -1,8 +1,6 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { getErrorMessage } from '../../api/errorMessages';
-import Button from './Button';
-import Notice from './Notice';
+import RetryNotice from './RetryNotice';
 import SkeletonGroup from './SkeletonGroup';
 
 type Props = { query: UseInfiniteQueryResult<unknown>; skeleton: ReactNode };
@@ -13,18 +11,11 @@ export default function PagedListFooter({ query, skeleton }: Props) {
   }
   if (query.isFetchNextPageError) {
     return (
-      <Notice
+      <RetryNotice
         title="Could not load more"
-        message={getErrorMessage(query.error)}
-      >
-        <Button
-          label="Retry"
-          icon="refresh"
-          variant="secondary"
-          size="compact"
-          onPress={query.fetchNextPage}
-        />
-      </Notice>
+        error={query.error}
+        onRetry={query.fetchNextPage}
+      />
     );
   }
   return null;

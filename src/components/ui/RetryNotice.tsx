@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { getErrorMessage } from '../../api/errorMessages';
+import { spacing } from '../../config/theme';
+import Button from './Button';
+import Text from './Text';
+
+type Props = { title: string; error: unknown; onRetry(): void };
+
+/** The error state of one part of a screen. */
+export default function RetryNotice({ title, error, onRetry }: Props) {
+  return (
+    <View aria-live="polite" style={styles.notice}>
+      <View style={styles.text}>
+        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="caption" color="textSecondary">
+          {getErrorMessage(error)}
+        </Text>
+      </View>
+      <Button
+        label="Retry"
+        variant="secondary"
+        size="compact"
+        onPress={onRetry}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});
