@@ -46,7 +46,7 @@ export function convertBoundsToRegion(bounds: Bounds): Region {
   };
 }
 
-/** The API takes a whole zoom level, and bounds within the valid coordinates. */
+/** `zoom` is rounded, because the span of a region drifts slightly during a pan. */
 export function convertRegionToViewport(
   region: Region,
   size: MapSize,
