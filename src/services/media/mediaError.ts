@@ -23,10 +23,3 @@ export class MediaError extends Error {
     this.code = code;
   }
 }
-
-export function getMediaErrorCode(
-  error: unknown,
-  fallbackCode: MediaErrorCode,
-): MediaErrorCode {
-  return error instanceof MediaError ? error.code : fallbackCode;
-}

@@ -1,0 +1,117 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import {
+  Gallery,
+  type GalleryRefType,
+  type SwipeDirection,
+} from 'react-native-zoom-toolkit';
+import { fixedColors, sizes, spacing } from '../../config/theme';
+import { usePhotoPaging } from '../../hooks/media/usePhotoPaging';
+import IconButton from '../ui/IconButton';
+import Text from '../ui/Text';
+import type { DisplayMedia } from './displayMedia';
+import LoadFailure from './LoadFailure';
+import ProgressivePhoto from './ProgressivePhoto';
+
+type Props = { photos: DisplayMedia[]; initialIndex: number; onClose(): void };
+
+export default function ZoomGallery({ photos, initialIndex, onClose }: Props) {
+  const galleryRef = useRef<GalleryRefType>(null);
+  const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
+  const paging = usePhotoPaging(photos, initialIndex);
+  const { currentIndex } = paging;
+
+  function handleSwipe(direction: SwipeDirection) {
+    if (direction === 'down') {
+      onClose();
+    }
+  }
+
+  return (
+    <SafeAreaView style={styles.container}>
+      <View style={styles.bar}>
+        <IconButton
+          icon="close"
+          label="Close photo"
+          variant="overlay"
+          onPress={onClose}
+          style={styles.button}
+        />
+        <Text variant="caption" color="onMedia" style={styles.hint}>
+          Pinch or double-tap to zoom
+        </Text>
+      </View>
+      <View
+        onLayout={event => setLayout(event.nativeEvent.layout)}
+        style={styles.gallery}
+      >
+        <Gallery
+          ref={galleryRef}
+          data={photos}
+          keyExtractor={photo => photo.id}
+          initialIndex={initialIndex}
+          onIndexChange={paging.setCurrentIndex}
+          onSwipe={handleSwipe}
+          renderItem={photo => (
+            <View style={{ width, height }}>
+              <ProgressivePhoto
+                photo={photo}
+                loadState={paging.getLoadState(photo.id)}
+                resizeMode="contain"
+                onError={paging.markFailed}
+              />
+            </View>
+          )}
+        />
+        {paging.hasCurrentFailed && (
+          <LoadFailure
+            kind="photo"
+            isRemote={photos[currentIndex].isRemote}
+            onRetry={paging.retryCurrent}
+          />
+        )}
+      </View>
+      <View style={styles.bar}>
+        {photos.length > 1 && (
+          <>
+            <IconButton
+              icon="chevron-left"
+              label="Previous photo"
+              variant="overlay"
+              isDisabled={currentIndex === 0}
+              onPress={() => galleryRef.current?.setIndex(currentIndex - 1)}
+              style={styles.button}
+            />
+            <Text aria-live="polite" variant="bodyStrong" color="onMedia">
+              {`${currentIndex + 1} / ${photos.length}`}
+            </Text>
+            <IconButton
+              icon="chevron-right"
+              label="Next photo"
+              variant="overlay"
+              isDisabled={currentIndex === photos.length - 1}
+              onPress={() => galleryRef.current?.setIndex(currentIndex + 1)}
+              style={styles.button}
+            />
+          </>
+        )}
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, backgroundColor: fixedColors.mediaBackground },
+  gallery: { flex: 1 },
+  bar: {
+    minHeight: sizes.touchTarget + 2 * spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+  },
+  button: { width: sizes.touchTarget, height: sizes.touchTarget },
+  hint: { flexShrink: 1 },
+});

@@ -1,0 +1,83 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import { getServices } from '../../services/registry';
+import { useExclusivePlayback } from './useExclusivePlayback';
+
+type PlaybackStatus = 'idle' | 'loading' | 'playing' | 'paused' | 'failed';
+
+export function useVoicePlayback(uri: string) {
+  const { audioPlayer } = getServices();
+  const [status, setStatus] = useState<PlaybackStatus>('idle');
+  const [positionMs, setPositionMs] = useState(0);
+  const loadControllerRef = useRef<AbortController | null>(null);
+
+  const stopPlayback = useCallback(() => {
+    loadControllerRef.current?.abort();
+    setStatus('idle');
+    setPositionMs(0);
+    audioPlayer.stopPlayback().catch(() => setStatus('failed'));
+  }, [audioPlayer]);
+
+  const pausePlayback = useCallback(() => {
+    setStatus('paused');
+    audioPlayer.pausePlayback().catch(() => setStatus('failed'));
+  }, [audioPlayer]);
+
+  const claimPlayback = useExclusivePlayback(stopPlayback);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', appStatus => {
+      if (appStatus === 'background' && status === 'playing') {
+        pausePlayback();
+      } else if (appStatus === 'background' && status === 'loading') {
+        stopPlayback();
+      }
+    });
+    return () => subscription.remove();
+  }, [status, pausePlayback, stopPlayback]);
+
+  async function startPlayback() {
+    claimPlayback();
+    loadControllerRef.current = new AbortController();
+    const { signal } = loadControllerRef.current;
+    setStatus('loading');
+    let nextStatus: PlaybackStatus = 'playing';
+    try {
+      await audioPlayer.startPlayback(uri, {
+        onProgress: setPositionMs,
+        onEnd: stopPlayback,
+      });
+      if (positionMs > 0 && !signal.aborted) {
+        await audioPlayer.seekTo(positionMs);
+      }
+    } catch {
+      nextStatus = 'failed';
+    }
+    if (!signal.aborted) {
+      setStatus(nextStatus);
+    }
+  }
+
+  function resumePlayback() {
+    setStatus('playing');
+    audioPlayer.resumePlayback().catch(() => setStatus('failed'));
+  }
+
+  /** Before playback starts, this sets the position that it will start from. */
+  function seekTo(nextPositionMs: number) {
+    setPositionMs(nextPositionMs);
+    if (status === 'playing' || status === 'paused') {
+      audioPlayer.seekTo(nextPositionMs).catch(() => setStatus('failed'));
+    }
+  }
+
+  const togglePlayback = {
+    idle: startPlayback,
+    failed: startPlayback,
+    loading: stopPlayback,
+    playing: pausePlayback,
+    paused: resumePlayback,
+  }[status];
+
+  return { status, positionMs, togglePlayback, seekTo };
+}

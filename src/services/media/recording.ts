@@ -1,0 +1,47 @@
+import { AppState } from 'react-native';
+import type { LocalMedia } from '../../types/media';
+import type { RecordingProgress } from '../mediaTypes';
+import { getServices } from '../registry';
+import { MAX_VOICE_NOTE_DURATION_S } from './limits';
+import { prepareVoiceNote } from './preparation';
+
+/**
+ * Records until `stopSignal` aborts, the duration limit is reached or the app
+ * goes to the background. The recording is kept in all three cases.
+ */
+export async function recordVoiceNote(
+  stopSignal: AbortSignal,
+  onProgress: (progress: RecordingProgress) => void,
+): Promise<LocalMedia> {
+  const { audioRecorder } = getServices();
+  let durationS = 0;
+  let requestStop = () => {};
+  const stopRequest = new Promise<void>(resolve => {
+    requestStop = resolve;
+  });
+  stopSignal.addEventListener('abort', requestStop);
+  const subscription = AppState.addEventListener('change', status => {
+    if (status === 'background') {
+      requestStop();
+    }
+  });
+
+  try {
+    await audioRecorder.startRecording(progress => {
+      durationS = progress.elapsedMs / 1000;
+      onProgress(progress);
+      if (durationS >= MAX_VOICE_NOTE_DURATION_S) {
+        requestStop();
+      }
+    });
+    await stopRequest;
+  } finally {
+    subscription.remove();
+  }
+
+  const uri = await audioRecorder.stopRecording();
+  if (uri === null) {
+    throw new Error('stopRecording resolved no uri');
+  }
+  return prepareVoiceNote(uri, durationS);
+}
