@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { getErrorMessage } from '../api/errorMessages';
 
 export type ToastKind = 'success' | 'error' | 'info';
 
@@ -8,6 +9,10 @@ export const useToastStore = create<ToastState>(() => ({ toast: null }));
 
 export function showToast(message: string, kind: ToastKind = 'success'): void {
   useToastStore.setState({ toast: { message, kind } });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorMessage(error), 'error');
 }
 
 export function hideToast(): void {
