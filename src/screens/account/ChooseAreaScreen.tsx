@@ -1,3 +1,69 @@
-export default function ChooseAreaScreen() {
-  return null;
+import { StyleSheet } from 'react-native';
+import { getErrorMessage } from '../../api/errorMessages';
+import type { PlaceResult } from '../../api/generated';
+import PlaceSearch from '../../components/places/PlaceSearch';
+import Notice from '../../components/ui/Notice';
+import Screen from '../../components/ui/Screen';
+import ScreenHeader from '../../components/ui/ScreenHeader';
+import Text from '../../components/ui/Text';
+import { spacing } from '../../config/theme';
+import { useProfileUpdate } from '../../hooks/account/useProfile';
+import type { ScreenProps } from '../../navigation/types';
+import { showToast } from '../../stores/toastStore';
+
+export default function ChooseAreaScreen({
+  navigation,
+}: ScreenProps<'ChooseArea'>) {
+  const update = useProfileUpdate();
+
+  function saveArea({ areaName, lat, lng }: PlaceResult) {
+    if (update.isPending) {
+      return;
+    }
+    update.mutate(
+      { homeArea: areaName, homePoint: { lat, lng } },
+      {
+        onSuccess: () => {
+          showToast(`Your area is now ${areaName}.`);
+          navigation.goBack();
+        },
+      },
+    );
+  }
+
+  return (
+    <Screen background="surface">
+      <ScreenHeader
+        title="Choose your area"
+        trailing={
+          update.isPending && (
+            <Text variant="caption" color="textMuted" aria-live="polite">
+              Saving…
+            </Text>
+          )
+        }
+      />
+      {update.error ? (
+        <Notice
+          tone="danger"
+          message={getErrorMessage(update.error)}
+          style={styles.notice}
+        />
+      ) : (
+        <Text variant="caption" color="textSecondary" style={styles.notice}>
+          It is used for nearby alerts and My area. We keep the centre of the
+          area, never your GPS position.
+        </Text>
+      )}
+      <PlaceSearch onSelect={saveArea} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  notice: {
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.lg,
+    marginBottom: spacing.xs,
+  },
+});

@@ -1,3 +1,114 @@
-export default function VerifyContactScreen() {
-  return null;
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import AuthLayout from '../../components/auth/AuthLayout';
+import CodeForm from '../../components/auth/CodeForm';
+import CodeRequestForm from '../../components/auth/CodeRequestForm';
+import Text from '../../components/ui/Text';
+import { useContactVerification } from '../../hooks/account/useProfile';
+import { useBackHandler } from '../../hooks/useBackHandler';
+import type { ScreenProps } from '../../navigation/types';
+import { useCurrentUser } from '../../stores/sessionStore';
+import { showToast } from '../../stores/toastStore';
+import { formatPhone } from '../../utils/phoneNumber';
+
+const CONTACT_TYPES = {
+  phone: {
+    purpose: 'verifyPhone',
+    noun: 'number',
+    icon: 'cellphone-check',
+    codeIcon: 'message-text-outline',
+    addressField: 'phoneE164',
+    verifiedField: 'phoneVerified',
+    formatAddress: formatPhone,
+  },
+  email: {
+    purpose: 'verifyEmail',
+    noun: 'email',
+    icon: 'email-check-outline',
+    codeIcon: 'email-open-outline',
+    addressField: 'email',
+    verifiedField: 'emailVerified',
+    formatAddress: (email: string) => email,
+  },
+} as const;
+
+export default function VerifyContactScreen({
+  navigation,
+  route,
+}: ScreenProps<'VerifyContact'>) {
+  const { contactType } = route.params;
+  const { purpose, noun, formatAddress, ...type } = CONTACT_TYPES[contactType];
+  const user = useCurrentUser();
+  const currentAddress = user?.[type.addressField] ?? '';
+  const isReplacing = user?.[type.verifiedField] ?? false;
+  const [address, setAddress] = useState(isReplacing ? '' : currentAddress);
+  const [isCodeSent, setIsCodeSent] = useState(false);
+  const verification = useContactVerification(contactType);
+  useBackHandler(useIsFocused() && isCodeSent, showAddressStep);
+
+  function showAddressStep() {
+    verification.reset();
+    setIsCodeSent(false);
+  }
+
+  function showCodeStep(sentAddress: string) {
+    setAddress(sentAddress);
+    setIsCodeSent(true);
+  }
+
+  function submitCode(code: string) {
+    verification.mutate(
+      { address, code },
+      {
+        onSuccess: () => {
+          showToast(`Your ${noun} is verified.`);
+          navigation.goBack();
+        },
+      },
+    );
+  }
+
+  if (!isCodeSent) {
+    return (
+      <AuthLayout
+        icon={type.icon}
+        title={`${isReplacing ? 'Change' : 'Verify'} your ${noun}`}
+        message={`We will send you a 6-digit code. Your ${noun} is never shown to other people.`}
+      >
+        <CodeRequestForm
+          purpose={purpose}
+          defaultAddress={formatAddress(address)}
+          hint={
+            isReplacing
+              ? `Once verified, it replaces ${formatAddress(currentAddress)}.`
+              : undefined
+          }
+          onSent={showCodeStep}
+        />
+      </AuthLayout>
+    );
+  }
+
+  return (
+    <AuthLayout
+      onLeadingPress={showAddressStep}
+      icon={type.codeIcon}
+      title="Enter your code"
+      message={
+        <>
+          We sent it to{' '}
+          <Text variant="bodyStrong">{formatAddress(address)}</Text>. It works
+          for 10 minutes.
+        </>
+      }
+    >
+      <CodeForm
+        purpose={purpose}
+        address={address}
+        submitLabel="Verify"
+        submission={verification}
+        onSubmit={submitCode}
+      />
+    </AuthLayout>
+  );
 }

@@ -1,3 +1,22 @@
-export default function ForgotPasswordScreen() {
-  return null;
+import AuthLayout from '../../components/auth/AuthLayout';
+import CodeRequestForm from '../../components/auth/CodeRequestForm';
+import type { ScreenProps } from '../../navigation/types';
+
+export default function ForgotPasswordScreen({
+  navigation,
+  route,
+}: ScreenProps<'ForgotPassword'>) {
+  return (
+    <AuthLayout
+      icon="lock-reset"
+      title="Reset your password"
+      message="We will email you a 6-digit code, so that you can choose a new one."
+    >
+      <CodeRequestForm
+        purpose="resetPassword"
+        defaultAddress={route.params?.email}
+        onSent={email => navigation.navigate('ResetPassword', { email })}
+      />
+    </AuthLayout>
+  );
 }

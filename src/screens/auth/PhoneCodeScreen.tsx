@@ -1,3 +1,48 @@
-export default function PhoneCodeScreen() {
-  return null;
+import AuthLayout from '../../components/auth/AuthLayout';
+import CodeForm from '../../components/auth/CodeForm';
+import Text from '../../components/ui/Text';
+import { usePhoneSignIn } from '../../hooks/auth/useSignIn';
+import type { ScreenProps } from '../../navigation/types';
+import { formatPhone } from '../../utils/phoneNumber';
+
+export default function PhoneCodeScreen({
+  navigation,
+  route,
+}: ScreenProps<'PhoneCode'>) {
+  const { phone } = route.params;
+  const signIn = usePhoneSignIn();
+
+  function submitCode(code: string) {
+    signIn.mutate(
+      { phone, code },
+      {
+        onSuccess: ({ data }) => {
+          if (data.isNewUser) {
+            navigation.replace('ChooseName');
+          }
+        },
+      },
+    );
+  }
+
+  return (
+    <AuthLayout
+      icon="message-text-outline"
+      title="Enter your code"
+      message={
+        <>
+          We sent it to <Text variant="bodyStrong">{formatPhone(phone)}</Text>.
+          It works for 10 minutes.
+        </>
+      }
+    >
+      <CodeForm
+        purpose="signIn"
+        address={phone}
+        submitLabel="Continue"
+        submission={signIn}
+        onSubmit={submitCode}
+      />
+    </AuthLayout>
+  );
 }

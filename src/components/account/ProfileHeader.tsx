@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import type { UserResponse } from '../../api/generated';
+import { spacing } from '../../config/theme';
+import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
+import Avatar from '../ui/Avatar';
+import Button from '../ui/Button';
+import Icon from '../ui/Icon';
+import Text from '../ui/Text';
+
+type Props = { user: UserResponse };
+
+export default function ProfileHeader({ user }: Props) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+
+  return (
+    <View style={styles.header}>
+      <Avatar name={user.displayName} size="large" />
+      <View style={styles.text}>
+        <Text variant="heading" numberOfLines={2}>
+          {user.displayName}
+        </Text>
+        <View style={styles.area}>
+          <Icon name="map-marker" size={16} color="textSecondary" />
+          <Text variant="caption" color="textSecondary" style={styles.text}>
+            {user.homeArea ?? 'No area yet'}
+          </Text>
+        </View>
+      </View>
+      <Button
+        label="Edit"
+        aria-label="Edit profile"
+        variant="secondary"
+        size="compact"
+        onPress={() => navigation.navigate('EditProfile')}
+        style={styles.edit}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: 20,
+      backgroundColor: colors.primarySoft,
+    },
+    text: { flex: 1 },
+    area: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+    edit: { paddingHorizontal: spacing.lg },
+  }),
+);

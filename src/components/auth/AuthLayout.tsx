@@ -1,0 +1,75 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { fixedColors, radii, spacing } from '../../config/theme';
+import FormScrollView from '../form/FormScrollView';
+import Icon, { type IconName } from '../ui/Icon';
+import Logo from '../ui/Logo';
+import Screen from '../ui/Screen';
+import ScreenHeader from '../ui/ScreenHeader';
+import Text from '../ui/Text';
+
+type Props = Pick<
+  ComponentProps<typeof ScreenHeader>,
+  'leading' | 'onLeadingPress'
+> & {
+  /** Defaults to the logo. */
+  icon?: IconName;
+  title: string;
+  message: ReactNode;
+  children: ReactNode;
+  /** Stays at the bottom of a tall screen. */
+  footer?: ReactNode;
+};
+
+const ICON_TILE_SIZE = 64;
+/** On a shorter window the icon would push the form's button out of view. */
+const MIN_WINDOW_HEIGHT_FOR_ICON = 660;
+
+export default function AuthLayout({
+  icon,
+  title,
+  message,
+  children,
+  footer,
+  ...headerProps
+}: Props) {
+  const { height } = useWindowDimensions();
+  const iconTile = icon ? (
+    <View style={styles.iconTile}>
+      <Icon name={icon} size={34} color="onPrimary" />
+    </View>
+  ) : (
+    <Logo size={ICON_TILE_SIZE} />
+  );
+
+  return (
+    <Screen background="surface">
+      <ScreenHeader hasBorder={false} {...headerProps} />
+      <FormScrollView contentContainerStyle={styles.content}>
+        {height >= MIN_WINDOW_HEIGHT_FOR_ICON && iconTile}
+        <View style={styles.heading}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          <Text color="textSecondary">{message}</Text>
+        </View>
+        {children}
+        <View style={styles.footer}>{footer}</View>
+      </FormScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs },
+  iconTile: {
+    width: ICON_TILE_SIZE,
+    height: ICON_TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+    backgroundColor: fixedColors.primary,
+  },
+  heading: { gap: spacing.xs },
+  footer: { marginTop: 'auto' },
+});

@@ -1,0 +1,81 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { object, string } from 'yup';
+import { spacing } from '../../config/theme';
+import { emailSchema } from '../../hooks/auth/fieldSchemas';
+import { useEmailSignIn } from '../../hooks/auth/useSignIn';
+import FormTextField from '../form/FormTextField';
+import TextLink from '../ui/TextLink';
+import { EMAIL_FIELD_PROPS } from './fieldProps';
+import SubmitButton from './SubmitButton';
+
+type Props = { canResetPassword: boolean };
+
+const formSchema = object({
+  email: emailSchema,
+  password: string().required('Enter your password.'),
+});
+
+export default function EmailSignInForm({ canResetPassword }: Props) {
+  const navigation = useNavigation();
+  const signIn = useEmailSignIn();
+  const { control, handleSubmit, setFocus, getValues } = useForm({
+    resolver: yupResolver(formSchema),
+    defaultValues: { email: '', password: '' },
+  });
+  const submitForm = handleSubmit(values => signIn.mutate(values));
+
+  function openPasswordReset() {
+    navigation.navigate('ForgotPassword', { email: getValues('email') });
+  }
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="email"
+        {...EMAIL_FIELD_PROPS}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <FormTextField
+        control={control}
+        name="password"
+        label="Password"
+        isPassword
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={submitForm}
+      />
+      <SubmitButton
+        label="Sign in"
+        trailingIcon="arrow-right"
+        onPress={submitForm}
+        error={signIn.error}
+        isBusy={signIn.isPending}
+      />
+      <View style={styles.links}>
+        <TextLink
+          label="Create an account"
+          onPress={() => navigation.navigate('SignUp')}
+        />
+        {canResetPassword && (
+          <TextLink label="Forgot password?" onPress={openPasswordReset} />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    columnGap: spacing.lg,
+    marginVertical: -spacing.sm,
+  },
+});

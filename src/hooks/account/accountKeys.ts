@@ -1,0 +1,3 @@
+export const accountKeys = {
+  profile: ['account', 'profile'] as const,
+};

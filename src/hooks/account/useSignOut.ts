@@ -1,0 +1,33 @@
+import { signOut } from '../../services/signOut';
+import { requestConfirmation } from '../../stores/dialogStore';
+import { getDraft } from '../../stores/draftStore';
+import { showToast } from '../../stores/toastStore';
+import { formatCount } from '../../utils/formatQuantity';
+import { useOutboxItems } from '../outbox/useOutboxItems';
+
+/** Returns a sign-out that asks first if it would delete unsent work. */
+export function useSignOut(userId: string): () => Promise<void> {
+  const unsentCount = useOutboxItems().length;
+
+  return async function confirmAndSignOut() {
+    const unsentWork = [
+      unsentCount > 0 && formatCount(unsentCount, 'unsent item'),
+      getDraft(userId) && 'your draft report',
+    ]
+      .filter(Boolean)
+      .join(' and ');
+    const isConfirmed =
+      unsentWork === '' ||
+      (await requestConfirmation({
+        title: 'Sign out before sending?',
+        message: `Signing out deletes ${unsentWork} from this phone.`,
+        confirmLabel: 'Delete and sign out',
+        cancelLabel: 'Stay signed in',
+        isDestructive: true,
+      }));
+    if (isConfirmed) {
+      await signOut();
+      showToast('You have signed out.');
+    }
+  };
+}

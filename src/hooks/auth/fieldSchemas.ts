@@ -1,0 +1,49 @@
+import { string } from 'yup';
+import { countCodePoints } from '../../utils/countCodePoints';
+import { parsePhone } from '../../utils/phoneNumber';
+
+const MIN_NAME_CODE_POINTS = 2;
+export const MAX_NAME_CODE_POINTS = 40;
+export const MIN_PASSWORD_CODE_POINTS = 8;
+const MAX_PASSWORD_CODE_POINTS = 128;
+
+export const INVALID_EMAIL_MESSAGE = 'Enter an email like name@example.com.';
+export const INVALID_PHONE_MESSAGE =
+  'Enter a Ghana mobile number, like 024 123 4567.';
+
+export const emailSchema = string()
+  .trim()
+  .required(INVALID_EMAIL_MESSAGE)
+  .matches(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, INVALID_EMAIL_MESSAGE);
+
+export const phoneSchema = string()
+  .transform(parsePhone)
+  .required(INVALID_PHONE_MESSAGE);
+
+// A password is not trimmed, so its spaces count.
+export const newPasswordSchema = string()
+  .defined()
+  .test(
+    'minLength',
+    `Use at least ${MIN_PASSWORD_CODE_POINTS} characters.`,
+    password => Array.from(password).length >= MIN_PASSWORD_CODE_POINTS,
+  )
+  .test(
+    'maxLength',
+    `Use at most ${MAX_PASSWORD_CODE_POINTS} characters.`,
+    password => Array.from(password).length <= MAX_PASSWORD_CODE_POINTS,
+  );
+
+export const displayNameSchema = string()
+  .trim()
+  .defined()
+  .test(
+    'minLength',
+    `Enter a name of at least ${MIN_NAME_CODE_POINTS} characters.`,
+    name => countCodePoints(name) >= MIN_NAME_CODE_POINTS,
+  )
+  .test(
+    'maxLength',
+    `Keep your name to ${MAX_NAME_CODE_POINTS} characters.`,
+    name => countCodePoints(name) <= MAX_NAME_CODE_POINTS,
+  );
