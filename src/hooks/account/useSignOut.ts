@@ -1,18 +1,19 @@
 import { signOut } from '../../services/signOut';
 import { requestConfirmation } from '../../stores/dialogStore';
-import { getDraft } from '../../stores/draftStore';
+import { getDraft, isDraftEmpty } from '../../stores/draftStore';
 import { showToast } from '../../stores/toastStore';
 import { formatCount } from '../../utils/formatQuantity';
 import { useOutboxItems } from '../outbox/useOutboxItems';
 
 /** Returns a sign-out that asks first if it would delete unsent work. */
-export function useSignOut(userId: string): () => Promise<void> {
+export function useSignOut() {
   const unsentCount = useOutboxItems().length;
 
-  return async function confirmAndSignOut() {
+  return async function confirmAndSignOut(userId: string) {
+    const draft = getDraft(userId);
     const unsentWork = [
       unsentCount > 0 && formatCount(unsentCount, 'unsent item'),
-      getDraft(userId) && 'your draft report',
+      draft && !isDraftEmpty(draft) && 'your draft report',
     ]
       .filter(Boolean)
       .join(' and ');

@@ -1,3 +1,57 @@
-export default function EditProfileScreen() {
-  return null;
+import { useEffect } from 'react';
+import ContactRows from '../../components/account/ContactRows';
+import HomeAreaRows from '../../components/account/HomeAreaRows';
+import { DISPLAY_NAME_FIELD_PROPS } from '../../components/auth/fieldProps';
+import SubmitButton from '../../components/auth/SubmitButton';
+import FormScrollView from '../../components/form/FormScrollView';
+import FormTextField from '../../components/form/FormTextField';
+import BottomActionBar from '../../components/ui/BottomActionBar';
+import Screen from '../../components/ui/Screen';
+import ScreenHeader from '../../components/ui/ScreenHeader';
+import { useDisplayNameForm } from '../../hooks/account/useDisplayNameForm';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import type { ScreenProps } from '../../navigation/types';
+import { useCurrentUser } from '../../stores/sessionStore';
+import { showToast } from '../../stores/toastStore';
+
+export default function EditProfileScreen({
+  navigation,
+}: ScreenProps<'EditProfile'>) {
+  const user = useCurrentUser();
+  const { control, isDirty, update, saveName } = useDisplayNameForm(
+    user?.displayName ?? '',
+    () => showToast('Your name has been saved.'),
+  );
+  useDiscardConfirmation(isDirty && !update.isSuccess);
+
+  // An effect, so that the discard confirmation is off before the screen closes.
+  useEffect(() => {
+    if (update.isSuccess) {
+      navigation.goBack();
+    }
+  }, [update.isSuccess, navigation]);
+
+  return (
+    <Screen background="surface" hasBottomBar>
+      <ScreenHeader title="Edit profile" />
+      <FormScrollView>
+        <FormTextField
+          control={control}
+          name="displayName"
+          {...DISPLAY_NAME_FIELD_PROPS}
+          enterKeyHint="done"
+        />
+        {user && <HomeAreaRows homeArea={user.homeArea} />}
+        {user && <ContactRows user={user} />}
+      </FormScrollView>
+      <BottomActionBar>
+        <SubmitButton
+          label={isDirty ? 'Save' : 'Done'}
+          onPress={isDirty ? saveName : navigation.goBack}
+          error={update.error}
+          isBusy={update.isPending}
+        />
+      </BottomActionBar>
+    </Screen>
+  );
 }

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { getErrorMessage } from '../../api/errorMessages';
+import { useProfileUpdate } from '../../hooks/account/useProfile';
+import { showToast } from '../../stores/toastStore';
+import ListRow from '../ui/ListRow';
+import RowSection from './RowSection';
+
+type Props = { homeArea: string | null };
+
+export default function HomeAreaRows({ homeArea }: Props) {
+  const navigation = useNavigation();
+  const update = useProfileUpdate();
+
+  function removeArea() {
+    update.mutate(
+      { homeArea: null, homePoint: null },
+      {
+        onSuccess: () => showToast('Your area has been removed.'),
+        onError: error => showToast(getErrorMessage(error), 'error'),
+      },
+    );
+  }
+
+  return (
+    <RowSection label="Your area">
+      <ListRow
+        icon="map-marker-outline"
+        title={homeArea ?? 'Choose your area'}
+        subtitle="For nearby alerts. Only you see it."
+        onPress={() => navigation.navigate('ChooseArea')}
+      />
+      {homeArea !== null && (
+        <ListRow
+          icon="map-marker-off-outline"
+          title="Remove my area"
+          trailing={null}
+          isDisabled={update.isPending}
+          onPress={removeArea}
+        />
+      )}
+    </RowSection>
+  );
+}
