@@ -85,6 +85,11 @@ const useStyles = createThemedStyles(colors =>
       backgroundColor: colors.surfaceMuted,
     },
     // iOS sends no touches to a view whose opacity is below 0.01.
-    input: { position: 'absolute', width: '100%', height: '100%', opacity: 0.011 },
+    input: {
+      position: 'absolute',
+      width: '100%',
+      height: '100%',
+      opacity: 0.011,
+    },
   }),
 );

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import ContactRows from '../../components/account/ContactRows';
 import HomeAreaRows from '../../components/account/HomeAreaRows';
 import { DISPLAY_NAME_FIELD_PROPS } from '../../components/auth/fieldProps';
@@ -10,26 +9,24 @@ import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import { useDisplayNameForm } from '../../hooks/account/useDisplayNameForm';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
-import type { ScreenProps } from '../../navigation/types';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { showToast } from '../../stores/toastStore';
 
-export default function EditProfileScreen({
-  navigation,
-}: ScreenProps<'EditProfile'>) {
+export default function EditProfileScreen() {
   const user = useCurrentUser();
   const { control, isDirty, update, saveName } = useDisplayNameForm(
     user?.displayName ?? '',
-    () => showToast('Your name has been saved.'),
+    finishEditing,
   );
-  useDiscardConfirmation(isDirty && !update.isSuccess);
+  const closeAfterSave = useDiscardConfirmation(isDirty, {
+    title: 'Discard your new name?',
+    message: 'It has not been saved.',
+  });
 
-  // An effect, so that the discard confirmation is off before the screen closes.
-  useEffect(() => {
-    if (update.isSuccess) {
-      navigation.goBack();
-    }
-  }, [update.isSuccess, navigation]);
+  function finishEditing() {
+    showToast('Your name has been saved.');
+    closeAfterSave();
+  }
 
   return (
     <Screen background="surface" hasBottomBar>
@@ -47,7 +44,7 @@ export default function EditProfileScreen({
       <BottomActionBar>
         <SubmitButton
           label={isDirty ? 'Save' : 'Done'}
-          onPress={isDirty ? saveName : navigation.goBack}
+          onPress={isDirty ? saveName : closeAfterSave}
           error={update.error}
           isBusy={update.isPending}
         />
