@@ -2,7 +2,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { CheckHealthData, CheckHealthErrors, CheckHealthResponses, ConfirmReportData, ConfirmReportErrors, ConfirmReportResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateReportData, CreateReportErrors, CreateReportResponses, CreateUpdateData, CreateUpdateErrors, CreateUpdateResponses, DeletePushTokenData, DeletePushTokenErrors, DeletePushTokenResponses, DeleteReportData, DeleteReportErrors, DeleteReportResponses, DeleteUpdateData, DeleteUpdateErrors, DeleteUpdateResponses, EditReportData, EditReportErrors, EditReportResponses, ExportReportsCsvData, ExportReportsCsvErrors, ExportReportsCsvResponses, ExportReportsGeojsonData, ExportReportsGeojsonErrors, ExportReportsGeojsonResponses, FollowReportData, FollowReportErrors, FollowReportResponses, GetAlertPreferencesData, GetAlertPreferencesErrors, GetAlertPreferencesResponses, GetMediaFileData, GetMediaFileErrors, GetMediaFileResponses, GetMediaThumbnailData, GetMediaThumbnailErrors, GetMediaThumbnailResponses, GetNotificationData, GetNotificationErrors, GetNotificationResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReportData, GetReportErrors, GetReportMapData, GetReportMapErrors, GetReportMapResponses, GetReportResponses, GetServerConfigData, GetServerConfigErrors, GetServerConfigResponses, GetStatisticsData, GetStatisticsErrors, GetStatisticsResponses, GetUpdateData, GetUpdateErrors, GetUpdateResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListFollowedReportsData, ListFollowedReportsErrors, ListFollowedReportsResponses, ListMyReportsData, ListMyReportsErrors, ListMyReportsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListReportsData, ListReportsErrors, ListReportsResponses, ListUpdatesData, ListUpdatesErrors, ListUpdatesResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, ReopenReportData, ReopenReportErrors, ReopenReportResponses, RequestEmailVerificationData, RequestEmailVerificationErrors, RequestEmailVerificationResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, RequestPhoneVerificationData, RequestPhoneVerificationErrors, RequestPhoneVerificationResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, ResolveReportData, ResolveReportErrors, ResolveReportResponses, ReverseGeocodeData, ReverseGeocodeErrors, ReverseGeocodeResponses, SavePushTokenData, SavePushTokenErrors, SavePushTokenResponses, SearchPlacesData, SearchPlacesErrors, SearchPlacesResponses, SignInData, SignInErrors, SignInResponses, SignInWithPhoneData, SignInWithPhoneErrors, SignInWithPhoneResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, UnfollowReportData, UnfollowReportErrors, UnfollowReportResponses, UpdateAlertPreferencesData, UpdateAlertPreferencesErrors, UpdateAlertPreferencesResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyEmailData, VerifyEmailErrors, VerifyEmailResponses, VerifyPhoneData, VerifyPhoneErrors, VerifyPhoneResponses } from './types.gen';
+import type { CheckHealthData, CheckHealthErrors, CheckHealthResponses, ConfirmReportData, ConfirmReportErrors, ConfirmReportResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateReportData, CreateReportErrors, CreateReportResponses, CreateUpdateData, CreateUpdateErrors, CreateUpdateResponses, DeleteAccountData, DeleteAccountErrors, DeleteAccountResponses, DeletePushTokenData, DeletePushTokenErrors, DeletePushTokenResponses, DeleteReportData, DeleteReportErrors, DeleteReportResponses, DeleteUpdateData, DeleteUpdateErrors, DeleteUpdateResponses, EditReportData, EditReportErrors, EditReportResponses, ExportAccountDataData, ExportAccountDataErrors, ExportAccountDataResponses, ExportReportsCsvData, ExportReportsCsvErrors, ExportReportsCsvResponses, ExportReportsGeojsonData, ExportReportsGeojsonErrors, ExportReportsGeojsonResponses, FollowReportData, FollowReportErrors, FollowReportResponses, GetAlertPreferencesData, GetAlertPreferencesErrors, GetAlertPreferencesResponses, GetMediaFileData, GetMediaFileErrors, GetMediaFileResponses, GetMediaThumbnailData, GetMediaThumbnailErrors, GetMediaThumbnailResponses, GetNotificationData, GetNotificationErrors, GetNotificationResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReportData, GetReportErrors, GetReportMapData, GetReportMapErrors, GetReportMapResponses, GetReportResponses, GetServerConfigData, GetServerConfigErrors, GetServerConfigResponses, GetStatisticsData, GetStatisticsErrors, GetStatisticsResponses, GetUpdateData, GetUpdateErrors, GetUpdateResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListFollowedReportsData, ListFollowedReportsErrors, ListFollowedReportsResponses, ListMyReportsData, ListMyReportsErrors, ListMyReportsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListReportsData, ListReportsErrors, ListReportsResponses, ListUpdatesData, ListUpdatesErrors, ListUpdatesResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, ReopenReportData, ReopenReportErrors, ReopenReportResponses, RequestEmailVerificationData, RequestEmailVerificationErrors, RequestEmailVerificationResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, RequestPhoneVerificationData, RequestPhoneVerificationErrors, RequestPhoneVerificationResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, ResolveReportData, ResolveReportErrors, ResolveReportResponses, ReverseGeocodeData, ReverseGeocodeErrors, ReverseGeocodeResponses, SavePushTokenData, SavePushTokenErrors, SavePushTokenResponses, SearchPlacesData, SearchPlacesErrors, SearchPlacesResponses, SignInData, SignInErrors, SignInResponses, SignInWithPhoneData, SignInWithPhoneErrors, SignInWithPhoneResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, UnfollowReportData, UnfollowReportErrors, UnfollowReportResponses, UpdateAlertPreferencesData, UpdateAlertPreferencesErrors, UpdateAlertPreferencesResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyEmailData, VerifyEmailErrors, VerifyEmailResponses, VerifyPhoneData, VerifyPhoneErrors, VerifyPhoneResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -191,6 +191,17 @@ export const verifyEmail = <ThrowOnError extends boolean = true>(options: Option
 });
 
 /**
+ * Delete Account
+ *
+ * Hide the account and its content at once. The purge erases them after 7 days.
+ */
+export const deleteAccount = <ThrowOnError extends boolean = true>(options?: Options<DeleteAccountData, ThrowOnError>) => (options?.client ?? client).delete<DeleteAccountResponses, DeleteAccountErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me',
+    ...options
+});
+
+/**
  * Get Profile
  */
 export const getProfile = <ThrowOnError extends boolean = true>(options?: Options<GetProfileData, ThrowOnError>) => (options?.client ?? client).get<GetProfileResponses, GetProfileErrors, ThrowOnError>({
@@ -212,6 +223,16 @@ export const updateProfile = <ThrowOnError extends boolean = true>(options: Opti
         'Content-Type': 'application/json',
         ...options.headers
     }
+});
+
+/**
+ * Export Account Data
+ */
+export const exportAccountData = <ThrowOnError extends boolean = true>(options?: Options<ExportAccountDataData, ThrowOnError>) => (options?.client ?? client).get<ExportAccountDataResponses, ExportAccountDataErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/export',
+    ...options
 });
 
 /**

@@ -7,6 +7,73 @@ export type ClientOptions = {
 export type Webhooks = DescribeRealtimeMessagesrealtimePostWebhookRequest;
 
 /**
+ * AccountExport
+ */
+export type AccountExport = {
+    /**
+     * Exportedat
+     */
+    exportedAt: string;
+    account: UserResponse;
+    /**
+     * Sessions
+     */
+    sessions: Array<ExportedSession>;
+    /**
+     * Coderequests
+     */
+    codeRequests: Array<ExportedCodeRequest>;
+    /**
+     * Limitusages
+     */
+    limitUsages: Array<ExportedLimitUsage>;
+    /**
+     * Reports
+     */
+    reports: Array<ExportedReport>;
+    /**
+     * Updates
+     */
+    updates: Array<ExportedUpdate>;
+    /**
+     * Media
+     */
+    media: Array<ExportedMedia>;
+    /**
+     * Confirmations
+     */
+    confirmations: Array<ExportedReaction>;
+    /**
+     * Follows
+     */
+    follows: Array<ExportedReaction>;
+    /**
+     * Blocks
+     */
+    blocks: Array<ExportedBlock>;
+    alerts: AlertDataExport;
+};
+
+/**
+ * AlertDataExport
+ */
+export type AlertDataExport = {
+    preferences: AlertPreferencesResponse;
+    /**
+     * Pushtokens
+     */
+    pushTokens: Array<ExportedPushToken>;
+    /**
+     * Notifications
+     */
+    notifications: Array<ExportedNotification>;
+    /**
+     * Deliveries
+     */
+    deliveries: Array<ExportedDelivery>;
+};
+
+/**
  * AlertPreferencesResponse
  */
 export type AlertPreferencesResponse = {
@@ -82,6 +149,11 @@ export type CategoryCount = {
      */
     reportCount: number;
 };
+
+/**
+ * Channel
+ */
+export type Channel = 'email' | 'sms' | 'whatsapp';
 
 /**
  * ChannelAvailability
@@ -179,6 +251,11 @@ export type DeletePushTokenRequest = {
 };
 
 /**
+ * DeliveryState
+ */
+export type DeliveryState = 'pending' | 'sent' | 'failed' | 'skipped' | 'deferred';
+
+/**
  * DuplicateCandidatesResponse
  */
 export type DuplicateCandidatesResponse = {
@@ -267,6 +344,271 @@ export type ErrorResponse = {
  * EventKind
  */
 export type EventKind = 'new_report' | 'comment' | 'progress' | 'acknowledged' | 'resolved' | 'reopened' | 'hidden' | 'duplicate' | 'restored';
+
+/**
+ * ExportedBlock
+ *
+ * Like the block list, it has no target, which could identify an anonymous author.
+ */
+export type ExportedBlock = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * ExportedCodeRequest
+ */
+export type ExportedCodeRequest = {
+    /**
+     * Failurecount
+     */
+    failureCount: number;
+    /**
+     * Lockeduntil
+     */
+    lockedUntil: string | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * ExportedDelivery
+ */
+export type ExportedDelivery = {
+    /**
+     * Notificationid
+     */
+    notificationId: string | null;
+    /**
+     * Digestdate
+     */
+    digestDate: string | null;
+    channel: Channel;
+    state: DeliveryState;
+};
+
+/**
+ * ExportedLimitUsage
+ */
+export type ExportedLimitUsage = {
+    /**
+     * Action
+     */
+    action: string;
+    /**
+     * Expiresat
+     */
+    expiresAt: string;
+};
+
+/**
+ * ExportedMedia
+ */
+export type ExportedMedia = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Reportid
+     */
+    reportId: string | null;
+    /**
+     * Updateid
+     */
+    updateId: string | null;
+    kind: MediaKind;
+    /**
+     * Bytecount
+     */
+    byteCount: number;
+    /**
+     * Durations
+     */
+    durationS: number | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Url
+     */
+    url: string;
+};
+
+/**
+ * ExportedNotification
+ */
+export type ExportedNotification = {
+    /**
+     * Id
+     */
+    id: string;
+    kind: EventKind;
+    /**
+     * Reportid
+     */
+    reportId: string;
+    /**
+     * Distancem
+     */
+    distanceM: number | null;
+    /**
+     * Isread
+     */
+    isRead: boolean;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * ExportedPushToken
+ */
+export type ExportedPushToken = {
+    /**
+     * Token
+     */
+    token: string;
+    /**
+     * Platform
+     */
+    platform: string;
+};
+
+/**
+ * ExportedReaction
+ */
+export type ExportedReaction = {
+    /**
+     * Reportid
+     */
+    reportId: string;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * ExportedReport
+ */
+export type ExportedReport = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Reportnumber
+     */
+    reportNumber: number;
+    category: ReportCategory;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Description
+     */
+    description: string;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Accuracym
+     */
+    accuracyM: number | null;
+    locationSource: LocationSource;
+    /**
+     * Areaname
+     */
+    areaName: string;
+    status: ReportStatus;
+    /**
+     * Duplicateofid
+     */
+    duplicateOfId: string | null;
+    /**
+     * Anonymous
+     */
+    anonymous: boolean;
+    /**
+     * Confirmcount
+     */
+    confirmCount: number;
+    /**
+     * Followercount
+     */
+    followerCount: number;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Updatedat
+     */
+    updatedAt: string;
+    /**
+     * Resolvedat
+     */
+    resolvedAt: string | null;
+};
+
+/**
+ * ExportedSession
+ */
+export type ExportedSession = {
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Expiresat
+     */
+    expiresAt: string;
+};
+
+/**
+ * ExportedUpdate
+ */
+export type ExportedUpdate = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Reportid
+     */
+    reportId: string;
+    kind: UpdateKind;
+    /**
+     * Text
+     */
+    text: string | null;
+    newStatus: ReportStatus | null;
+    /**
+     * Hidden
+     */
+    hidden: boolean;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
 
 /**
  * HTTPValidationError
@@ -1668,6 +2010,35 @@ export type VerifyEmailResponses = {
 
 export type VerifyEmailResponse = VerifyEmailResponses[keyof VerifyEmailResponses];
 
+export type DeleteAccountData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me';
+};
+
+export type DeleteAccountErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type DeleteAccountError = DeleteAccountErrors[keyof DeleteAccountErrors];
+
+export type DeleteAccountResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DeleteAccountResponse = DeleteAccountResponses[keyof DeleteAccountResponses];
+
 export type GetProfileData = {
     body?: never;
     path?: never;
@@ -1725,6 +2096,35 @@ export type UpdateProfileResponses = {
 };
 
 export type UpdateProfileResponse = UpdateProfileResponses[keyof UpdateProfileResponses];
+
+export type ExportAccountDataData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/export';
+};
+
+export type ExportAccountDataErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type ExportAccountDataError = ExportAccountDataErrors[keyof ExportAccountDataErrors];
+
+export type ExportAccountDataResponses = {
+    /**
+     * Successful Response
+     */
+    200: AccountExport;
+};
+
+export type ExportAccountDataResponse = ExportAccountDataResponses[keyof ExportAccountDataResponses];
 
 export type GetServerConfigData = {
     body?: never;
