@@ -15,6 +15,7 @@ from dawuro.media.attachment import attach_report_media
 from dawuro.places.service import search_places
 from dawuro.reports.models import LocationSource, Report, ReportCategory
 from dawuro.users.models import ContactKind, User
+from dev.seed_activity import seed_activity
 from dev.seed_media import upload_illustration
 
 PASSWORD = "dawuro-dev-password"
@@ -62,6 +63,7 @@ def seed_database(session: Session) -> None:
         for row in csv.DictReader(reports_file):
             sample = SampleReport.model_validate(row)
             seed_report(session, sample, users_by_login[sample.author], generator)
+    seed_activity(session)
 
 
 def seed_users(session: Session) -> dict[str, User]:

@@ -68,14 +68,18 @@ def delete_report(session: Session, report: Report, *, actor: User | None = None
 
     Foreign keys cascade to its media, updates, follows and confirmations.
     """
+    restore_duplicates(session, report.id, actor=actor)
+    session.execute(delete(Report).where(Report.id == report.id))
+    enqueue_file_removal(session)
+    publish_report_changed(session, report.id)
+
+
+def restore_duplicates(session: Session, original_id: UUID, *, actor: User | None = None) -> None:
     duplicates = session.scalars(
         select(Report)
-        .where(Report.duplicate_of_id == report.id, Report.status == ReportStatus.DUPLICATE)
+        .where(Report.duplicate_of_id == original_id, Report.status == ReportStatus.DUPLICATE)
         .order_by(Report.id)
         .with_for_update(key_share=True)
     ).all()
     for duplicate in duplicates:
         restore_report_status(session, duplicate, actor=actor)
-    session.execute(delete(Report).where(Report.id == report.id))
-    enqueue_file_removal(session)
-    publish_report_changed(session, report.id)

@@ -1,5 +1,7 @@
 """The only code that changes a report's status. Callers hold the report's row lock."""
 
+from datetime import datetime
+
 from sqlalchemy.orm import Session
 
 from dawuro.activity.models import ReportUpdate, UpdateKind
@@ -38,20 +40,12 @@ def change_report_status(
     `actor` caused the change and is not alerted to it. The entry has an author only if
     `is_by_reporter`, so it names neither a confirmer nor a moderator.
     """
-    previous_status = report.status
-    set_status_columns(report, new_status)
-    update = ReportUpdate(
-        report_id=report.id,
-        author_id=report.author_id if is_by_reporter else None,
-        kind=UpdateKind.STATUS_CHANGE,
-        text=text,
-        previous_status=previous_status,
-        new_status=new_status,
-        created_at=report.updated_at,
-    )
+    update = apply_status(report, new_status, get_current_time())
+    update.author_id = report.author_id if is_by_reporter else None
+    update.text = text
     session.add(update)
     session.flush()
-    record_report_event(session, report, actor, update, previous_status=previous_status)
+    record_report_event(session, report, actor, update)
     publish_report_changed(session, report.id)
     return update
 
@@ -66,8 +60,15 @@ def restore_report_status(session: Session, report: Report, *, actor: User | Non
     change_report_status(session, report, new_status, actor=actor)
 
 
-def set_status_columns(report: Report, new_status: ReportStatus) -> None:
-    now = get_current_time()
+def apply_status(report: Report, new_status: ReportStatus, changed_at: datetime) -> ReportUpdate:
+    """Set the report's status columns, and return the unsaved timeline entry for the change."""
+    update = ReportUpdate(
+        report_id=report.id,
+        kind=UpdateKind.STATUS_CHANGE,
+        previous_status=report.status,
+        new_status=new_status,
+        created_at=changed_at,
+    )
 
     if new_status not in MODERATED_STATUSES:
         report.previous_status = None
@@ -79,7 +80,8 @@ def set_status_columns(report: Report, new_status: ReportStatus) -> None:
     if new_status in UNRESOLVED_STATUSES:
         report.resolved_at = None
     elif new_status is ReportStatus.RESOLVED and report.resolved_at is None:
-        report.resolved_at = now
+        report.resolved_at = changed_at
 
     report.status = new_status
-    report.updated_at = now
+    report.updated_at = changed_at
+    return update

@@ -21,3 +21,11 @@ def moderator():
 @pytest.fixture
 def report(author):
     return create_report(author)
+
+
+@pytest.fixture
+def socket(client, monkeypatch):
+    monkeypatch.setattr("dawuro.realtime.hub.REPORT_EVENT_INTERVAL_S", 0)
+    monkeypatch.setattr("dawuro.realtime.hub.NEW_REPORTS_EVENT_INTERVAL_S", 0)
+    with client.websocket_connect("/realtime") as socket:
+        yield socket
