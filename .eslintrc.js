@@ -30,7 +30,13 @@ module.exports = {
   root: true,
   extends: '@react-native',
   reportUnusedDisableDirectives: true,
-  ignorePatterns: ['/android', '/ios', '/server', '/src/api/generated'],
+  ignorePatterns: [
+    '/android',
+    '/build',
+    '/ios',
+    '/server',
+    '/src/api/generated',
+  ],
   overrides: [
     {
       files: ['App.tsx', 'src/**'],

@@ -66,7 +66,7 @@ export function createBackendCommands(config: BackendConfig) {
   return {
     api: `uvicorn dawuro.main:create_app --factory --port ${config.apiPort} --ws-per-message-deflate false`,
     worker:
-      'celery --quiet --app dawuro.worker worker --pool threads --concurrency 2 --beat --schedule "$BEAT_SCHEDULE_FILE"',
+      'celery --quiet --app dawuro.worker worker --beat --schedule "$BEAT_SCHEDULE_FILE"',
     sink: `python -m dev.message_sink --http-port ${config.sinkPort} --smtp-port ${config.smtpPort}`,
   };
 }
