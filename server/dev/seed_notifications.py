@@ -34,7 +34,7 @@ def seed_notifications(session: Session) -> None:
 def seed_event(session: Session, report: Report, report_update: ReportUpdate | None) -> None:
     source = report_update or report
     event = ReportEvent(
-        kind=get_event_kind(report_update, previous_status=None),
+        kind=get_event_kind(report_update),
         report=report,
         update=report_update,
         actor_id=source.author_id,

@@ -18,12 +18,7 @@ EVENT_KIND_BY_STATUS = {
 
 
 def record_report_event(
-    session: Session,
-    report: Report,
-    actor: User | None,
-    update: ReportUpdate | None = None,
-    *,
-    previous_status: ReportStatus | None = None,
+    session: Session, report: Report, actor: User | None, update: ReportUpdate | None = None
 ) -> None:
     """Alert every subscriber but `actor` to `update`, or to `report` itself if it is new.
 
@@ -31,7 +26,7 @@ def record_report_event(
     """
     session.add(
         ReportEvent(
-            kind=get_event_kind(update, previous_status),
+            kind=get_event_kind(update),
             report=report,
             update=update,
             actor_id=actor.id if actor else None,
@@ -40,11 +35,11 @@ def record_report_event(
     enqueue_after_commit(session, fan_out_events)
 
 
-def get_event_kind(update: ReportUpdate | None, previous_status: ReportStatus | None) -> EventKind:
+def get_event_kind(update: ReportUpdate | None) -> EventKind:
     if update is None:
         return EventKind.NEW_REPORT
     if update.new_status is None:
         return EventKind(update.kind)
-    if previous_status in MODERATED_STATUSES and update.new_status not in MODERATED_STATUSES:
+    if update.previous_status in MODERATED_STATUSES and update.new_status not in MODERATED_STATUSES:
         return EventKind.RESTORED
     return EVENT_KIND_BY_STATUS[update.new_status]

@@ -1,6 +1,17 @@
 """Turns an event into notifications and deliveries with a few set-based statements."""
 
-from sqlalchemy import ColumnElement, exists, func, literal, null, select, union_all
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    cast,
+    exists,
+    func,
+    literal,
+    null,
+    or_,
+    select,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -56,31 +67,32 @@ def create_notifications(session: Session, event: ReportEvent) -> None:
     )
 
 
-def create_deliveries(session: Session, event: ReportEvent, channel: Channel) -> int:
-    """Queue the notifications of `event` on `channel`, and return how many were queued."""
+def create_deliveries(session: Session, event: ReportEvent, channels: set[Channel]) -> set[Channel]:
+    """Queue each notification on those of `channels` that its user has on. Return the ones used."""
+    channel_type = AlertDelivery.channel.type
+    channel = func.unnest(
+        cast(list(channels), ARRAY(channel_type)), type_=channel_type
+    ).column_valued(joins_implicitly=True)
+    is_enabled = or_(
+        *((channel == value) & audience.is_channel_enabled(value) for value in Channel)
+    )
+    is_bulk = literal(event.kind == EventKind.NEW_REPORT)
     recipients = (
         select(
             func.gen_random_uuid(),
             Notification.id,
-            Notification.user_id,
-            literal(channel, AlertDelivery.channel.type),
-            literal(event.kind == EventKind.NEW_REPORT),
+            User.id,
+            channel,
+            is_bulk,
             Notification.created_at,
         )
         .join_from(Notification, User)
         .join(AlertPreferences)
-        .where(Notification.event_id == event.id, audience.is_channel_enabled(channel))
+        .where(Notification.event_id == event.id, is_enabled)
     )
-    delivery_ids = session.scalars(
-        insert(AlertDelivery)
-        .from_select(
-            ["id", "notification_id", "user_id", "channel", "is_bulk", "next_attempt_at"],
-            recipients,
-        )
-        .on_conflict_do_nothing()
-        .returning(AlertDelivery.id)
-    )
-    return len(delivery_ids.all())
+    column_names = ["id", "notification_id", "user_id", "channel", "is_bulk", "next_attempt_at"]
+    statement = insert(AlertDelivery).from_select(column_names, recipients).on_conflict_do_nothing()
+    return set(session.scalars(statement.returning(AlertDelivery.channel)))
 
 
 def publish_push_messages(session: Session, event: ReportEvent) -> None:

@@ -60,9 +60,8 @@ def delete_old_notifications() -> None:
 def _fan_out_event(session: Session, event: ReportEvent) -> None:
     fan_out.create_notifications(session, event)
     fan_out.publish_push_messages(session, event)
-    for channel in get_alert_channels(get_settings()):
-        if fan_out.create_deliveries(session, event, channel) > 0:
-            enqueue_after_commit(session, send_alerts, channel)
+    for channel in fan_out.create_deliveries(session, event, get_alert_channels(get_settings())):
+        enqueue_after_commit(session, send_alerts, channel)
     event.is_fanned_out = True
     event.actor_id = None
 

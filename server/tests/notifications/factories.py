@@ -1,11 +1,11 @@
 from itertools import count
 
-from dawuro.activity.models import ReportUpdate, UpdateKind
+from dawuro.activity.status import change_report_status
 from dawuro.database import open_transaction
 from dawuro.notifications.events import record_report_event
 from dawuro.notifications.models import AlertPreferences
 from dawuro.notifications.preferences import DEFAULT_PREFERENCES
-from dawuro.reports.models import Report
+from dawuro.reports.models import Report, ReportStatus
 from tests.factories import (
     KANESHIE,
     create_auth_headers,
@@ -14,7 +14,7 @@ from tests.factories import (
     create_update,
     create_user,
 )
-from tests.helpers import insert_row, reload_row, update_row
+from tests.helpers import insert_row
 
 METRES_PER_DEGREE_OF_LATITUDE = 111_195
 
@@ -56,23 +56,14 @@ def post_comment(report, author=None, **overrides):
 
 
 def change_status(report, new_status, actor=None):
-    previous_status = reload_row(report).status
-    update_row(report, status=new_status)
-    update = insert_row(
-        ReportUpdate(report_id=report.id, kind=UpdateKind.STATUS_CHANGE, new_status=new_status)
-    )
-    record_event(report, actor, update, previous_status)
-
-
-def record_event(report, actor, update=None, previous_status=None):
     with open_transaction() as session:
-        record_report_event(
-            session,
-            session.get(Report, report.id),
-            actor,
-            update and session.get(ReportUpdate, update.id),
-            previous_status=previous_status,
-        )
+        report = session.get(Report, report.id)
+        change_report_status(session, report, ReportStatus(new_status), actor=actor)
+
+
+def record_event(report, actor, update=None):
+    with open_transaction() as session:
+        record_report_event(session, report, actor, update)
 
 
 def get_notifications(client, user):

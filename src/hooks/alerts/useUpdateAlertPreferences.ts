@@ -1,10 +1,9 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { getErrorMessage } from '../../api/errorMessages';
 import {
   updateAlertPreferences,
   type AlertPreferencesResponse,
 } from '../../api/generated';
-import { showToast } from '../../stores/toastStore';
+import { showErrorToast } from '../../stores/toastStore';
 import { alertKeys } from './alertKeys';
 
 export function useUpdateAlertPreferences() {
@@ -21,7 +20,7 @@ export function useUpdateAlertPreferences() {
       queryClient.setQueryData(alertKeys.preferences, preferences);
     },
     onError(error) {
-      showToast(getErrorMessage(error), 'error');
+      showErrorToast(error);
       // The server may have saved a change whose response was lost.
       queryClient.invalidateQueries({ queryKey: alertKeys.preferences });
     },

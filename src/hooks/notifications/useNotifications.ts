@@ -1,6 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { listNotifications } from '../../api/generated';
 import { SAVED_QUERY_OPTIONS } from '../../api/offlineCache';
+import { PAGED_QUERY_OPTIONS } from '../../api/paging';
 import { notificationKeys } from './notificationKeys';
 
 export function useNotifications() {
@@ -8,9 +9,7 @@ export function useNotifications() {
     queryKey: notificationKeys.list,
     queryFn: async ({ pageParam, signal }) =>
       (await listNotifications({ query: pageParam, signal })).data,
-    initialPageParam: {},
-    getNextPageParam: ({ nextPage, createdBefore }) =>
-      nextPage === null ? null : { page: nextPage, createdBefore },
+    ...PAGED_QUERY_OPTIONS,
     ...SAVED_QUERY_OPTIONS,
   });
 }

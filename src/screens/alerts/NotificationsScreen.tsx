@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { getErrorMessage } from '../../api/errorMessages';
 import type { NotificationResponse } from '../../api/generated';
 import NotificationCard from '../../components/alerts/NotificationCard';
 import NotificationCardSkeleton from '../../components/alerts/NotificationCardSkeleton';
@@ -15,7 +14,7 @@ import { useNotifications } from '../../hooks/notifications/useNotifications';
 import { useOpenNotification } from '../../hooks/notifications/useOpenNotification';
 import { useUnreadCount } from '../../hooks/notifications/useUnreadCount';
 import type { ScreenProps } from '../../navigation/types';
-import { showToast } from '../../stores/toastStore';
+import { showErrorToast } from '../../stores/toastStore';
 import { countCalendarDaysSince } from '../../utils/formatDate';
 
 function getNotificationKey({ id }: NotificationResponse): string {
@@ -38,10 +37,7 @@ export default function NotificationsScreen({
     unreadCount > 0 || query.data?.pages[0].items.some(item => !item.isRead);
 
   function markAllRead() {
-    markRead.mutate(
-      {},
-      { onError: error => showToast(getErrorMessage(error), 'error') },
-    );
+    markRead.mutate({}, { onError: showErrorToast });
   }
 
   function renderNotification(
