@@ -3,6 +3,11 @@ import { useCallback } from 'react';
 
 let stopActivePlayer: (() => void) | null = null;
 
+export function stopActivePlayback(): void {
+  stopActivePlayer?.();
+  stopActivePlayer = null;
+}
+
 /**
  * Returns a function that a player calls before it starts. `stopPlayer` runs
  * when another player starts, the screen loses focus or the player unmounts.
@@ -13,8 +18,7 @@ export function useExclusivePlayback(stopPlayer: () => void): () => void {
     useCallback(
       () => () => {
         if (stopActivePlayer === stopPlayer) {
-          stopActivePlayer = null;
-          stopPlayer();
+          stopActivePlayback();
         }
       },
       [stopPlayer],
@@ -23,7 +27,7 @@ export function useExclusivePlayback(stopPlayer: () => void): () => void {
 
   return function claimPlayback() {
     if (stopActivePlayer !== stopPlayer) {
-      stopActivePlayer?.();
+      stopActivePlayback();
       stopActivePlayer = stopPlayer;
     }
   };

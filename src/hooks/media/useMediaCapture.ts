@@ -7,6 +7,7 @@ import {
 import { deleteLocalMedia } from '../../services/media/localMedia';
 import type { MediaSource, RecordingProgress } from '../../services/mediaTypes';
 import type { LocalMedia } from '../../types/media';
+import { stopActivePlayback } from './useExclusivePlayback';
 import { useMediaTask } from './useMediaTask';
 
 type Options = {
@@ -80,6 +81,8 @@ export function useMediaCapture({
   }
 
   function addVoiceNote() {
+    // On iOS, a player and the recorder share one audio session.
+    stopActivePlayback();
     runTask('recording_failed', signal =>
       captureVoiceNote({
         signal,

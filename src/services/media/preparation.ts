@@ -8,7 +8,6 @@ import {
   MAX_PHOTO_BYTES,
   MAX_VIDEO_BYTES,
   MAX_VIDEO_DURATION_S,
-  MIN_VOICE_NOTE_DURATION_S,
 } from './limits';
 import { deleteFiles } from './localMedia';
 import { MediaError } from './mediaError';
@@ -85,12 +84,6 @@ export async function prepareVoiceNote(
   const id = createUuid();
   const fileName = `${id}.m4a`;
   try {
-    if (durationS < MIN_VOICE_NOTE_DURATION_S) {
-      throw new MediaError(
-        'recording_too_short',
-        `durationS ${durationS} is below minimum ${MIN_VOICE_NOTE_DURATION_S}`,
-      );
-    }
     const bytes = await files.getSizeBytes(uri);
     await files.moveFile(uri, fileName);
     return {

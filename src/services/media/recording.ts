@@ -2,7 +2,9 @@ import { AppState } from 'react-native';
 import type { LocalMedia } from '../../types/media';
 import type { RecordingProgress } from '../mediaTypes';
 import { getServices } from '../registry';
-import { MAX_VOICE_NOTE_DURATION_S } from './limits';
+import { MAX_VOICE_NOTE_DURATION_S, MIN_VOICE_NOTE_DURATION_S } from './limits';
+import { deleteFiles } from './localMedia';
+import { MediaError } from './mediaError';
 import { prepareVoiceNote } from './preparation';
 
 /**
@@ -39,9 +41,17 @@ export async function recordVoiceNote(
     subscription.remove();
   }
 
-  const uri = await audioRecorder.stopRecording();
+  // Android rejects a stop that comes right after the start.
+  const uri = await audioRecorder.stopRecording().catch(() => null);
+  if (durationS < MIN_VOICE_NOTE_DURATION_S) {
+    await deleteFiles(uri ? [uri] : []);
+    throw new MediaError(
+      'recording_too_short',
+      `durationS ${durationS} is below minimum ${MIN_VOICE_NOTE_DURATION_S}`,
+    );
+  }
   if (uri === null) {
-    throw new Error('stopRecording resolved no uri');
+    throw new MediaError('recording_failed', 'stopRecording produced no file');
   }
   return prepareVoiceNote(uri, durationS);
 }

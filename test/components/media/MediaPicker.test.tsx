@@ -1,0 +1,195 @@
+import { screen } from '@testing-library/react-native';
+import { stubPickedPhotos, stubPickedVideo } from '../../support/mediaFiles';
+import { pressControl, renderMediaPicker } from './support';
+
+function renderWithPendingCompression() {
+  const { services, state } = renderMediaPicker();
+  stubPickedVideo(services);
+  services.compressor.compressVideo.mockImplementation(
+    (_, { onProgress, signal }) => {
+      onProgress(0.4);
+      return new Promise((_resolve, reject) =>
+        signal.addEventListener('abort', reject),
+      );
+    },
+  );
+  return state;
+}
+
+async function recordVideo() {
+  await pressControl('Video', 'radio');
+  await pressControl('Record a video');
+}
+
+describe('photos', () => {
+  it('adds a new photo after the existing ones', async () => {
+    const { services, state } = renderMediaPicker([{ id: 'first' }]);
+    stubPickedPhotos(services);
+
+    await pressControl('Take a photo');
+
+    expect(state.media).toMatchObject([{ id: 'first' }, { kind: 'photo' }]);
+  });
+
+  it('asks the gallery for the remaining count', async () => {
+    const { services } = renderMediaPicker([{}]);
+
+    await pressControl('From gallery');
+
+    expect(services.mediaPicker.pickPhotos).toHaveBeenCalledWith('gallery', 3);
+  });
+
+  it('offers no source once there are four', () => {
+    renderMediaPicker([{}, {}, {}, {}]);
+
+    expect(screen.queryByRole('button', { name: 'Take a photo' })).toBeNull();
+  });
+
+  it('deletes the file of a removed photo', async () => {
+    const { services } = renderMediaPicker([
+      { fileName: 'a.jpg' },
+      { fileName: 'b.jpg' },
+    ]);
+
+    await pressControl('Remove photo 1');
+
+    expect(await services.files.listFileNames()).toEqual(['b.jpg']);
+  });
+
+  it('says so when the gallery returns more than the limit', async () => {
+    const { services } = renderMediaPicker();
+    stubPickedPhotos(services, 5);
+
+    await pressControl('From gallery');
+
+    expect(screen.getByText('Too many photos')).toBeOnTheScreen();
+  });
+});
+
+describe('video', () => {
+  it('shows the compression progress', async () => {
+    renderWithPendingCompression();
+
+    await recordVideo();
+
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({
+      now: 40,
+    });
+  });
+
+  it('reports that it is busy while it compresses', async () => {
+    const state = renderWithPendingCompression();
+
+    await recordVideo();
+
+    expect(state.isBusy).toBe(true);
+  });
+
+  it('cancels the compression without an error message', async () => {
+    const state = renderWithPendingCompression();
+    await recordVideo();
+
+    await pressControl('Cancel');
+
+    expect(state).toEqual({ media: [], isBusy: false });
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('names the limit when a video is too long', async () => {
+    const { services } = renderMediaPicker();
+    stubPickedVideo(services, { durationS: 90 });
+
+    await recordVideo();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/up to 60 seconds/);
+  });
+});
+
+describe('switching kind', () => {
+  it('keeps the media when the user declines', async () => {
+    const { state } = renderMediaPicker([{}]);
+
+    await pressControl('Video', 'radio');
+    await pressControl('Keep');
+
+    expect(state.media).toHaveLength(1);
+    expect(screen.getByRole('radio', { name: 'Photos' })).toBeChecked();
+  });
+
+  it('removes the media when the user agrees', async () => {
+    const { state } = renderMediaPicker([{}]);
+
+    await pressControl('Video', 'radio');
+    await pressControl('Remove');
+
+    expect(state.media).toEqual([]);
+    expect(screen.getByRole('radio', { name: 'Video' })).toBeChecked();
+  });
+
+  it('opens on the kind of a restored draft', () => {
+    renderMediaPicker([{ kind: 'audio', durationS: 5 }]);
+
+    expect(screen.getByRole('radio', { name: 'Voice note' })).toBeChecked();
+  });
+});
+
+describe('permissions', () => {
+  it('requests none until the camera or the microphone is used', async () => {
+    const { services } = renderMediaPicker();
+
+    await pressControl('From gallery');
+    await pressControl('Voice note', 'radio');
+
+    expect(services.permissions.requestPermission).not.toHaveBeenCalled();
+  });
+
+  describe.each([
+    ['camera', 'denied', 'Photos', 'Take a photo', 'Camera not allowed'],
+    ['camera', 'blocked', 'Photos', 'Take a photo', 'Camera is turned off'],
+    [
+      'microphone',
+      'denied',
+      'Voice note',
+      'Start recording',
+      'Microphone not allowed',
+    ],
+    [
+      'microphone',
+      'blocked',
+      'Voice note',
+      'Start recording',
+      'Microphone is turned off',
+    ],
+  ])('when the %s is %s', (name, status, kind, button, expectedTitle) => {
+    async function renderRefusal() {
+      const { services, state } = renderMediaPicker();
+      services.permissions.statuses[name] = status;
+      await pressControl(kind, 'radio');
+      await pressControl(button);
+      return { services, state };
+    }
+
+    it('explains why', async () => {
+      await renderRefusal();
+
+      expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+    });
+
+    it('offers Settings', async () => {
+      const { services } = await renderRefusal();
+
+      await pressControl('Open Settings');
+
+      expect(services.permissions.openSettings).toHaveBeenCalled();
+    });
+
+    it('offers the gallery', async () => {
+      const { services, state } = await renderRefusal();
+      stubPickedPhotos(services);
+
+      await pressControl('Use gallery');
+
+      expect(state.media).toMatchObject([{ kind: 'photo' }]);
+    });
+  });
+});

@@ -1,0 +1,159 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import MediaCarousel from '../../../src/components/media/MediaCarousel';
+import { buildMedia } from '../../support/factories';
+import {
+  leaveScreen,
+  moveToBackground,
+  pressControl,
+  renderInScreen,
+  renderMediaPicker,
+  setOnline,
+} from './support';
+
+const VOICE_NOTE = buildMedia({ kind: 'audio', durationS: 42, thumbUrl: null });
+const VIDEO = buildMedia({ kind: 'video', durationS: 12 });
+
+function renderPlayers() {
+  return renderInScreen(
+    <>
+      <MediaCarousel media={[VOICE_NOTE]} />
+      <MediaCarousel media={[VIDEO]} />
+    </>,
+  ).audioPlayer;
+}
+
+async function renderPlayingVoiceNote() {
+  const audioPlayer = renderPlayers();
+  await pressControl('Play voice note');
+  const [, listeners] = audioPlayer.startPlayback.mock.lastCall;
+  return { audioPlayer, listeners };
+}
+
+function seekForward() {
+  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+}
+
+describe('voice player', () => {
+  it('shows the position and the duration', async () => {
+    const { listeners } = await renderPlayingVoiceNote();
+
+    act(() => listeners.onProgress(7000));
+
+    expect(screen.getByText('0:07 / 0:42')).toBeOnTheScreen();
+  });
+
+  it('returns to the start at the end', async () => {
+    const { listeners } = await renderPlayingVoiceNote();
+    act(() => listeners.onProgress(42_000));
+
+    act(() => listeners.onEnd());
+
+    expect(screen.getByText('0:00 / 0:42')).toBeOnTheScreen();
+  });
+
+  it('resumes after a pause without downloading again', async () => {
+    const { audioPlayer } = await renderPlayingVoiceNote();
+
+    await pressControl('Pause voice note');
+    await pressControl('Play voice note');
+
+    expect(audioPlayer.resumePlayback).toHaveBeenCalled();
+    expect(audioPlayer.startPlayback).toHaveBeenCalledTimes(1);
+  });
+
+  it('seeks during playback', async () => {
+    const { audioPlayer } = await renderPlayingVoiceNote();
+
+    seekForward();
+
+    expect(audioPlayer.seekTo).toHaveBeenCalledWith(5000);
+  });
+
+  it('starts from a position chosen beforehand', async () => {
+    const audioPlayer = renderPlayers();
+    seekForward();
+
+    await pressControl('Play voice note');
+
+    expect(audioPlayer.seekTo.mock.calls).toEqual([[5000]]);
+  });
+
+  it('pauses when the app goes to the background', async () => {
+    const { audioPlayer } = await renderPlayingVoiceNote();
+
+    await moveToBackground();
+
+    expect(audioPlayer.pausePlayback).toHaveBeenCalled();
+  });
+
+  it('stops when its screen is left', async () => {
+    const { audioPlayer } = await renderPlayingVoiceNote();
+
+    await leaveScreen();
+
+    expect(audioPlayer.stopPlayback).toHaveBeenCalled();
+  });
+
+  it('stops when a video starts', async () => {
+    const { audioPlayer } = await renderPlayingVoiceNote();
+
+    await pressControl(/Play video/);
+
+    expect(audioPlayer.stopPlayback).toHaveBeenCalled();
+  });
+
+  it('stops a video when it starts', async () => {
+    renderPlayers();
+    await pressControl(/Play video/);
+
+    await pressControl('Play voice note');
+
+    expect(screen.queryByTestId('video-player')).toBeNull();
+  });
+
+  it('stays stopped when a cancelled download completes', async () => {
+    let finishDownload;
+    renderPlayers().startPlayback.mockReturnValue(
+      new Promise(resolve => (finishDownload = resolve)),
+    );
+    await pressControl('Play voice note');
+
+    await pressControl('Stop loading voice note');
+    await act(async () => finishDownload());
+
+    expect(
+      screen.getByRole('button', { name: 'Play voice note' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('offers Retry when the download fails', async () => {
+    renderPlayers().startPlayback.mockRejectedValue(new Error('status 404'));
+
+    await pressControl('Play voice note');
+
+    expect(
+      screen.getByRole('button', { name: 'Retry voice note' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('says that a remote voice note needs a connection when offline', async () => {
+    renderPlayers();
+
+    await setOnline(false);
+
+    expect(
+      screen.getByText('This voice note needs a connection'),
+    ).toBeOnTheScreen();
+  });
+
+  it("plays a draft's voice note offline", async () => {
+    const { services } = renderMediaPicker([{ kind: 'audio', durationS: 5 }]);
+    await setOnline(false);
+
+    await pressControl('Play voice note');
+
+    expect(services.audioPlayer.startPlayback).toHaveBeenCalled();
+  });
+});

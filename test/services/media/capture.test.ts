@@ -1,0 +1,151 @@
+import {
+  capturePhotos,
+  captureVideo,
+} from '../../../src/services/media/capture';
+import {
+  MAX_PHOTO_BYTES,
+  MAX_VIDEO_BYTES,
+} from '../../../src/services/media/limits';
+import { getMediaFileNames } from '../../../src/services/media/localMedia';
+import { setServices } from '../../../src/services/registry';
+import type { LocalMedia } from '../../../src/types/media';
+import { createFakeServices, type FakeServices } from '../../fakes/services';
+import {
+  buildJpeg,
+  GPS_TEXT,
+  stubPickedPhotos,
+  stubPickedVideo,
+} from '../../support/mediaFiles';
+
+let services: FakeServices;
+let capturedMedia: LocalMedia[];
+
+beforeEach(() => {
+  services = createFakeServices();
+  setServices(services);
+  stubPickedPhotos(services);
+  stubPickedVideo(services);
+  capturedMedia = [];
+});
+
+function buildOptions(signal = new AbortController().signal) {
+  return {
+    signal,
+    onProgress: jest.fn(),
+    onCaptured: (media: LocalMedia[]) => capturedMedia.push(...media),
+  };
+}
+
+function listFileUris() {
+  return [...services.files.bytesByUri.keys()];
+}
+
+describe.each([
+  ['capturePhotos', options => capturePhotos('camera', 4, options)],
+  ['captureVideo', options => captureVideo('camera', options)],
+])('%s', (_, captureMedia) => {
+  it('removes the GPS data that the compressor copied', async () => {
+    await captureMedia(buildOptions());
+
+    const { bytesByUri, getUri } = services.files;
+    const bytes = bytesByUri.get(getUri(capturedMedia[0].fileName));
+    expect(Buffer.from(bytes).toString()).not.toContain(GPS_TEXT);
+  });
+
+  it('leaves files in the media directory only', async () => {
+    await captureMedia(buildOptions());
+
+    expect(listFileUris()).toEqual(
+      getMediaFileNames(capturedMedia).map(services.files.getUri),
+    );
+  });
+
+  it('leaves no file when a write fails midway', async () => {
+    const { appendBytes } = services.files;
+    services.files.appendBytes = async (fileName, bytes) => {
+      await appendBytes(fileName, bytes.subarray(0, 1));
+      throw new Error('ENOSPC');
+    };
+
+    await expect(captureMedia(buildOptions())).rejects.toThrow('ENOSPC');
+    expect(listFileUris()).toEqual([]);
+  });
+
+  it('discards the result when it is aborted', async () => {
+    await captureMedia(buildOptions(AbortSignal.abort()));
+
+    expect([capturedMedia, listFileUris()]).toEqual([[], []]);
+  });
+});
+
+describe('photo limits', () => {
+  it('refuses a photo over 2 MB after compression', async () => {
+    services.compressor.compressPhoto.mockResolvedValue(
+      buildJpeg([], new Uint8Array(MAX_PHOTO_BYTES)),
+    );
+
+    await expect(
+      capturePhotos('gallery', 4, buildOptions()),
+    ).rejects.toMatchObject({ code: 'photo_too_large' });
+  });
+
+  it('keeps the other photos when one is unreadable', async () => {
+    stubPickedPhotos(services, 3);
+    services.compressor.compressPhoto.mockRejectedValueOnce(
+      new Error('unreadable'),
+    );
+
+    await expect(capturePhotos('gallery', 4, buildOptions())).rejects.toThrow(
+      'unreadable',
+    );
+    expect(capturedMedia).toHaveLength(2);
+  });
+
+  it('keeps only maxCount photos when the picker ignores the limit', async () => {
+    stubPickedPhotos(services, 6);
+
+    await expect(
+      capturePhotos('gallery', 4, buildOptions()),
+    ).rejects.toMatchObject({ code: 'too_many_photos' });
+    expect(listFileUris()).toHaveLength(4);
+  });
+});
+
+describe('video limits', () => {
+  it('accepts a video that the camera let run to 61 s', async () => {
+    stubPickedVideo(services, { durationS: 61 });
+
+    await captureVideo('camera', buildOptions());
+
+    expect(capturedMedia).toMatchObject([{ kind: 'video', durationS: 61 }]);
+  });
+
+  it('refuses a 62 s video before compressing it', async () => {
+    stubPickedVideo(services, { durationS: 62 });
+
+    await expect(captureVideo('gallery', buildOptions())).rejects.toMatchObject(
+      { code: 'video_too_long' },
+    );
+    expect(services.compressor.compressVideo).not.toHaveBeenCalled();
+  });
+
+  it('refuses a video over 25 MB after compression', async () => {
+    stubPickedVideo(services, {
+      compressedBytes: new Uint8Array(MAX_VIDEO_BYTES + 1),
+    });
+
+    await expect(captureVideo('gallery', buildOptions())).rejects.toMatchObject(
+      { code: 'video_too_large' },
+    );
+  });
+
+  it('keeps a video whose poster cannot be made', async () => {
+    services.compressor.createVideoPoster.mockRejectedValue(
+      new Error('no frame'),
+    );
+
+    await captureVideo('gallery', buildOptions());
+
+    expect(capturedMedia).toMatchObject([{ posterFileName: null }]);
+  });
+});
