@@ -25,7 +25,7 @@ function getWarning({ location, status }: Props): string | undefined {
     return FAILURE_MESSAGES[status];
   }
   return getServices().MapView
-    ? 'GPS is weak here. Drag the pin or tap the exact spot.'
+    ? 'GPS is weak here. Tap the exact spot to move the pin.'
     : 'GPS is weak here. Try again in the open, or search for the place.';
 }
 

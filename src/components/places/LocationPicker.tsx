@@ -5,7 +5,7 @@ import { useLocationPicker } from '../../hooks/places/useLocationPicker';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import { getServices } from '../../services/registry';
 import type { ReportLocation } from '../../types/draft';
-import LocationCard from './LocationCard';
+import LocationSummary from './LocationSummary';
 import LocationModeButton from './LocationModeButton';
 import PlaceSearchButton from './PlaceSearchButton';
 import PlaceSearchOverlay from './PlaceSearchOverlay';
@@ -45,13 +45,13 @@ export default function LocationPicker({ location, onChange }: Props) {
         {MapView && <MapView {...picker.mapProps} style={styles.map} />}
         <PlaceSearchButton onPress={() => setIsSearching(true)} />
       </View>
-      <View style={[styles.summary, !MapView && styles.summaryWithoutMap]}>
-        <LocationCard
-          location={location}
-          status={picker.status}
-          isManual={picker.isManual}
-        />
-      </View>
+      {/* Under the map, not over it: the map's attribution must stay visible. */}
+      <LocationSummary
+        location={location}
+        status={picker.status}
+        isManual={picker.isManual}
+      />
+
       {isSearching && (
         <PlaceSearchOverlay
           onSelect={picker.selectPlace}
@@ -61,12 +61,6 @@ export default function LocationPicker({ location, onChange }: Props) {
     </View>
   );
 }
-
-/**
- * The card covers this much of the map, as much as the search button does, so
- * that the pin stays midway between them however tall the card grows.
- */
-const CARD_OVERLAP = 78;
 
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
@@ -79,17 +73,10 @@ const useStyles = createThemedStyles(colors =>
     },
     mapArea: {
       flex: 1,
-      marginBottom: -CARD_OVERLAP,
       paddingHorizontal: spacing.lg,
       paddingTop: spacing.md,
     },
     map: { position: 'absolute', inset: 0 },
     searchArea: { padding: spacing.lg, backgroundColor: colors.background },
-    summary: {
-      paddingHorizontal: spacing.lg,
-      paddingBottom: spacing.md,
-      pointerEvents: 'box-none',
-    },
-    summaryWithoutMap: { flex: 1, backgroundColor: colors.background },
   }),
 );

@@ -1,3 +1,34 @@
+import { getFailureMessage } from '../../api/errorMessages';
+import NewReportSteps from '../../components/newReport/NewReportSteps';
+import EmptyState from '../../components/ui/EmptyState';
+import Screen from '../../components/ui/Screen';
+import ScreenHeader from '../../components/ui/ScreenHeader';
+import { openSignIn } from '../../navigation/signInFlow';
+import { useCurrentUser } from '../../stores/sessionStore';
+
 export default function NewReportScreen() {
-  return null;
+  const user = useCurrentUser();
+
+  if (user && !user.isSuspended) {
+    return <NewReportSteps userId={user.id} />;
+  }
+  return (
+    <Screen background="surface">
+      <ScreenHeader title="New report" leading="close" />
+      {user ? (
+        <EmptyState
+          icon="account-cancel-outline"
+          title="You cannot post"
+          message={getFailureMessage('account_suspended')}
+        />
+      ) : (
+        <EmptyState
+          icon="account-lock-outline"
+          title="Sign in to carry on"
+          message="Your draft is saved on this phone."
+          action={{ label: 'Sign in', onPress: openSignIn }}
+        />
+      )}
+    </Screen>
+  );
 }

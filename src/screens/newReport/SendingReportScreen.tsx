@@ -1,3 +1,65 @@
-export default function SendingReportScreen() {
-  return null;
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import UploadProgress from '../../components/outbox/UploadProgress';
+import BottomActionBar from '../../components/ui/BottomActionBar';
+import Button from '../../components/ui/Button';
+import EmptyState from '../../components/ui/EmptyState';
+import Screen from '../../components/ui/Screen';
+import { useIsOffline } from '../../hooks/device/useIsOffline';
+import { useOutboxItems } from '../../hooks/outbox/useOutboxItems';
+import type { ScreenProps } from '../../navigation/types';
+import { offerAlertChannels } from '../../services/alertOffer';
+import { useCurrentUser } from '../../stores/sessionStore';
+
+/** Follows a report's first attempt: to its detail, or else to My Reports. */
+export default function SendingReportScreen({
+  navigation,
+  route,
+}: ScreenProps<'SendingReport'>) {
+  const { reportId } = route.params;
+  const item = useOutboxItems(reportId).find(
+    ({ action }) => action.kind === 'report',
+  );
+  const user = useCurrentUser();
+  const isFocused = useIsFocused();
+  const isOffline = useIsOffline();
+  const isPosted = user !== undefined && !item;
+  const isDelayed = !user || isOffline || Boolean(item?.lastError);
+
+  const showMyReports = useCallback(
+    () =>
+      navigation.popTo('Tabs', {
+        screen: 'MyReports',
+        params: { segment: 'mine' },
+      }),
+    [navigation],
+  );
+
+  useEffect(() => {
+    if (isFocused && isPosted) {
+      navigation.replace('ReportDetail', { reportId });
+      offerAlertChannels();
+    } else if (isFocused && isDelayed) {
+      showMyReports();
+    }
+  }, [isFocused, isPosted, isDelayed, navigation, reportId, showMyReports]);
+
+  return (
+    <Screen background="surface" hasBottomBar>
+      <EmptyState
+        icon="cloud-upload-outline"
+        title="Sending your report"
+        message="It is saved on this phone. Keep Dawuro open until it has gone."
+      >
+        {item && <UploadProgress item={item} />}
+      </EmptyState>
+      <BottomActionBar>
+        <Button
+          label="Go to My Reports"
+          variant="secondary"
+          onPress={showMyReports}
+        />
+      </BottomActionBar>
+    </Screen>
+  );
 }

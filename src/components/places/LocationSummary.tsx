@@ -1,8 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
 import type { LocationStatus } from '../../hooks/device/useDeviceLocation';
 import { getServices } from '../../services/registry';
 import type { ReportLocation } from '../../types/draft';
-import Card from '../ui/Card';
 import ListRow from '../ui/ListRow';
 import LocationNotice from './LocationNotice';
 import LocationRow from './LocationRow';
@@ -20,7 +20,7 @@ function getPrompt(status: LocationStatus, isManual: boolean) {
   if (isManual && getServices().MapView) {
     return {
       title: 'Place the pin',
-      subtitle: 'Drag it, tap the map or search.',
+      subtitle: 'Tap the map, or hold and drag it.',
     };
   }
   return {
@@ -29,19 +29,19 @@ function getPrompt(status: LocationStatus, isManual: boolean) {
   };
 }
 
-export default function LocationCard({ location, status, isManual }: Props) {
+export default function LocationSummary({ location, status, isManual }: Props) {
   return (
-    <Card variant="floating" style={styles.card}>
+    <View style={styles.summary}>
       {location ? (
         <LocationRow location={location} />
       ) : (
         <ListRow icon="map-marker-outline" {...getPrompt(status, isManual)} />
       )}
       <LocationNotice location={location} status={status} />
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 0 },
+  summary: { paddingHorizontal: spacing.lg },
 });

@@ -1,0 +1,54 @@
+import { useEffect } from 'react';
+import type { FieldErrors } from 'react-hook-form';
+import type { StepProps } from '../../hooks/newReport/useDraft';
+import { useReportDetailsForm } from '../../hooks/reports/useReportDetailsForm';
+import { showToast } from '../../stores/toastStore';
+import type { ReportDetails } from '../../types/draft';
+import FormScrollView from '../form/FormScrollView';
+import BottomActionBar from '../ui/BottomActionBar';
+import Button from '../ui/Button';
+import Text from '../ui/Text';
+import ReportDetailsFields from './ReportDetailsFields';
+
+/** The grid cannot take focus as a field does, and may be scrolled out of view. */
+function showCategoryError({ category }: FieldErrors<ReportDetails>): void {
+  if (category) {
+    showToast('Choose what kind of problem this is.', 'error');
+  }
+}
+
+export default function DetailsStep({ draft, onChange }: StepProps) {
+  const { control, handleSubmit, subscribe } = useReportDetailsForm(
+    draft.details,
+  );
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => onChange({ details: { ...values } }),
+      }),
+    [subscribe, onChange],
+  );
+
+  return (
+    <>
+      <FormScrollView>
+        <Text role="heading" variant="heading">
+          What is wrong?
+        </Text>
+        <ReportDetailsFields control={control} />
+      </FormScrollView>
+      <BottomActionBar>
+        <Button
+          label="Review"
+          trailingIcon="arrow-right"
+          onPress={handleSubmit(
+            details => onChange({ details, step: 'review' }),
+            showCategoryError,
+          )}
+        />
+      </BottomActionBar>
+    </>
+  );
+}

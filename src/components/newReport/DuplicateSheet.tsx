@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReportSummary } from '../../api/generated';
+import type { Coordinates } from '../../types/geo';
+import { formatDistance } from '../../utils/formatQuantity';
+import { measureDistanceM } from '../../utils/geo';
+import ReportCard from '../reports/ReportCard';
+import Button from '../ui/Button';
+import Sheet from '../ui/Sheet';
+import Text from '../ui/Text';
+
+type Props = {
+  duplicate: ReportSummary;
+  origin: Coordinates;
+  isBusy: boolean;
+  onFollow(): void;
+  onSubmit(): void;
+  onClose(): void;
+};
+
+export default function DuplicateSheet({
+  duplicate,
+  origin,
+  isBusy,
+  onFollow,
+  onSubmit,
+  onClose,
+}: Props) {
+  const navigation = useNavigation();
+  const distance = formatDistance(measureDistanceM(origin, duplicate));
+
+  return (
+    <Sheet isOpen title="Follow this instead?" onClose={onClose}>
+      <Text color="textSecondary">
+        This was reported {distance} from your pin. If you follow it, your draft
+        is discarded.
+      </Text>
+      <ReportCard
+        report={duplicate}
+        origin={origin}
+        onPress={reportId => navigation.navigate('ReportDetail', { reportId })}
+      />
+      <Button
+        label="Follow this report"
+        icon="bell-plus-outline"
+        isDisabled={isBusy}
+        onPress={onFollow}
+      />
+      <Button
+        label="Mine is different, submit it"
+        variant="secondary"
+        isDisabled={isBusy}
+        onPress={onSubmit}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,25 @@
+import { openUrl } from '../../utils/openUrl';
+import Button from '../ui/Button';
+import Notice from '../ui/Notice';
+
+function dialEmergencyNumber(): void {
+  openUrl('tel:112', 'This device cannot make calls. Dial 112 on a phone.');
+}
+
+export default function EmergencyNotice() {
+  return (
+    <Notice
+      tone="warning"
+      title="This is not an emergency service"
+      message="If someone is in danger, call for help first."
+    >
+      <Button
+        label="Call 112"
+        icon="phone"
+        variant="secondary"
+        size="compact"
+        onPress={dialEmergencyNumber}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,121 @@
+import { StyleSheet, View } from 'react-native';
+import { CATEGORIES } from '../../config/categories';
+import { spacing } from '../../config/theme';
+import { useIsOffline } from '../../hooks/device/useIsOffline';
+import { useSubmitReport } from '../../hooks/newReport/useSubmitReport';
+import type { ReportAction } from '../../services/outbox/types';
+import type { DraftStep } from '../../types/draft';
+import type { LocalMedia } from '../../types/media';
+import { formatBytes, formatCount } from '../../utils/formatQuantity';
+import { getTotalBytes } from '../../utils/mediaSize';
+import FormScrollView from '../form/FormScrollView';
+import LocalMediaPreview from '../media/LocalMediaPreview';
+import LocationRow from '../places/LocationRow';
+import BottomActionBar from '../ui/BottomActionBar';
+import Button from '../ui/Button';
+import Divider from '../ui/Divider';
+import ListRow from '../ui/ListRow';
+import Notice from '../ui/Notice';
+import Text from '../ui/Text';
+import TextLink from '../ui/TextLink';
+import DuplicateSheet from './DuplicateSheet';
+import EmergencyNotice from './EmergencyNotice';
+
+type Props = {
+  userId: string;
+  action: ReportAction;
+  onEdit(step: DraftStep): void;
+};
+
+function describeMedia(media: LocalMedia[]): string {
+  const descriptions = {
+    photo: formatCount(media.length, 'photo'),
+    video: 'Video',
+    audio: 'Voice note',
+  };
+  return descriptions[media[0].kind];
+}
+
+export default function ReviewStep({ userId, action, onEdit }: Props) {
+  const { media, location, details } = action;
+  const category = CATEGORIES[details.category];
+  const isOffline = useIsOffline();
+  const { duplicate, isBusy, ...submission } = useSubmitReport(userId, action);
+
+  function renderEditLink(step: DraftStep) {
+    return (
+      <TextLink
+        label="Edit"
+        aria-label={`Edit ${step}`}
+        onPress={() => onEdit(step)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <FormScrollView>
+        <Text role="heading" variant="heading">
+          Check and send
+        </Text>
+        <LocalMediaPreview media={media} />
+        <View>
+          <LocationRow
+            location={location}
+            trailing={renderEditLink('location')}
+          />
+          <Divider />
+          <ListRow
+            icon={category.icon}
+            title={details.title}
+            subtitle={`${category.label} · name ${
+              details.anonymous ? 'hidden' : 'shown'
+            }`}
+            trailing={renderEditLink('details')}
+          />
+          {details.description ? (
+            <Text color="textSecondary" style={styles.description}>
+              {details.description}
+            </Text>
+          ) : null}
+          <Divider />
+          <ListRow
+            icon="cloud-upload-outline"
+            title={describeMedia(media)}
+            subtitle={`${formatBytes(getTotalBytes(media))} to upload`}
+            trailing={renderEditLink('media')}
+          />
+        </View>
+        {isOffline && (
+          <Notice
+            icon="cloud-off-outline"
+            message="You are offline. Submit now, and Dawuro sends it when you are back online."
+          />
+        )}
+        <EmergencyNotice />
+      </FormScrollView>
+      <BottomActionBar>
+        <Button
+          label="Submit"
+          trailingIcon="send"
+          isBusy={isBusy}
+          onPress={submission.submitUnlessDuplicate}
+        />
+      </BottomActionBar>
+      {duplicate && (
+        <DuplicateSheet
+          duplicate={duplicate}
+          origin={location}
+          isBusy={isBusy}
+          onFollow={() => submission.followDuplicate(duplicate)}
+          onSubmit={submission.submitReport}
+          onClose={submission.dismissDuplicate}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  description: { marginBottom: spacing.md },
+});

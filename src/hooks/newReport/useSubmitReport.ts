@@ -1,0 +1,80 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { onlineManager, useMutation } from '@tanstack/react-query';
+import {
+  listDuplicateCandidates,
+  type ReportSummary,
+} from '../../api/generated';
+import { discardDraft } from '../../services/drafts';
+import { enqueueOutboxItem } from '../../services/outbox/outbox';
+import type { ReportAction } from '../../services/outbox/types';
+import { setDraft } from '../../stores/draftStore';
+import { showToast } from '../../stores/toastStore';
+
+const DUPLICATE_SEARCH_TIMEOUT_MS = 4000;
+
+/** Resolves null offline and on any failure: the hint never blocks a report. */
+async function findDuplicate({
+  location,
+  details,
+}: ReportAction): Promise<ReportSummary | null> {
+  if (!onlineManager.isOnline()) {
+    return null;
+  }
+  const { data } = await listDuplicateCandidates({
+    query: { lat: location.lat, lng: location.lng, category: details.category },
+    timeout: DUPLICATE_SEARCH_TIMEOUT_MS,
+    throwOnError: false,
+  });
+  return data?.items[0] ?? null;
+}
+
+function showStorageError(): void {
+  showToast('Your phone is out of space. Free some and try again.', 'error');
+}
+
+export function useSubmitReport(userId: string, action: ReportAction) {
+  const navigation = useNavigation();
+
+  const submission = useMutation({
+    mutationFn: async () => {
+      await enqueueOutboxItem(action);
+      navigation.dispatch(
+        StackActions.replace('SendingReport', { reportId: action.reportId }),
+      );
+      await setDraft(userId, undefined);
+    },
+    onError: showStorageError,
+  });
+
+  const following = useMutation({
+    mutationFn: async ({ id: reportId, title }: ReportSummary) => {
+      await enqueueOutboxItem({ kind: 'follow', reportId, reportTitle: title });
+      navigation.dispatch(StackActions.replace('ReportDetail', { reportId }));
+      await discardDraft(userId);
+    },
+    onError: showStorageError,
+  });
+
+  const duplicateSearch = useMutation({ mutationFn: findDuplicate });
+
+  function submitUnlessDuplicate() {
+    // A callback given to `mutate` is dropped if the user leaves the step.
+    duplicateSearch.mutate(action, {
+      onSuccess: duplicate => {
+        if (!duplicate) {
+          submission.mutate();
+        }
+      },
+    });
+  }
+
+  return {
+    duplicate: duplicateSearch.data,
+    isBusy:
+      duplicateSearch.isPending || submission.isPending || following.isPending,
+    submitUnlessDuplicate,
+    submitReport: () => submission.mutate(),
+    followDuplicate: following.mutate,
+    dismissDuplicate: duplicateSearch.reset,
+  };
+}
