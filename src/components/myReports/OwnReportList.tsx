@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import { useDevicePoint } from '../../hooks/device/useDevicePoint';
+import { useOutboxItems } from '../../hooks/outbox/useOutboxItems';
+import { useMyReports } from '../../hooks/reports/useMyReports';
+import { openNewReport } from '../../navigation/signInFlow';
+import OutboxCard from '../outbox/OutboxCard';
+import ReportList from '../reports/ReportList';
+import EmptyState from '../ui/EmptyState';
+import SectionLabel from '../ui/SectionLabel';
+
+export default function OwnReportList() {
+  const query = useMyReports('mine');
+  const unsentItems = useOutboxItems();
+  const devicePoint = useDevicePoint();
+  const hasUnsentItems = unsentItems.length > 0;
+  const hasPostedReports = Boolean(query.data?.pages[0].items.length);
+
+  const unsentSection = (
+    <View style={styles.section}>
+      <SectionLabel>Not sent yet</SectionLabel>
+      {unsentItems.map(item => (
+        <OutboxCard key={item.localId} item={item} />
+      ))}
+      {hasPostedReports && (
+        <SectionLabel style={styles.postedLabel}>Posted</SectionLabel>
+      )}
+    </View>
+  );
+  const emptyState = (
+    <EmptyState
+      icon="clipboard-text-outline"
+      title="You haven't reported anything yet."
+      message="Reports that you send appear here, with their status."
+      action={{
+        label: 'Report an issue',
+        icon: 'plus',
+        onPress: openNewReport,
+      }}
+    />
+  );
+
+  return (
+    <ReportList
+      query={query}
+      origin={devicePoint}
+      header={hasUnsentItems ? unsentSection : null}
+      emptyState={hasUnsentItems ? null : emptyState}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.md, paddingBottom: spacing.md },
+  postedLabel: { marginTop: spacing.sm },
+});
