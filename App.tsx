@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './src/api/queryClient';
+import PushBanner from './src/components/alerts/PushBanner';
 import ConfirmDialog from './src/components/ui/ConfirmDialog';
 import Toast from './src/components/ui/Toast';
 import { useTheme } from './src/hooks/theme/useTheme';
@@ -28,6 +29,7 @@ export default function App({ services }: Props) {
             {status === 'failed' && (
               <StartupErrorScreen onRetry={retryStartup} />
             )}
+            <PushBanner />
             <ConfirmDialog />
             <Toast />
           </QueryClientProvider>

@@ -46,7 +46,11 @@ export default function StackNavigator() {
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="SignUp" component={SignUpScreen} />
       <Stack.Screen name="PhoneCode" component={PhoneCodeScreen} />
-      <Stack.Screen name="ChooseName" component={ChooseNameScreen} />
+      <Stack.Screen
+        name="ChooseName"
+        component={ChooseNameScreen}
+        options={{ gestureEnabled: false }}
+      />
       <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />

@@ -1,6 +1,5 @@
-import { StackActions } from '@react-navigation/native';
 import { getCurrentUser } from '../stores/sessionStore';
-import { navigationRef } from './navigationRef';
+import { closeScreens, navigationRef } from './navigationRef';
 
 let pendingAction: (() => void) | undefined;
 
@@ -21,14 +20,10 @@ export function requireSignIn(action: () => void): void {
 
 /** Closes SignIn and every screen above it, then runs the pending action. */
 export function finishSignIn(): void {
-  const routes = navigationRef.getRootState()?.routes ?? [];
-  const signInIndex = routes.findIndex(route => route.name === 'SignIn');
-  if (signInIndex === -1) {
-    // The user left the flow while its request was in flight.
-    return;
+  // SignIn is already closed if the user left while its request was in flight.
+  if (closeScreens(['SignIn'])) {
+    pendingAction?.();
   }
-  navigationRef.dispatch(StackActions.pop(routes.length - signInIndex));
-  pendingAction?.();
   pendingAction = undefined;
 }
 

@@ -9,7 +9,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  MyArea: undefined;
+  MyArea: { isFromExplore: boolean } | undefined;
 
   NewReport: undefined;
   SendingReport: { reportId: string };

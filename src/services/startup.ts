@@ -6,7 +6,10 @@ import {
   restoreOfflineCache,
   startOfflineCache,
 } from '../api/offlineCache';
+import { closeAccountScreens } from '../navigation/closeAccountScreens';
+import { useAlertOfferStore } from '../stores/alertOfferStore';
 import { useDraftStore } from '../stores/draftStore';
+import { useExploreStore } from '../stores/exploreStore';
 import { useOutboxStore } from '../stores/outboxStore';
 import { usePreferencesStore } from '../stores/preferencesStore';
 import { useRecentPlacesStore } from '../stores/recentPlacesStore';
@@ -16,6 +19,7 @@ import {
   removeSubmittedDrafts,
 } from './deviceCleanup';
 import { startOutbox } from './outbox/scheduler';
+import { startPush } from './push/startPush';
 import { startRealtime } from './realtime/realtime';
 import { setServices } from './registry';
 import type { Services, Unsubscribe } from './types';
@@ -26,6 +30,8 @@ const PERSISTED_STORES = [
   useOutboxStore,
   usePreferencesStore,
   useRecentPlacesStore,
+  useExploreStore,
+  useAlertOfferStore,
 ];
 
 function subscribeToForeground(
@@ -69,8 +75,10 @@ export function startSynchronization(): Unsubscribe {
   const subscriptions = [
     startOfflineCache(),
     subscribeToUserChange(clearOfflineCache),
+    subscribeToUserChange(closeAccountScreens),
     startOutbox(),
     startRealtime(),
+    startPush(),
   ];
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

@@ -9,6 +9,7 @@ import type {
   MediaPickerService,
   VideoPlayerProps,
 } from './mediaTypes';
+import type { PushService } from './push/types';
 
 export type Unsubscribe = () => void;
 
@@ -80,5 +81,6 @@ export type Services = {
   /** The keychain. It is empty after a reinstall. */
   secureStorage: KeyValueStorage;
   sharing: SharingService;
+  push: PushService;
   hideSplash(): Promise<void>;
 };

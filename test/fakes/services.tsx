@@ -5,6 +5,7 @@ import { createFakeFiles } from './files';
 import { createFakeLocation } from './location';
 import { createFakeMap } from './map';
 import { createFakePermissions } from './permissions';
+import { createFakePushService } from './pushService';
 import { createFakeStorage } from './storage';
 
 function createAsyncMock(result?: unknown) {
@@ -52,6 +53,7 @@ export function createFakeServices() {
       shareFile: createAsyncMock(),
       copyText: createAsyncMock(),
     },
+    push: createFakePushService(),
     hideSplash: createAsyncMock(),
   };
 }

@@ -1,3 +1,4 @@
+import { createSocketPushService } from '../../../src/services/push/socketPushService';
 import type { Services } from '../../../src/services/types';
 import { SECURE_KEY_PREFIX } from '../deviceState';
 import { deviceStore } from '../deviceStore';
@@ -29,6 +30,7 @@ export async function createPreviewServices(): Promise<Services> {
     storage: createStorage(''),
     secureStorage: createStorage(SECURE_KEY_PREFIX),
     sharing,
+    push: createSocketPushService(),
     hideSplash: async () => document.getElementById('splash')?.remove(),
   };
 }

@@ -4,7 +4,7 @@ import { searchPlaces } from '../../api/generated';
 import { placeKeys } from './placeKeys';
 
 export const MAX_SEARCH_LENGTH = 100;
-const SEARCH_DEBOUNCE_MS = 300;
+export const SEARCH_DEBOUNCE_MS = 300;
 
 export function usePlaceSearch(text: string) {
   const [q] = useDebounce(text.trim(), SEARCH_DEBOUNCE_MS);

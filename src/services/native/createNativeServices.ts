@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import BootSplash from 'react-native-bootsplash';
+import { createSocketPushService } from '../push/socketPushService';
 import type { Services } from '../types';
 import { createAudioPlayer } from './audioPlayer';
 import { createAudioRecorder } from './audioRecorder';
@@ -33,6 +34,7 @@ export function createNativeServices(): Services {
     storage: AsyncStorage,
     secureStorage,
     sharing,
+    push: createSocketPushService(),
     hideSplash: () => BootSplash.hide({ fade: true }),
   };
 }
