@@ -25,6 +25,12 @@ REQUIRED_QUERY_VALUES = {
 }
 
 
+def register_for_push(client, socket, user):
+    body = {"token": "device-token", "platform": "android"}
+    client.post("/me/push-token", headers=create_auth_headers(user), json=body).raise_for_status()
+    authenticate_socket(socket, create_tokens(user).access_token)
+
+
 def upload_photo(client, user, report_id):
     return post_media(client, user, reportId=report_id).json()["id"]
 
@@ -71,7 +77,7 @@ def test_nothing_identifies_anonymous_author(
     client, socket, author, moderator, run_tasks, sent_messages, is_posted_anonymously
 ):
     follower = create_subscriber(nearby_radius_km=1, email=True, sms=True)
-    authenticate_socket(socket, create_tokens(follower).access_token)
+    register_for_push(client, socket, follower)
     with record_events(socket, new_reports=True) as creation_events:
         detail = publish_report(client, author, is_posted_anonymously)
     report = Report(id=detail["id"])
