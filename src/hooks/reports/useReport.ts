@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { hasErrorCode } from '../../api/errors';
 import { getReport } from '../../api/generated';
 import { SAVED_QUERY_OPTIONS } from '../../api/offlineCache';
 import { reportKeys } from './reportKeys';
@@ -10,4 +11,11 @@ export function useReport(reportId: string) {
     queryFn: async ({ signal }) =>
       (await getReport({ path: { id: reportId }, signal })).data,
   });
+}
+
+/** True if the report is deleted or hidden, or a deep link's id is malformed. */
+export function isReportUnavailable(error: unknown): boolean {
+  return (
+    hasErrorCode(error, 'not_found') || hasErrorCode(error, 'validation_failed')
+  );
 }

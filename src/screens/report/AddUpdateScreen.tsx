@@ -1,3 +1,51 @@
-export default function AddUpdateScreen() {
-  return null;
+import { useState } from 'react';
+import AddUpdateForm from '../../components/activity/AddUpdateForm';
+import ReportFormLoader from '../../components/activity/ReportFormLoader';
+import Screen from '../../components/ui/Screen';
+import ScreenHeader from '../../components/ui/ScreenHeader';
+import type { AddUpdateTarget } from '../../hooks/activity/useAddUpdateForm';
+import type { ScreenProps } from '../../navigation/types';
+import { findOutboxItem } from '../../stores/outboxStore';
+
+function findFailedItem(
+  localId: string | undefined,
+): AddUpdateTarget['failedItem'] {
+  const item = localId ? findOutboxItem(localId) : undefined;
+  return item?.action.kind === 'update'
+    ? { localId: item.localId, action: item.action }
+    : undefined;
+}
+
+export default function AddUpdateScreen({ route }: ScreenProps<'AddUpdate'>) {
+  const { reportId, outboxItemId } = route.params;
+  const [failedItem] = useState(() => findFailedItem(outboxItemId));
+
+  return (
+    <Screen background="surface" hasBottomBar>
+      <ScreenHeader
+        title={failedItem ? 'Edit update' : 'Add an update'}
+        leading="close"
+      />
+      {failedItem ? (
+        // Its text stays reachable even if the report is gone.
+        <AddUpdateForm
+          target={{
+            reportId,
+            reportTitle: failedItem.action.reportTitle,
+            failedItem,
+          }}
+        />
+      ) : (
+        <ReportFormLoader
+          reportId={reportId}
+          renderForm={report => (
+            <AddUpdateForm
+              target={{ reportId, reportTitle: report.title }}
+              isAnonymous={report.isAuthor && report.anonymous}
+            />
+          )}
+        />
+      )}
+    </Screen>
+  );
 }

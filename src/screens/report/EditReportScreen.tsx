@@ -1,3 +1,29 @@
-export default function EditReportScreen() {
-  return null;
+import { useState } from 'react';
+import EditingUnavailable from '../../components/activity/EditingUnavailable';
+import EditReportForm from '../../components/activity/EditReportForm';
+import ReportFormLoader from '../../components/activity/ReportFormLoader';
+import Screen from '../../components/ui/Screen';
+import ScreenHeader from '../../components/ui/ScreenHeader';
+import type { ScreenProps } from '../../navigation/types';
+import { isEditable } from '../../utils/reportRules';
+
+export default function EditReportScreen({ route }: ScreenProps<'EditReport'>) {
+  // The form stays if the edit window closes while the user types.
+  const [openedAtMs] = useState(Date.now);
+
+  return (
+    <Screen background="surface" hasBottomBar>
+      <ScreenHeader title="Edit report" leading="close" />
+      <ReportFormLoader
+        reportId={route.params.reportId}
+        renderForm={report =>
+          isEditable(report, openedAtMs) ? (
+            <EditReportForm report={report} />
+          ) : (
+            <EditingUnavailable report={report} />
+          )
+        }
+      />
+    </Screen>
+  );
 }

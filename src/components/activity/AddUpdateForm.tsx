@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { MAX_UPDATE_CODE_POINTS } from '../../config/activity';
+import {
+  useAddUpdateForm,
+  type AddUpdateTarget,
+} from '../../hooks/activity/useAddUpdateForm';
+import FormScrollView from '../form/FormScrollView';
+import FormTextField from '../form/FormTextField';
+import PhotoField from '../media/PhotoField';
+import Notice from '../ui/Notice';
+import SegmentedControl from '../ui/SegmentedControl';
+import Text from '../ui/Text';
+import FormActionBar from './FormActionBar';
+
+type Props = { target: AddUpdateTarget; isAnonymous?: boolean };
+
+const KIND_OPTIONS = [
+  { value: 'comment', label: 'Comment', icon: 'comment-outline' },
+  { value: 'progress', label: 'Progress', icon: 'progress-wrench' },
+] as const;
+
+const TEXT_FIELD_PROPS = {
+  comment: {
+    label: 'Your comment',
+    placeholder: 'What have you seen? How does it affect people?',
+  },
+  progress: {
+    label: 'What has changed?',
+    placeholder: 'Has any work started? What is left to do?',
+  },
+};
+
+export default function AddUpdateForm({ target, isAnonymous = false }: Props) {
+  const form = useAddUpdateForm(target);
+  const [isPreparingPhoto, setIsPreparingPhoto] = useState(false);
+
+  return (
+    <>
+      <FormScrollView>
+        <Text role="heading" variant="heading" numberOfLines={2}>
+          {target.reportTitle}
+        </Text>
+        <SegmentedControl
+          label="Kind of update"
+          options={KIND_OPTIONS}
+          value={form.updateKind}
+          onChange={form.setUpdateKind}
+        />
+        <FormTextField
+          control={form.control}
+          name="text"
+          {...TEXT_FIELD_PROPS[form.updateKind]}
+          maxCodePoints={MAX_UPDATE_CODE_POINTS}
+          multiline
+        />
+        <PhotoField
+          photo={form.photo}
+          onChange={form.changePhoto}
+          onBusyChange={setIsPreparingPhoto}
+        />
+        {isAnonymous ? (
+          <Notice
+            icon="incognito"
+            message="Your name stays hidden. Others will see “Community member”."
+          />
+        ) : (
+          <Notice
+            icon="shield-check-outline"
+            message="Everyone can read this. Leave out other people’s names, faces and phone numbers."
+          />
+        )}
+      </FormScrollView>
+      <FormActionBar
+        label="Post"
+        icon="send"
+        isBusy={form.isPosting}
+        isDisabled={isPreparingPhoto}
+        onPress={form.postUpdate}
+        error={form.error}
+        offlineMessage="You are offline. This will be sent when you are back online."
+      />
+    </>
+  );
+}

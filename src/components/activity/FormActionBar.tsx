@@ -1,0 +1,30 @@
+import type { ComponentProps } from 'react';
+import { getErrorMessage } from '../../api/errorMessages';
+import { useIsOffline } from '../../hooks/device/useIsOffline';
+import BottomActionBar from '../ui/BottomActionBar';
+import Button from '../ui/Button';
+import Notice from '../ui/Notice';
+
+type Props = ComponentProps<typeof Button> & {
+  error: Error | null;
+  offlineMessage: string;
+};
+
+/** A form's submit button, under the reason why it cannot be sent now. */
+export default function FormActionBar({
+  error,
+  offlineMessage,
+  ...buttonProps
+}: Props) {
+  const isOffline = useIsOffline();
+
+  return (
+    <BottomActionBar>
+      {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+      {isOffline && !error && (
+        <Notice icon="cloud-off-outline" message={offlineMessage} />
+      )}
+      <Button {...buttonProps} />
+    </BottomActionBar>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReportDetail } from '../../api/generated';
+import { STATUSES } from '../../config/statuses';
+import type { TimelineItem } from '../../hooks/activity/useTimeline';
+import { formatDateTime } from '../../utils/formatDate';
+import Avatar from '../ui/Avatar';
+import IconTile from '../ui/IconTile';
+import { describeStatusChange } from './describeStatusChange';
+import TimelineRow from './TimelineRow';
+import UnsentUpdateRow from './UnsentUpdateRow';
+import UpdatePhoto from './UpdatePhoto';
+import UpdateRow from './UpdateRow';
+
+type Props = { item: TimelineItem; report: ReportDetail; isLast: boolean };
+
+export default function TimelineItemRow({ item, report, isLast }: Props) {
+  if (item.type === 'creation') {
+    return (
+      <TimelineRow
+        marker={<Avatar name={report.anonymous ? null : report.authorName} />}
+        title={`${report.authorName} reported this`}
+        caption={formatDateTime(report.createdAt)}
+        isLast={isLast}
+      />
+    );
+  }
+  if (item.type === 'unsent') {
+    return (
+      <UnsentUpdateRow
+        outboxItem={item.outboxItem}
+        update={item.update}
+        isLast={isLast}
+      />
+    );
+  }
+
+  const { entry } = item;
+  if (entry.newStatus === null) {
+    return <UpdateRow entry={entry} report={report} isLast={isLast} />;
+  }
+  const { icon, tone } = STATUSES[entry.newStatus];
+  return (
+    <TimelineRow
+      marker={<IconTile icon={icon} tone={tone} shape="circle" />}
+      {...describeStatusChange(entry.newStatus, entry, report)}
+      text={entry.text}
+      isLast={isLast}
+    >
+      {entry.media && <UpdatePhoto photo={entry.media} />}
+    </TimelineRow>
+  );
+}

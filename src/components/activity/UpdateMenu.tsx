@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ReportDetail, TimelineEntry } from '../../api/generated';
+import { spacing } from '../../config/theme';
+import { useDeleteUpdate } from '../../hooks/activity/useReportMutations';
+import { requestConfirmation } from '../../stores/dialogStore';
+import IconButton from '../ui/IconButton';
+import MenuSheet, { type MenuAction } from '../ui/MenuSheet';
+
+type Props = { entry: TimelineEntry; report: ReportDetail };
+
+export default function UpdateMenu({ entry, report }: Props) {
+  const [isOpen, setIsOpen] = useState(false);
+  const deletion = useDeleteUpdate(report.id, entry.id);
+  const title = entry.isAuthor
+    ? 'Your update'
+    : `Update by ${entry.authorName}`;
+
+  async function confirmDeletion() {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this update?',
+      message: 'It will be deleted for everyone. This cannot be undone.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deletion.mutate();
+    }
+  }
+
+  const deleteAction: MenuAction = {
+    label: 'Delete',
+    icon: 'trash-can-outline',
+    isDestructive: true,
+    onPress: confirmDeletion,
+  };
+  const actions = entry.isAuthor ? [deleteAction] : [];
+
+  if (actions.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <IconButton
+        icon="dots-horizontal"
+        label={`${title}, options`}
+        isBusy={deletion.isPending}
+        onPress={() => setIsOpen(true)}
+        style={styles.button}
+      />
+      <MenuSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={title}
+        actions={actions}
+      />
+    </>
+  );
+}
+
+// The negative margins keep the 48-point target from enlarging the row.
+const styles = StyleSheet.create({
+  button: { marginVertical: -spacing.xs, marginRight: -spacing.md },
+});

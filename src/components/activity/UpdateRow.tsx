@@ -1,0 +1,40 @@
+import type { ReportDetail, TimelineEntry } from '../../api/generated';
+import { formatDateTime } from '../../utils/formatDate';
+import Avatar from '../ui/Avatar';
+import Badge from '../ui/Badge';
+import Notice from '../ui/Notice';
+import TimelineRow from './TimelineRow';
+import UpdateMenu from './UpdateMenu';
+import UpdatePhoto from './UpdatePhoto';
+
+type Props = { entry: TimelineEntry; report: ReportDetail; isLast: boolean };
+
+/** A posted comment or progress update. */
+export default function UpdateRow({ entry, report, isLast }: Props) {
+  const isAnonymous = entry.isByReporter && report.anonymous;
+
+  return (
+    <TimelineRow
+      marker={<Avatar name={isAnonymous ? null : entry.authorName} />}
+      title={entry.authorName ?? ''}
+      badges={
+        <>
+          {entry.isByReporter && <Badge label="Reporter" tone="info" />}
+          {entry.kind === 'progress' && <Badge label="Progress" />}
+        </>
+      }
+      caption={formatDateTime(entry.createdAt)}
+      text={entry.text}
+      menuButton={<UpdateMenu entry={entry} report={report} />}
+      isLast={isLast}
+    >
+      {entry.media && <UpdatePhoto photo={entry.media} />}
+      {entry.hidden && (
+        <Notice
+          icon="eye-off-outline"
+          message="Moderators hid this. Other people cannot see it."
+        />
+      )}
+    </TimelineRow>
+  );
+}

@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReportDetail } from '../../api/generated';
+import { ACKNOWLEDGEMENT_CONFIRM_COUNT } from '../../config/activity';
+import { spacing } from '../../config/theme';
+import { formatCount, formatNumber } from '../../utils/formatQuantity';
+import { isUnresolved } from '../../utils/reportRules';
+import Card from '../ui/Card';
+import ProgressBar from '../ui/ProgressBar';
+import Text from '../ui/Text';
+
+type Props = { report: ReportDetail };
+
+function describeConfirmers({
+  confirmCount,
+  hasConfirmed,
+}: ReportDetail): string {
+  if (confirmCount === 0) {
+    return 'No confirmations';
+  }
+  if (!hasConfirmed) {
+    return `${formatCount(confirmCount, 'neighbour')} confirmed this`;
+  }
+  return confirmCount === 1
+    ? 'You confirmed this'
+    : `You and ${formatCount(confirmCount - 1, 'other')} confirmed this`;
+}
+
+function countMissingConfirmations({
+  status,
+  confirmCount,
+}: ReportDetail): number {
+  // A reopened report keeps its confirmations, and needs one new one.
+  return status === 'open'
+    ? Math.max(ACKNOWLEDGEMENT_CONFIRM_COUNT - confirmCount, 1)
+    : 0;
+}
+
+export default function ConfirmationCard({ report }: Props) {
+  const missingCount = countMissingConfirmations(report);
+
+  return (
+    <Card variant="muted" style={styles.card}>
+      <View aria-live="polite" style={styles.counts}>
+        <Text variant="bodyStrong" style={styles.confirmers}>
+          {describeConfirmers(report)}
+        </Text>
+        {report.followerCount > 0 && (
+          <Text variant="caption" color="textMuted">
+            {formatNumber(report.followerCount)} following
+          </Text>
+        )}
+      </View>
+      {isUnresolved(report) && (
+        <>
+          <ProgressBar
+            label="Confirmations"
+            progress={1 - missingCount / ACKNOWLEDGEMENT_CONFIRM_COUNT}
+            segmentCount={ACKNOWLEDGEMENT_CONFIRM_COUNT}
+          />
+          <Text variant="caption" color="textMuted">
+            {missingCount > 0
+              ? `${missingCount} more and it is acknowledged by the community.`
+              : 'The community agrees that this is a problem.'}
+          </Text>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  counts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  confirmers: { flexShrink: 1 },
+});

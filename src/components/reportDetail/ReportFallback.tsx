@@ -1,0 +1,38 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { isReportUnavailable } from '../../hooks/reports/useReport';
+import EmptyState from '../ui/EmptyState';
+import QueryFallback from '../ui/QueryFallback';
+
+type Props = { query: UseQueryResult<unknown>; skeleton: ReactNode };
+
+/** Stands in for a report that is loading, failed to load or is gone. */
+export default function ReportFallback({ query, skeleton }: Props) {
+  const navigation = useNavigation();
+
+  function openExplore() {
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Explore' }));
+  }
+
+  return (
+    <ScrollView
+      scrollEnabled={!query.isLoading}
+      contentContainerStyle={styles.content}
+    >
+      {isReportUnavailable(query.error) ? (
+        <EmptyState
+          icon="map-marker-off-outline"
+          title="This report is no longer available"
+          message="It may have been deleted or hidden."
+          action={{ label: 'See other reports', onPress: openExplore }}
+        />
+      ) : (
+        <QueryFallback query={query} skeleton={skeleton} />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -1,0 +1,50 @@
+import type { ReportDetail } from '../../api/generated';
+import { useCurrentUser } from '../../stores/sessionStore';
+import { isUnresolved } from '../../utils/reportRules';
+import { useCommunityActions } from './useCommunityActions';
+import { useOwnerActions, type ReportAction } from './useOwnerActions';
+
+/** Chooses the actions for the viewer's role and the report's status. */
+export function useReportActions(report: ReportDetail) {
+  const community = useCommunityActions(report);
+  const owner = useOwnerActions(report.id);
+  const isModerator = useCurrentUser()?.isModerator;
+  const isHidden = report.status === 'hidden';
+
+  function listBarActions(): ReportAction[] {
+    if (isHidden || owner.delete.isBusy) {
+      return report.isAuthor ? [owner.delete] : [];
+    }
+    if (report.isAuthor && isUnresolved(report)) {
+      return [owner.resolve, owner.edit, community.comment];
+    }
+    if (report.isAuthor) {
+      return [
+        community.comment,
+        report.status === 'resolved' ? owner.reopen : owner.edit,
+      ];
+    }
+    if (isUnresolved(report) && !report.hasConfirmed) {
+      return [community.confirm, community.toggleFollow, community.comment];
+    }
+    return [community.comment, community.toggleFollow];
+  }
+
+  function listMenuActions(): ReportAction[] {
+    if (isHidden) {
+      return report.isAuthor ? [owner.edit, owner.delete] : [];
+    }
+    if (report.isAuthor) {
+      return [community.copy, community.toggleFollow, owner.edit, owner.delete];
+    }
+    return isModerator && isUnresolved(report)
+      ? [community.copy, owner.resolve]
+      : [community.copy];
+  }
+
+  return {
+    headerActions: isHidden ? [] : [community.share],
+    barActions: listBarActions(),
+    menuActions: listMenuActions(),
+  };
+}

@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { hasErrorCode } from '../../api/errors';
+import {
+  deleteReport,
+  deleteUpdate,
+  editReport,
+  reopenReport,
+  resolveReport,
+  type EditReportRequest,
+} from '../../api/generated';
+import { queryClient } from '../../api/queryClient';
+import { uploadLocalMedia } from '../../api/upload';
+import { showErrorToast, showToast } from '../../stores/toastStore';
+import type { LocalMedia } from '../../types/media';
+import { reportKeys } from '../reports/reportKeys';
+import { cacheChangedReport } from './reportCache';
+
+type Resolution = {
+  text: string;
+  photo: LocalMedia | null;
+  signal: AbortSignal;
+};
+
+/** A deletion that is repeated after a lost response finds nothing to delete. */
+function ignoreNotFound(error: unknown): void {
+  if (!hasErrorCode(error, 'not_found')) {
+    throw error;
+  }
+}
+
+export function useEditReport(id: string) {
+  return useMutation({
+    mutationFn: (body: EditReportRequest) => editReport({ path: { id }, body }),
+    onSuccess: ({ data }) => cacheChangedReport(data),
+  });
+}
+
+export function useResolveReport(id: string) {
+  return useMutation({
+    mutationFn: async ({ text, photo, signal }: Resolution) => {
+      if (photo) {
+        await uploadLocalMedia(photo, { reportId: id, order: 0, signal });
+      }
+      return resolveReport({
+        path: { id },
+        body: { text, mediaId: photo?.id },
+      });
+    },
+    onSuccess: async ({ data }) => {
+      await cacheChangedReport(data);
+      showToast('Marked resolved. Thank you!');
+    },
+  });
+}
+
+export function useReopenReport(id: string) {
+  return useMutation({
+    mutationFn: () => reopenReport({ path: { id } }),
+    onSuccess: async ({ data }) => {
+      await cacheChangedReport(data);
+      showToast('Your report is open again.');
+    },
+    onError: showErrorToast,
+  });
+}
+
+/** Closes the screen once the report is deleted. */
+export function useDeleteReport(id: string) {
+  const navigation = useNavigation();
+
+  return useMutation({
+    mutationFn: () => deleteReport({ path: { id } }).catch(ignoreNotFound),
+    onSuccess: () => {
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+      queryClient.removeQueries({ queryKey: reportKeys.report(id) });
+      queryClient.invalidateQueries({ queryKey: reportKeys.collections });
+      showToast('Your report is deleted.');
+    },
+    onError: showErrorToast,
+  });
+}
+
+export function useDeleteUpdate(reportId: string, updateId: string) {
+  return useMutation({
+    mutationFn: () =>
+      deleteUpdate({ path: { id: updateId } }).catch(ignoreNotFound),
+    onSuccess: async () => {
+      await queryClient.invalidateQueries({
+        queryKey: reportKeys.updates(reportId),
+      });
+      showToast('Your update is deleted.');
+    },
+    onError: showErrorToast,
+  });
+}

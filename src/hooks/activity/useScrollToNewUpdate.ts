@@ -1,0 +1,26 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import type { FlatList } from 'react-native';
+import type { TimelineItem } from './useTimeline';
+
+/** Returns a ref for the list, which scrolls to an update that the user posts. */
+export function useScrollToNewUpdate(items: TimelineItem[]) {
+  const listRef = useRef<FlatList<TimelineItem>>(null);
+  const isFocused = useIsFocused();
+  const unsentCount = items.filter(item => item.type === 'unsent').length;
+  const previousUnsentCountRef = useRef(unsentCount);
+  const hasNewUpdateRef = useRef(false);
+
+  useEffect(() => {
+    hasNewUpdateRef.current ||= unsentCount > previousUnsentCountRef.current;
+    previousUnsentCountRef.current = unsentCount;
+
+    // The update is queued while its form still covers the list.
+    if (isFocused && hasNewUpdateRef.current) {
+      hasNewUpdateRef.current = false;
+      requestAnimationFrame(() => listRef.current?.scrollToEnd());
+    }
+  }, [isFocused, unsentCount]);
+
+  return listRef;
+}
