@@ -1,13 +1,19 @@
-import '../support/installNativeFormData';
-import { client } from '../../src/api/generated/client.gen';
-import {
-  UPLOAD_STALL_TIMEOUT_MS,
-  uploadLocalMedia,
-} from '../../src/api/upload';
-import { connectServices } from '../../src/services/startup';
+// eslint-disable-next-line @react-native/no-deep-imports -- it has no public export
+import NativeFormData from 'react-native/Libraries/Network/FormData';
 import { createFakeServices } from '../fakes/services';
 import { createLocalMedia } from '../support/factories';
 import { advanceTime, installFakeClock } from '../support/outbox';
+
+// axios reads this global when it loads, so the API modules are loaded again.
+global.FormData = NativeFormData;
+jest.resetModules();
+const { configureApiClient } = require('../../src/api/client');
+const { client } = require('../../src/api/generated/client.gen');
+const {
+  UPLOAD_STALL_TIMEOUT_MS,
+  uploadLocalMedia,
+} = require('../../src/api/upload');
+const { setServices } = require('../../src/services/registry');
 
 const FILE_PART = {
   uri: 'file:///photo.jpg',
@@ -19,7 +25,8 @@ const FILE_PART = {
 async function startUpload() {
   const services = createFakeServices();
   services.files.createUploadPart = () => FILE_PART;
-  connectServices(services);
+  setServices(services);
+  configureApiClient(services.apiBaseUrl);
   const adapter = jest.fn(() => new Promise(() => {}));
   client.setConfig({ adapter });
 
