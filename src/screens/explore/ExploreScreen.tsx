@@ -1,3 +1,99 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import type { PlaceResult } from '../../api/generated';
+import NotificationBell from '../../components/alerts/NotificationBell';
+import ExploreList from '../../components/explore/ExploreList';
+import ExploreMap from '../../components/explore/ExploreMap';
+import FilterBar from '../../components/explore/FilterBar';
+import SearchResults from '../../components/explore/SearchResults';
+import ViewToggle from '../../components/explore/ViewToggle';
+import SearchField from '../../components/form/SearchField';
+import Screen from '../../components/ui/Screen';
+import TabHeader from '../../components/ui/TabHeader';
+import { useLocateOnLaunch } from '../../hooks/explore/useLocateOnLaunch';
+import { useReportSearch } from '../../hooks/explore/useReportSearch';
+import {
+  MAX_SEARCH_LENGTH,
+  usePlaceSearch,
+} from '../../hooks/places/usePlaceSearch';
+import { useBackHandler } from '../../hooks/useBackHandler';
+import type { MapCamera } from '../../services/mapTypes';
+import { getServices } from '../../services/registry';
+import {
+  selectPlace,
+  setView,
+  useExploreStore,
+  type ExploreView,
+} from '../../stores/exploreStore';
+import { addRecentPlace } from '../../stores/recentPlacesStore';
+
 export default function ExploreScreen() {
-  return null;
+  const { MapView } = getServices();
+  const view = useExploreStore(state => state.view);
+  const lastCameraRef = useRef<MapCamera>(null);
+  const [searchText, setSearchText] = useState('');
+  const reportSearch = useReportSearch(searchText);
+  const placeSearch = usePlaceSearch(searchText);
+  const isSearching = searchText.trim() !== '';
+  const isMapShown = MapView !== null && view === 'map' && !isSearching;
+  useLocateOnLaunch();
+  useBackHandler(useIsFocused() && isSearching, endSearch);
+
+  function endSearch() {
+    setSearchText('');
+    Keyboard.dismiss();
+  }
+
+  function changeView(nextView: ExploreView) {
+    setView(nextView);
+    if (nextView === 'map') {
+      endSearch();
+    }
+  }
+
+  function showPlace(place: PlaceResult) {
+    lastCameraRef.current = null;
+    selectPlace(place);
+    addRecentPlace(place);
+    endSearch();
+  }
+
+  return (
+    <Screen hasBottomBar>
+      <TabHeader
+        title="Explore"
+        trailing={
+          <>
+            {MapView && (
+              <ViewToggle
+                value={isMapShown ? 'map' : 'list'}
+                onChange={changeView}
+              />
+            )}
+            <NotificationBell />
+          </>
+        }
+      >
+        <SearchField
+          placeholder="Search reports or places"
+          value={searchText}
+          onChangeText={setSearchText}
+          maxLength={MAX_SEARCH_LENGTH}
+        />
+        <FilterBar hasSort={!isMapShown} />
+      </TabHeader>
+      {isSearching && (
+        <SearchResults
+          reportsQuery={reportSearch}
+          places={placeSearch.data}
+          onSelectPlace={showPlace}
+        />
+      )}
+      {isMapShown && (
+        <ExploreMap MapView={MapView} lastCameraRef={lastCameraRef} />
+      )}
+      {!isSearching && !isMapShown && <ExploreList />}
+    </Screen>
+  );
 }

@@ -1,3 +1,60 @@
-export default function MyAreaScreen() {
-  return null;
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { PlaceResult } from '../../api/generated';
+import AreaOverview from '../../components/myArea/AreaOverview';
+import PlaceSearchOverlay from '../../components/places/PlaceSearchOverlay';
+import EmptyState from '../../components/ui/EmptyState';
+import Screen from '../../components/ui/Screen';
+import ScreenHeader from '../../components/ui/ScreenHeader';
+import { useSuggestedPlaces } from '../../hooks/places/useSuggestedPlaces';
+import type { ScreenProps } from '../../navigation/types';
+import { useExploreStore } from '../../stores/exploreStore';
+
+export default function MyAreaScreen({ route }: ScreenProps<'MyArea'>) {
+  const [homeOrRecentPlace] = useSuggestedPlaces();
+  const explorePlace = useExploreStore(state =>
+    route.params?.isFromExplore ? state.place : null,
+  );
+  const [place, setPlace] = useState<PlaceResult | undefined>(
+    explorePlace ?? homeOrRecentPlace,
+  );
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+
+  function openSearch() {
+    setIsSearchOpen(true);
+  }
+
+  return (
+    <Screen>
+      {place ? (
+        <AreaOverview place={place} onChangePlace={openSearch} />
+      ) : (
+        <>
+          <ScreenHeader title="My area" />
+          <ScrollView contentContainerStyle={styles.content}>
+            <EmptyState
+              icon="chart-box-outline"
+              title="Which area?"
+              message="See what is reported and what gets fixed in any town or neighbourhood."
+              action={{
+                label: 'Choose a place',
+                icon: 'magnify',
+                onPress: openSearch,
+              }}
+            />
+          </ScrollView>
+        </>
+      )}
+      {isSearchOpen && (
+        <PlaceSearchOverlay
+          onSelect={setPlace}
+          onClose={() => setIsSearchOpen(false)}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

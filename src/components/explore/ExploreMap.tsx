@@ -1,0 +1,147 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ComponentType, type RefObject } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import { useDevicePoint } from '../../hooks/device/useDevicePoint';
+import { useExploreReports } from '../../hooks/explore/useExploreReports';
+import { useLocateOnRequest } from '../../hooks/explore/useLocateOnRequest';
+import { useMapCamera } from '../../hooks/explore/useMapCamera';
+import {
+  useMapMarkers,
+  type ClusterMarker,
+} from '../../hooks/explore/useMapMarkers';
+import { useBackHandler } from '../../hooks/useBackHandler';
+import type { MapCamera, MapViewProps } from '../../services/mapTypes';
+import IconButton from '../ui/IconButton';
+import SavedResultsBanner from '../ui/SavedResultsBanner';
+import SheetPanel from '../ui/SheetPanel';
+import ClusterPreview from './ClusterPreview';
+import MapStatus from './MapStatus';
+import PinPreview from './PinPreview';
+
+type Props = {
+  MapView: ComponentType<MapViewProps>;
+  lastCameraRef: RefObject<MapCamera | null>;
+};
+
+type Selection = { pinId?: string; cluster?: ClusterMarker };
+
+/** About 50 m. Zooming in would not separate the reports of a smaller cluster. */
+const MIN_EXPANDABLE_DEGREES = 0.00045;
+const MAX_EXPANDABLE_ZOOM = 17;
+/** The sheet's handle and bottom padding. */
+const SHEET_FRAME_HEIGHT = 36;
+
+function canExpandCluster({ bounds }: ClusterMarker, zoom: number): boolean {
+  const spanDegrees = Math.max(
+    bounds.east - bounds.west,
+    bounds.north - bounds.south,
+  );
+  return spanDegrees > MIN_EXPANDABLE_DEGREES && zoom < MAX_EXPANDABLE_ZOOM;
+}
+
+export default function ExploreMap({ MapView, lastCameraRef }: Props) {
+  const [selection, setSelection] = useState<Selection | null>(null);
+  const [previewHeight, setPreviewHeight] = useState(0);
+  const devicePoint = useDevicePoint();
+  const { mapRef, initialCamera, viewport, centerMap, handleViewportChange } =
+    useMapCamera(lastCameraRef);
+  const { isLocating, locateDevice } = useLocateOnRequest(centerMap);
+  const savedReports = useExploreReports().query.data?.pages[0].items;
+  const { query, pins, clusters } = useMapMarkers(viewport, savedReports);
+  const hasMarkers = pins.length + clusters.length > 0;
+  useBackHandler(useIsFocused() && selection !== null, clearSelection);
+
+  function clearSelection() {
+    setSelection(null);
+  }
+
+  function openCluster(clusterId: string) {
+    const cluster = clusters.find(({ id }) => id === clusterId);
+    if (!cluster || !viewport) {
+      return;
+    }
+    if (canExpandCluster(cluster, viewport.zoom)) {
+      clearSelection();
+      mapRef.current?.fitBounds(cluster.bounds);
+    } else {
+      setSelection({ cluster });
+    }
+  }
+
+  return (
+    <View style={styles.fill}>
+      <SavedResultsBanner
+        query={{
+          data: query.data ?? savedReports,
+          error: query.error,
+          isRefetchError: query.isError,
+        }}
+      />
+      <MapView
+        ref={mapRef}
+        initialCamera={initialCamera}
+        pins={pins}
+        clusters={clusters}
+        selectedPinId={selection?.pinId}
+        devicePoint={devicePoint}
+        onViewportChange={handleViewportChange}
+        onMapPress={clearSelection}
+        onPinPress={pinId => setSelection({ pinId })}
+        onClusterPress={openCluster}
+        style={styles.fill}
+      />
+      <View
+        style={[
+          styles.controls,
+          selection && { bottom: previewHeight + SHEET_FRAME_HEIGHT },
+        ]}
+      >
+        <IconButton
+          icon="crosshairs-gps"
+          label="Show my location"
+          variant="floating"
+          isBusy={isLocating}
+          onPress={locateDevice}
+          style={styles.locateButton}
+        />
+        {!selection && <MapStatus query={query} hasMarkers={hasMarkers} />}
+      </View>
+      {selection && (
+        <SheetPanel onClose={clearSelection}>
+          <View
+            onLayout={event =>
+              setPreviewHeight(event.nativeEvent.layout.height)
+            }
+          >
+            {selection.cluster && (
+              <ClusterPreview cluster={selection.cluster} />
+            )}
+            {selection.pinId !== undefined && (
+              <PinPreview
+                reportId={selection.pinId}
+                savedReport={savedReports?.find(
+                  ({ id }) => id === selection.pinId,
+                )}
+              />
+            )}
+          </View>
+        </SheetPanel>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, overflow: 'hidden' },
+  controls: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    gap: spacing.md,
+    padding: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  locateButton: { alignSelf: 'flex-end' },
+});

@@ -1,0 +1,83 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { radii, spacing } from '../../config/theme';
+import { useIsOffline } from '../../hooks/device/useIsOffline';
+import { useTheme } from '../../hooks/theme/useTheme';
+import { openNewReport } from '../../navigation/signInFlow';
+import Button from '../ui/Button';
+import Card from '../ui/Card';
+import RetryNotice from '../ui/RetryNotice';
+import Text from '../ui/Text';
+
+type Props = { query: UseQueryResult<unknown>; hasMarkers: boolean };
+
+/** The map's offline, error, loading and empty states, drawn over it. */
+export default function MapStatus({ query, hasMarkers }: Props) {
+  const { colors } = useTheme();
+  const isOffline = useIsOffline();
+
+  if (query.isError && !isOffline) {
+    return (
+      <Card variant="floating">
+        <RetryNotice
+          title="Could not load the reports"
+          error={query.error}
+          onRetry={query.refetch}
+        />
+      </Card>
+    );
+  }
+  if (hasMarkers) {
+    return null;
+  }
+  if (isOffline) {
+    return (
+      <Card variant="floating">
+        <Text role="heading" variant="cardTitle">
+          You are offline
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          Reports will appear when you are back online.
+        </Text>
+      </Card>
+    );
+  }
+  if (query.isPending || query.isPlaceholderData) {
+    return (
+      <Card variant="floating" style={styles.loading}>
+        <ActivityIndicator color={colors.text} aria-hidden />
+        <Text variant="label">Loading reports</Text>
+      </Card>
+    );
+  }
+  return (
+    <Card variant="floating">
+      <Text role="heading" variant="cardTitle">
+        No reports here yet
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        Move the map, or be the first to tell your neighbours.
+      </Text>
+      <Button
+        label="Report an issue"
+        icon="plus"
+        size="compact"
+        onPress={openNewReport}
+        style={styles.action}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  loading: {
+    position: 'absolute',
+    bottom: spacing.lg,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    borderRadius: radii.pill,
+  },
+  action: { marginTop: spacing.md },
+});

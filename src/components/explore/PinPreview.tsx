@@ -1,0 +1,35 @@
+import { hasErrorCode } from '../../api/errors';
+import type { ReportSummary } from '../../api/generated';
+import { useExploreParams } from '../../hooks/explore/useExploreParams';
+import { useOpenReport } from '../../hooks/reports/useOpenReport';
+import { useReport } from '../../hooks/reports/useReport';
+import ReportCard from '../reports/ReportCard';
+import Notice from '../ui/Notice';
+import PreviewFallback from './PreviewFallback';
+
+type Props = {
+  reportId: string;
+  /** Shown until the report has loaded. */
+  savedReport?: ReportSummary;
+};
+
+export default function PinPreview({ reportId, savedReport }: Props) {
+  const query = useReport(reportId);
+  const { origin } = useExploreParams();
+  const openReport = useOpenReport();
+  const report = query.data ?? savedReport;
+
+  if (hasErrorCode(query.error, 'not_found')) {
+    return <Notice message="This report is no longer available" />;
+  }
+  return report ? (
+    <ReportCard
+      report={report}
+      origin={origin}
+      variant="plain"
+      onPress={openReport}
+    />
+  ) : (
+    <PreviewFallback query={query} />
+  );
+}

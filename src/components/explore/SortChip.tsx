@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import type { ReportSort } from '../../api/generated';
+import { useExploreParams } from '../../hooks/explore/useExploreParams';
+import { useLocateOnRequest } from '../../hooks/explore/useLocateOnRequest';
+import { setSort } from '../../stores/exploreStore';
+import Chip from '../ui/Chip';
+import Icon, { type IconName } from '../ui/Icon';
+import ListRow from '../ui/ListRow';
+import Sheet from '../ui/Sheet';
+
+const SORTS: Record<ReportSort, { label: string; icon: IconName }> = {
+  newest: { label: 'Newest', icon: 'clock-outline' },
+  nearest: { label: 'Nearest', icon: 'near-me' },
+  most_confirmed: { label: 'Most confirmed', icon: 'hand-back-right-outline' },
+};
+const SORT_VALUES = Object.keys(SORTS) as ReportSort[];
+
+export default function SortChip() {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { params, origin } = useExploreParams();
+  const { isLocating, locateDevice } = useLocateOnRequest(() =>
+    setSort('nearest'),
+  );
+  const label = isLocating ? 'Finding you…' : SORTS[params.sort].label;
+
+  function selectSort(sort: ReportSort) {
+    setIsSheetOpen(false);
+    if (sort === 'nearest' && !origin) {
+      locateDevice();
+    } else {
+      setSort(sort);
+    }
+  }
+
+  return (
+    <>
+      <Chip
+        icon="swap-vertical"
+        label={label}
+        aria-label={`Sort: ${label}`}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <Sheet
+        title="Sort by"
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      >
+        <View role="radiogroup">
+          {SORT_VALUES.map(sort => (
+            <ListRow
+              key={sort}
+              role="radio"
+              aria-checked={sort === params.sort}
+              icon={SORTS[sort].icon}
+              title={SORTS[sort].label}
+              trailing={sort === params.sort && <Icon name="check-bold" />}
+              onPress={() => selectSort(sort)}
+            />
+          ))}
+        </View>
+      </Sheet>
+    </>
+  );
+}

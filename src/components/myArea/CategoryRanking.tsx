@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+import type { CategoryCount } from '../../api/generated';
+import { CATEGORIES } from '../../config/categories';
+import { radii, spacing } from '../../config/theme';
+import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
+import { formatCompactCount, formatCount } from '../../utils/formatQuantity';
+import Card from '../ui/Card';
+import Icon from '../ui/Icon';
+import Text from '../ui/Text';
+
+type Props = {
+  /** Largest first. */
+  categories: CategoryCount[];
+};
+
+const MAX_CATEGORY_COUNT = 4;
+
+export default function CategoryRanking({ categories }: Props) {
+  const styles = useStyles();
+
+  return (
+    <Card style={styles.card}>
+      {categories
+        .slice(0, MAX_CATEGORY_COUNT)
+        .map(({ category, reportCount }) => {
+          const { icon, label } = CATEGORIES[category];
+          const percent = (reportCount / categories[0].reportCount) * 100;
+          return (
+            <View
+              key={category}
+              accessible
+              role="group"
+              aria-label={`${label}, ${formatCount(reportCount, 'report')}`}
+              style={styles.row}
+            >
+              <Icon name={icon} size={18} />
+              <Text variant="captionStrong" style={styles.label}>
+                {label}
+              </Text>
+              <View style={styles.track}>
+                <View style={[styles.bar, { width: `${percent}%` }]} />
+              </View>
+              <Text variant="label" align="right" style={styles.count}>
+                {formatCompactCount(reportCount)}
+              </Text>
+            </View>
+          );
+        })}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    card: { gap: spacing.lg },
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    label: { width: '38%' },
+    track: { flex: 1 },
+    bar: {
+      height: 8,
+      minWidth: 8,
+      borderRadius: radii.pill,
+      backgroundColor: colors.inverse,
+    },
+    count: { minWidth: 28 },
+  }),
+);

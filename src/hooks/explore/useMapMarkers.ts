@@ -1,0 +1,81 @@
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import {
+  getReportMap,
+  type ReportCluster,
+  type ReportPin,
+} from '../../api/generated';
+import { CATEGORIES } from '../../config/categories';
+import { STATUSES } from '../../config/statuses';
+import type { MapCluster, MapPin, MapViewport } from '../../services/mapTypes';
+import { useExploreStore } from '../../stores/exploreStore';
+import type { Bounds } from '../../types/geo';
+import { formatBbox } from '../../utils/bbox';
+import { formatCompactCount, formatCount } from '../../utils/formatQuantity';
+import { useIsOffline } from '../device/useIsOffline';
+import { reportKeys } from '../reports/reportKeys';
+
+export type ClusterMarker = MapCluster & {
+  reportCount: number;
+  bounds: Bounds;
+};
+
+function buildPinMarker({ id, lat, lng, category, status }: ReportPin): MapPin {
+  const accessibilityLabel = `${CATEGORIES[category].label}, ${STATUSES[status].label}`;
+  return { id, lat, lng, category, status, accessibilityLabel };
+}
+
+function buildClusterMarker({
+  lat,
+  lng,
+  reportCount,
+  bbox,
+}: ReportCluster): ClusterMarker {
+  const [west, south, east, north] = bbox;
+  return {
+    id: bbox.join(),
+    lat,
+    lng,
+    reportCount,
+    bounds: { west, south, east, north },
+    label: formatCompactCount(reportCount),
+    accessibilityLabel: formatCount(reportCount, 'report'),
+  };
+}
+
+/** While the server cannot be reached, `savedReports` are the pins. */
+export function useMapMarkers(
+  viewport: MapViewport | undefined,
+  savedReports: ReportPin[] | undefined,
+) {
+  const filters = useExploreStore(state => state.filters);
+  const isOffline = useIsOffline();
+  const params = viewport && {
+    ...filters,
+    bbox: formatBbox(viewport.bounds),
+    zoom: Math.round(viewport.zoom),
+  };
+  const query = useQuery({
+    queryKey: reportKeys.map(params ?? {}),
+    // Reading `signal` makes React Query cancel the request when the key changes.
+    queryFn: params
+      ? async ({ signal }) =>
+          (await getReportMap({ query: params, signal })).data
+      : skipToken,
+    placeholderData: isOffline ? undefined : keepPreviousData,
+  });
+
+  const isUnreachable = isOffline || query.isError;
+  const reportPins =
+    query.data?.pins ?? (isUnreachable ? savedReports : undefined);
+  const pins = useMemo(
+    () => reportPins?.map(buildPinMarker) ?? [],
+    [reportPins],
+  );
+  const clusters = useMemo(
+    () => query.data?.clusters.map(buildClusterMarker) ?? [],
+    [query.data],
+  );
+
+  return { query, pins, clusters };
+}

@@ -1,0 +1,3 @@
+export const statisticsKeys = {
+  area: (params: object) => ['statistics', params] as const,
+};

@@ -1,0 +1,22 @@
+import type { Bounds, Coordinates } from '../types/geo';
+
+const BBOX_DECIMALS = 6;
+
+export function getBoundsAround(
+  { lat, lng }: Coordinates,
+  marginDegrees: number,
+): Bounds {
+  return {
+    west: lng - marginDegrees,
+    south: lat - marginDegrees,
+    east: lng + marginDegrees,
+    north: lat + marginDegrees,
+  };
+}
+
+/** Formats the API's `bbox` parameter. */
+export function formatBbox({ west, south, east, north }: Bounds): string {
+  return [west, south, east, north]
+    .map(edge => edge.toFixed(BBOX_DECIMALS))
+    .join(',');
+}

@@ -1,0 +1,144 @@
+import type { Page } from '@playwright/test';
+import {
+  captureScreen,
+  createReport,
+  createResident,
+  expect,
+  getUrls,
+  openApp,
+  setAirplaneMode,
+  test,
+} from '../e2e/support';
+
+const TUMU = { lat: 10.8767, lng: -1.9833, accuracyM: 10 };
+const WA = { lat: 10.0601, lng: -2.5099, accuracyM: 10 };
+const LONGEST_TITLE =
+  'Ɛkwan no asɛe: the whole road from the lorry station to the clinic is washed out';
+
+function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name }).first();
+}
+
+function getCard(page: Page) {
+  return getButton(page, /confirmations?$/);
+}
+
+async function showList(page: Page) {
+  await page.getByRole('radio', { name: 'List' }).click();
+}
+
+test('map', async ({ page }) => {
+  await openApp(page);
+  await getButton(page, /, (Open|Acknowledged by community)$/).dispatchEvent(
+    'click',
+  );
+  await expect(getCard(page)).toBeVisible();
+  await captureScreen(page, 'explore-map');
+});
+
+test('list, filters and sort', async ({ page }) => {
+  await openApp(page);
+  await showList(page);
+  await expect(getCard(page)).toBeVisible();
+  await captureScreen(page, 'explore-list');
+
+  await getButton(page, 'Filters').click();
+  await page.getByRole('checkbox', { name: 'Flooding' }).click();
+  await page.getByRole('checkbox', { name: 'Drainage' }).click();
+  await page.getByRole('radio', { name: '30 days' }).click();
+  await captureScreen(page, 'explore-filters');
+
+  await getButton(page, 'Show reports').click();
+  await getButton(page, 'Sort').click();
+  await captureScreen(page, 'explore-sort');
+});
+
+test('search', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('searchbox').fill('kaneshie');
+  await expect(getCard(page)).toBeVisible();
+  await captureScreen(page, 'explore-search');
+
+  await page.getByRole('searchbox').fill('xylophone');
+  await expect(page.getByText('No reports match')).toBeVisible();
+  await captureScreen(page, 'explore-search-empty');
+});
+
+test('empty', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('searchbox').fill(`${TUMU.lat}, ${TUMU.lng}`);
+  await getButton(page, 'Tumu').click();
+  await expect(page.getByText('No reports here yet')).toBeVisible();
+  await captureScreen(page, 'explore-map-empty');
+
+  await showList(page);
+  await captureScreen(page, 'explore-list-empty');
+});
+
+test('loading', async ({ page }) => {
+  await page.route(`${getUrls().api}/reports**`, () => {});
+  await openApp(page);
+  await captureScreen(page, 'explore-map-loading');
+
+  await showList(page);
+  await captureScreen(page, 'explore-list-loading');
+});
+
+test('error', async ({ page }) => {
+  await page.route(`${getUrls().api}/reports**`, route => route.abort());
+  await openApp(page);
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'explore-map-error');
+
+  await showList(page);
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'explore-list-error');
+});
+
+test('offline', async ({ page }) => {
+  await openApp(page);
+  await showList(page);
+  await expect(getCard(page)).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await setAirplaneMode(page, true);
+  await captureScreen(page, 'explore-list-offline');
+
+  await page.getByRole('radio', { name: 'Map' }).click();
+  await captureScreen(page, 'explore-map-offline');
+
+  await page.getByRole('searchbox').fill('gutter');
+  await captureScreen(page, 'explore-search-offline');
+});
+
+test('without a map or a location', async ({ page }) => {
+  await openApp(page, {
+    device: { hasMap: false, locationPermission: 'blocked' },
+  });
+  await getButton(page, 'Sort').click();
+  await page.getByRole('radio', { name: 'Nearest' }).click();
+  await expect(getButton(page, 'Open Settings')).toBeVisible();
+  await captureScreen(page, 'explore-location-blocked');
+});
+
+test('new reports, then several at one point', async ({ page }) => {
+  await openApp(page, { device: { location: WA } });
+  await showList(page);
+  await expect(getCard(page)).toBeVisible();
+  const author = await createResident();
+  await createReport(author, { ...WA, fileNames: ['voice_note.m4a'] });
+  await createReport(author, { ...WA, fileNames: ['flooding.mp4'] });
+  await createReport(author, {
+    ...WA,
+    title: LONGEST_TITLE,
+    category: 'waste_dumping',
+  });
+  await getButton(page, 'New reports').waitFor();
+  await captureScreen(page, 'explore-new-reports');
+
+  await page.getByRole('radio', { name: 'Map' }).click();
+  await expect(async () => {
+    await getButton(page, '3 reports').click();
+    await expect(getCard(page)).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  await captureScreen(page, 'explore-cluster');
+});
