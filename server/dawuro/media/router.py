@@ -4,7 +4,7 @@ from uuid import UUID
 import anyio
 from fastapi import APIRouter, File
 from fastapi.concurrency import run_in_threadpool
-from fastapi.responses import FileResponse
+from fastapi.responses import FileResponse, Response
 
 from dawuro.auth.dependencies import DetachedPostingUser
 from dawuro.database import run_in_transaction
@@ -40,6 +40,6 @@ async def get_media_file(
     return await run_in_transaction(serve_content, id, extension, token)
 
 
-@router.get("/media/{id}/thumb.jpg", response_class=FileResponse)
-async def get_media_thumbnail(id: UUID, token: str | None = None) -> FileResponse:
+@router.get("/media/{id}/thumb.jpg", response_class=Response)
+async def get_media_thumbnail(id: UUID, token: str | None = None) -> Response:
     return await run_in_transaction(serve_thumbnail, id, token)

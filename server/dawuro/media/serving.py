@@ -1,7 +1,7 @@
 from pathlib import Path
 from uuid import UUID
 
-from fastapi.responses import FileResponse
+from fastapi.responses import FileResponse, Response
 from sqlalchemy import Select, bindparam, case, select
 from sqlalchemy.orm import Session
 
@@ -52,14 +52,15 @@ def serve_content(
     media = get_visible_media(session, media_id, token)
     if extension != EXTENSION_BY_KIND[media.kind]:
         raise ApiError(ErrorCode.NOT_FOUND, f"media {media_id} has no {extension} file")
-    return build_file_response(
-        get_content_path(media.storage_key), CONTENT_TYPE_BY_KIND[media.kind]
-    )
+    path = require_file(get_content_path(media.storage_key))
+    return FileResponse(path, headers=FILE_HEADERS, media_type=CONTENT_TYPE_BY_KIND[media.kind])
 
 
-def serve_thumbnail(session: Session, media_id: UUID, token: str | None) -> FileResponse:
+def serve_thumbnail(session: Session, media_id: UUID, token: str | None) -> Response:
     media = get_visible_media(session, media_id, token)
-    return build_file_response(get_thumbnail_path(media.storage_key), "image/jpeg")
+    path = require_file(get_thumbnail_path(media.storage_key))
+    # Streaming would cost several thread switches for at most 12 KB.
+    return Response(path.read_bytes(), headers=FILE_HEADERS, media_type="image/jpeg")
 
 
 def get_visible_media(session: Session, media_id: UUID, token: str | None) -> Media:
@@ -80,7 +81,7 @@ def find_viewer(session: Session, media_id: UUID, token: str) -> User | None:
     )
 
 
-def build_file_response(path: Path, content_type: str) -> FileResponse:
+def require_file(path: Path) -> Path:
     if not path.is_file():
         raise ApiError(ErrorCode.NOT_FOUND, "media file not found")
-    return FileResponse(path, headers=FILE_HEADERS, media_type=content_type)
+    return path
