@@ -3,6 +3,7 @@ import { findChromium } from './test/e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'test/e2e',
+  testMatch: '*.spec.ts',
   globalSetup: './test/e2e/support/globalSetup.ts',
   metadata: { isSeeded: false },
   // The tests share one database, which is emptied before each of them.
