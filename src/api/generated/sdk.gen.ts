@@ -2,7 +2,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { CheckHealthData, CheckHealthErrors, CheckHealthResponses, ConfirmReportData, ConfirmReportErrors, ConfirmReportResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateReportData, CreateReportErrors, CreateReportResponses, CreateUpdateData, CreateUpdateErrors, CreateUpdateResponses, DeleteAccountData, DeleteAccountErrors, DeleteAccountResponses, DeletePushTokenData, DeletePushTokenErrors, DeletePushTokenResponses, DeleteReportData, DeleteReportErrors, DeleteReportResponses, DeleteUpdateData, DeleteUpdateErrors, DeleteUpdateResponses, EditReportData, EditReportErrors, EditReportResponses, ExportAccountDataData, ExportAccountDataErrors, ExportAccountDataResponses, ExportReportsCsvData, ExportReportsCsvErrors, ExportReportsCsvResponses, ExportReportsGeojsonData, ExportReportsGeojsonErrors, ExportReportsGeojsonResponses, FollowReportData, FollowReportErrors, FollowReportResponses, GetAlertPreferencesData, GetAlertPreferencesErrors, GetAlertPreferencesResponses, GetMediaFileData, GetMediaFileErrors, GetMediaFileResponses, GetMediaThumbnailData, GetMediaThumbnailErrors, GetMediaThumbnailResponses, GetNotificationData, GetNotificationErrors, GetNotificationResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReportData, GetReportErrors, GetReportMapData, GetReportMapErrors, GetReportMapResponses, GetReportResponses, GetServerConfigData, GetServerConfigErrors, GetServerConfigResponses, GetStatisticsData, GetStatisticsErrors, GetStatisticsResponses, GetUpdateData, GetUpdateErrors, GetUpdateResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListFollowedReportsData, ListFollowedReportsErrors, ListFollowedReportsResponses, ListMyReportsData, ListMyReportsErrors, ListMyReportsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListReportsData, ListReportsErrors, ListReportsResponses, ListUpdatesData, ListUpdatesErrors, ListUpdatesResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, ReopenReportData, ReopenReportErrors, ReopenReportResponses, RequestEmailVerificationData, RequestEmailVerificationErrors, RequestEmailVerificationResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, RequestPhoneVerificationData, RequestPhoneVerificationErrors, RequestPhoneVerificationResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, ResolveReportData, ResolveReportErrors, ResolveReportResponses, ReverseGeocodeData, ReverseGeocodeErrors, ReverseGeocodeResponses, SavePushTokenData, SavePushTokenErrors, SavePushTokenResponses, SearchPlacesData, SearchPlacesErrors, SearchPlacesResponses, SignInData, SignInErrors, SignInResponses, SignInWithPhoneData, SignInWithPhoneErrors, SignInWithPhoneResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, UnfollowReportData, UnfollowReportErrors, UnfollowReportResponses, UpdateAlertPreferencesData, UpdateAlertPreferencesErrors, UpdateAlertPreferencesResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyEmailData, VerifyEmailErrors, VerifyEmailResponses, VerifyPhoneData, VerifyPhoneErrors, VerifyPhoneResponses } from './types.gen';
+import type { BlockAuthorData, BlockAuthorErrors, BlockAuthorResponses, CheckHealthData, CheckHealthErrors, CheckHealthResponses, ConfirmReportData, ConfirmReportErrors, ConfirmReportResponses, CountPendingItemsData, CountPendingItemsErrors, CountPendingItemsResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateReportData, CreateReportErrors, CreateReportResponses, CreateUpdateData, CreateUpdateErrors, CreateUpdateResponses, DeleteAccountData, DeleteAccountErrors, DeleteAccountResponses, DeleteBlockData, DeleteBlockErrors, DeleteBlockResponses, DeletePushTokenData, DeletePushTokenErrors, DeletePushTokenResponses, DeleteReportData, DeleteReportErrors, DeleteReportResponses, DeleteUpdateData, DeleteUpdateErrors, DeleteUpdateResponses, DismissReportFlagsData, DismissReportFlagsErrors, DismissReportFlagsResponses, DismissUpdateFlagsData, DismissUpdateFlagsErrors, DismissUpdateFlagsResponses, EditReportData, EditReportErrors, EditReportResponses, ExportAccountDataData, ExportAccountDataErrors, ExportAccountDataResponses, ExportReportsCsvData, ExportReportsCsvErrors, ExportReportsCsvResponses, ExportReportsGeojsonData, ExportReportsGeojsonErrors, ExportReportsGeojsonResponses, FlagReportData, FlagReportErrors, FlagReportResponses, FlagUpdateData, FlagUpdateErrors, FlagUpdateResponses, FollowReportData, FollowReportErrors, FollowReportResponses, GetAlertPreferencesData, GetAlertPreferencesErrors, GetAlertPreferencesResponses, GetMediaFileData, GetMediaFileErrors, GetMediaFileResponses, GetMediaThumbnailData, GetMediaThumbnailErrors, GetMediaThumbnailResponses, GetNotificationData, GetNotificationErrors, GetNotificationResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReportData, GetReportErrors, GetReportMapData, GetReportMapErrors, GetReportMapResponses, GetReportResponses, GetServerConfigData, GetServerConfigErrors, GetServerConfigResponses, GetStatisticsData, GetStatisticsErrors, GetStatisticsResponses, GetUpdateData, GetUpdateErrors, GetUpdateResponses, HideReportData, HideReportErrors, HideReportResponses, HideUpdateData, HideUpdateErrors, HideUpdateResponses, LiftSuspensionData, LiftSuspensionErrors, LiftSuspensionResponses, ListBlocksData, ListBlocksErrors, ListBlocksResponses, ListDuplicateCandidatesData, ListDuplicateCandidatesErrors, ListDuplicateCandidatesResponses, ListFollowedReportsData, ListFollowedReportsErrors, ListFollowedReportsResponses, ListModerationActionsData, ListModerationActionsErrors, ListModerationActionsResponses, ListMyReportsData, ListMyReportsErrors, ListMyReportsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListQueueItemsData, ListQueueItemsErrors, ListQueueItemsResponses, ListReportsData, ListReportsErrors, ListReportsResponses, ListSuspensionsData, ListSuspensionsErrors, ListSuspensionsResponses, ListUpdatesData, ListUpdatesErrors, ListUpdatesResponses, MarkDuplicateData, MarkDuplicateErrors, MarkDuplicateResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, ReopenReportData, ReopenReportErrors, ReopenReportResponses, RequestEmailVerificationData, RequestEmailVerificationErrors, RequestEmailVerificationResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, RequestPhoneVerificationData, RequestPhoneVerificationErrors, RequestPhoneVerificationResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, ResolveReportData, ResolveReportErrors, ResolveReportResponses, RestoreReportData, RestoreReportErrors, RestoreReportResponses, RestoreUpdateData, RestoreUpdateErrors, RestoreUpdateResponses, ReverseGeocodeData, ReverseGeocodeErrors, ReverseGeocodeResponses, SavePushTokenData, SavePushTokenErrors, SavePushTokenResponses, SearchPlacesData, SearchPlacesErrors, SearchPlacesResponses, SignInData, SignInErrors, SignInResponses, SignInWithPhoneData, SignInWithPhoneErrors, SignInWithPhoneResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, SuspendAuthorData, SuspendAuthorErrors, SuspendAuthorResponses, UnfollowReportData, UnfollowReportErrors, UnfollowReportResponses, UpdateAlertPreferencesData, UpdateAlertPreferencesErrors, UpdateAlertPreferencesResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyEmailData, VerifyEmailErrors, VerifyEmailResponses, VerifyPhoneData, VerifyPhoneErrors, VerifyPhoneResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -232,6 +232,45 @@ export const exportAccountData = <ThrowOnError extends boolean = true>(options?:
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/me/export',
+    ...options
+});
+
+/**
+ * List Blocks
+ *
+ * List the caller's blocks, newest first.
+ */
+export const listBlocks = <ThrowOnError extends boolean = true>(options?: Options<ListBlocksData, ThrowOnError>) => (options?.client ?? client).get<ListBlocksResponses, ListBlocksErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/blocks',
+    ...options
+});
+
+/**
+ * Block Author
+ *
+ * Hide the author's named content from the caller, or only the report if it is anonymous.
+ *
+ * A repeat returns the existing block.
+ */
+export const blockAuthor = <ThrowOnError extends boolean = true>(options: Options<BlockAuthorData, ThrowOnError>) => (options.client ?? client).post<BlockAuthorResponses, BlockAuthorErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/blocks',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Delete Block
+ */
+export const deleteBlock = <ThrowOnError extends boolean = true>(options: Options<DeleteBlockData, ThrowOnError>) => (options.client ?? client).delete<DeleteBlockResponses, DeleteBlockErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/me/blocks/{id}',
     ...options
 });
 
@@ -641,5 +680,179 @@ export const getStatistics = <ThrowOnError extends boolean = true>(options: Opti
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/statistics',
+    ...options
+});
+
+/**
+ * Flag Report
+ *
+ * Flag another user's report. A repeat keeps the first flag.
+ */
+export const flagReport = <ThrowOnError extends boolean = true>(options: Options<FlagReportData, ThrowOnError>) => (options.client ?? client).post<FlagReportResponses, FlagReportErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/{id}/flag',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Flag Update
+ *
+ * Flag another user's update. A repeat keeps the first flag.
+ */
+export const flagUpdate = <ThrowOnError extends boolean = true>(options: Options<FlagUpdateData, ThrowOnError>) => (options.client ?? client).post<FlagUpdateResponses, FlagUpdateErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/updates/{id}/flag',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Queue Items
+ *
+ * List one item a target: oldest first for `pending` alone, otherwise newest first.
+ */
+export const listQueueItems = <ThrowOnError extends boolean = true>(options?: Options<ListQueueItemsData, ThrowOnError>) => (options?.client ?? client).get<ListQueueItemsResponses, ListQueueItemsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/flags',
+    ...options
+});
+
+/**
+ * Count Pending Items
+ */
+export const countPendingItems = <ThrowOnError extends boolean = true>(options?: Options<CountPendingItemsData, ThrowOnError>) => (options?.client ?? client).get<CountPendingItemsResponses, CountPendingItemsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/flags/count',
+    ...options
+});
+
+/**
+ * Hide Report
+ */
+export const hideReport = <ThrowOnError extends boolean = true>(options: Options<HideReportData, ThrowOnError>) => (options.client ?? client).post<HideReportResponses, HideReportErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/reports/{id}/hide',
+    ...options
+});
+
+/**
+ * Restore Report
+ *
+ * Return a hidden or duplicate report to its previous status.
+ */
+export const restoreReport = <ThrowOnError extends boolean = true>(options: Options<RestoreReportData, ThrowOnError>) => (options.client ?? client).post<RestoreReportResponses, RestoreReportErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/reports/{id}/restore',
+    ...options
+});
+
+/**
+ * Dismiss Report Flags
+ */
+export const dismissReportFlags = <ThrowOnError extends boolean = true>(options: Options<DismissReportFlagsData, ThrowOnError>) => (options.client ?? client).post<DismissReportFlagsResponses, DismissReportFlagsErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/reports/{id}/dismiss',
+    ...options
+});
+
+/**
+ * Mark Duplicate
+ *
+ * Link the report to its original, which its author and followers then follow.
+ */
+export const markDuplicate = <ThrowOnError extends boolean = true>(options: Options<MarkDuplicateData, ThrowOnError>) => (options.client ?? client).post<MarkDuplicateResponses, MarkDuplicateErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/reports/{id}/duplicate',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Hide Update
+ */
+export const hideUpdate = <ThrowOnError extends boolean = true>(options: Options<HideUpdateData, ThrowOnError>) => (options.client ?? client).post<HideUpdateResponses, HideUpdateErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/updates/{id}/hide',
+    ...options
+});
+
+/**
+ * Restore Update
+ */
+export const restoreUpdate = <ThrowOnError extends boolean = true>(options: Options<RestoreUpdateData, ThrowOnError>) => (options.client ?? client).post<RestoreUpdateResponses, RestoreUpdateErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/updates/{id}/restore',
+    ...options
+});
+
+/**
+ * Dismiss Update Flags
+ */
+export const dismissUpdateFlags = <ThrowOnError extends boolean = true>(options: Options<DismissUpdateFlagsData, ThrowOnError>) => (options.client ?? client).post<DismissUpdateFlagsResponses, DismissUpdateFlagsErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/updates/{id}/dismiss',
+    ...options
+});
+
+/**
+ * List Moderation Actions
+ *
+ * List every moderator's actions, newest first.
+ */
+export const listModerationActions = <ThrowOnError extends boolean = true>(options?: Options<ListModerationActionsData, ThrowOnError>) => (options?.client ?? client).get<ListModerationActionsResponses, ListModerationActionsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/actions',
+    ...options
+});
+
+/**
+ * List Suspensions
+ *
+ * List suspensions by target, without names, newest first.
+ */
+export const listSuspensions = <ThrowOnError extends boolean = true>(options?: Options<ListSuspensionsData, ThrowOnError>) => (options?.client ?? client).get<ListSuspensionsResponses, ListSuspensionsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/suspensions',
+    ...options
+});
+
+/**
+ * Suspend Author
+ *
+ * Stop the target's author from posting. A repeat returns the target's suspension.
+ */
+export const suspendAuthor = <ThrowOnError extends boolean = true>(options: Options<SuspendAuthorData, ThrowOnError>) => (options.client ?? client).post<SuspendAuthorResponses, SuspendAuthorErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/suspensions',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Lift Suspension
+ *
+ * The author can post again once they have no suspension left.
+ */
+export const liftSuspension = <ThrowOnError extends boolean = true>(options: Options<LiftSuspensionData, ThrowOnError>) => (options.client ?? client).delete<LiftSuspensionResponses, LiftSuspensionErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/moderation/suspensions/{id}',
     ...options
 });

@@ -55,6 +55,85 @@ export type AccountExport = {
 };
 
 /**
+ * ActionLogEntry
+ */
+export type ActionLogEntry = {
+    targetType: TargetType;
+    /**
+     * Reportnumber
+     */
+    reportNumber: number;
+    /**
+     * Targetid
+     *
+     * Null if the target or its author is deleted.
+     */
+    targetId: string | null;
+    /**
+     * Reportid
+     *
+     * Null if `targetId` is null.
+     */
+    reportId: string | null;
+    /**
+     * Text
+     *
+     * The report's title or the update's text.
+     */
+    text: string | null;
+    kind: ModerationActionKind;
+    /**
+     * Moderatorname
+     *
+     * Null if the moderator's account is deleted.
+     */
+    moderatorName: string | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Id
+     */
+    id: number;
+};
+
+/**
+ * ActionLogPage
+ */
+export type ActionLogPage = {
+    /**
+     * Items
+     */
+    items: Array<ActionLogEntry>;
+    /**
+     * Nextpage
+     */
+    nextPage: number | null;
+    /**
+     * Createdbefore
+     */
+    createdBefore: string;
+};
+
+/**
+ * ActionSummary
+ */
+export type ActionSummary = {
+    kind: ModerationActionKind;
+    /**
+     * Moderatorname
+     *
+     * Null if the moderator's account is deleted.
+     */
+    moderatorName: string | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
  * AlertDataExport
  */
 export type AlertDataExport = {
@@ -140,6 +219,46 @@ export type AuthenticateMessage = {
 };
 
 /**
+ * BlockPage
+ */
+export type BlockPage = {
+    /**
+     * Items
+     */
+    items: Array<BlockResponse>;
+    /**
+     * Nextpage
+     */
+    nextPage: number | null;
+    /**
+     * Createdbefore
+     */
+    createdBefore: string;
+};
+
+/**
+ * BlockResponse
+ *
+ * It omits the block's target, because the author may have made that anonymous since.
+ */
+export type BlockResponse = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Displayname
+     *
+     * Null for a block of one anonymous report.
+     */
+    displayName: string | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
  * CategoryCount
  */
 export type CategoryCount = {
@@ -177,6 +296,40 @@ export type ChannelAvailability = {
  * ContactKind
  */
 export type ContactKind = 'email' | 'phone';
+
+/**
+ * ContentPreview
+ *
+ * The flagged content: a report's description and media, or an update's text and photo.
+ */
+export type ContentPreview = {
+    /**
+     * Authorname
+     *
+     * Null for a moderator's resolution note.
+     */
+    authorName: string | null;
+    /**
+     * Isauthor
+     */
+    isAuthor: boolean;
+    /**
+     * Text
+     */
+    text: string;
+    /**
+     * Media
+     */
+    media: Array<MediaResponse>;
+    /**
+     * Hidden
+     */
+    hidden: boolean;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
 
 /**
  * CreateReportRequest
@@ -611,6 +764,23 @@ export type ExportedUpdate = {
 };
 
 /**
+ * FlagReason
+ */
+export type FlagReason = 'false_info' | 'offensive' | 'personal_data' | 'spam' | 'other';
+
+/**
+ * FlagRequest
+ */
+export type FlagRequest = {
+    reason: FlagReason;
+};
+
+/**
+ * FlagState
+ */
+export type FlagState = 'pending' | 'actioned' | 'dismissed';
+
+/**
  * HTTPValidationError
  */
 export type HttpValidationError = {
@@ -624,6 +794,16 @@ export type HttpValidationError = {
  * LocationSource
  */
 export type LocationSource = 'gps' | 'manual';
+
+/**
+ * MarkDuplicateRequest
+ */
+export type MarkDuplicateRequest = {
+    /**
+     * Duplicateofid
+     */
+    duplicateOfId: string;
+};
 
 /**
  * MarkNotificationsReadRequest
@@ -697,6 +877,11 @@ export type MediaUploadRequest = {
 };
 
 /**
+ * ModerationActionKind
+ */
+export type ModerationActionKind = 'hide' | 'restore' | 'dismiss' | 'mark_duplicate' | 'resolve' | 'suspend' | 'lift_suspension';
+
+/**
  * NotificationEvent
  */
 export type NotificationEvent = {
@@ -762,6 +947,16 @@ export type NotificationResponse = {
      * Createdat
      */
     createdAt: string;
+};
+
+/**
+ * PendingCountResponse
+ */
+export type PendingCountResponse = {
+    /**
+     * Pendingcount
+     */
+    pendingCount: number;
 };
 
 /**
@@ -866,6 +1061,54 @@ export type PushTokenRequest = {
 };
 
 /**
+ * QueueItem
+ */
+export type QueueItem = {
+    targetType: TargetType;
+    /**
+     * Targetid
+     */
+    targetId: string;
+    state: FlagState;
+    /**
+     * Flagcount
+     *
+     * A pending item counts only its pending flags.
+     */
+    flagCount: number;
+    /**
+     * Reasons
+     *
+     * Most frequent first.
+     */
+    reasons: Array<ReasonCount>;
+    /**
+     * The target, or the report that it is an update of.
+     */
+    report: ReportSummary;
+    preview: ContentPreview;
+    lastAction: ActionSummary | null;
+};
+
+/**
+ * QueuePage
+ */
+export type QueuePage = {
+    /**
+     * Items
+     */
+    items: Array<QueueItem>;
+    /**
+     * Nextpage
+     */
+    nextPage: number | null;
+    /**
+     * Createdbefore
+     */
+    createdBefore: string;
+};
+
+/**
  * RealtimeEvent
  *
  * From the server to the client.
@@ -878,6 +1121,17 @@ export type RealtimeEvent = ReportChangedEvent | NotificationEvent | SignalEvent
  * From the client to the server.
  */
 export type RealtimeMessage = AuthenticateMessage | SubscribeMessage | PingMessage;
+
+/**
+ * ReasonCount
+ */
+export type ReasonCount = {
+    reason: FlagReason;
+    /**
+     * Flagcount
+     */
+    flagCount: number;
+};
 
 /**
  * RefreshTokenRequest
@@ -1370,6 +1624,77 @@ export type SubscribeMessage = {
      */
     newReports: boolean;
 };
+
+/**
+ * SuspensionPage
+ */
+export type SuspensionPage = {
+    /**
+     * Items
+     */
+    items: Array<SuspensionResponse>;
+    /**
+     * Nextpage
+     */
+    nextPage: number | null;
+    /**
+     * Createdbefore
+     */
+    createdBefore: string;
+};
+
+/**
+ * SuspensionResponse
+ */
+export type SuspensionResponse = {
+    targetType: TargetType;
+    /**
+     * Reportnumber
+     */
+    reportNumber: number;
+    /**
+     * Targetid
+     *
+     * Null if the target or its author is deleted.
+     */
+    targetId: string | null;
+    /**
+     * Reportid
+     *
+     * Null if `targetId` is null.
+     */
+    reportId: string | null;
+    /**
+     * Text
+     *
+     * The report's title or the update's text.
+     */
+    text: string | null;
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * TargetRequest
+ */
+export type TargetRequest = {
+    targetType: TargetType;
+    /**
+     * Targetid
+     */
+    targetId: string;
+};
+
+/**
+ * TargetType
+ */
+export type TargetType = 'report' | 'update';
 
 /**
  * TimeBucket
@@ -2125,6 +2450,109 @@ export type ExportAccountDataResponses = {
 };
 
 export type ExportAccountDataResponse = ExportAccountDataResponses[keyof ExportAccountDataResponses];
+
+export type ListBlocksData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Page
+         */
+        page?: number;
+        /**
+         * Createdbefore
+         *
+         * The first page's `createdBefore`, so that new rows do not shift later pages.
+         */
+        createdBefore?: string;
+    };
+    url: '/me/blocks';
+};
+
+export type ListBlocksErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type ListBlocksError = ListBlocksErrors[keyof ListBlocksErrors];
+
+export type ListBlocksResponses = {
+    /**
+     * Successful Response
+     */
+    200: BlockPage;
+};
+
+export type ListBlocksResponse = ListBlocksResponses[keyof ListBlocksResponses];
+
+export type BlockAuthorData = {
+    body: TargetRequest;
+    path?: never;
+    query?: never;
+    url: '/me/blocks';
+};
+
+export type BlockAuthorErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type BlockAuthorError = BlockAuthorErrors[keyof BlockAuthorErrors];
+
+export type BlockAuthorResponses = {
+    /**
+     * Successful Response
+     */
+    201: BlockResponse;
+};
+
+export type BlockAuthorResponse = BlockAuthorResponses[keyof BlockAuthorResponses];
+
+export type DeleteBlockData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/me/blocks/{id}';
+};
+
+export type DeleteBlockErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type DeleteBlockError = DeleteBlockErrors[keyof DeleteBlockErrors];
+
+export type DeleteBlockResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DeleteBlockResponse = DeleteBlockResponses[keyof DeleteBlockResponses];
 
 export type GetServerConfigData = {
     body?: never;
@@ -3464,6 +3892,534 @@ export type GetStatisticsResponses = {
 };
 
 export type GetStatisticsResponse = GetStatisticsResponses[keyof GetStatisticsResponses];
+
+export type FlagReportData = {
+    body: FlagRequest;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/reports/{id}/flag';
+};
+
+export type FlagReportErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type FlagReportError = FlagReportErrors[keyof FlagReportErrors];
+
+export type FlagReportResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type FlagReportResponse = FlagReportResponses[keyof FlagReportResponses];
+
+export type FlagUpdateData = {
+    body: FlagRequest;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/updates/{id}/flag';
+};
+
+export type FlagUpdateErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type FlagUpdateError = FlagUpdateErrors[keyof FlagUpdateErrors];
+
+export type FlagUpdateResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type FlagUpdateResponse = FlagUpdateResponses[keyof FlagUpdateResponses];
+
+export type ListQueueItemsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Page
+         */
+        page?: number;
+        /**
+         * Createdbefore
+         *
+         * The first page's `createdBefore`, so that new rows do not shift later pages.
+         */
+        createdBefore?: string;
+        /**
+         * State
+         */
+        state?: Array<FlagState>;
+        /**
+         * Reportnumber
+         *
+         * Only this report and its updates.
+         */
+        reportNumber?: number | null;
+    };
+    url: '/moderation/flags';
+};
+
+export type ListQueueItemsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type ListQueueItemsError = ListQueueItemsErrors[keyof ListQueueItemsErrors];
+
+export type ListQueueItemsResponses = {
+    /**
+     * Successful Response
+     */
+    200: QueuePage;
+};
+
+export type ListQueueItemsResponse = ListQueueItemsResponses[keyof ListQueueItemsResponses];
+
+export type CountPendingItemsData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/moderation/flags/count';
+};
+
+export type CountPendingItemsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type CountPendingItemsError = CountPendingItemsErrors[keyof CountPendingItemsErrors];
+
+export type CountPendingItemsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PendingCountResponse;
+};
+
+export type CountPendingItemsResponse = CountPendingItemsResponses[keyof CountPendingItemsResponses];
+
+export type HideReportData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/moderation/reports/{id}/hide';
+};
+
+export type HideReportErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type HideReportError = HideReportErrors[keyof HideReportErrors];
+
+export type HideReportResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type HideReportResponse = HideReportResponses[keyof HideReportResponses];
+
+export type RestoreReportData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/moderation/reports/{id}/restore';
+};
+
+export type RestoreReportErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type RestoreReportError = RestoreReportErrors[keyof RestoreReportErrors];
+
+export type RestoreReportResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type RestoreReportResponse = RestoreReportResponses[keyof RestoreReportResponses];
+
+export type DismissReportFlagsData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/moderation/reports/{id}/dismiss';
+};
+
+export type DismissReportFlagsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type DismissReportFlagsError = DismissReportFlagsErrors[keyof DismissReportFlagsErrors];
+
+export type DismissReportFlagsResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DismissReportFlagsResponse = DismissReportFlagsResponses[keyof DismissReportFlagsResponses];
+
+export type MarkDuplicateData = {
+    body: MarkDuplicateRequest;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/moderation/reports/{id}/duplicate';
+};
+
+export type MarkDuplicateErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type MarkDuplicateError = MarkDuplicateErrors[keyof MarkDuplicateErrors];
+
+export type MarkDuplicateResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type MarkDuplicateResponse = MarkDuplicateResponses[keyof MarkDuplicateResponses];
+
+export type HideUpdateData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/moderation/updates/{id}/hide';
+};
+
+export type HideUpdateErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type HideUpdateError = HideUpdateErrors[keyof HideUpdateErrors];
+
+export type HideUpdateResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type HideUpdateResponse = HideUpdateResponses[keyof HideUpdateResponses];
+
+export type RestoreUpdateData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/moderation/updates/{id}/restore';
+};
+
+export type RestoreUpdateErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type RestoreUpdateError = RestoreUpdateErrors[keyof RestoreUpdateErrors];
+
+export type RestoreUpdateResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type RestoreUpdateResponse = RestoreUpdateResponses[keyof RestoreUpdateResponses];
+
+export type DismissUpdateFlagsData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/moderation/updates/{id}/dismiss';
+};
+
+export type DismissUpdateFlagsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type DismissUpdateFlagsError = DismissUpdateFlagsErrors[keyof DismissUpdateFlagsErrors];
+
+export type DismissUpdateFlagsResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DismissUpdateFlagsResponse = DismissUpdateFlagsResponses[keyof DismissUpdateFlagsResponses];
+
+export type ListModerationActionsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Page
+         */
+        page?: number;
+        /**
+         * Createdbefore
+         *
+         * The first page's `createdBefore`, so that new rows do not shift later pages.
+         */
+        createdBefore?: string;
+    };
+    url: '/moderation/actions';
+};
+
+export type ListModerationActionsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type ListModerationActionsError = ListModerationActionsErrors[keyof ListModerationActionsErrors];
+
+export type ListModerationActionsResponses = {
+    /**
+     * Successful Response
+     */
+    200: ActionLogPage;
+};
+
+export type ListModerationActionsResponse = ListModerationActionsResponses[keyof ListModerationActionsResponses];
+
+export type ListSuspensionsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Page
+         */
+        page?: number;
+        /**
+         * Createdbefore
+         *
+         * The first page's `createdBefore`, so that new rows do not shift later pages.
+         */
+        createdBefore?: string;
+    };
+    url: '/moderation/suspensions';
+};
+
+export type ListSuspensionsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type ListSuspensionsError = ListSuspensionsErrors[keyof ListSuspensionsErrors];
+
+export type ListSuspensionsResponses = {
+    /**
+     * Successful Response
+     */
+    200: SuspensionPage;
+};
+
+export type ListSuspensionsResponse = ListSuspensionsResponses[keyof ListSuspensionsResponses];
+
+export type SuspendAuthorData = {
+    body: TargetRequest;
+    path?: never;
+    query?: never;
+    url: '/moderation/suspensions';
+};
+
+export type SuspendAuthorErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type SuspendAuthorError = SuspendAuthorErrors[keyof SuspendAuthorErrors];
+
+export type SuspendAuthorResponses = {
+    /**
+     * Successful Response
+     */
+    201: SuspensionResponse;
+};
+
+export type SuspendAuthorResponse = SuspendAuthorResponses[keyof SuspendAuthorResponses];
+
+export type LiftSuspensionData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/moderation/suspensions/{id}';
+};
+
+export type LiftSuspensionErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorResponse;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorResponse;
+};
+
+export type LiftSuspensionError = LiftSuspensionErrors[keyof LiftSuspensionErrors];
+
+export type LiftSuspensionResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type LiftSuspensionResponse = LiftSuspensionResponses[keyof LiftSuspensionResponses];
 
 export type DescribeRealtimeMessagesrealtimePostWebhookPayload = RealtimeMessage;
 

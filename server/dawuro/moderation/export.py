@@ -1,0 +1,70 @@
+"""The moderation section of a user's data export."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from dawuro.moderation.models import (
+    Flag,
+    FlagReason,
+    FlagState,
+    ModerationAction,
+    ModerationActionKind,
+    ModerationCase,
+    Suspension,
+    TargetType,
+)
+from dawuro.schemas import Schema
+from dawuro.users.models import User
+
+
+class ExportedFlag(Schema):
+    report_id: UUID
+    update_id: UUID | None
+    reason: FlagReason
+    state: FlagState
+    created_at: datetime
+
+
+class ExportedSuspension(Schema):
+    target_type: TargetType
+    report_number: int
+    created_at: datetime
+
+
+class ExportedAction(Schema):
+    kind: ModerationActionKind
+    target_type: TargetType
+    report_number: int
+    created_at: datetime
+
+
+class ModerationDataExport(Schema):
+    flags: list[ExportedFlag]
+    suspensions: list[ExportedSuspension]
+    actions: list[ExportedAction]
+
+
+def export_moderation_data(session: Session, user: User) -> ModerationDataExport:
+    """Return the flags that `user` raised, their suspensions, and their actions as a moderator."""
+    flags = session.execute(
+        select(Flag.__table__, ModerationCase.report_id, ModerationCase.update_id)
+        .join_from(Flag, ModerationCase)
+        .where(Flag.reporter_id == user.id)
+        .order_by(Flag.created_at)
+    )
+    suspensions = session.scalars(
+        select(Suspension).where(Suspension.user_id == user.id).order_by(Suspension.created_at)
+    )
+    actions = session.scalars(
+        select(ModerationAction)
+        .where(ModerationAction.moderator_id == user.id)
+        .order_by(ModerationAction.id)
+    )
+    return ModerationDataExport(
+        flags=[ExportedFlag.model_validate(row) for row in flags],
+        suspensions=[ExportedSuspension.model_validate(row) for row in suspensions],
+        actions=[ExportedAction.model_validate(row) for row in actions],
+    )

@@ -1,0 +1,41 @@
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from dawuro.errors import ErrorCode
+from dawuro.limits.service import RateLimit, consume_limit, lock_user
+from dawuro.moderation.cases import open_case
+from dawuro.moderation.models import Flag, FlagReason, TargetType
+from dawuro.moderation.targets import (
+    Target,
+    lock_public_target,
+    require_not_own,
+    require_user_content,
+)
+from dawuro.users.models import User
+
+FLAG_LIMIT = RateLimit(
+    action="flag",
+    max_count=50,
+    window=timedelta(hours=24),
+    error_code=ErrorCode.UPDATE_LIMIT_REACHED,
+)
+
+
+def flag_target(
+    session: Session, target_type: TargetType, target_id: UUID, reporter: User, reason: FlagReason
+) -> None:
+    lock_user(session, reporter)
+    target = lock_public_target(session, target_type, target_id)
+    require_not_own(target, reporter)
+    require_user_content(target)
+    if find_flag(session, target, reporter) is None:
+        consume_limit(session, reporter, FLAG_LIMIT)
+        session.add(Flag(case=open_case(session, target), reporter_id=reporter.id, reason=reason))
+
+
+def find_flag(session: Session, target: Target, reporter: User) -> Flag | None:
+    is_on_target = Flag.case.has(report_id=target.report.id, update_id=target.update_id)
+    return session.scalar(select(Flag).where(Flag.reporter_id == reporter.id, is_on_target))

@@ -1,0 +1,61 @@
+from tests.factories import create_auth_headers, create_report, create_user
+from tests.moderation.helpers import (
+    flag_target,
+    list_items,
+    mark_duplicate,
+    moderate_target,
+    suspend_author,
+)
+
+
+def list_actions(client, moderator):
+    return list_items(client, "/moderation/actions", moderator)
+
+
+def test_every_action_is_logged_with_its_moderator(client, report, moderator):
+    headers = create_auth_headers(moderator)
+    flag_target(client, report)
+    for action in ("dismiss", "hide", "restore"):
+        moderate_target(client, report, moderator, action)
+    client.post(f"/reports/{report.id}/resolve", headers=headers)
+    mark_duplicate(client, report, create_report(), moderator)
+    suspension = suspend_author(client, report, moderator).json()
+    client.delete(f"/moderation/suspensions/{suspension['id']}", headers=headers)
+
+    entries = list_actions(client, moderator)
+
+    assert {entry["moderatorName"] for entry in entries} == {"Nana Adjei"}
+    assert [entry["kind"] for entry in reversed(entries)] == [
+        "dismiss",
+        "hide",
+        "restore",
+        "resolve",
+        "mark_duplicate",
+        "suspend",
+        "lift_suspension",
+    ]
+
+
+def test_refused_action_is_not_logged(client, report, moderator):
+    moderate_target(client, report, moderator, "restore")
+
+    assert list_actions(client, moderator) == []
+
+
+def test_entry_keeps_only_the_number_of_a_deleted_report(client, report, author, moderator):
+    moderate_target(client, report, moderator, "hide")
+
+    client.delete(f"/reports/{report.id}", headers=create_auth_headers(author))
+
+    [entry] = list_actions(client, moderator)
+    assert entry["reportNumber"] == report.report_number
+    assert (entry["reportId"], entry["text"]) == (None, None)
+
+
+def test_entry_does_not_name_a_deleted_moderator(client, report, moderator):
+    moderate_target(client, report, moderator, "hide")
+
+    client.delete("/me", headers=create_auth_headers(moderator))
+
+    [entry] = list_actions(client, create_user(is_moderator=True))
+    assert entry["moderatorName"] is None
