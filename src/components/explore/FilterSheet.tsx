@@ -53,6 +53,7 @@ export default function FilterSheet({ filters, onApply, onClose }: Props) {
       isOpen
       onClose={onClose}
       title="Filters"
+      footer={<Button label="Show reports" onPress={applyDraft} />}
       trailing={
         <TextLink label="Clear all" onPress={() => setDraft(NO_FILTERS)} />
       }
@@ -94,11 +95,6 @@ export default function FilterSheet({ filters, onApply, onClose }: Props) {
         value={draft.days}
         onChange={days => setDraft({ ...draft, days })}
       />
-      <Button
-        label="Show reports"
-        onPress={applyDraft}
-        style={styles.applyButton}
-      />
     </Sheet>
   );
 }
@@ -110,5 +106,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginBottom: spacing.sm,
   },
-  applyButton: { marginTop: spacing.sm },
 });

@@ -18,7 +18,7 @@ export default function MapStatus({ query, hasMarkers }: Props) {
 
   if (query.isError && !isOffline) {
     return (
-      <Card variant="floating">
+      <Card variant="floating" style={styles.card}>
         <RetryNotice
           title="Could not load the reports"
           error={query.error}
@@ -32,7 +32,7 @@ export default function MapStatus({ query, hasMarkers }: Props) {
   }
   if (isOffline) {
     return (
-      <Card variant="floating">
+      <Card variant="floating" style={styles.card}>
         <Text role="heading" variant="cardTitle">
           You are offline
         </Text>
@@ -51,7 +51,7 @@ export default function MapStatus({ query, hasMarkers }: Props) {
     );
   }
   return (
-    <Card variant="floating">
+    <Card variant="floating" style={styles.card}>
       <Text role="heading" variant="cardTitle">
         No reports here yet
       </Text>
@@ -70,6 +70,8 @@ export default function MapStatus({ query, hasMarkers }: Props) {
 }
 
 const styles = StyleSheet.create({
+  // The map provider's logo, at the bottom left, must stay visible.
+  card: { marginBottom: spacing.lg },
   loading: {
     position: 'absolute',
     bottom: spacing.lg,

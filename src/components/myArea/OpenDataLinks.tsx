@@ -1,4 +1,4 @@
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { getFailureMessage } from '../../api/errorMessages';
 import type {
   ExportReportsCsvData,
@@ -10,6 +10,7 @@ import { useIsOffline } from '../../hooks/device/useIsOffline';
 import type { AreaParams } from '../../hooks/statistics/useStatistics';
 import { showToast } from '../../stores/toastStore';
 import { formatCount } from '../../utils/formatQuantity';
+import { openUrl } from '../../utils/openUrl';
 import Card from '../ui/Card';
 import Divider from '../ui/Divider';
 import Icon from '../ui/Icon';
@@ -28,12 +29,7 @@ export default function OpenDataLinks({ statistics, params }: Props) {
       showToast(getFailureMessage('network_error'), 'error');
       return;
     }
-    Linking.openURL(client.buildUrl({ url, query: params })).catch(() =>
-      showToast(
-        'You need a browser on this phone to download the file.',
-        'error',
-      ),
-    );
+    openUrl(client.buildUrl({ url, query: params }));
   }
 
   if (statistics.reportCount > statistics.exportRowLimit) {

@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import { resolveConfirmation, useDialogStore } from '../../stores/dialogStore';
@@ -11,12 +10,6 @@ import Text from './Text';
 export default function ConfirmDialog() {
   const styles = useStyles();
   const request = useDialogStore(state => state.request);
-
-  useEffect(() => {
-    if (request) {
-      Keyboard.dismiss();
-    }
-  }, [request]);
 
   if (!request) {
     return null;

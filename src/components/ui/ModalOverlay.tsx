@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import { useBackHandler } from '../../hooks/useBackHandler';
+import { registerOverlay } from '../../stores/overlayStore';
 
 type Props = {
   role: 'dialog' | 'alertdialog';
@@ -27,6 +28,11 @@ export default function ModalOverlay({
 }: Props) {
   const styles = useStyles();
   useBackHandler(true, onDismiss);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    return registerOverlay();
+  }, []);
 
   return (
     <Animated.View

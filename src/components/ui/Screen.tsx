@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/theme/useTheme';
+import { useHasOpenOverlay } from '../../stores/overlayStore';
 
 type Props = {
   children: ReactNode;
@@ -19,6 +20,7 @@ export default function Screen({
 }: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const hasOpenOverlay = useHasOpenOverlay();
   const safeAreaPadding = {
     paddingLeft: insets.left,
     paddingRight: insets.right,
@@ -27,6 +29,8 @@ export default function Screen({
 
   return (
     <KeyboardAvoidingView
+      // Android ignores `aria-modal`, so TalkBack would read behind a dialog.
+      aria-hidden={hasOpenOverlay}
       behavior="padding"
       // The open keyboard covers the bottom inset, so that padding goes under it.
       keyboardVerticalOffset={-insets.bottom}

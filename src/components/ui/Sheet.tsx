@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../config/theme';
+import BottomActionBar from './BottomActionBar';
 import ModalOverlay from './ModalOverlay';
 import SheetPanel from './SheetPanel';
 import Text from './Text';
@@ -14,6 +15,8 @@ type Props = {
   title: string;
   /** A TextLink at the end of the title row. */
   trailing?: ReactNode;
+  /** Actions that stay in view while the content scrolls. */
+  footer?: ReactNode;
   /** Mounted only while open, in a portal: `useRoute` is unavailable there. */
   children: ReactNode;
 };
@@ -23,6 +26,7 @@ export default function Sheet({
   onClose,
   title,
   trailing,
+  footer,
   children,
 }: Props) {
   const insets = useSafeAreaInsets();
@@ -37,7 +41,10 @@ export default function Sheet({
         <View
           style={[styles.container, { marginTop: insets.top + spacing.xl }]}
         >
-          <SheetPanel onClose={onClose} bottomInset={insets.bottom}>
+          <SheetPanel
+            onClose={onClose}
+            bottomInset={footer ? 0 : insets.bottom}
+          >
             <View style={styles.titleRow}>
               <Text role="heading" variant="heading" style={styles.title}>
                 {title}
@@ -47,6 +54,7 @@ export default function Sheet({
             {children}
           </SheetPanel>
         </View>
+        {footer ? <BottomActionBar>{footer}</BottomActionBar> : null}
       </ModalOverlay>
     </Portal>
   );
