@@ -53,7 +53,7 @@ export default function PhotoPager({ photos }: Props) {
             key={photo.id}
             aria-label={`View photo ${index + 1} of ${photos.length}`}
             onPress={() => setViewerIndex(index)}
-            style={{ width }}
+            style={{ width, height: width / MEDIA_ASPECT_RATIO }}
           >
             <ProgressivePhoto
               photo={photo}
