@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import type { BlockResponse } from '../../api/generated';
+import { spacing } from '../../config/theme';
+import { useDeleteBlock } from '../../hooks/blocks/useBlocks';
+import { formatDate } from '../../utils/formatDate';
+import Avatar from '../ui/Avatar';
+import Button from '../ui/Button';
+import Card from '../ui/Card';
+import Text from '../ui/Text';
+
+type Props = { block: BlockResponse };
+
+export default function BlockCard({ block }: Props) {
+  const deleteBlock = useDeleteBlock();
+  const name = block.displayName ?? 'Anonymous report';
+
+  return (
+    <Card style={styles.card}>
+      <Avatar name={block.displayName} />
+      <View style={styles.text}>
+        <Text variant="bodyStrong">{name}</Text>
+        <Text variant="caption" color="textMuted">
+          {`Blocked ${formatDate(block.createdAt)}`}
+        </Text>
+      </View>
+      <Button
+        label="Unblock"
+        aria-label={`Unblock ${name}`}
+        variant="secondary"
+        size="compact"
+        isBusy={deleteBlock.isPending}
+        isDisabled={deleteBlock.isSuccess}
+        onPress={() => deleteBlock.mutate(block.id)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});

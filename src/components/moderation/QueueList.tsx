@@ -1,0 +1,37 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import type { FlagState, QueueItem } from '../../api/generated';
+import { moderationKeys } from '../../hooks/moderation/moderationKeys';
+import { useQueue } from '../../hooks/moderation/useModerationLists';
+import PagedList from '../ui/PagedList';
+import QueueCard from './QueueCard';
+import QueueCardSkeleton from './QueueCardSkeleton';
+
+type Props = {
+  states: FlagState[];
+  reportNumber?: number;
+  emptyState: ReactElement;
+};
+
+function getTargetId({ targetId }: QueueItem): string {
+  return targetId;
+}
+
+export default function QueueList({ states, reportNumber, emptyState }: Props) {
+  const query = useQueue({ state: states, reportNumber });
+  const queryClient = useQueryClient();
+
+  return (
+    <PagedList
+      query={query}
+      getItemKey={getTargetId}
+      // The key resets the expanded and busy states in a recycled row.
+      renderItem={item => <QueueCard key={item.targetId} item={item} />}
+      skeleton={<QueueCardSkeleton />}
+      emptyState={emptyState}
+      onRefresh={() =>
+        queryClient.invalidateQueries({ queryKey: moderationKeys.all })
+      }
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import { markDuplicate, type ReportSummary } from '../../api/generated';
+import { closeScreens } from '../../navigation/navigationRef';
+import { useModerationAction } from './useModerationAction';
+
+export function useMarkDuplicate(
+  report: ReportSummary,
+  original: ReportSummary,
+) {
+  return useModerationAction({
+    request: () =>
+      markDuplicate({
+        path: { id: report.id },
+        body: { duplicateOfId: original.id },
+      }),
+    successMessage: `Marked as a duplicate of report ${original.reportNumber}`,
+    confirmation: {
+      title: `Duplicate of report ${original.reportNumber}?`,
+      message: `Report ${report.reportNumber} will leave Explore and link to “${original.title}”. Its author and followers will follow that one.`,
+      confirmLabel: 'Mark duplicate',
+    },
+    onSuccess: () => closeScreens(['MarkDuplicate']),
+  });
+}
