@@ -20,6 +20,7 @@ const ACTIONS: Record<
   confirm: { label: 'Confirm', icon: 'hand-back-right-outline' },
   follow: { label: 'Follow', icon: 'bell-plus-outline' },
   unfollow: { label: 'Unfollow', icon: 'bell-off-outline' },
+  flag: { label: 'Flag on', icon: 'flag-outline' },
 };
 
 export default function OutboxCard({ item }: Props) {

@@ -20,6 +20,8 @@ export function getTargetKey(action: OutboxAction): string {
   switch (action.kind) {
     case 'update':
       return `update/${action.updateId}`;
+    case 'flag':
+      return `flag/${action.updateId ?? action.reportId}`;
     case 'unfollow':
       return `follow/${action.reportId}`;
     default:

@@ -3,6 +3,8 @@ import {
   confirmReport,
   createReport,
   createUpdate,
+  flagReport,
+  flagUpdate,
   followReport,
   getReport,
   getUpdate,
@@ -34,6 +36,13 @@ export async function postAction(
         mediaId: action.photo?.id,
       };
       await createUpdate({ path, body });
+      return undefined;
+    }
+    case 'flag': {
+      const body = { reason: action.reason };
+      await (action.updateId
+        ? flagUpdate({ path: { id: action.updateId }, body })
+        : flagReport({ path, body }));
       return undefined;
     }
     case 'confirm':

@@ -1,9 +1,11 @@
 import { getFailureMessage } from '../../api/errorMessages';
 import { parseApiError, type ApiFailure } from '../../api/errors';
 import type { ReportDetail } from '../../api/generated';
-import { queryClient } from '../../api/queryClient';
 import { uploadLocalMedia } from '../../api/upload';
-import { reportKeys } from '../../hooks/reports/reportKeys';
+import {
+  cacheChangedReport,
+  refetchReport,
+} from '../../hooks/activity/reportCache';
 import {
   addUploadedMediaId,
   isMediaUploaded,
@@ -18,7 +20,7 @@ import { deleteLocalMedia } from '../media/localMedia';
 import { getActionMedia, hasContent } from './actions';
 import { postAction } from './requests';
 import { isRefusal, planNextAttempt } from './retryPolicy';
-import type { OutboxAction, OutboxItem } from './types';
+import type { OutboxItem } from './types';
 
 async function uploadMissingMedia(
   { localId, action }: OutboxItem,
@@ -42,28 +44,12 @@ async function uploadMissingMedia(
   }
 }
 
-async function updateQueryCache(
-  { reportId }: OutboxAction,
-  report: ReportDetail | undefined,
-): Promise<void> {
-  if (report) {
-    await queryClient.cancelQueries({ queryKey: reportKeys.detail(reportId) });
-    queryClient.setQueryData(reportKeys.detail(reportId), report);
-    queryClient.invalidateQueries({ queryKey: reportKeys.updates(reportId) });
-    queryClient.invalidateQueries({ queryKey: reportKeys.collections });
-  } else {
-    await queryClient.invalidateQueries({
-      queryKey: reportKeys.report(reportId),
-    });
-  }
-}
-
 export async function completeItem(
   { localId, action }: OutboxItem,
   report?: ReportDetail,
 ): Promise<void> {
   // Screens overlay pending items on cached data, so the cache changes first.
-  await updateQueryCache(action, report);
+  await (report ? cacheChangedReport(report) : refetchReport(action.reportId));
   await removeOutboxItem(localId);
   await deleteLocalMedia(getActionMedia(action));
   if (hasContent(action)) {

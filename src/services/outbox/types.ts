@@ -1,5 +1,5 @@
 import type { FailureCode } from '../../api/errors';
-import type { CreateUpdateRequest } from '../../api/generated';
+import type { CreateUpdateRequest, FlagReason } from '../../api/generated';
 import type { ReportDetails, ReportLocation } from '../../types/draft';
 import type { LocalMedia } from '../../types/media';
 
@@ -26,7 +26,18 @@ type ReactionAction = ReportReference & {
   kind: 'confirm' | 'follow' | 'unfollow';
 };
 
-export type OutboxAction = ReportAction | UpdateAction | ReactionAction;
+type FlagAction = ReportReference & {
+  kind: 'flag';
+  /** Null if the report itself is flagged. */
+  updateId: string | null;
+  reason: FlagReason;
+};
+
+export type OutboxAction =
+  | ReportAction
+  | UpdateAction
+  | ReactionAction
+  | FlagAction;
 
 export type OutboxItem = {
   localId: string;
