@@ -3,6 +3,7 @@ import { setDraft } from '../stores/draftStore';
 import { getOutboxItems, removeOutboxItem } from '../stores/outboxStore';
 import { clearRecentPlaces } from '../stores/recentPlacesStore';
 import { endSession, useSessionStore } from '../stores/sessionStore';
+import { clearUpdateDrafts } from '../stores/updateDraftStore';
 import { deleteUnreferencedMedia } from './deviceCleanup';
 
 /**
@@ -21,6 +22,7 @@ export async function signOut(): Promise<void> {
     throwOnError: false,
   });
   clearRecentPlaces();
+  clearUpdateDrafts();
   await setDraft(session.user.id, undefined);
   await Promise.all(items.map(item => removeOutboxItem(item.localId)));
   await deleteUnreferencedMedia();

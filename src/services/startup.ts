@@ -14,6 +14,7 @@ import { useOutboxStore } from '../stores/outboxStore';
 import { usePreferencesStore } from '../stores/preferencesStore';
 import { useRecentPlacesStore } from '../stores/recentPlacesStore';
 import { subscribeToUserChange, useSessionStore } from '../stores/sessionStore';
+import { useUpdateDraftStore } from '../stores/updateDraftStore';
 import {
   deleteUnreferencedMedia,
   removeSubmittedDrafts,
@@ -27,6 +28,7 @@ import type { Services, Unsubscribe } from './types';
 const PERSISTED_STORES = [
   useSessionStore,
   useDraftStore,
+  useUpdateDraftStore,
   useOutboxStore,
   usePreferencesStore,
   useRecentPlacesStore,

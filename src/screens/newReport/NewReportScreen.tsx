@@ -3,11 +3,11 @@ import NewReportSteps from '../../components/newReport/NewReportSteps';
 import EmptyState from '../../components/ui/EmptyState';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
+import { useProfile } from '../../hooks/account/useProfile';
 import { openSignIn } from '../../navigation/signInFlow';
-import { useCurrentUser } from '../../stores/sessionStore';
 
 export default function NewReportScreen() {
-  const user = useCurrentUser();
+  const user = useProfile();
 
   if (user && !user.isSuspended) {
     return <NewReportSteps userId={user.id} />;
