@@ -1,0 +1,133 @@
+import {
+  callApi,
+  completeMediaStep,
+  createReport,
+  createResident,
+  draftReport,
+  expect,
+  openApp,
+  PASSWORD,
+  pressButton,
+  restartApp,
+  searchPlace,
+  test,
+} from './support';
+
+test('acceptance check 1: a new user accepts the disclaimer and finds no reports', async ({
+  page,
+}) => {
+  await openApp(page, { isFirstLaunch: true });
+
+  await pressButton(page, 'Next');
+  await expect(
+    page.getByRole('heading', { name: /Independent/ }),
+  ).toBeVisible();
+  await pressButton(page, 'Next');
+  await pressButton(page, 'I understand');
+
+  await expect(page.getByText('No reports here yet')).toBeVisible();
+});
+
+test('acceptance check 2: a guest signs in and returns to step 1', async ({
+  page,
+}) => {
+  const { user } = await createResident();
+  await openApp(page);
+
+  await pressButton(page, 'Report an issue');
+  await page.getByRole('radio', { name: 'Email' }).click();
+  await page.getByRole('textbox', { name: 'Email address' }).fill(user.email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await pressButton(page, 'Sign in');
+
+  await expect(
+    page.getByRole('heading', { name: 'Show the problem' }),
+  ).toBeVisible();
+});
+
+test('acceptance check 3: a submitted report opens, and is on the map and in the list', async ({
+  page,
+}) => {
+  await openApp(page, { account: await createResident() });
+  await draftReport(page, 'Road flood');
+
+  await pressButton(page, 'Submit');
+  await pressButton(page, 'Not now');
+
+  await expect(page.getByRole('heading', { name: 'Road flood' })).toBeVisible();
+  await expect(page.getByText('Open', { exact: true })).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(
+    page.getByTestId('map').getByRole('button', { name: /Flooding/ }),
+  ).toBeVisible();
+  await page.getByRole('radio', { name: 'List' }).click();
+  await expect(page.getByRole('button', { name: /Road flood/ })).toBeVisible();
+});
+
+test('acceptance check 4: Next is disabled without media', async ({ page }) => {
+  await openApp(page, { account: await createResident() });
+
+  await page.getByRole('tab', { name: 'New Report' }).click();
+
+  await expect(page.getByRole('button', { name: 'Next' })).toBeDisabled();
+});
+
+test('acceptance check 5: a pin outside Ghana blocks Next', async ({
+  page,
+}) => {
+  await openApp(page, { account: await createResident() });
+  await completeMediaStep(page);
+
+  await pressButton(page, 'Set manually');
+  await searchPlace(page, '51.5, 0');
+  await page.getByRole('button', { name: /Outside Ghana/ }).click();
+
+  await expect(
+    page.getByText('Reports must be located in Ghana'),
+  ).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Next' })).toBeDisabled();
+});
+
+test('a build without a map takes its location from place search', async ({
+  page,
+}) => {
+  await openApp(page, {
+    account: await createResident(),
+    device: { hasMap: false },
+  });
+  await completeMediaStep(page);
+
+  await searchPlace(page, 'dansomann');
+  await page.getByRole('button', { name: /^Dansoman, Accra/ }).click();
+
+  await expect(page.getByText('Greater Accra · Set by hand')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Next' })).toBeEnabled();
+});
+
+test('a draft is restored at its step after a restart', async ({ page }) => {
+  await openApp(page, { account: await createResident() });
+  await draftReport(page, 'Ɛkwan no asɛe 🌊');
+
+  await restartApp(page);
+  await page.getByRole('tab', { name: 'New Report' }).click();
+
+  await expect(page.getByText('Check and send')).toBeVisible();
+  await expect(page.getByText('Ɛkwan no asɛe 🌊')).toBeVisible();
+});
+
+test('the duplicate hint follows the existing report instead of posting', async ({
+  page,
+}) => {
+  const existingReport = await createReport(await createResident());
+  const account = await createResident();
+  await openApp(page, { account });
+  await draftReport(page, 'Road flood');
+
+  await pressButton(page, 'Submit');
+  await pressButton(page, 'Follow this report');
+
+  await expect
+    .poll(async () => (await callApi(account, 'GET', '/me/following')).items)
+    .toMatchObject([{ id: existingReport.id }]);
+  expect((await callApi(account, 'GET', '/me/reports')).items).toEqual([]);
+});

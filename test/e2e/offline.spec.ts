@@ -1,0 +1,93 @@
+import {
+  callApi,
+  createReport,
+  createResident,
+  draftReport,
+  expect,
+  getUrls,
+  openApp,
+  pressButton,
+  restartApp,
+  setAirplaneMode,
+  test,
+} from './support';
+
+const OFFLINE_BANNER = 'Offline, showing saved results';
+
+function waitForSavedCache(page, text: string) {
+  return page.waitForFunction(
+    savedText => localStorage.getItem('dawuro.queryCache')?.includes(savedText),
+    text,
+  );
+}
+
+test('acceptance check 6: a report submitted offline posts on reconnecting', async ({
+  page,
+}) => {
+  const account = await createResident();
+  await openApp(page, { account });
+  await setAirplaneMode(page, true);
+  await restartApp(page);
+  await draftReport(page, 'Road flood');
+
+  await pressButton(page, 'Submit');
+  await expect(page.getByText('Waiting to upload')).toBeVisible();
+  await setAirplaneMode(page, false);
+
+  await expect(page.getByText('Your report is posted.')).toBeVisible();
+  await expect(page.getByRole('button', { name: /Road flood/ })).toBeVisible();
+});
+
+test('a lost response and two restarts leave one report and one alert', async ({
+  page,
+}) => {
+  const neighbour = await createResident();
+  await callApi(neighbour, 'PATCH', '/me', {
+    homeArea: 'Kaneshie, Accra',
+    homePoint: { lat: 5.57, lng: -0.235 },
+  });
+  await callApi(neighbour, 'PATCH', '/me/alerts', { nearbyRadiusKm: 5 });
+  await openApp(page, { account: await createResident() });
+  await draftReport(page, 'Road flood');
+  const reportsUrl = `${getUrls().api}/reports`;
+  await page.route(reportsUrl, async route => {
+    await route.fetch();
+    await route.abort();
+  });
+
+  await pressButton(page, 'Submit');
+  await expect(page.getByText('Waiting to upload')).toBeVisible();
+  await Promise.all([
+    page.waitForEvent('requestfailed', request => request.url() === reportsUrl),
+    restartApp(page),
+  ]);
+  await page.unroute(reportsUrl);
+  await restartApp(page);
+
+  await expect(page.getByText('Your report is posted.')).toBeVisible();
+  expect((await callApi(null, 'GET', '/reports')).items).toHaveLength(1);
+  await expect
+    .poll(
+      async () => (await callApi(neighbour, 'GET', '/me/notifications')).items,
+    )
+    .toHaveLength(1);
+});
+
+test('a cold start offline shows the last list and an opened report', async ({
+  page,
+}) => {
+  const description = 'The water is knee deep.';
+  await createReport(await createResident(), { description });
+  const reportCard = page.getByRole('button', { name: /Market road/ });
+  await openApp(page);
+  await page.getByRole('radio', { name: 'List' }).click();
+  await reportCard.click();
+  await waitForSavedCache(page, description);
+
+  await setAirplaneMode(page, true);
+  await restartApp(page);
+
+  await expect(page.getByText(OFFLINE_BANNER)).toBeVisible();
+  await reportCard.click();
+  await expect(page.getByText(description)).toBeVisible();
+});

@@ -1,0 +1,58 @@
+import {
+  captureScreen,
+  createResident,
+  draftReport,
+  executeSql,
+  expect,
+  openApp,
+  pressButton,
+  setAirplaneMode,
+  signIn,
+  test,
+} from '../e2e/support';
+
+function openMyReports(page) {
+  return page.getByRole('tab', { name: 'My Reports' }).click();
+}
+
+test('guest', async ({ page }) => {
+  await openApp(page);
+  await openMyReports(page);
+  await captureScreen(page, 'my-reports-guest');
+});
+
+test('empty', async ({ page }) => {
+  await openApp(page, { account: await createResident() });
+  await openMyReports(page);
+  await captureScreen(page, 'my-reports-empty');
+  await page.getByRole('radio', { name: 'Following' }).click();
+  await captureScreen(page, 'following-empty');
+});
+
+test('offline, with an unsent report', async ({ page }) => {
+  await openApp(page, { account: await signIn('ama@example.com') });
+  await Promise.all([
+    page.waitForResponse(/\/me\/reports/),
+    openMyReports(page),
+  ]);
+  await captureScreen(page, 'my-reports');
+  await setAirplaneMode(page, true);
+  await draftReport(page, 'Gutter choked with plastic');
+  await pressButton(page, 'Submit');
+  await expect(page.getByText('Waiting to upload')).toBeVisible();
+  await captureScreen(page, 'my-reports-offline');
+});
+
+test('a refused report', async ({ page }) => {
+  const account = await createResident();
+  await openApp(page, { account });
+  await setAirplaneMode(page, true);
+  await draftReport(page, 'Burst pipe at the junction');
+  await pressButton(page, 'Submit');
+  await executeSql(
+    `UPDATE users SET is_suspended = true WHERE id = '${account.user.id}'`,
+  );
+  await setAirplaneMode(page, false);
+  await expect(page.getByText('Could not upload')).toBeVisible();
+  await captureScreen(page, 'my-reports-failed');
+});

@@ -1,0 +1,101 @@
+import {
+  captureScreen,
+  completeDetailsStep,
+  completeLocationStep,
+  completeMediaStep,
+  createReport,
+  createResident,
+  draftReport,
+  expect,
+  getUrls,
+  openApp,
+  pressButton,
+  searchPlace,
+  setAirplaneMode,
+  setDevice,
+  test,
+} from '../e2e/support';
+
+const TAMALE_FIX = { lat: 9.43, lng: -0.86, accuracyM: 12 };
+
+test('onboarding', async ({ page }) => {
+  await openApp(page, { isFirstLaunch: true });
+  await captureScreen(page, 'onboarding-1');
+  await pressButton(page, 'Next');
+  await expect(page.getByLabel('Card 2 of 3')).toBeVisible();
+  await captureScreen(page, 'onboarding-2');
+  await pressButton(page, 'Next');
+  await expect(page.getByLabel('Card 3 of 3')).toBeVisible();
+  await captureScreen(page, 'onboarding-3');
+});
+
+test('location step', async ({ page }) => {
+  await openApp(page, {
+    account: await createResident(),
+    device: { locationPermission: 'blocked' },
+  });
+  await completeMediaStep(page);
+  await pressButton(page, 'Use my location');
+  await captureScreen(page, 'location-blocked');
+
+  await setDevice(page, {
+    locationPermission: 'granted',
+    location: { lat: 5.566, lng: -0.235, accuracyM: 140 },
+  });
+  await pressButton(page, 'Use my location');
+  await expect(page.getByText('Kaneshie, Accra')).toBeVisible();
+  await captureScreen(page, 'location-weak-gps');
+
+  await searchPlace(page, 'ka');
+  await expect(page.getByRole('button', { name: /Kasoa/ })).toBeVisible();
+  await captureScreen(page, 'place-search');
+
+  await page.getByRole('searchbox').fill('51.5, 0');
+  await page.getByRole('button', { name: /Outside Ghana/ }).click();
+  await captureScreen(page, 'location-outside-ghana');
+});
+
+test('location step offline, without a map', async ({ page }) => {
+  await openApp(page, {
+    account: await createResident(),
+    device: { hasMap: false },
+  });
+  await setAirplaneMode(page, true);
+  await completeMediaStep(page);
+  await pressButton(page, 'Use my location');
+  await captureScreen(page, 'location-no-map');
+});
+
+test('details and review steps', async ({ page }) => {
+  await createReport(await createResident(), { ...TAMALE_FIX, lat: 9.4305 });
+  await openApp(page, {
+    account: await createResident(),
+    device: { location: TAMALE_FIX },
+  });
+  await completeMediaStep(page);
+  await completeLocationStep(page);
+  await pressButton(page, 'Review');
+  await captureScreen(page, 'details-errors');
+
+  await completeDetailsStep(page, 'Market road under water');
+  await captureScreen(page, 'review');
+  await pressButton(page, 'Edit details');
+  await captureScreen(page, 'details');
+
+  await pressButton(page, 'Review');
+  await pressButton(page, 'Submit');
+  await expect(page.getByText('Follow this instead?')).toBeVisible();
+  await captureScreen(page, 'duplicate-hint');
+});
+
+test('sending', async ({ page }) => {
+  await openApp(page, {
+    account: await createResident(),
+    device: { location: { ...TAMALE_FIX, lat: 9.5 } },
+  });
+  await draftReport(page, 'Market road under water');
+  await page.route(`${getUrls().api}/media`, () => {});
+  await pressButton(page, 'Submit');
+  await expect(page.getByText('Sending your report')).toBeVisible();
+  await captureScreen(page, 'sending');
+});
