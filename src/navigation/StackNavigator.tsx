@@ -12,10 +12,12 @@ import PhoneCodeScreen from '../screens/auth/PhoneCodeScreen';
 import ResetPasswordScreen from '../screens/auth/ResetPasswordScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
 import SignUpScreen from '../screens/auth/SignUpScreen';
+import ActionLogScreen from '../screens/moderation/ActionLogScreen';
 import BlockedPeopleScreen from '../screens/moderation/BlockedPeopleScreen';
 import FlagScreen from '../screens/moderation/FlagScreen';
 import MarkDuplicateScreen from '../screens/moderation/MarkDuplicateScreen';
 import ModerationScreen from '../screens/moderation/ModerationScreen';
+import SuspensionsScreen from '../screens/moderation/SuspensionsScreen';
 import MyAreaScreen from '../screens/myArea/MyAreaScreen';
 import NewReportScreen from '../screens/newReport/NewReportScreen';
 import SendingReportScreen from '../screens/newReport/SendingReportScreen';
@@ -64,6 +66,8 @@ export default function StackNavigator() {
       <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
       <Stack.Screen name="Moderation" component={ModerationScreen} />
       <Stack.Screen name="MarkDuplicate" component={MarkDuplicateScreen} />
+      <Stack.Screen name="Suspensions" component={SuspensionsScreen} />
+      <Stack.Screen name="ActionLog" component={ActionLogScreen} />
     </Stack.Navigator>
   );
 }

@@ -12,6 +12,8 @@ const ACCOUNT_ROUTE_NAMES: (keyof RootStackParamList)[] = [
   'BlockedPeople',
   'Moderation',
   'MarkDuplicate',
+  'Suspensions',
+  'ActionLog',
 ];
 
 /** Closes the screens that have no meaning once their user has signed out. */

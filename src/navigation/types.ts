@@ -39,6 +39,8 @@ export type RootStackParamList = {
   BlockedPeople: undefined;
   Moderation: undefined;
   MarkDuplicate: { reportId: string };
+  Suspensions: undefined;
+  ActionLog: undefined;
 };
 
 export type ScreenProps<RouteName extends keyof RootStackParamList> =
