@@ -17,6 +17,7 @@ from dawuro.reports.models import LocationSource, Report, ReportCategory
 from dawuro.users.models import ContactKind, User
 from dev.seed_activity import seed_activity
 from dev.seed_media import upload_illustration
+from dev.seed_moderation import seed_moderation
 
 PASSWORD = "dawuro-dev-password"
 REPORTS_PATH = Path(__file__).with_name("seed_reports.csv")
@@ -64,6 +65,7 @@ def seed_database(session: Session) -> None:
             sample = SampleReport.model_validate(row)
             seed_report(session, sample, users_by_login[sample.author], generator)
     seed_activity(session)
+    seed_moderation(session)
 
 
 def seed_users(session: Session) -> dict[str, User]:

@@ -1,0 +1,57 @@
+"""A report and a comment on it, each with a photo, and a subscriber who is alerted to both."""
+
+import pytest
+
+from tests.factories import create_confirmation, create_follow, create_user
+from tests.media.helpers import add_report_media
+from tests.notifications.factories import create_subscriber, post_comment, post_report
+
+
+@pytest.fixture
+def moderator():
+    return create_user(is_moderator=True)
+
+
+@pytest.fixture
+def subscriber():
+    return create_subscriber(nearby_radius_km=5, email=True, sms=True)
+
+
+@pytest.fixture
+def reporter():
+    return create_user()
+
+
+@pytest.fixture
+def commenter():
+    return create_user(display_name="Kwabena Frimpong")
+
+
+@pytest.fixture
+def report(reporter, subscriber):
+    report = post_report(reporter, title="Culvert has collapsed", category="drainage")
+    create_follow(report, subscriber)
+    create_confirmation(report, subscriber)
+    return report
+
+
+@pytest.fixture
+def comment(report, commenter):
+    return post_comment(report, commenter, text="A taxi fell into it.")
+
+
+@pytest.fixture
+def report_photo(client, report, reporter):
+    return add_report_media(client, report, reporter)
+
+
+@pytest.fixture
+def comment_photo(client, report, comment, commenter):
+    return add_report_media(client, report, commenter, update=comment)
+
+
+@pytest.fixture
+def socket(client, monkeypatch):
+    monkeypatch.setattr("dawuro.realtime.hub.REPORT_EVENT_INTERVAL_S", 0)
+    with client.websocket_connect("/realtime") as socket:
+        yield socket
