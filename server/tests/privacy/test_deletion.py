@@ -1,0 +1,121 @@
+from datetime import UTC, datetime
+
+import pytest
+
+from dawuro.users.models import ContactKind
+from tests.factories import PASSWORD, create_auth_headers, create_report, create_update, create_user
+from tests.helpers import get_error, run_concurrently
+from tests.media.helpers import add_report_media
+from tests.privacy.helpers import delete_account
+from tests.verification.helpers import PHONE
+
+
+def test_sign_in_fails_as_deleted(client):
+    user = create_user()
+    delete_account(client, user)
+
+    response = client.post("/auth/login", json={"email": user.email, "password": PASSWORD})
+
+    assert get_error(response) == (403, "account_deleted")
+
+
+def test_deletion_ends_the_sessions_of_other_phones(client):
+    user = create_user()
+    other_phone_headers = create_auth_headers(user)
+
+    delete_account(client, user)
+
+    assert get_error(client.get("/me", headers=other_phone_headers)) == (401, "unauthenticated")
+
+
+def test_deletion_hides_only_the_reports_of_that_account(client):
+    user = create_user()
+    create_report(user)
+    other_report = create_report()
+
+    delete_account(client, user)
+
+    listed_ids = [report["id"] for report in client.get("/reports").json()["items"]]
+    assert listed_ids == [str(other_report.id)]
+
+
+def test_deletion_hides_comments_on_other_reports(client):
+    user, report = create_user(), create_report()
+    create_update(report, user)
+
+    delete_account(client, user)
+
+    assert client.get(f"/reports/{report.id}/updates").json()["items"] == []
+
+
+def test_deletion_hides_the_media_of_reports(client):
+    user = create_user()
+    media = add_report_media(client, create_report(user), user)
+
+    delete_account(client, user)
+
+    assert client.get(media["remoteUrl"]).status_code == 404
+
+
+def test_deletion_hides_the_photos_of_comments(client):
+    user, report = create_user(), create_report()
+    media = add_report_media(client, report, user, update=create_update(report, user))
+
+    delete_account(client, user)
+
+    assert client.get(media["remoteUrl"]).status_code == 404
+
+
+def test_deletion_restores_the_duplicates_of_its_reports(client):
+    user = create_user()
+    original = create_report(user)
+    duplicate = create_report(
+        status="duplicate", previous_status="open", duplicate_of_id=original.id
+    )
+
+    delete_account(client, user)
+
+    assert client.get(f"/reports/{duplicate.id}").json()["status"] == "open"
+
+
+@pytest.mark.parametrize(
+    ("sign_up_contact", "expected_recipient"),
+    [(ContactKind.EMAIL, "ama@example.com"), (ContactKind.PHONE, PHONE)],
+)
+def test_confirmation_goes_to_the_sign_up_contact(
+    client, run_tasks, sent_messages, sign_up_contact, expected_recipient
+):
+    user = create_user(email="ama@example.com", phone_e164=PHONE, sign_up_contact=sign_up_contact)
+
+    delete_account(client, user)
+    run_tasks()
+
+    assert [message.recipient for message in sent_messages] == [expected_recipient]
+
+
+def test_confirmation_sms_states_the_purge_date(client, run_tasks, sent_messages, time_machine):
+    time_machine.move_to(datetime(2027, 9, 20, tzinfo=UTC))
+
+    delete_account(client, create_user(phone_e164=PHONE, sign_up_contact=ContactKind.PHONE))
+    run_tasks()
+
+    assert sent_messages[0].text.endswith("erased on 27 September 2027.")
+
+
+def test_parallel_requests_send_one_confirmation(client, run_tasks, sent_messages):
+    headers = create_auth_headers(create_user())
+
+    run_concurrently(lambda headers: client.delete("/me", headers=headers), [headers] * 5)
+    run_tasks()
+
+    assert len(sent_messages) == 1
+
+
+def test_deletion_needs_no_message_gateway(client, settings):
+    settings.smtp_host = None
+
+    assert delete_account(client, create_user()).status_code == 204
+
+
+def test_suspended_user_can_delete_their_account(client):
+    assert delete_account(client, create_user(is_suspended=True)).status_code == 204

@@ -1,0 +1,119 @@
+import pytest
+
+from dawuro.clock import get_current_time
+from tests.factories import create_user
+from tests.helpers import reload_row
+from tests.verification.helpers import PHONE, build_wrong_code, request_sign_in_code
+
+
+def request_code(client, contact):
+    return client.post("/delete-account", data={"contact": contact})
+
+
+def submit_code(client, contact, code):
+    return client.post("/delete-account/confirm", data={"contact": contact, "code": code})
+
+
+def is_deleted(user):
+    return reload_row(user).deletion_requested_at is not None
+
+
+@pytest.mark.parametrize("path", ["/privacy", "/terms", "/delete-account"])
+def test_page_names_the_operator(client, settings, path):
+    settings.operator_name = "Kaneshie Residents"
+    settings.operator_email = "help@dawuro.example"
+
+    html = client.get(path).text
+
+    assert "Kaneshie Residents" in html
+    assert 'href="mailto:help@dawuro.example"' in html
+
+
+@pytest.mark.parametrize("contact", [" Ama@Example.com ", "024 123 4567"])
+def test_code_deletes_the_account(client, read_code, contact):
+    user = create_user(email="ama@example.com", email_verified=True, phone_e164=PHONE)
+    request_code(client, contact)
+
+    response = submit_code(client, contact, read_code())
+
+    assert "Your account has been deleted" in response.text
+    assert is_deleted(user)
+
+
+def test_wrong_code_keeps_the_account(client, read_code):
+    user = create_user()
+    request_code(client, user.email)
+
+    response = submit_code(client, user.email, build_wrong_code(read_code()))
+
+    assert "That code is wrong or has expired." in response.text
+    assert not is_deleted(user)
+
+
+def test_third_wrong_code_shows_the_lock(client, read_code):
+    user = create_user()
+    request_code(client, user.email)
+    wrong_code = build_wrong_code(read_code())
+
+    responses = [submit_code(client, user.email, wrong_code) for _ in range(3)]
+
+    assert "Ask for a new one in 10 min." in responses[-1].text
+
+
+def test_sign_in_code_cannot_delete_the_account(client, read_code):
+    user = create_user(phone_e164=PHONE)
+    request_sign_in_code(client)
+
+    submit_code(client, PHONE, read_code())
+
+    assert not is_deleted(user)
+
+
+def test_second_deletion_keeps_the_purge_date(client, read_code):
+    user = create_user(deletion_requested_at=get_current_time())
+    request_code(client, user.email)
+
+    response = submit_code(client, user.email, read_code())
+
+    assert response.status_code == 200
+    assert reload_row(user).deletion_requested_at == user.deletion_requested_at
+
+
+def test_page_does_not_reveal_whether_an_account_exists(client):
+    create_user(email="known@example.com")
+
+    known_html = request_code(client, "known@example.com").text
+    unknown_html = request_code(client, "unknown@example.com").text
+
+    assert unknown_html == known_html.replace("known@", "unknown@")
+
+
+def test_unverified_email_of_an_account_with_a_phone_gets_no_code(client, run_tasks, sent_messages):
+    request_code(client, create_user(phone_e164=PHONE).email)
+    run_tasks()
+
+    assert sent_messages == []
+
+
+def test_repeated_request_still_shows_the_code_field(client):
+    request_code(client, PHONE)
+
+    assert 'name="code"' in request_code(client, PHONE).text
+
+
+@pytest.mark.parametrize("contact", ["", "024 123", "ama@", "ama\x00@example.com"])
+def test_invalid_contact_is_explained(client, contact):
+    response = request_code(client, contact)
+
+    assert response.status_code == 422
+    assert "Enter a Ghana mobile number" in response.text
+
+
+def test_unavailable_channel_is_explained(client, settings):
+    settings.sms_webhook_url = None
+
+    assert "We cannot send a code this way" in request_code(client, PHONE).text
+
+
+def test_markup_in_the_contact_stays_text(client):
+    assert 'value="&#34;&gt;&lt;b&gt;"' in request_code(client, '"><b>').text
