@@ -1,5 +1,10 @@
 import { readFile } from 'node:fs/promises';
-import type { Page } from '@playwright/test';
+import {
+  fillField,
+  openAccountTab,
+  openEmailSignIn,
+  pressButton,
+} from './accountSteps';
 import {
   createReport,
   createResident,
@@ -13,24 +18,6 @@ import {
   waitForCode,
   waitForMessage,
 } from './support';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function fillField(page: Page, name: string, text: string) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
-function openAccountTab(page: Page) {
-  return page.getByRole('tab', { name: 'Account' }).click();
-}
-
-async function openEmailSignIn(page: Page, email: string) {
-  await pressButton(page, 'Sign in or sign up');
-  await page.getByRole('radio', { name: 'Email' }).click();
-  await fillField(page, 'Email address', email);
-}
 
 test('acceptance check 12: Delete my data signs out, and a new sign-in fails as deleted', async ({
   page,

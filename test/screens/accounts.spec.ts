@@ -1,0 +1,149 @@
+import type { Page } from '@playwright/test';
+import {
+  fillField,
+  openAccountTab,
+  openEmailSignIn,
+  pressButton,
+} from '../e2e/accountSteps';
+import {
+  callApi,
+  captureScreen,
+  createResident,
+  executeSql,
+  expect,
+  generateEmail,
+  generatePhone,
+  getUrls,
+  openApp,
+  openScreen,
+  setAirplaneMode,
+  signIn,
+  test,
+  waitForCode,
+} from '../e2e/support';
+
+async function requestPhoneCode(page: Page): Promise<string> {
+  const phone = generatePhone();
+  await fillField(page, 'Mobile number', phone.replace('+233', '0'));
+  await pressButton(page, 'Send code');
+  return waitForCode(phone);
+}
+
+test('phone sign-in', async ({ page }) => {
+  await openApp(page);
+  await openAccountTab(page);
+  await captureScreen(page, 'account-guest');
+  await pressButton(page, 'Sign in or sign up');
+  await captureScreen(page, 'sign-in-phone');
+  const code = await requestPhoneCode(page);
+  await fillField(page, '6-digit code', code.slice(0, 4));
+  await captureScreen(page, 'code');
+  await fillField(page, '6-digit code', code);
+  await expect(page.getByText('Akwaaba!')).toBeVisible();
+  await captureScreen(page, 'choose-name');
+});
+
+test('phone verification with wrong codes', async ({ page }) => {
+  await openApp(page, { account: await createResident() });
+  await openScreen(page, 'VerifyContact', { contactType: 'phone' });
+  await fillField(page, 'Mobile number', '024 12');
+  await pressButton(page, 'Send code');
+  await captureScreen(page, 'verify-phone-invalid');
+  const code = await requestPhoneCode(page);
+  const wrongCode = code === '000000' ? '111111' : '000000';
+  for (const name of ['code-wrong', undefined, 'code-locked']) {
+    await fillField(page, '6-digit code', wrongCode);
+    await expect(page.getByLabel('6-digit code')).toBeEmpty();
+    if (name) await captureScreen(page, name);
+  }
+});
+
+test('email sign-in and password reset', async ({ page }) => {
+  await openApp(page);
+  await openAccountTab(page);
+  await openEmailSignIn(page, generateEmail());
+  await fillField(page, 'Password', 'wrong password');
+  await pressButton(page, 'Sign in');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'sign-in-email-error');
+  await pressButton(page, 'Forgot password?');
+  await captureScreen(page, 'forgot-password');
+  await pressButton(page, 'Send code');
+  await expect(page.getByText('Check your email')).toBeVisible();
+  await captureScreen(page, 'reset-password');
+});
+
+test('sign-up', async ({ page }) => {
+  await openApp(page);
+  await openScreen(page, 'SignUp');
+  await captureScreen(page, 'sign-up');
+  await pressButton(page, 'Create account');
+  await captureScreen(page, 'sign-up-invalid');
+});
+
+test('account of a moderator', async ({ page }) => {
+  await openApp(page, { account: await signIn('moderator@example.com') });
+  await openAccountTab(page);
+  await captureScreen(page, 'account-moderator');
+  await pressButton(page, 'Edit profile');
+  await captureScreen(page, 'edit-profile');
+  await openScreen(page, 'ChooseArea');
+  await page.getByRole('searchbox').fill('ka');
+  await expect(page.getByRole('button', { name: /^Kasoa/ })).toBeVisible();
+  await captureScreen(page, 'choose-area');
+});
+
+test('suspended account with the longest text', async ({ page }) => {
+  const account = await createResident({
+    displayName: 'Nana Akosua Agyeiwaa Ɔwusu-Ansah Boateng',
+    email: `nana.akosua.agyeiwaa.owusu.${generateEmail()}`,
+  });
+  await callApi(account, 'PATCH', '/me', {
+    homeArea: 'Airport Residential Area, Sekondi-Takoradi',
+    homePoint: { lat: 4.9, lng: -1.77 },
+  });
+  await executeSql(
+    `UPDATE users SET is_suspended = true WHERE id = '${account.user.id}'`,
+  );
+  await openApp(page, { account });
+  await openAccountTab(page);
+  await expect(page.getByText('Account suspended')).toBeVisible();
+  await captureScreen(page, 'account-suspended');
+  await pressButton(page, 'Edit profile');
+  await captureScreen(page, 'edit-profile-longest');
+});
+
+test('about', async ({ page }) => {
+  await openApp(page);
+  await openScreen(page, 'About');
+  await captureScreen(page, 'about');
+  await page.getByText('Material Design Icons').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'about-end');
+});
+
+test('data deletion', async ({ page }) => {
+  await openApp(page, { account: await createResident() });
+  await openScreen(page, 'DeleteData');
+  await captureScreen(page, 'delete-data');
+  await pressButton(page, 'Delete my account and data');
+  await captureScreen(page, 'delete-data-confirm');
+  await setAirplaneMode(page, true);
+  await pressButton(page, 'Delete everything');
+  await captureScreen(page, 'delete-data-offline');
+});
+
+test('web pages', async ({ page }) => {
+  for (const path of ['privacy', 'terms', 'delete-account']) {
+    await page.goto(`${getUrls().api}/${path}`);
+    await captureScreen(page, `page-${path}`);
+  }
+  const { user } = await createResident();
+  await fillField(page, 'Mobile number or email', user.email);
+  await pressButton(page, 'Send code');
+  await fillField(page, '6-digit code', '1');
+  await pressButton(page, 'Delete my account and data');
+  await captureScreen(page, 'page-delete-account-code');
+  await fillField(page, '6-digit code', await waitForCode(user.email));
+  await pressButton(page, 'Delete my account and data');
+  await captureScreen(page, 'page-delete-account-done');
+});
