@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
-from dawuro.activity.editing import delete_report
+from dawuro.activity.editing import delete_report, restore_duplicates
 from dawuro.activity.models import Confirmation, Follow, ReportUpdate
 from dawuro.auth.sessions import end_all_sessions
 from dawuro.clock import get_current_time
@@ -42,6 +42,8 @@ def hide_content(session: Session, user: User) -> None:
         .values(is_author_deleted=True)
         .returning(Report.id)
     ).all()
+    for report_id in own_report_ids:
+        restore_duplicates(session, report_id)
     # The visibility rule hides a deleted author's updates, so they need only the live event.
     commented_report_ids = session.scalars(
         select(ReportUpdate.report_id).where(ReportUpdate.author_id == user.id)

@@ -11,6 +11,7 @@ from dawuro.clock import get_current_time
 from dawuro.limits.models import LimitUsage
 from dawuro.media.models import Media
 from dawuro.media.urls import build_media_url
+from dawuro.moderation.export import export_moderation_data
 from dawuro.notifications.export import export_alert_data
 from dawuro.privacy.schemas import AccountExport, ExportedMedia
 from dawuro.reports.models import Report
@@ -39,6 +40,7 @@ def build_account_export(session: Session, user: User) -> AccountExport:
             "account": UserResponse.from_user(user),
             "media": export_media(session, user),
             "alerts": export_alert_data(session, user),
+            "moderation": export_moderation_data(session, user),
             **{name: session.scalars(statement).all() for name, statement in statements.items()},
         }
     )

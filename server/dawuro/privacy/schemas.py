@@ -4,6 +4,7 @@ from uuid import UUID
 from dawuro.activity.models import UpdateKind
 from dawuro.auth.schemas import UserResponse
 from dawuro.media.models import MediaKind
+from dawuro.moderation.export import ModerationDataExport
 from dawuro.notifications.export import AlertDataExport
 from dawuro.reports.models import LocationSource, ReportCategory, ReportStatus
 from dawuro.schemas import Schema
@@ -92,3 +93,4 @@ class AccountExport(Schema):
     follows: list[ExportedReaction]
     blocks: list[ExportedBlock]
     alerts: AlertDataExport
+    moderation: ModerationDataExport

@@ -1,0 +1,79 @@
+from functools import reduce
+from operator import getitem
+
+import pytest
+
+from tests.factories import create_auth_headers, create_report, create_update, create_user
+from tests.media.helpers import add_report_media
+from tests.privacy.helpers import list_user_columns
+
+SECTION_BY_TABLE = {
+    "alert_deliveries": "alerts.deliveries",
+    "alert_preferences": "alerts.preferences",
+    "auth_sessions": "sessions",
+    "blocks": "blocks",
+    "confirmations": "confirmations",
+    "flags": "moderation.flags",
+    "follows": "follows",
+    "limit_usages": "limitUsages",
+    "media": "media",
+    "moderation_actions": "moderation.actions",
+    "notifications": "alerts.notifications",
+    "push_tokens": "alerts.pushTokens",
+    # An event names its actor only until its fan-out, and adds nothing to their update.
+    "report_events": "updates",
+    "report_updates": "updates",
+    "reports": "reports",
+    "suspensions": "moderation.suspensions",
+    "users": "account",
+    "verification_codes": "codeRequests",
+}
+
+
+def get_export(client, user):
+    return client.get("/me/export", headers=create_auth_headers(user)).raise_for_status()
+
+
+def test_every_table_that_refers_to_users_has_a_section():
+    assert {column.table.name for column in list_user_columns()} <= SECTION_BY_TABLE.keys()
+
+
+def test_export_fills_every_section(client, active_user):
+    export = get_export(client, active_user).json()
+
+    empty_sections = [
+        path for path in SECTION_BY_TABLE.values() if not reduce(getitem, path.split("."), export)
+    ]
+
+    assert empty_sections == []
+
+
+def test_export_holds_no_rows_of_other_users(client, active_user):
+    export = get_export(client, create_user()).json()
+
+    sections = export | export["alerts"] | export["moderation"]
+    filled_lists = [name for name, rows in sections.items() if isinstance(rows, list) and rows]
+    assert filled_lists == ["sessions"]
+
+
+def test_export_does_not_identify_other_users(client, active_user, neighbour):
+    export_text = get_export(client, active_user).text
+
+    assert str(neighbour.id) not in export_text
+    assert neighbour.display_name not in export_text
+
+
+def test_export_omits_the_password_hash(client):
+    user = create_user()
+
+    assert user.password_hash not in get_export(client, user).text
+
+
+@pytest.mark.parametrize("is_hidden", [False, True])
+def test_exported_media_url_loads(client, is_hidden):
+    user, report = create_user(), create_report()
+    add_report_media(client, report, user, update=create_update(report, user, hidden=is_hidden))
+
+    [media] = get_export(client, user).json()["media"]
+
+    assert client.get(media["url"]).headers["content-type"] == "image/jpeg"
