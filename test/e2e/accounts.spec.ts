@@ -4,7 +4,7 @@ import {
   openAccountTab,
   openEmailSignIn,
   pressButton,
-} from './accountSteps';
+} from './support/accountSteps';
 import {
   createReport,
   createResident,

@@ -4,7 +4,7 @@ import {
   openAccountTab,
   openEmailSignIn,
   pressButton,
-} from '../e2e/accountSteps';
+} from '../e2e/support/accountSteps';
 import {
   callApi,
   captureScreen,

@@ -52,6 +52,7 @@ export type AccountExport = {
      */
     blocks: Array<ExportedBlock>;
     alerts: AlertDataExport;
+    moderation: ModerationDataExport;
 };
 
 /**
@@ -499,6 +500,22 @@ export type ErrorResponse = {
 export type EventKind = 'new_report' | 'comment' | 'progress' | 'acknowledged' | 'resolved' | 'reopened' | 'hidden' | 'duplicate' | 'restored';
 
 /**
+ * ExportedAction
+ */
+export type ExportedAction = {
+    kind: ModerationActionKind;
+    targetType: TargetType;
+    /**
+     * Reportnumber
+     */
+    reportNumber: number;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
  * ExportedBlock
  *
  * Like the block list, it has no target, which could identify an anonymous author.
@@ -546,6 +563,26 @@ export type ExportedDelivery = {
     digestDate: string | null;
     channel: Channel;
     state: DeliveryState;
+};
+
+/**
+ * ExportedFlag
+ */
+export type ExportedFlag = {
+    /**
+     * Reportid
+     */
+    reportId: string;
+    /**
+     * Updateid
+     */
+    updateId: string | null;
+    reason: FlagReason;
+    state: FlagState;
+    /**
+     * Createdat
+     */
+    createdAt: string;
 };
 
 /**
@@ -736,6 +773,21 @@ export type ExportedSession = {
 };
 
 /**
+ * ExportedSuspension
+ */
+export type ExportedSuspension = {
+    targetType: TargetType;
+    /**
+     * Reportnumber
+     */
+    reportNumber: number;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
  * ExportedUpdate
  */
 export type ExportedUpdate = {
@@ -880,6 +932,24 @@ export type MediaUploadRequest = {
  * ModerationActionKind
  */
 export type ModerationActionKind = 'hide' | 'restore' | 'dismiss' | 'mark_duplicate' | 'resolve' | 'suspend' | 'lift_suspension';
+
+/**
+ * ModerationDataExport
+ */
+export type ModerationDataExport = {
+    /**
+     * Flags
+     */
+    flags: Array<ExportedFlag>;
+    /**
+     * Suspensions
+     */
+    suspensions: Array<ExportedSuspension>;
+    /**
+     * Actions
+     */
+    actions: Array<ExportedAction>;
+};
 
 /**
  * NotificationEvent

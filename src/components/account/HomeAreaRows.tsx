@@ -26,7 +26,7 @@ export default function HomeAreaRows({ homeArea }: Props) {
       <ListRow
         icon="map-marker-outline"
         title={homeArea ?? 'Choose your area'}
-        subtitle="For nearby alerts. Only you see it."
+        subtitle="For nearby alerts and My area"
         onPress={() => navigation.navigate('ChooseArea')}
       />
       {homeArea !== null && (

@@ -10,15 +10,18 @@ import Text from '../ui/Text';
 
 type Props = { user: UserResponse };
 
+const MAX_HEADING_NAME_LENGTH = 16;
+
 export default function ProfileHeader({ user }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isNameLong = user.displayName.length > MAX_HEADING_NAME_LENGTH;
 
   return (
     <View style={styles.header}>
       <Avatar name={user.displayName} size="large" />
       <View style={styles.text}>
-        <Text variant="heading" numberOfLines={2}>
+        <Text variant={isNameLong ? 'cardTitle' : 'heading'}>
           {user.displayName}
         </Text>
         <View style={styles.area}>
@@ -51,7 +54,7 @@ const useStyles = createThemedStyles(colors =>
       backgroundColor: colors.primarySoft,
     },
     text: { flex: 1 },
-    area: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+    area: { flexDirection: 'row', gap: 2, marginTop: 2 },
     edit: { paddingHorizontal: spacing.lg },
   }),
 );

@@ -23,5 +23,5 @@ export default function RowSection({ label, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  label: { marginBottom: spacing.xs },
+  label: { marginVertical: spacing.xs },
 });

@@ -16,7 +16,7 @@ type Props = {
 
 const LABEL = `${CODE_DIGIT_COUNT}-digit code`;
 
-/** One invisible input covers the cells, so that autofill and paste work. */
+/** One input lies under the cells, so that autofill and paste work. */
 export default function CodeField({
   value,
   onChangeText,
@@ -31,6 +31,18 @@ export default function CodeField({
     <View style={styles.field}>
       <Text variant="bodyStrong">{LABEL}</Text>
       <View>
+        <TextInput
+          aria-label={LABEL}
+          value={value}
+          onChangeText={onChangeText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          editable={!isDisabled}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+          style={styles.input}
+        />
         <View aria-hidden style={styles.cells}>
           {Array.from({ length: CODE_DIGIT_COUNT }, (_, index) => (
             <View
@@ -46,18 +58,6 @@ export default function CodeField({
             </View>
           ))}
         </View>
-        <TextInput
-          aria-label={LABEL}
-          value={value}
-          onChangeText={onChangeText}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          editable={!isDisabled}
-          inputMode="numeric"
-          autoComplete="one-time-code"
-          autoFocus
-          style={styles.input}
-        />
       </View>
       {error ? <FieldError message={error} /> : null}
     </View>
@@ -67,7 +67,12 @@ export default function CodeField({
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     field: { gap: 6 },
-    cells: { flexDirection: 'row', gap: spacing.sm },
+    cells: {
+      flexDirection: 'row',
+      gap: spacing.sm,
+      backgroundColor: colors.surface,
+      pointerEvents: 'none',
+    },
     cell: {
       flex: 1,
       minHeight: sizes.button,
@@ -84,12 +89,12 @@ const useStyles = createThemedStyles(colors =>
       borderColor: colors.border,
       backgroundColor: colors.surfaceMuted,
     },
-    // iOS sends no touches to a view whose opacity is below 0.01.
+    // With the smallest text, a tap anywhere puts the cursor after the digits.
     input: {
       position: 'absolute',
       width: '100%',
       height: '100%',
-      opacity: 0.011,
+      fontSize: 1,
     },
   }),
 );

@@ -28,7 +28,7 @@ export const NEW_PASSWORD_FIELD_PROPS = {
 
 export const DISPLAY_NAME_FIELD_PROPS = {
   label: 'Display name',
-  hint: 'Shown on your reports and comments. A first name is enough.',
+  hint: 'Shown on your reports and comments.',
   maxCodePoints: MAX_NAME_CODE_POINTS,
   autoComplete: 'given-name',
   autoCapitalize: 'words',

@@ -9,7 +9,7 @@ const MAX_PASSWORD_CODE_POINTS = 128;
 
 export const INVALID_EMAIL_MESSAGE = 'Enter an email like name@example.com.';
 export const INVALID_PHONE_MESSAGE =
-  'Enter a Ghana mobile number, like 024 123 4567.';
+  'Enter a Ghana mobile number, like 024\u00a0123\u00a04567.';
 
 export const emailSchema = string()
   .trim()

@@ -9,12 +9,9 @@ import ScreenHeader from '../../components/ui/ScreenHeader';
 import Text from '../../components/ui/Text';
 import { spacing } from '../../config/theme';
 import { useAccountDeletion } from '../../hooks/account/usePersonalData';
-import type { ScreenProps } from '../../navigation/types';
 import { requestConfirmation } from '../../stores/dialogStore';
 
-export default function DeleteDataScreen({
-  navigation,
-}: ScreenProps<'DeleteData'>) {
+export default function DeleteDataScreen() {
   const deletion = useAccountDeletion();
 
   async function confirmAndDelete() {
@@ -27,7 +24,7 @@ export default function DeleteDataScreen({
       isDestructive: true,
     });
     if (isConfirmed) {
-      deletion.mutate(undefined, { onSuccess: () => navigation.popToTop() });
+      deletion.mutate();
     }
   }
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import AuthLayout from '../../components/auth/AuthLayout';
 import CodeForm from '../../components/auth/CodeForm';
 import CodeRequestForm from '../../components/auth/CodeRequestForm';
-import Text from '../../components/ui/Text';
+import CodeSentMessage from '../../components/auth/CodeSentMessage';
 import { useContactVerification } from '../../hooks/account/useProfile';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import type { ScreenProps } from '../../navigation/types';
@@ -94,13 +94,7 @@ export default function VerifyContactScreen({
       onLeadingPress={showAddressStep}
       icon={type.codeIcon}
       title="Enter your code"
-      message={
-        <>
-          We sent it to{' '}
-          <Text variant="bodyStrong">{formatAddress(address)}</Text>. It works
-          for 10 minutes.
-        </>
-      }
+      message={<CodeSentMessage address={formatAddress(address)} />}
     >
       <CodeForm
         purpose={purpose}

@@ -1,6 +1,6 @@
 import AuthLayout from '../../components/auth/AuthLayout';
 import CodeForm from '../../components/auth/CodeForm';
-import Text from '../../components/ui/Text';
+import CodeSentMessage from '../../components/auth/CodeSentMessage';
 import { usePhoneSignIn } from '../../hooks/auth/useSignIn';
 import type { ScreenProps } from '../../navigation/types';
 import { formatPhone } from '../../utils/phoneNumber';
@@ -29,12 +29,7 @@ export default function PhoneCodeScreen({
     <AuthLayout
       icon="message-text-outline"
       title="Enter your code"
-      message={
-        <>
-          We sent it to <Text variant="bodyStrong">{formatPhone(phone)}</Text>.
-          It works for 10 minutes.
-        </>
-      }
+      message={<CodeSentMessage address={formatPhone(phone)} />}
     >
       <CodeForm
         purpose="signIn"

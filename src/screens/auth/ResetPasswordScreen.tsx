@@ -36,7 +36,7 @@ export default function ResetPasswordScreen({
       message={
         <>
           If <Text variant="bodyStrong">{email}</Text> has an account, we sent
-          it a code. It works for 10 minutes.
+          it a code.
         </>
       }
       footer={
