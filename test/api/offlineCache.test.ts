@@ -1,0 +1,89 @@
+import { getReport, listReports } from '../../src/api/generated';
+import {
+  restoreOfflineCache,
+  SAVED_QUERY_OPTIONS,
+  startOfflineCache,
+} from '../../src/api/offlineCache';
+import { PAGED_QUERY_OPTIONS } from '../../src/api/paging';
+import { queryClient } from '../../src/api/queryClient';
+import { connectServices } from '../../src/services/startup';
+import { createFakeServices } from '../fakes/services';
+import { buildErrorResponse, mockRoute } from '../support/apiServer';
+import {
+  buildPage,
+  buildReportDetail,
+  buildReportSummary,
+} from '../support/factories';
+import { advanceTime, installFakeClock } from '../support/outbox';
+
+const OPTIONS = {
+  ...SAVED_QUERY_OPTIONS,
+  queryKey: ['saved'],
+  staleTime: 0,
+  retry: false,
+};
+const report = buildReportDetail();
+
+let stopOfflineCache;
+
+beforeEach(() => {
+  installFakeClock();
+  connectServices(createFakeServices());
+  stopOfflineCache = startOfflineCache();
+});
+
+function fetchDetail(response) {
+  mockRoute('GET /reports/:id', response);
+  return queryClient.prefetchQuery({
+    ...OPTIONS,
+    queryFn: async () => (await getReport({ path: { id: report.id } })).data,
+  });
+}
+
+function fetchList(page) {
+  mockRoute('GET /reports', page);
+  return queryClient.prefetchInfiniteQuery({
+    ...OPTIONS,
+    ...PAGED_QUERY_OPTIONS,
+    pages: 3,
+    queryFn: async () => (await listReports()).data,
+  });
+}
+
+async function readAfterRestart() {
+  await advanceTime(600_000);
+  stopOfflineCache();
+  queryClient.clear();
+  await restoreOfflineCache();
+  return queryClient.getQueryData(OPTIONS.queryKey);
+}
+
+it('saves only the first page of a list', async () => {
+  await fetchList(buildPage([buildReportSummary()], 2));
+
+  expect((await readAfterRestart()).pages).toHaveLength(1);
+});
+
+it('replaces a saved page with an empty result', async () => {
+  await fetchList(buildPage([buildReportSummary()]));
+
+  await fetchList(buildPage([]));
+
+  expect((await readAfterRestart()).pages[0].items).toEqual([]);
+});
+
+it('keeps a report whose refetch failed', async () => {
+  await fetchDetail(report);
+
+  await fetchDetail(buildErrorResponse(503, 'service_unavailable'));
+
+  expect(await readAfterRestart()).toEqual(report);
+});
+
+it('drops a report that is gone', async () => {
+  await fetchDetail(report);
+
+  await fetchDetail(buildErrorResponse(404, 'not_found'));
+
+  expect(await readAfterRestart()).toBeUndefined();
+});

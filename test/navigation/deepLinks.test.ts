@@ -1,0 +1,31 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { createFakeServices } from '../fakes/services';
+import { mockRoute } from '../support/apiServer';
+import { buildReportDetail } from '../support/factories';
+import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
+
+const report = buildReportDetail();
+
+beforeEach(async () => {
+  mockRoute(`GET /reports/${report.id}`, report);
+  jest
+    .mocked(Linking.getInitialURL)
+    .mockResolvedValue(`dawuro://reports/${report.id}`);
+  await renderApp({
+    services: { ...createFakeServices(), deepLinkPrefixes: ['dawuro://'] },
+  });
+});
+
+it('opens the linked report at a cold start', async () => {
+  expect(await screen.findByText(report.title)).toBeOnTheScreen();
+});
+
+it('goes back from the linked report to Explore', async () => {
+  await screen.findByText(report.title);
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('tab', { name: 'Explore' })).toBeSelected();
+});

@@ -1,0 +1,126 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
+import { createFakeServices } from '../../fakes/services';
+import { mockRoute } from '../../support/apiServer';
+import {
+  buildPage,
+  buildReportDetail,
+  buildReportSummary,
+  buildUser,
+} from '../../support/factories';
+import {
+  buildOutboxItem,
+  createReportAction,
+  mockSubmitRoutes,
+} from '../../support/outbox';
+import { renderApp } from '../../support/renderApp';
+import { writeStoredState } from '../../support/storedState';
+import { pressButton } from '../../support/userActions';
+
+function renderSegment(segment = 'mine', services = createFakeServices()) {
+  return renderApp({
+    user: buildUser(),
+    route: 'Tabs',
+    params: { screen: 'MyReports', params: { segment } },
+    services,
+  });
+}
+
+function renderFailedReport(fields = {}) {
+  const services = createFakeServices();
+  const action = createReportAction(services);
+  writeStoredState(services.storage, 'dawuro.outbox', {
+    items: [
+      buildOutboxItem(action, {
+        state: 'failed',
+        lastError: 'validation_failed',
+        ...fields,
+      }),
+    ],
+    uploadedMediaIds: [action.media[0].id],
+  });
+  return renderSegment('mine', services);
+}
+
+async function discardItem() {
+  await pressButton('Discard');
+  await screen.findByText('Discard this report?');
+  await pressButton('Discard');
+}
+
+beforeEach(() => {
+  mockRoute('GET /me/reports', buildPage([]));
+});
+
+it('shows the empty state', async () => {
+  await renderSegment();
+
+  expect(
+    await screen.findByText("You haven't reported anything yet."),
+  ).toBeOnTheScreen();
+});
+
+it('lists followed reports', async () => {
+  mockRoute('GET /me/following', buildPage([buildReportSummary()]));
+
+  await renderSegment('following');
+
+  expect(
+    await screen.findByRole('button', { name: /Deep pothole/ }),
+  ).toBeOnTheScreen();
+});
+
+it('counts unsent items on the tab', async () => {
+  await renderFailedReport();
+
+  expect(
+    screen.getByRole('tab', { name: 'My Reports, 1 not sent' }),
+  ).toBeOnTheScreen();
+});
+
+it('gives the reason for a refusal', async () => {
+  await renderFailedReport();
+
+  expect(
+    await screen.findByText(/Some details are not right/),
+  ).toBeOnTheScreen();
+});
+
+it('posts an edited report without uploading its files again', async () => {
+  const { uploadRequests, reportRequests } = mockSubmitRoutes();
+  await renderFailedReport();
+
+  await pressButton('Edit');
+  await pressButton('Submit');
+
+  await waitFor(() => expect(reportRequests).toHaveLength(1));
+  expect(uploadRequests).toEqual([]);
+});
+
+it('deletes the files of a discarded report', async () => {
+  const services = await renderFailedReport();
+
+  await discardItem();
+
+  await waitFor(() => expect(services.files.bytesByUri.size).toBe(0));
+});
+
+it('says that a report has posted instead of editing it', async () => {
+  mockRoute('GET /reports/:id', buildReportDetail());
+  mockRoute('GET /reports/map', { pins: [], clusters: [] });
+  await renderFailedReport({ wasSent: true });
+
+  await pressButton('Edit');
+
+  expect(await screen.findByText('Your report is posted.')).toBeOnTheScreen();
+});
+
+it('keeps a sent report while the server cannot be asked about it', async () => {
+  mockRoute('GET /reports/:id', () => HttpResponse.error());
+  await renderFailedReport({ wasSent: true });
+
+  await discardItem();
+
+  expect(await screen.findByText(/may already be posted/)).toBeOnTheScreen();
+  expect(screen.getByText('Could not upload')).toBeOnTheScreen();
+});

@@ -1,0 +1,108 @@
+import { act, screen } from '@testing-library/react-native';
+import { signOut } from '../../src/services/signOut';
+import { getDraft } from '../../src/stores/draftStore';
+import { getOutboxItems } from '../../src/stores/outboxStore';
+import { getCurrentUser } from '../../src/stores/sessionStore';
+import { createFakeServices } from '../fakes/services';
+import { buildUser, createLocalMedia } from '../support/factories';
+import { mockSubmitRoutes } from '../support/outbox';
+import { launchApp, renderApp } from '../support/renderApp';
+import storedVersion1 from './storedVersion1.json';
+
+const user = buildUser();
+
+/** A phone that holds a draft and an unsent report, as format version 1 wrote them. */
+function createServicesWithWork() {
+  const services = createFakeServices();
+  services.connectivity.setOnline(false);
+  for (const [key, value] of Object.entries(storedVersion1)) {
+    services.storage.valuesByKey.set(key, JSON.stringify(value));
+  }
+  createLocalMedia(services, { fileName: 'draft.m4a' });
+  createLocalMedia(services, { fileName: 'unsent.jpg' });
+  return services;
+}
+
+it('opens a version 1 draft', async () => {
+  await renderApp({
+    user,
+    route: 'NewReport',
+    services: createServicesWithWork(),
+  });
+
+  expect(screen.getByDisplayValue('Ɛkwan no')).toBeOnTheScreen();
+});
+
+it('posts a version 1 report that was uploading when the process ended', async () => {
+  const { reportRequests } = mockSubmitRoutes();
+  const services = await renderApp({
+    user,
+    services: createServicesWithWork(),
+  });
+
+  services.connectivity.setOnline(true);
+
+  await screen.findByText('Your report is posted.');
+  expect(reportRequests).toMatchObject([
+    { body: { title: 'Burst pipe', mediaIds: ['media-2'] } },
+  ]);
+});
+
+it('deletes only the files that nothing refers to', async () => {
+  const services = createServicesWithWork();
+  createLocalMedia(services, { fileName: 'orphan.jpg' });
+
+  await renderApp({ services });
+
+  expect(await services.files.listFileNames()).toEqual([
+    'draft.m4a',
+    'unsent.jpg',
+  ]);
+});
+
+it('drops a draft that is already in the outbox', async () => {
+  const services = createServicesWithWork();
+  const { valuesByKey } = services.storage;
+  valuesByKey.set(
+    'dawuro.drafts',
+    valuesByKey.get('dawuro.drafts').replace('report-1', 'report-2'),
+  );
+
+  await renderApp({ user, services });
+
+  expect(getDraft(user.id)).toBeUndefined();
+  expect(getOutboxItems()).toHaveLength(1);
+});
+
+it('changes nothing while storage is unreadable', async () => {
+  const services = createServicesWithWork();
+  services.storage.getItem.mockRejectedValue(new Error('I/O error'));
+
+  await launchApp(services);
+
+  expect(screen.getByText('Dawuro could not start')).toBeOnTheScreen();
+  expect(services.storage.setItem).not.toHaveBeenCalled();
+  expect(await services.files.listFileNames()).toHaveLength(2);
+});
+
+it('keeps the user signed in at an offline launch', async () => {
+  await renderApp({ user, services: createServicesWithWork() });
+
+  expect(getCurrentUser()).toEqual(user);
+});
+
+it("removes the account's text and files at sign-out", async () => {
+  const services = await renderApp({
+    user,
+    services: createServicesWithWork(),
+  });
+
+  await act(signOut);
+
+  const storedText = [
+    ...services.storage.valuesByKey.values(),
+    ...services.secureStorage.valuesByKey.values(),
+  ].join();
+  expect(storedText).not.toMatch(/Burst pipe|Ɛkwan|refresh-token/);
+  expect(await services.files.listFileNames()).toEqual([]);
+});
