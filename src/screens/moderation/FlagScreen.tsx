@@ -1,3 +1,59 @@
-export default function FlagScreen() {
-  return null;
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { FlagReason } from '../../api/generated';
+import FlagReasonPicker from '../../components/moderation/FlagReasonPicker';
+import BottomActionBar from '../../components/ui/BottomActionBar';
+import Button from '../../components/ui/Button';
+import Screen from '../../components/ui/Screen';
+import ScreenHeader from '../../components/ui/ScreenHeader';
+import Text from '../../components/ui/Text';
+import { spacing } from '../../config/theme';
+import { useSendFlag } from '../../hooks/moderation/useSendFlag';
+import type { ScreenProps } from '../../navigation/types';
+
+export default function FlagScreen({ navigation, route }: ScreenProps<'Flag'>) {
+  const { reportId, updateId = null } = route.params;
+  const [reason, setReason] = useState<FlagReason>();
+  const sendFlag = useSendFlag(reportId, updateId);
+
+  function submitFlag() {
+    if (reason) {
+      sendFlag.mutate(reason, { onSuccess: () => navigation.goBack() });
+    }
+  }
+
+  return (
+    <Screen background="surface" hasBottomBar>
+      <ScreenHeader
+        title={updateId ? 'Flag comment' : 'Flag report'}
+        leading="close"
+        hasBorder={false}
+      />
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.introduction}>
+          <Text role="heading" variant="heading">
+            What is wrong with it?
+          </Text>
+          <Text color="textSecondary">
+            A moderator will take a look. Nobody is told who flagged it.
+          </Text>
+        </View>
+        <FlagReasonPicker value={reason} onChange={setReason} />
+      </ScrollView>
+      <BottomActionBar>
+        <Button
+          label="Send flag"
+          icon="flag"
+          isDisabled={!reason}
+          isBusy={sendFlag.isPending}
+          onPress={submitFlag}
+        />
+      </BottomActionBar>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+  introduction: { gap: spacing.xs },
+});

@@ -1,3 +1,94 @@
-export default function ModerationScreen() {
-  return null;
+import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
+import SearchField from '../../components/form/SearchField';
+import QueueList from '../../components/moderation/QueueList';
+import EmptyState from '../../components/ui/EmptyState';
+import Screen from '../../components/ui/Screen';
+import ScreenHeader from '../../components/ui/ScreenHeader';
+import SegmentedControl from '../../components/ui/SegmentedControl';
+import { usePendingFlagCount } from '../../hooks/moderation/usePendingFlagCount';
+import { SEARCH_DEBOUNCE_MS } from '../../hooks/places/usePlaceSearch';
+import type { ScreenProps } from '../../navigation/types';
+
+type Segment = 'waiting' | 'handled';
+
+const MAX_REPORT_NUMBER_DIGITS = 9;
+
+export default function ModerationScreen({
+  navigation,
+}: ScreenProps<'Moderation'>) {
+  const pendingCount = usePendingFlagCount();
+  const [segment, setSegment] = useState<Segment>('waiting');
+  const [digits, setDigits] = useState('');
+  const [searchedDigits] = useDebounce(digits, SEARCH_DEBOUNCE_MS);
+
+  function handleSearchChange(text: string) {
+    setDigits(text.replace(/\D/g, '').slice(0, MAX_REPORT_NUMBER_DIGITS));
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Moderation"
+        actions={[
+          {
+            icon: 'account-lock-outline',
+            label: 'Suspensions',
+            onPress: () => navigation.navigate('Suspensions'),
+          },
+          {
+            icon: 'history',
+            label: 'Action log',
+            onPress: () => navigation.navigate('ActionLog'),
+          },
+        ]}
+      >
+        <SegmentedControl<Segment>
+          label="Queue"
+          options={[
+            {
+              value: 'waiting',
+              label: pendingCount > 0 ? `Waiting · ${pendingCount}` : 'Waiting',
+            },
+            { value: 'handled', label: 'Handled' },
+          ]}
+          value={segment}
+          onChange={setSegment}
+        />
+        {segment === 'handled' && (
+          <SearchField
+            placeholder="Search by report number"
+            inputMode="numeric"
+            value={digits}
+            onChangeText={handleSearchChange}
+          />
+        )}
+      </ScreenHeader>
+      {segment === 'waiting' && (
+        <QueueList
+          states={['pending']}
+          emptyState={
+            <EmptyState
+              icon="shield-check-outline"
+              title="Nothing is waiting"
+              message="Reports and comments that neighbours flag will appear here."
+            />
+          }
+        />
+      )}
+      {segment === 'handled' && (
+        <QueueList
+          states={['actioned', 'dismissed']}
+          reportNumber={searchedDigits ? Number(searchedDigits) : undefined}
+          emptyState={
+            <EmptyState
+              icon="archive-check-outline"
+              title={searchedDigits ? 'No match' : 'Nothing handled yet'}
+              message="What moderators hide, dismiss or mark as a duplicate is kept here, so that it can be undone."
+            />
+          }
+        />
+      )}
+    </Screen>
+  );
 }
