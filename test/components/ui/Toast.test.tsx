@@ -1,0 +1,31 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import Toast from '../../../src/components/ui/Toast';
+import { showToast } from '../../../src/stores/toastStore';
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  showToast('Saved');
+  render(<Toast />);
+});
+
+it('is announced to screen readers', () => {
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Saved',
+  );
+});
+
+it('hides after its duration', () => {
+  act(() => jest.advanceTimersByTime(3000));
+
+  expect(screen.queryByText('Saved')).toBeNull();
+});
+
+it('restarts the timeout for a toast that replaces it', () => {
+  act(() => jest.advanceTimersByTime(2000));
+
+  act(() => showToast('Copied'));
+  act(() => jest.advanceTimersByTime(2000));
+
+  expect(screen.getByText('Copied')).toBeOnTheScreen();
+});

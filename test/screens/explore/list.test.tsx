@@ -1,0 +1,215 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
+import { queryClient } from '../../../src/api/queryClient';
+import { createFakeServices } from '../../fakes/services';
+import { FakeWebSocket } from '../../fakes/webSocket';
+import { buildErrorResponse, mockRoute } from '../../support/apiServer';
+import { buildPage } from '../../support/factories';
+import {
+  getLastQuery,
+  GUTTER,
+  mockReports,
+  POTHOLE,
+  pressControl,
+  renderExplore,
+} from './renderExplore';
+
+const NEW_REPORT = { ...GUTTER, createdAt: '2027-06-01T00:00:00Z' };
+
+async function renderList(services = createFakeServices()) {
+  await renderExplore({ view: 'list' }, services);
+  return screen.findByText(POTHOLE.title);
+}
+
+function mockSecondPage(secondPage) {
+  return mockRoute('GET /reports', ({ query }) =>
+    query.has('page') ? secondPage : buildPage([POTHOLE], 2),
+  );
+}
+
+function announceNewReports() {
+  act(() => {
+    FakeWebSocket.latest.acceptConnection();
+    FakeWebSocket.latest.emitEvent({ type: 'reports_created' });
+  });
+}
+
+describe('filters', () => {
+  it('sends the chosen filters in one request', async () => {
+    mockReports(POTHOLE);
+    await renderList();
+    const requests = mockReports(GUTTER);
+
+    await pressControl('button', 'Filters');
+    await pressControl('checkbox', 'Flooding');
+    await pressControl('checkbox', 'Drainage');
+    await pressControl('radio', 'Open');
+    await pressControl('radio', '7 days');
+    await pressControl('button', 'Show reports');
+
+    await screen.findByText(GUTTER.title);
+    expect(requests.map(({ query }) => String(query))).toEqual([
+      'category=flooding&category=drainage&status=open&days=7&sort=newest',
+    ]);
+  });
+
+  it('discards the choices when the sheet is dismissed', async () => {
+    mockReports(POTHOLE);
+    await renderList();
+
+    await pressControl('button', 'Filters');
+    await pressControl('checkbox', 'Flooding');
+    await pressControl('button', 'Close dialog');
+    await pressControl('button', 'Filters');
+
+    expect(
+      await screen.findByRole('checkbox', { name: 'Flooding' }),
+    ).not.toBeChecked();
+  });
+
+  it('removes one filter through its chip', async () => {
+    const requests = mockReports(POTHOLE);
+    await renderExplore({
+      view: 'list',
+      filters: { category: ['road'], status: [], days: 30 },
+    });
+
+    await pressControl('button', 'Remove filter: Last 30 days');
+
+    await waitFor(() =>
+      expect(getLastQuery(requests)).toEqual({
+        category: 'road',
+        sort: 'newest',
+      }),
+    );
+  });
+});
+
+describe('sorting', () => {
+  it.each([
+    ['Most confirmed', { sort: 'most_confirmed' }],
+    ['Nearest', { sort: 'nearest', lat: '5.566', lng: '-0.235' }],
+  ])('requests the %s order', async (label, expected) => {
+    const requests = mockReports(POTHOLE);
+    await renderList();
+
+    await pressControl('button', 'Sort: Newest');
+    await pressControl('radio', label);
+
+    await waitFor(() => expect(getLastQuery(requests)).toEqual(expected));
+  });
+
+  it('explains that Nearest needs the location permission', async () => {
+    mockReports(POTHOLE);
+    const services = createFakeServices();
+    services.permissions.statuses.location = 'denied';
+    await renderList(services);
+
+    await pressControl('button', 'Sort: Newest');
+    await pressControl('radio', 'Nearest');
+
+    expect(await screen.findByText(/needs your location/)).toBeOnTheScreen();
+  });
+
+  it('replaces a stored Nearest once the permission is withdrawn', async () => {
+    mockReports(POTHOLE);
+    const services = createFakeServices();
+    services.permissions.statuses.location = 'blocked';
+
+    await renderExplore({ view: 'list', sort: 'nearest' }, services);
+
+    expect(await screen.findByLabelText('Sort: Newest')).toBeOnTheScreen();
+  });
+});
+
+describe('paging', () => {
+  it('requests the next page with the createdBefore of the first', async () => {
+    const requests = mockSecondPage(buildPage([GUTTER]));
+
+    fireEvent(await renderList(), 'endReached');
+
+    await screen.findByText(GUTTER.title);
+    expect(getLastQuery(requests)).toMatchObject({
+      page: '2',
+      createdBefore: buildPage([]).createdBefore,
+    });
+  });
+
+  it('shows a report once when two pages hold it', async () => {
+    mockSecondPage(buildPage([POTHOLE, GUTTER]));
+
+    fireEvent(await renderList(), 'endReached');
+
+    await screen.findByText(GUTTER.title);
+    expect(screen.getAllByText(POTHOLE.title)).toHaveLength(1);
+  });
+
+  it('keeps its rows when the next page fails', async () => {
+    mockSecondPage(buildErrorResponse(422, 'validation_failed'));
+
+    fireEvent(await renderList(), 'endReached');
+
+    await screen.findByText('Could not load more');
+    expect(screen.getByText(POTHOLE.title)).toBeOnTheScreen();
+  });
+});
+
+describe('new reports', () => {
+  it('adds them only when the pill is pressed', async () => {
+    mockReports(POTHOLE);
+    await renderList();
+    mockReports(NEW_REPORT, POTHOLE);
+
+    announceNewReports();
+    await screen.findByText('New reports');
+    expect(screen.queryByText(NEW_REPORT.title)).toBeNull();
+    await pressControl('button', 'New reports');
+
+    expect(await screen.findByText(NEW_REPORT.title)).toBeOnTheScreen();
+  });
+
+  it('offers no pill when none of them matches the list', async () => {
+    const requests = mockReports(POTHOLE);
+    await renderList();
+
+    announceNewReports();
+    await waitFor(() => expect(requests).toHaveLength(2));
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+    expect(screen.queryByText('New reports')).toBeNull();
+  });
+});
+
+it('loads the list on Retry', async () => {
+  await renderExplore({ view: 'list' });
+  await screen.findByText('Could not load this');
+  mockReports(POTHOLE);
+
+  await pressControl('button', 'Retry');
+
+  expect(await screen.findByText(POTHOLE.title)).toBeOnTheScreen();
+});
+
+it('marks the rows as saved when a connected phone reaches no server', async () => {
+  mockReports(POTHOLE);
+  const row = await renderList();
+  mockRoute('GET /reports', () => HttpResponse.error());
+
+  fireEvent(row, 'refresh');
+
+  expect(
+    await screen.findByText('Offline, showing saved results'),
+  ).toBeOnTheScreen();
+});
+
+it('is the only view in a build without a map', async () => {
+  mockReports(POTHOLE);
+
+  await renderExplore(
+    { view: 'map' },
+    { ...createFakeServices(), MapView: null },
+  );
+
+  await screen.findByText(POTHOLE.title);
+  expect(screen.queryByRole('radio', { name: 'Map' })).toBeNull();
+});

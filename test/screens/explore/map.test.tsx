@@ -1,0 +1,141 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { formatBbox } from '../../../src/utils/bbox';
+import { ACCRA } from '../../../src/utils/geo';
+import { createViewport } from '../../fakes/map';
+import { createFakeServices } from '../../fakes/services';
+import { mockRoute } from '../../support/apiServer';
+import { buildReportDetail } from '../../support/factories';
+import {
+  getLastQuery,
+  mockReports,
+  POTHOLE,
+  pressControl,
+  renderExplore,
+} from './renderExplore';
+
+const KUMASI = { lat: 6.6885, lng: -1.6244 };
+const LONDON_FIX = { lat: 51.5, lng: 0, accuracyM: 10 };
+
+function mockMarkers(markers = {}) {
+  return mockRoute('GET /reports/map', { pins: [], clusters: [], ...markers });
+}
+
+async function renderEmptyMap(initialFix, permission = 'granted') {
+  const services = createFakeServices();
+  services.location.initialFix = initialFix;
+  services.permissions.statuses.location = permission;
+  const requests = mockMarkers();
+  await renderExplore({}, services);
+  await screen.findByText('No reports here yet');
+  return { ...services, requests };
+}
+
+function panTo(center) {
+  fireEvent(
+    screen.getByTestId('map'),
+    'viewportChange',
+    createViewport({ center, zoom: 13 }),
+  );
+}
+
+it('centres on the device', async () => {
+  const { mapHandle } = await renderEmptyMap({ ...KUMASI, accuracyM: 10 });
+
+  expect(mapHandle.moveCamera).toHaveBeenCalledWith({
+    center: KUMASI,
+    zoom: 13,
+  });
+});
+
+it.each([
+  ['the permission is denied', null, 'denied'],
+  ['the device is outside Ghana', LONDON_FIX, 'granted'],
+])('stays on Accra when %s', async (_case, fix, permission) => {
+  const { mapHandle, requests } = await renderEmptyMap(fix, permission);
+
+  const { bounds } = createViewport({ center: ACCRA, zoom: 12 });
+  expect(getLastQuery(requests).bbox).toBe(formatBbox(bounds));
+  expect(mapHandle.moveCamera).not.toHaveBeenCalled();
+});
+
+it('ignores a fix that arrives after the user has panned', async () => {
+  const { mapHandle, location } = await renderEmptyMap(null);
+
+  panTo(KUMASI);
+  act(() => location.emitFix({ lat: 5.5, lng: -0.3, accuracyM: 10 }));
+
+  expect(mapHandle.moveCamera).not.toHaveBeenCalled();
+});
+
+it('returns to the device when the locate button is pressed', async () => {
+  const { mapHandle, location } = await renderEmptyMap(LONDON_FIX);
+  panTo({ lat: 9.4, lng: -0.85 });
+  location.initialFix = { ...KUMASI, accuracyM: 10 };
+
+  await pressControl('button', 'Show my location');
+
+  await waitFor(() =>
+    expect(mapHandle.moveCamera).toHaveBeenCalledWith({
+      center: KUMASI,
+      zoom: 13,
+    }),
+  );
+});
+
+it('offers Settings when the location permission is blocked', async () => {
+  const { permissions } = await renderEmptyMap(null, 'blocked');
+
+  await pressControl('button', 'Show my location');
+  await pressControl('button', 'Open Settings');
+
+  await waitFor(() => expect(permissions.openSettings).toHaveBeenCalled());
+});
+
+it('previews the report of a pressed pin', async () => {
+  mockMarkers({ pins: [POTHOLE] });
+  mockRoute(`GET /reports/${POTHOLE.id}`, buildReportDetail(POTHOLE));
+  await renderExplore();
+
+  await pressControl('button', 'Road, Open');
+
+  expect(await screen.findByText(POTHOLE.title)).toBeOnTheScreen();
+});
+
+it('says so when the report of a pin has been deleted', async () => {
+  mockMarkers({ pins: [POTHOLE] });
+  mockReports(POTHOLE);
+  await renderExplore();
+
+  await pressControl('button', 'Road, Open');
+
+  expect(
+    await screen.findByText('This report is no longer available'),
+  ).toBeOnTheScreen();
+});
+
+it('zooms to a pressed cluster', async () => {
+  mockMarkers({
+    clusters: [{ ...ACCRA, reportCount: 18, bbox: [-0.22, 5.57, -0.2, 5.59] }],
+  });
+  const { mapHandle } = await renderExplore();
+
+  await pressControl('button', '18 reports');
+
+  expect(mapHandle.fitBounds).toHaveBeenCalledWith({
+    west: -0.22,
+    south: 5.57,
+    east: -0.2,
+    north: 5.59,
+  });
+});
+
+it('draws the saved page as pins after an offline pan', async () => {
+  mockReports(POTHOLE);
+  const { connectivity } = await renderEmptyMap(null);
+
+  act(() => connectivity.setOnline(false));
+  panTo(POTHOLE);
+  await pressControl('button', 'Road, Open');
+
+  expect(await screen.findByText(POTHOLE.title)).toBeOnTheScreen();
+});

@@ -1,0 +1,30 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { createFakeServices } from '../../fakes/services';
+import { mockRoute } from '../../support/apiServer';
+import { buildPage, buildReportSummary } from '../../support/factories';
+import { renderApp } from '../../support/renderApp';
+import { writeStoredState } from '../../support/storedState';
+
+export const POTHOLE = buildReportSummary({ title: 'Deep pothole' });
+export const GUTTER = buildReportSummary({
+  title: 'Choked gutter',
+  category: 'drainage',
+});
+
+/** Starts the app with `state` stored as Explore's controls. */
+export function renderExplore(state = {}, services = createFakeServices()) {
+  writeStoredState(services.storage, 'dawuro.explore', state);
+  return renderApp({ services });
+}
+
+export function mockReports(...reports) {
+  return mockRoute('GET /reports', buildPage(reports));
+}
+
+export async function pressControl(role: string, name: string | RegExp) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export function getLastQuery(requests) {
+  return Object.fromEntries(requests.at(-1).query);
+}

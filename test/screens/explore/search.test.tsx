@@ -1,0 +1,58 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  getLastQuery,
+  GUTTER,
+  mockReports,
+  renderExplore,
+} from './renderExplore';
+
+function typeSearch(...texts: string[]) {
+  const field = screen.getByLabelText('Search reports or places');
+  texts.forEach(text => fireEvent.changeText(field, text));
+}
+
+it('sends one trimmed search for a run of keystrokes', async () => {
+  const requests = mockReports(GUTTER);
+  await renderExplore();
+
+  typeSearch('g', 'gu', 'gut', 'gutter ');
+
+  await screen.findByText(GUTTER.title);
+  expect(requests.flatMap(({ query }) => query.getAll('q'))).toEqual([
+    'gutter',
+  ]);
+});
+
+it('combines the search with the filters', async () => {
+  const requests = mockReports(GUTTER);
+  await renderExplore({ filters: { category: ['drainage'], status: [] } });
+
+  typeSearch('gutter');
+
+  await screen.findByText(GUTTER.title);
+  expect(getLastQuery(requests)).toMatchObject({
+    q: 'gutter',
+    category: 'drainage',
+  });
+});
+
+it('has its own state for no results', async () => {
+  mockReports();
+  await renderExplore();
+
+  typeSearch('xylophone');
+
+  expect(await screen.findByText('No reports match')).toBeOnTheScreen();
+});
+
+it('does not show the previous results for an offline search', async () => {
+  mockReports(GUTTER);
+  const { connectivity } = await renderExplore();
+  typeSearch('gutter');
+  await screen.findByText(GUTTER.title);
+
+  act(() => connectivity.setOnline(false));
+  typeSearch('pothole');
+
+  expect(await screen.findByText('You are offline')).toBeOnTheScreen();
+});
