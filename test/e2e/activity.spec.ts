@@ -1,0 +1,163 @@
+import type { Page } from '@playwright/test';
+import {
+  callApi,
+  createReport,
+  createResident,
+  expect,
+  getDevice,
+  getUrls,
+  openApp,
+  openScreen,
+  PASSWORD,
+  setAirplaneMode,
+  test,
+  type Account,
+} from './support';
+
+async function openReport(page: Page, reportId: string, account?: Account) {
+  await openApp(page, { account });
+  await openScreen(page, 'ReportDetail', { reportId });
+}
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+async function postComment(page: Page, text: string) {
+  await pressButton(page, 'Add a comment');
+  await page.getByLabel('Your comment').fill(text);
+  await pressButton(page, 'Post');
+}
+
+test('acceptance check 7: five confirmations acknowledge a report, and a repeat is refused', async ({
+  page,
+}) => {
+  const [author, fifthNeighbour, ...earlierNeighbours] = await Promise.all(
+    Array.from({ length: 6 }, () => createResident()),
+  );
+  const report = await createReport(author);
+  const confirmRoute = `/reports/${report.id}/confirm`;
+  for (const neighbour of earlierNeighbours) {
+    await callApi(neighbour, 'POST', confirmRoute);
+  }
+  await openReport(page, report.id, fifthNeighbour);
+  await expect(page.getByText('1 more and it is acknowledged')).toBeVisible();
+
+  await pressButton(page, 'Still an issue');
+
+  await expect(page.getByText('5+ neighbours confirmed')).toBeVisible();
+  await expect(
+    callApi(earlierNeighbours[0], 'POST', confirmRoute),
+  ).rejects.toThrow(/409.*already_confirmed/);
+  expect(await callApi(null, 'GET', `/reports/${report.id}`)).toMatchObject({
+    status: 'acknowledged_by_community',
+    confirmCount: 5,
+  });
+});
+
+test('acceptance check 10: a deleted report leaves Explore, and its media no longer loads', async ({
+  page,
+}) => {
+  const author = await createResident();
+  const report = await createReport(author);
+  const [{ remoteUrl, thumbUrl }] = report.media;
+  const fetchMediaStatuses = () =>
+    Promise.all(
+      [remoteUrl, thumbUrl].map(
+        async url => (await fetch(getUrls().api + url)).status,
+      ),
+    );
+  expect(await fetchMediaStatuses()).toEqual([200, 200]);
+  await openApp(page, { account: author });
+  await page.getByRole('radio', { name: 'List' }).click();
+  await page.getByText(report.title).click();
+
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Delete');
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', { name: 'Delete' })
+    .click();
+
+  await expect(
+    page.getByRole('heading', { name: 'No reports here yet' }),
+  ).toBeVisible();
+  expect(await fetchMediaStatuses()).toEqual([404, 404]);
+});
+
+test('a second browser sees a new comment without reloading', async ({
+  page,
+  secondPage,
+}) => {
+  const author = await createResident();
+  const report = await createReport(author);
+  await openReport(secondPage, report.id);
+  await expect(secondPage.getByText('reported this')).toBeVisible();
+  await openReport(page, report.id, author);
+
+  await postComment(page, 'The water is going down.');
+
+  await expect(secondPage.getByText('The water is going down.')).toBeVisible();
+});
+
+test('a guest who confirms signs in, and the confirmation is then sent', async ({
+  page,
+}) => {
+  const [author, { user }] = await Promise.all([
+    createResident(),
+    createResident(),
+  ]);
+  const report = await createReport(author);
+  await openReport(page, report.id);
+
+  await pressButton(page, 'Still an issue');
+  await page.getByRole('radio', { name: 'Email' }).click();
+  await page.getByRole('textbox', { name: 'Email' }).fill(user.email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await pressButton(page, 'Sign in');
+
+  await expect(page.getByText('You confirmed this')).toBeVisible();
+  await expect
+    .poll(() => callApi(null, 'GET', `/reports/${report.id}`))
+    .toMatchObject({ confirmCount: 1 });
+});
+
+test('a comment written offline is shown as waiting, and posts on reconnecting', async ({
+  page,
+}) => {
+  const author = await createResident();
+  const report = await createReport(author);
+  await openReport(page, report.id, author);
+  await expect(page.getByText('reported this')).toBeVisible();
+  await setAirplaneMode(page, true);
+
+  await postComment(page, 'Still flooded.');
+  await expect(page.getByText('Waiting to upload')).toBeInViewport();
+  await setAirplaneMode(page, false);
+
+  await expect
+    .poll(() => callApi(null, 'GET', `/reports/${report.id}/updates`))
+    .toMatchObject({ items: [{ text: 'Still flooded.' }] });
+});
+
+test('the shared link of a report resolved with a photo shows Before and After', async ({
+  page,
+}) => {
+  const author = await createResident();
+  const report = await createReport(author);
+  await openReport(page, report.id, author);
+  await pressButton(page, 'Mark resolved');
+  await pressButton(page, 'Take a photo');
+  await expect(
+    page.getByRole('button', { name: 'Remove photo' }),
+  ).toBeVisible();
+  await pressButton(page, 'Mark resolved');
+  await expect(page.getByRole('button', { name: 'After photo' })).toBeVisible();
+
+  await pressButton(page, 'Share');
+  const { sharedText } = await getDevice(page);
+  await page.goto(sharedText.split(' ').at(-1));
+
+  await expect(page.getByRole('link', { name: 'Before' })).toBeVisible();
+  await expect(page.getByRole('link', { name: 'After' })).toBeVisible();
+});
