@@ -10,6 +10,9 @@ from dawuro.activity.status import change_report_status, require_status
 from dawuro.activity.updates import UPDATE_LIMIT
 from dawuro.limits.service import consume_limit, lock_user
 from dawuro.media.attachment import attach_update_photo
+from dawuro.moderation.action_log import log_action
+from dawuro.moderation.models import ModerationActionKind
+from dawuro.moderation.targets import Target
 from dawuro.reports.models import UNRESOLVED_STATUSES, Report, ReportStatus
 from dawuro.reports.visibility import get_visible_report
 from dawuro.users.models import User
@@ -25,6 +28,8 @@ def resolve_report(
         report = lock_own_report(session, report_id, user)
     require_status(report, *UNRESOLVED_STATUSES)
     post_status_change(session, report, ReportStatus.RESOLVED, user, request)
+    if user.id != report.author_id:
+        log_action(session, ModerationActionKind.RESOLVE, Target(report), user)
     return report
 
 

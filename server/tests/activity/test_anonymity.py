@@ -50,6 +50,18 @@ def publish_report(client, author, anonymous):
     return response.raise_for_status().json()
 
 
+def moderate_comment(client, comment, flagger, moderator):
+    """Put the comment and its author in the action log, the suspensions and a block list."""
+    target = {"targetType": "update", "targetId": comment["id"]}
+    for user, path, body in (
+        (flagger, f"/updates/{comment['id']}/flag", {"reason": "spam"}),
+        (moderator, f"/moderation/updates/{comment['id']}/dismiss", None),
+        (moderator, "/moderation/suspensions", target),
+        (moderator, "/me/blocks", target),
+    ):
+        client.post(path, headers=create_auth_headers(user), json=body).raise_for_status()
+
+
 def read_every_route(client, viewers, path_ids):
     """Return the responses by path, for a guest and each of `viewers`, with each of `path_ids`."""
     all_headers = [None, *map(create_auth_headers, viewers)]
@@ -90,6 +102,8 @@ def test_nothing_identifies_anonymous_author(
         post_action(client, report, author, "reopen").raise_for_status()
         patch_report(client, report, author, anonymous=True).raise_for_status()
         run_tasks()
+    post_action(client, report, follower, "flag", reason="spam").raise_for_status()
+    moderate_comment(client, comment, follower, moderator)
     events = creation_events + activity_events
     notification_ids = [item["id"] for item in get_notifications(client, follower)]
 

@@ -53,7 +53,7 @@ export default function EditingUnavailable({ report }: Props) {
           <EmptyState
             icon="lock-clock"
             title="Editing has closed"
-            message="A report can be edited for 24 hours, so that it stays what neighbours confirmed."
+            message="A report can be edited for 24 hours. After that, tell your neighbours what has changed in an update."
             action={{
               label: 'Add an update',
               icon: 'comment-plus-outline',

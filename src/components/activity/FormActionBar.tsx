@@ -1,4 +1,5 @@
 import type { ComponentProps } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { getErrorMessage } from '../../api/errorMessages';
 import { useIsOffline } from '../../hooks/device/useIsOffline';
 import BottomActionBar from '../ui/BottomActionBar';
@@ -17,11 +18,13 @@ export default function FormActionBar({
   ...buttonProps
 }: Props) {
   const isOffline = useIsOffline();
+  // On a small phone, the keyboard leaves no room for both a field and a notice.
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
 
   return (
     <BottomActionBar>
       {error && <Notice tone="danger" message={getErrorMessage(error)} />}
-      {isOffline && !error && (
+      {isOffline && !error && !isKeyboardVisible && (
         <Notice icon="cloud-off-outline" message={offlineMessage} />
       )}
       <Button {...buttonProps} />

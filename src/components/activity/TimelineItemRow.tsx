@@ -7,6 +7,7 @@ import IconTile from '../ui/IconTile';
 import { describeStatusChange } from './describeStatusChange';
 import TimelineRow from './TimelineRow';
 import UnsentUpdateRow from './UnsentUpdateRow';
+import UpdateMenu from './UpdateMenu';
 import UpdatePhoto from './UpdatePhoto';
 import UpdateRow from './UpdateRow';
 
@@ -37,15 +38,17 @@ export default function TimelineItemRow({ item, report, isLast }: Props) {
   if (entry.newStatus === null) {
     return <UpdateRow entry={entry} report={report} isLast={isLast} />;
   }
+  const isAfterPhoto = entry.media?.id === report.resolutionPhoto?.id;
   const { icon, tone } = STATUSES[entry.newStatus];
   return (
     <TimelineRow
       marker={<IconTile icon={icon} tone={tone} shape="circle" />}
       {...describeStatusChange(entry.newStatus, entry, report)}
       text={entry.text}
+      menuButton={<UpdateMenu entry={entry} report={report} />}
       isLast={isLast}
     >
-      {entry.media && <UpdatePhoto photo={entry.media} />}
+      {entry.media && !isAfterPhoto && <UpdatePhoto photo={entry.media} />}
     </TimelineRow>
   );
 }

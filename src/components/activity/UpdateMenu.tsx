@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { ReportDetail, TimelineEntry } from '../../api/generated';
 import { spacing } from '../../config/theme';
 import { useDeleteUpdate } from '../../hooks/activity/useReportMutations';
+import { useSafetyActions } from '../../hooks/moderation/useSafetyActions';
 import { requestConfirmation } from '../../stores/dialogStore';
 import IconButton from '../ui/IconButton';
 import MenuSheet, { type MenuAction } from '../ui/MenuSheet';
@@ -12,9 +13,10 @@ type Props = { entry: TimelineEntry; report: ReportDetail };
 export default function UpdateMenu({ entry, report }: Props) {
   const [isOpen, setIsOpen] = useState(false);
   const deletion = useDeleteUpdate(report.id, entry.id);
+  const safetyActions = useSafetyActions({ report, entry });
   const title = entry.isAuthor
     ? 'Your update'
-    : `Update by ${entry.authorName}`;
+    : `Update by ${entry.authorName ?? 'a moderator'}`;
 
   async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({
@@ -34,7 +36,10 @@ export default function UpdateMenu({ entry, report }: Props) {
     isDestructive: true,
     onPress: confirmDeletion,
   };
-  const actions = entry.isAuthor ? [deleteAction] : [];
+  const isDeletable = entry.isAuthor && entry.kind !== 'status_change';
+  const actions = isDeletable
+    ? [deleteAction, ...safetyActions]
+    : safetyActions;
 
   if (actions.length === 0) {
     return null;

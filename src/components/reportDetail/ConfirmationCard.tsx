@@ -15,7 +15,7 @@ function describeConfirmers({
   hasConfirmed,
 }: ReportDetail): string {
   if (confirmCount === 0) {
-    return 'No confirmations';
+    return 'No confirmations yet';
   }
   if (!hasConfirmed) {
     return `${formatCount(confirmCount, 'neighbour')} confirmed this`;
@@ -38,6 +38,9 @@ function countMissingConfirmations({
 export default function ConfirmationCard({ report }: Props) {
   const missingCount = countMissingConfirmations(report);
 
+  if (report.confirmCount === 0 && !isUnresolved(report)) {
+    return null;
+  }
   return (
     <Card variant="muted" style={styles.card}>
       <View aria-live="polite" style={styles.counts}>

@@ -35,6 +35,7 @@ export function useCommunityActions(report: ReportDetail) {
     toggleFollow: report.isFollowing
       ? {
           label: 'Following',
+          description: 'Tap to unfollow',
           icon: 'bell-check',
           onPress: () => queueReaction('unfollow'),
         }

@@ -1,6 +1,7 @@
 import type { ReportDetail } from '../../api/generated';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { isUnresolved } from '../../utils/reportRules';
+import { useSafetyActions } from '../moderation/useSafetyActions';
 import { useCommunityActions } from './useCommunityActions';
 import { useOwnerActions, type ReportAction } from './useOwnerActions';
 
@@ -8,6 +9,7 @@ import { useOwnerActions, type ReportAction } from './useOwnerActions';
 export function useReportActions(report: ReportDetail) {
   const community = useCommunityActions(report);
   const owner = useOwnerActions(report.id);
+  const safetyActions = useSafetyActions({ report });
   const isModerator = useCurrentUser()?.isModerator;
   const isHidden = report.status === 'hidden';
 
@@ -35,7 +37,13 @@ export function useReportActions(report: ReportDetail) {
       return report.isAuthor ? [owner.edit, owner.delete] : [];
     }
     if (report.isAuthor) {
-      return [community.copy, community.toggleFollow, owner.edit, owner.delete];
+      return [
+        community.copy,
+        community.toggleFollow,
+        ...(report.status === 'resolved' ? [owner.reopen] : []),
+        owner.edit,
+        owner.delete,
+      ];
     }
     return isModerator && isUnresolved(report)
       ? [community.copy, owner.resolve]
@@ -45,6 +53,6 @@ export function useReportActions(report: ReportDetail) {
   return {
     headerActions: isHidden ? [] : [community.share],
     barActions: listBarActions(),
-    menuActions: listMenuActions(),
+    menuActions: [...listMenuActions(), ...safetyActions],
   };
 }

@@ -23,7 +23,7 @@
 {% block header %}<span class="caption">Report {{ report.report_number }}</span>{% endblock %}
 
 {% block content %}
-<div class="gallery" role="group" aria-label="Media" tabindex="0">
+<div class="gallery">
 {% for media in report.media %}
 {{ render_media(media, loop.index, loop.length) }}
 {% endfor %}
@@ -60,7 +60,7 @@ Follow this report or add what you know in the app.
 <li><a href="dawuro://reports/{{ report.id }}">See earlier activity in the app</a></li>
 {% endif %}
 {% for entry in entries %}
-{{ render_entry(entry) }}
+{{ render_entry(entry, report.resolution_photo) }}
 {% endfor %}
 </ol>
 <p class="caption">Posted by residents, for information and civic awareness only.</p>

@@ -14,14 +14,14 @@
 <span class="badge {{ TONE_BY_STATUS[status] }}">{{ status | replace("_", " ") | capitalize }}</span>
 {%- endmacro %}
 
-{# Recordings download only when played, and further photos only when swiped to. #}
+{# Recordings download only when played, and further photos are thumbnails until tapped. #}
 {% macro render_media(media, position, count) -%}
 {% if media.kind == "video" %}
 <video src="{{ media.remote_url }}" poster="{{ media.thumb_url }}" controls playsinline preload="none"></video>
 {% elif media.kind == "audio" %}
 <p class="voice-note"><strong>Voice note</strong><audio src="{{ media.remote_url }}" controls preload="none"></audio></p>
 {% else %}
-<img src="{{ media.remote_url }}" alt="Photo {{ position }} of {{ count }}" loading="{{ 'eager' if position == 1 else 'lazy' }}">
+<a href="{{ media.remote_url }}"><img src="{{ media.remote_url if position == 1 else media.thumb_url }}" alt="Photo {{ position }} of {{ count }}"></a>
 {% endif %}
 {%- endmacro %}
 
@@ -41,7 +41,7 @@ Reopened by the reporter
 {%- endif %}
 {%- endmacro %}
 
-{% macro render_entry(entry) -%}
+{% macro render_entry(entry, resolution_photo) -%}
 {% if entry.new_status %}
 <li class="status-change"><strong>{{ describe_status_change(entry) }}</strong>
 {% else %}
@@ -54,7 +54,7 @@ Reopened by the reporter
 {% if entry.text %}
 <p class="user-text">{{ entry.text | truncate(MAX_ENTRY_TEXT_LENGTH, end="…") }}</p>
 {% endif %}
-{% if entry.media %}
+{% if entry.media and entry.media != resolution_photo %}
 <p><a href="{{ entry.media.remote_url }}"><img src="{{ entry.media.thumb_url }}" alt="Photo with this update" loading="lazy"></a></p>
 {% endif %}
 </li>

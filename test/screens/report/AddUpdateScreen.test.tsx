@@ -1,0 +1,120 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { navigationRef } from '../../../src/navigation/navigationRef';
+import { endSession } from '../../../src/stores/sessionStore';
+import {
+  buildTimelineEntry,
+  pressButton,
+  pressDialogButton,
+  renderReport,
+} from '../../support/activity';
+import { buildErrorResponse, mockRoute } from '../../support/apiServer';
+import { stubPickedPhotos } from '../../support/mediaFiles';
+import { restartApp } from '../../support/renderApp';
+
+async function typeComment(text: string) {
+  fireEvent.changeText(await screen.findByLabelText('Your comment'), text);
+}
+
+async function renderFormWithText(text: string) {
+  const result = await renderReport();
+  await pressButton('Add a comment');
+  await typeComment(text);
+  return result;
+}
+
+it('posts trimmed text as the chosen kind', async () => {
+  const requests = mockRoute('POST /reports/:id/updates', buildTimelineEntry());
+  await renderFormWithText(' Work has started.\n');
+
+  fireEvent.press(screen.getByText('Progress'));
+  await pressButton('Post');
+
+  await screen.findByText('Your update is posted.');
+  expect(requests).toMatchObject([
+    { body: { kind: 'progress', text: 'Work has started.' } },
+  ]);
+});
+
+it.each([
+  ['Write a few words first.', ' \n'],
+  ['Keep it to 500 characters.', '🌊'.repeat(501)],
+])('refuses invalid text with "%s"', async (expectedMessage, text) => {
+  await renderFormWithText(text);
+
+  await pressButton('Post');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('keeps the text if the user declines to discard it', async () => {
+  await renderFormWithText('Still flooded.');
+
+  await pressButton('Close');
+  await pressDialogButton('Discard this update?', 'Keep editing');
+
+  expect(await screen.findByDisplayValue('Still flooded.')).toBeOnTheScreen();
+});
+
+it('does not bring discarded text back', async () => {
+  await renderFormWithText('Still flooded.');
+
+  await pressButton('Close');
+  await pressDialogButton('Discard this update?', 'Discard');
+  await pressButton('Add a comment');
+
+  expect(await screen.findByLabelText('Your comment')).toHaveDisplayValue('');
+});
+
+it('deletes the file of a discarded photo', async () => {
+  const { services } = await renderFormWithText('');
+  stubPickedPhotos(services);
+  await pressButton('From gallery');
+  await screen.findByLabelText(/^Remove photo/);
+
+  await pressButton('Close');
+  await pressDialogButton('Discard this update?', 'Discard');
+
+  await waitFor(() => expect(services.files.bytesByUri.size).toBe(0));
+});
+
+it('restores the text after the process ends', async () => {
+  const { report, services } = await renderFormWithText('Still flooded.');
+
+  await restartApp(services);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  await act(async () =>
+    navigationRef.navigate('AddUpdate', { reportId: report.id }),
+  );
+
+  expect(await screen.findByDisplayValue('Still flooded.')).toBeOnTheScreen();
+});
+
+it('keeps the text when the session ends', async () => {
+  await renderFormWithText('Still flooded.');
+
+  await act(async () => endSession());
+
+  expect(screen.getByDisplayValue('Still flooded.')).toBeOnTheScreen();
+});
+
+it('posts an edited update under the id of the refused one', async () => {
+  const refusedRequests = mockRoute(
+    'POST /reports/:id/updates',
+    buildErrorResponse(422, 'validation_failed'),
+  );
+  await renderFormWithText('First attempt');
+  await pressButton('Post');
+  await pressButton('Edit');
+  const requests = mockRoute('POST /reports/:id/updates', buildTimelineEntry());
+
+  fireEvent.changeText(
+    await screen.findByDisplayValue('First attempt'),
+    'Second attempt',
+  );
+  await pressButton('Post');
+
+  await screen.findByText('Your update is posted.');
+  expect(requests).toMatchObject([
+    { body: { id: refusedRequests[0].body.id, text: 'Second attempt' } },
+  ]);
+});

@@ -1,0 +1,102 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
+import {
+  EDITABLE_FIELDS,
+  pressButton,
+  pressDialogButton,
+  renderReport,
+} from '../../support/activity';
+import { buildErrorResponse, mockRoute } from '../../support/apiServer';
+
+async function renderEditScreen(fields = {}) {
+  const { report } = await renderReport({ ...EDITABLE_FIELDS, ...fields });
+  await pressButton('Edit');
+  return mockRoute('PATCH /reports/:id', ({ body }) => ({
+    ...report,
+    ...body,
+  }));
+}
+
+async function typeTitle(title: string) {
+  fireEvent.changeText(await screen.findByLabelText('Title'), title);
+}
+
+async function movePin(point) {
+  await pressButton('Change location');
+  await screen.findByLabelText('Use this location');
+  fireEvent(screen.getByTestId('map'), 'mapPress', point);
+}
+
+it('sends only the changed fields', async () => {
+  const requests = await renderEditScreen();
+
+  await typeTitle(' Two potholes ');
+  await pressButton('Save changes');
+
+  await screen.findByText('Two potholes');
+  expect(requests[0].body).toEqual({ title: 'Two potholes' });
+});
+
+it('sends a moved pin as a manual location', async () => {
+  const requests = await renderEditScreen();
+
+  await movePin({ lat: 5.6, lng: -0.2 });
+  await pressButton('Use this location');
+  await pressButton('Save changes');
+
+  await screen.findByText('Your changes are saved.');
+  expect(requests[0].body).toEqual({
+    lat: 5.6,
+    lng: -0.2,
+    accuracyM: null,
+    locationSource: 'manual',
+  });
+});
+
+it('does not accept a pin outside Ghana', async () => {
+  await renderEditScreen();
+
+  await movePin({ lat: 51.5, lng: 0 });
+
+  await screen.findByText('Reports must be located in Ghana');
+  expect(screen.getByLabelText('Use this location')).toBeDisabled();
+});
+
+it.each([
+  [/needs a connection/, HttpResponse.error()],
+  [/for 24 hours only/, buildErrorResponse(403, 'edit_window_closed')],
+])(
+  'keeps the typed text beside the error %s',
+  async (expectedMessage, response) => {
+    await renderEditScreen();
+    mockRoute('PATCH /reports/:id', response);
+
+    await typeTitle('Two potholes');
+    await pressButton('Save changes');
+
+    await screen.findByText(expectedMessage);
+    expect(screen.getByDisplayValue('Two potholes')).toBeOnTheScreen();
+  },
+);
+
+it('asks before closing with changes', async () => {
+  await renderEditScreen();
+
+  await typeTitle('Two potholes');
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('hides the author’s name after editing has closed', async () => {
+  const requests = await renderEditScreen({
+    editableUntil: '2020-01-01T00:00:00Z',
+  });
+  await screen.findByText('Editing has closed');
+
+  await pressButton('Hide my name');
+  await pressDialogButton('Hide your name?', 'Hide my name');
+
+  await screen.findByText('Your name is hidden on this report.');
+  expect(requests[0].body).toEqual({ anonymous: true });
+});

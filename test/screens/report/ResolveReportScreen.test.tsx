@@ -1,0 +1,44 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
+import { pressButton, renderReport } from '../../support/activity';
+import { mockRoute } from '../../support/apiServer';
+
+async function renderFormWithNote(note: string) {
+  const { report } = await renderReport({ isAuthor: true });
+  await pressButton('Mark resolved');
+  fireEvent.changeText(await screen.findByLabelText('Note'), note);
+  return report;
+}
+
+it('sends the note and returns to the resolved report', async () => {
+  const report = await renderFormWithNote('Patched. ');
+  const requests = mockRoute('POST /reports/:id/resolve', {
+    ...report,
+    status: 'resolved',
+  });
+
+  await pressButton('Mark resolved');
+
+  expect(await screen.findByText('Resolved')).toBeOnTheScreen();
+  expect(requests[0].body).toEqual({ text: 'Patched.' });
+});
+
+it('keeps the note when there is no connection', async () => {
+  mockRoute('POST /reports/:id/resolve', HttpResponse.error());
+  await renderFormWithNote('Patched.');
+
+  await pressButton('Mark resolved');
+
+  await screen.findByText(/needs a connection/);
+  expect(screen.getByDisplayValue('Patched.')).toBeOnTheScreen();
+});
+
+it('asks before closing with a note', async () => {
+  await renderFormWithNote('Patched.');
+
+  await pressButton('Close');
+
+  expect(
+    await screen.findByText('Leave without marking resolved?'),
+  ).toBeOnTheScreen();
+});
