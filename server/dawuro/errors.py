@@ -31,6 +31,7 @@ class ErrorCode(StrEnum):
     REPORT_LIMIT_REACHED = auto()
     UPDATE_LIMIT_REACHED = auto()
     UPLOAD_LIMIT_REACHED = auto()
+    FLAG_LIMIT_REACHED = auto()
     EDIT_WINDOW_CLOSED = auto()
     OWN_REPORT = auto()
     OWN_CONTENT = auto()
@@ -87,6 +88,7 @@ HTTP_STATUS_BY_CODE = {
     ErrorCode.REPORT_LIMIT_REACHED: 429,
     ErrorCode.UPDATE_LIMIT_REACHED: 429,
     ErrorCode.UPLOAD_LIMIT_REACHED: 429,
+    ErrorCode.FLAG_LIMIT_REACHED: 429,
     ErrorCode.INTERNAL_ERROR: 500,
     ErrorCode.SERVICE_UNAVAILABLE: 503,
 }

@@ -18,6 +18,7 @@ from dawuro.users.models import ContactKind, User
 from dev.seed_activity import seed_activity
 from dev.seed_media import upload_illustration
 from dev.seed_moderation import seed_moderation
+from dev.seed_notifications import seed_notifications
 
 PASSWORD = "dawuro-dev-password"
 REPORTS_PATH = Path(__file__).with_name("seed_reports.csv")
@@ -66,6 +67,7 @@ def seed_database(session: Session) -> None:
             seed_report(session, sample, users_by_login[sample.author], generator)
     seed_activity(session)
     seed_moderation(session)
+    seed_notifications(session)
 
 
 def seed_users(session: Session) -> dict[str, User]:

@@ -1,15 +1,20 @@
 """Route parameters that identify the caller and check their role."""
 
-from typing import Annotated
+from collections.abc import Callable
+from typing import Annotated, TypeVar
 
 from fastapi import Depends
 from fastapi.concurrency import run_in_threadpool
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy.orm import Session
 
 from dawuro.auth.sessions import authenticate_user
 from dawuro.database import DatabaseSession, run_in_transaction
 from dawuro.errors import ApiError, ErrorCode
 from dawuro.users.models import User
+
+Argument = TypeVar("Argument")
+Result = TypeVar("Result")
 
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
@@ -58,3 +63,20 @@ async def get_moderator(user: CurrentUser) -> User:
 PostingUser = Annotated[User, Depends(get_posting_user)]
 DetachedPostingUser = Annotated[User, Depends(get_detached_posting_user)]
 Moderator = Annotated[User, Depends(get_moderator)]
+
+
+async def run_as_viewer(
+    credentials: Credentials,
+    function: Callable[[Session, Argument, User | None], Result],
+    argument: Argument,
+) -> Result:
+    """Call `function(session, argument, viewer)`, as a route with `OptionalUser` would.
+
+    For the busiest routes: it switches to a worker thread once, where that route does four times.
+    """
+
+    def call_function(session: Session) -> Result:
+        viewer = authenticate_user(session, credentials.credentials) if credentials else None
+        return function(session, argument, viewer)
+
+    return await run_in_transaction(call_function)

@@ -1,78 +1,78 @@
 """Lists of reports: Explore, My Reports and the duplicate hint."""
 
 from datetime import timedelta
-from enum import StrEnum, auto
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.orm import Session
 
 from dawuro.clock import get_current_time
-from dawuro.errors import ApiError, ErrorCode
-from dawuro.geometry import (
-    Latitude,
-    Longitude,
-    is_within_radius,
-    measure_distance_degrees,
-    measure_distance_m,
-)
+from dawuro.geometry import is_within_radius, measure_distance_m
 from dawuro.paging import PAGE_FETCH_SIZE, PageQuery, select_page
 from dawuro.reports.filters import ReportSearchFilters, build_search_conditions
 from dawuro.reports.models import UNRESOLVED_STATUSES, Report
 from dawuro.reports.responses import SummarySelect, load_summaries, select_summaries
 from dawuro.reports.schemas import DuplicateCandidatesQuery, ReportPage, ReportSummary
+from dawuro.reports.sorting import (
+    ReportSort,
+    SortQuery,
+    apply_order_and_page,
+    select_leading_rows,
+    select_sorted_page,
+    select_unordered_rows,
+)
 from dawuro.reports.visibility import is_report_listed
 from dawuro.users.models import User
 
 DUPLICATE_RADIUS_M = 100
 DUPLICATE_WINDOW = timedelta(days=14)
 MAX_DUPLICATE_CANDIDATES = 3
+# At 1,000,000 reports, this makes the two steps of a search cost about the same.
+SEARCH_PROBE_ROWS_PER_PAGE = 3000
 
 NEWEST_FIRST = (Report.created_at.desc(), Report.report_number.desc())
 
 
-class ReportSort(StrEnum):
-    NEWEST = auto()
-    NEAREST = auto()
-    MOST_CONFIRMED = auto()
-
-
-class ReportListQuery(ReportSearchFilters, PageQuery):
-    sort: ReportSort = ReportSort.NEWEST
-    lat: Latitude | None = None
-    lng: Longitude | None = None
+class ReportListQuery(ReportSearchFilters, SortQuery):
+    pass
 
 
 def list_reports(session: Session, query: ReportListQuery, viewer: User | None) -> ReportPage:
-    statement = select_summaries().where(is_report_listed(viewer), *build_search_conditions(query))
-    if query.sort == ReportSort.NEAREST:
-        statement = select_nearest_page(statement, query)
+    statement = select_summaries().where(
+        is_report_listed(viewer), Report.created_at <= query.created_before
+    )
+    conditions = build_search_conditions(query)
+    if query.q:
+        summaries = load_search_results(session, statement, and_(*conditions), query)
     else:
-        if query.sort == ReportSort.MOST_CONFIRMED:
-            statement = statement.order_by(Report.confirm_count.desc())
-        statement = select_page(statement.order_by(*NEWEST_FIRST), Report.created_at, query)
-    return ReportPage.from_items(load_summaries(session, statement), query)
+        summaries = load_summaries(session, select_sorted_page(statement.where(*conditions), query))
+    return ReportPage.from_items(summaries, query)
 
 
-def select_nearest_page(statement: SummarySelect, query: ReportListQuery) -> SummarySelect:
-    if query.lat is None or query.lng is None:
-        message = "sort=nearest requires lat and lng"
-        raise ApiError(ErrorCode.VALIDATION_FAILED, message, field_errors={"sort": message})
+def load_search_results(
+    session: Session,
+    statement: SummarySelect,
+    is_match: ColumnElement[bool],
+    query: ReportListQuery,
+) -> list[ReportSummary]:
+    """Fill the page from the leading rows of the sort order, or else sort every match.
 
-    # The spatial index cannot serve a second sort key, so an outer query breaks the ties.
-    distance = measure_distance_degrees(Report.point, query.lat, query.lng).label("distance")
-    nearest = (
-        statement.add_columns(distance)
-        .where(Report.created_at <= query.created_before)
-        .order_by(distance)
-        .fetch(query.offset + PAGE_FETCH_SIZE, with_ties=True)
-        .subquery()
+    The planner assumes that words, filters and the order are independent. For "pothole" in the
+    flooding category, it would scan the whole table in sort order and find nothing.
+    """
+    if query.sort == ReportSort.MOST_CONFIRMED and query.status:
+        # No open report is among the most confirmed, and this order's index can skip by status.
+        statement = statement.where(Report.status.in_(query.status))
+    leading_rows = select_leading_rows(
+        statement.add_columns(is_match.label("is_match")),
+        query,
+        SEARCH_PROBE_ROWS_PER_PAGE * query.page,
     )
-    return (
-        select(nearest)
-        .order_by(nearest.c.distance, nearest.c.report_number.desc())
-        .offset(query.offset)
-        .limit(PAGE_FETCH_SIZE)
-    )
+    leading_matches = select(leading_rows).where(leading_rows.c.is_match)
+    summaries = load_summaries(session, apply_order_and_page(leading_matches, query))
+    if len(summaries) == PAGE_FETCH_SIZE:
+        return summaries
+    all_matches = select_unordered_rows(statement.where(is_match), query)
+    return load_summaries(session, apply_order_and_page(select(all_matches), query))
 
 
 def list_authored_reports(session: Session, author: User, paging: PageQuery) -> ReportPage:

@@ -86,10 +86,18 @@ class Report(Base):
             "confirm_count",
             "created_at",
             "report_number",
+            "status",
             postgresql_where="is_public",
         ),
-        Index(None, "point", postgresql_using="gist", postgresql_where="is_public"),
-        Index(None, "search_vector", postgresql_using="gin", postgresql_where="is_public"),
+        Index(None, "point", "created_at", postgresql_using="gist", postgresql_where="is_public"),
+        Index(
+            "ix_reports_search",
+            "search_vector",
+            "category",
+            "status",
+            postgresql_using="gin",
+            postgresql_where="is_public",
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -1,11 +1,13 @@
 """Builds the summaries and details that every report route returns."""
 
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import Row, Select, exists, select
-from sqlalchemy.orm import Session
+from sqlalchemy import Row, Select, bindparam, exists, select
+from sqlalchemy.orm import Session, joinedload
 
 from dawuro.activity.models import Confirmation, Follow, ReportUpdate
+from dawuro.errors import ApiError, ErrorCode
 from dawuro.media.models import Media
 from dawuro.media.urls import build_media_response, build_thumbnail_url
 from dawuro.reports.models import UNRESOLVED_STATUSES, Report, ReportStatus
@@ -32,6 +34,48 @@ SUMMARY_COLUMNS = (
 
 # SQLAlchemy types rows of at most ten columns.
 SummarySelect = Select[Any]
+
+# Building a statement costs more than running these, so they are built once.
+SELECT_DETAIL = (
+    select(Report)
+    .where(Report.id == bindparam("report_id"))
+    .options(
+        joinedload(Report.author, innerjoin=True).load_only(User.display_name),
+        joinedload(Report.media),
+    )
+)
+SELECT_GUEST_DETAIL = SELECT_DETAIL.where(is_report_visible(None))
+SELECT_USER_DETAIL = SELECT_DETAIL.join(User, User.id == bindparam("viewer_id")).where(
+    is_report_visible(User)
+)
+SELECT_VIEWER_STATE = select(
+    *(
+        exists().where(
+            model.report_id == bindparam("report_id"), model.user_id == bindparam("viewer_id")
+        )
+        for model in (Follow, Confirmation)
+    )
+)
+LATEST_RESOLUTION_ID = (
+    select(ReportUpdate.id)
+    .where(
+        ReportUpdate.report_id == bindparam("report_id"),
+        ReportUpdate.new_status == ReportStatus.RESOLVED,
+        # Restoring a resolved report does not resolve it again.
+        ReportUpdate.previous_status.in_(UNRESOLVED_STATUSES),
+    )
+    .order_by(ReportUpdate.created_at.desc(), ReportUpdate.sequence_number.desc())
+    .limit(1)
+    .correlate(None)
+    .scalar_subquery()
+)
+SELECT_RESOLUTION_PHOTO = (
+    select(Media)
+    .select_from(ReportUpdate)
+    .join(ReportUpdate.report)
+    .join(ReportUpdate.media)
+    .where(ReportUpdate.id == LATEST_RESOLUTION_ID, is_update_visible(None))
+)
 
 
 def build_share_url(report_number: int) -> str:
@@ -69,6 +113,20 @@ def build_report_summary(report: Report | Row[Any], viewer: User | None) -> Repo
     )
 
 
+def load_report_detail(session: Session, report_id: UUID, viewer: User | None) -> ReportDetail:
+    """Return the detail, or raise `not_found` whether the report is missing or not visible."""
+    if viewer is None:
+        reports = session.scalars(SELECT_GUEST_DETAIL, {"report_id": report_id})
+    else:
+        reports = session.scalars(
+            SELECT_USER_DETAIL, {"report_id": report_id, "viewer_id": viewer.id}
+        )
+    report = reports.unique().one_or_none()
+    if report is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"report {report_id} not found")
+    return build_report_detail(session, report, viewer)
+
+
 def build_report_detail(session: Session, report: Report, viewer: User | None) -> ReportDetail:
     """Build the detail of a report that is visible to `viewer`."""
     is_author = viewer is not None and viewer.id == report.author_id
@@ -101,37 +159,16 @@ def load_viewer_state(session: Session, report: Report, viewer: User | None) -> 
     """Return whether `viewer` follows `report`, and whether they have confirmed it."""
     if viewer is None:
         return False, False
-    statement = select(
-        exists().where(Follow.report_id == report.id, Follow.user_id == viewer.id),
-        exists().where(Confirmation.report_id == report.id, Confirmation.user_id == viewer.id),
-    )
-    return session.execute(statement).tuples().one()
+    parameters = {"report_id": report.id, "viewer_id": viewer.id}
+    is_following, has_confirmed = session.execute(SELECT_VIEWER_STATE, parameters).one()
+    return is_following, has_confirmed
 
 
 def find_resolution_photo(session: Session, report: Report) -> Media | None:
     """Return the public photo that was added when the report was last marked resolved."""
     if report.status != ReportStatus.RESOLVED:
         return None
-    latest_resolution_id = (
-        select(ReportUpdate.id)
-        .where(
-            ReportUpdate.report_id == report.id,
-            ReportUpdate.new_status == ReportStatus.RESOLVED,
-            # Restoring a resolved report does not resolve it again.
-            ReportUpdate.previous_status.in_(UNRESOLVED_STATUSES),
-        )
-        .order_by(ReportUpdate.created_at.desc(), ReportUpdate.sequence_number.desc())
-        .limit(1)
-        .correlate(None)
-        .scalar_subquery()
-    )
-    return session.scalar(
-        select(Media)
-        .select_from(ReportUpdate)
-        .join(ReportUpdate.report)
-        .join(ReportUpdate.media)
-        .where(ReportUpdate.id == latest_resolution_id, is_update_visible(None))
-    )
+    return session.scalars(SELECT_RESOLUTION_PHOTO, {"report_id": report.id}).one_or_none()
 
 
 def find_original(session: Session, report: Report, viewer: User | None) -> ReportReference | None:

@@ -3,11 +3,11 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, status
 
-from dawuro.auth.dependencies import CurrentUser, OptionalUser, PostingUser
+from dawuro.auth.dependencies import Credentials, CurrentUser, PostingUser, run_as_viewer
 from dawuro.database import DatabaseSession
 from dawuro.paging import Paging
 from dawuro.reports import creation, listing, markers
-from dawuro.reports.responses import build_report_detail
+from dawuro.reports.responses import build_report_detail, load_report_detail
 from dawuro.reports.schemas import (
     CreateReportRequest,
     DuplicateCandidatesQuery,
@@ -16,7 +16,6 @@ from dawuro.reports.schemas import (
     ReportMapResponse,
     ReportPage,
 )
-from dawuro.reports.visibility import get_visible_report
 
 router = APIRouter(tags=["reports"])
 
@@ -30,38 +29,32 @@ def create_report(
 
 
 @router.get("/reports")
-def list_reports(
-    session: DatabaseSession,
-    viewer: OptionalUser,
-    query: Annotated[listing.ReportListQuery, Query()],
+async def list_reports(
+    credentials: Credentials, query: Annotated[listing.ReportListQuery, Query()]
 ) -> ReportPage:
-    return listing.list_reports(session, query, viewer)
+    return await run_as_viewer(credentials, listing.list_reports, query)
 
 
 @router.get("/reports/map")
-def get_report_map(
-    session: DatabaseSession,
-    viewer: OptionalUser,
-    query: Annotated[markers.ReportMapQuery, Query()],
+async def get_report_map(
+    credentials: Credentials, query: Annotated[markers.ReportMapQuery, Query()]
 ) -> ReportMapResponse:
     """Return pins and clusters that together count every matching report in `bbox`."""
-    return markers.get_report_map(session, query, viewer)
+    return await run_as_viewer(credentials, markers.get_report_map, query)
 
 
 @router.get("/reports/duplicate-candidates")
-def list_duplicate_candidates(
-    session: DatabaseSession,
-    viewer: OptionalUser,
-    query: Annotated[DuplicateCandidatesQuery, Query()],
+async def list_duplicate_candidates(
+    credentials: Credentials, query: Annotated[DuplicateCandidatesQuery, Query()]
 ) -> DuplicateCandidatesResponse:
     """Return the nearest unresolved reports of the category within 100 m and 14 days."""
-    items = listing.list_duplicate_candidates(session, query, viewer)
+    items = await run_as_viewer(credentials, listing.list_duplicate_candidates, query)
     return DuplicateCandidatesResponse(items=items)
 
 
 @router.get("/reports/{id}")
-def get_report(session: DatabaseSession, viewer: OptionalUser, id: UUID) -> ReportDetail:
-    return build_report_detail(session, get_visible_report(session, id, viewer), viewer)
+async def get_report(credentials: Credentials, id: UUID) -> ReportDetail:
+    return await run_as_viewer(credentials, load_report_detail, id)
 
 
 @router.get("/me/reports")

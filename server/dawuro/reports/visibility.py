@@ -43,14 +43,17 @@ def is_report_visible(viewer: Viewer) -> ColumnElement[bool]:
     return or_(is_report_listed(viewer), and_(is_privileged, ~Report.is_author_deleted))
 
 
-def is_update_visible(viewer: Viewer) -> ColumnElement[bool]:
-    """Match the timeline entries that `viewer` sees, in a join of `ReportUpdate` and `Report`."""
-    is_author_deleted = exists().where(
+def is_content_available() -> ColumnElement[bool]:
+    """Match content whose authors still have accounts. `ReportUpdate` may be outer-joined."""
+    is_update_author_deleted = exists().where(
         UpdateAuthor.id == ReportUpdate.author_id, UpdateAuthor.deletion_requested_at.is_not(None)
     )
-    is_available = and_(
-        is_report_visible(viewer), ~is_author_deleted.correlate_except(UpdateAuthor)
-    )
+    return and_(~Report.is_author_deleted, ~is_update_author_deleted.correlate_except(UpdateAuthor))
+
+
+def is_update_visible(viewer: Viewer) -> ColumnElement[bool]:
+    """Match the timeline entries that `viewer` sees, in a join of `ReportUpdate` and `Report`."""
+    is_available = and_(is_report_visible(viewer), is_content_available())
     if viewer is None:
         return and_(is_available, ~ReportUpdate.hidden)
 

@@ -123,8 +123,8 @@ VALUES (:name, :aliases, :kind, nullif(:city, ''), :region, :lat, :lng)
 
 
 def upgrade() -> None:
-    op.execute("CREATE EXTENSION IF NOT EXISTS postgis")
-    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    for extension in ("postgis", "pg_trgm", "btree_gin", "btree_gist"):
+        op.execute(f"CREATE EXTENSION IF NOT EXISTS {extension}")
     op.execute(SEARCH_FUNCTIONS)
     create_users()
     create_auth_sessions()
@@ -349,7 +349,7 @@ def create_reports() -> None:
     op.create_index(
         "ix_reports_most_confirmed",
         "reports",
-        ["confirm_count", "created_at", "report_number"],
+        ["confirm_count", "created_at", "report_number", "status"],
         postgresql_where="is_public",
     )
     op.create_index(
@@ -369,16 +369,16 @@ def create_reports() -> None:
         postgresql_where="is_public",
     )
     op.create_index(
-        "ix_reports_point",
+        "ix_reports_point_created_at",
         "reports",
-        ["point"],
+        ["point", "created_at"],
         postgresql_using="gist",
         postgresql_where="is_public",
     )
     op.create_index(
-        "ix_reports_search_vector",
+        "ix_reports_search",
         "reports",
-        ["search_vector"],
+        ["search_vector", "category", "status"],
         postgresql_using="gin",
         postgresql_where="is_public",
     )

@@ -471,7 +471,7 @@ export type EmailRequest = {
 /**
  * ErrorCode
  */
-export type ErrorCode = 'validation_failed' | 'unauthenticated' | 'invalid_credentials' | 'invalid_refresh_token' | 'sign_in_locked' | 'account_deleted' | 'account_suspended' | 'email_taken' | 'phone_taken' | 'invalid_code' | 'code_locked' | 'code_resend_too_soon' | 'code_limit_reached' | 'channel_unavailable' | 'contact_not_verified' | 'forbidden' | 'not_found' | 'method_not_allowed' | 'id_conflict' | 'outside_ghana' | 'report_limit_reached' | 'update_limit_reached' | 'upload_limit_reached' | 'edit_window_closed' | 'own_report' | 'own_content' | 'already_confirmed' | 'invalid_status' | 'invalid_duplicate_target' | 'media_too_large' | 'media_too_long' | 'image_too_many_pixels' | 'unsupported_media' | 'media_not_found' | 'invalid_media_set' | 'request_too_large' | 'export_too_large' | 'service_unavailable' | 'internal_error';
+export type ErrorCode = 'validation_failed' | 'unauthenticated' | 'invalid_credentials' | 'invalid_refresh_token' | 'sign_in_locked' | 'account_deleted' | 'account_suspended' | 'email_taken' | 'phone_taken' | 'invalid_code' | 'code_locked' | 'code_resend_too_soon' | 'code_limit_reached' | 'channel_unavailable' | 'contact_not_verified' | 'forbidden' | 'not_found' | 'method_not_allowed' | 'id_conflict' | 'outside_ghana' | 'report_limit_reached' | 'update_limit_reached' | 'upload_limit_reached' | 'flag_limit_reached' | 'edit_window_closed' | 'own_report' | 'own_content' | 'already_confirmed' | 'invalid_status' | 'invalid_duplicate_target' | 'media_too_large' | 'media_too_long' | 'image_too_many_pixels' | 'unsupported_media' | 'media_not_found' | 'invalid_media_set' | 'request_too_large' | 'export_too_large' | 'service_unavailable' | 'internal_error';
 
 /**
  * ErrorResponse
@@ -3157,6 +3157,15 @@ export type ListReportsData = {
          * The first page's `createdBefore`, so that new rows do not shift later pages.
          */
         createdBefore?: string;
+        sort?: ReportSort;
+        /**
+         * Lat
+         */
+        lat?: number | null;
+        /**
+         * Lng
+         */
+        lng?: number | null;
         /**
          * Category
          */
@@ -3181,15 +3190,6 @@ export type ListReportsData = {
          * Words, a report number, a report id or a shared link.
          */
         q?: string;
-        sort?: ReportSort;
-        /**
-         * Lat
-         */
-        lat?: number | null;
-        /**
-         * Lng
-         */
-        lng?: number | null;
     };
     url: '/reports';
 };
