@@ -1,6 +1,6 @@
 """Sends one alert or digest, after checking visibility and preferences again."""
 
-from sqlalchemy import ColumnElement, Select, and_, exists, select, update
+from sqlalchemy import ColumnElement, Select, exists, select
 from sqlalchemy.orm import Session
 
 from dawuro.clock import get_current_time
@@ -57,15 +57,19 @@ def _send_alert(session: Session, delivery: AlertDelivery, user: User) -> None:
 
 
 def _send_digest(session: Session, digest: AlertDelivery, user: User) -> None:
-    is_in_digest = and_(
-        AlertDelivery.user_id == user.id,
-        AlertDelivery.state == DeliveryState.DEFERRED,
-        AlertDelivery.next_attempt_at <= get_current_time(),
-    )
+    deferred_deliveries = session.scalars(
+        select(AlertDelivery)
+        .where(
+            AlertDelivery.user_id == user.id,
+            AlertDelivery.state == DeliveryState.DEFERRED,
+            AlertDelivery.next_attempt_at <= get_current_time(),
+        )
+        .with_for_update()
+    ).all()
+    notification_ids = [delivery.notification_id for delivery in deferred_deliveries]
     notifications = session.scalars(
         _select_subscribed_notifications(user).where(
-            Notification.id.in_(select(AlertDelivery.notification_id).where(is_in_digest)),
-            ~_has_counted_delivery(),
+            Notification.id.in_(notification_ids), ~_has_counted_delivery()
         )
     ).all()
     uses_whatsapp = _find_recipient(session, user, Channel.WHATSAPP) is not None
@@ -77,7 +81,8 @@ def _send_digest(session: Session, digest: AlertDelivery, user: User) -> None:
         digest.state = DeliveryState.SKIPPED
 
     if digest.state != DeliveryState.PENDING:
-        session.execute(update(AlertDelivery).where(is_in_digest).values(state=digest.state))
+        for delivery in deferred_deliveries:
+            delivery.state = digest.state
 
 
 def _has_counted_delivery() -> ColumnElement[bool]:

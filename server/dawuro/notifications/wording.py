@@ -20,6 +20,10 @@ HEADLINES = {
     EventKind.DUPLICATE: "{subject} was marked as a duplicate",
     EventKind.RESTORED: "{subject} was restored",
 }
+# The link of a hidden report leads to a page that cannot show it.
+HIDDEN_REPORT_NOTE = (
+    "Other people can no longer see it. You can open it in the app, under My Reports."
+)
 
 
 def compose_headline(notification: Notification) -> str:
@@ -49,6 +53,7 @@ def compose_alert(notification: Notification) -> MessageContent:
             title=report.title, caption=f"Report {report.report_number} · {report.area_name}"
         ),
         quote=event.update.text if event.update else report.description,
+        paragraphs=[] if report.is_public else [HIDDEN_REPORT_NOTE],
         link=_build_report_link(report),
         unsubscribe_url=build_unsubscribe_url(notification.user_id),
     )

@@ -7,7 +7,13 @@ from dawuro.notifications import tasks
 from dawuro.reports.models import Report
 from tests.factories import create_block, create_report, create_user
 from tests.helpers import update_row
-from tests.notifications.factories import create_follower, patch_preferences, post_comment
+from tests.notifications.factories import (
+    change_status,
+    create_follower,
+    create_subscriber,
+    patch_preferences,
+    post_comment,
+)
 
 ALL_CHANNELS = {"email": True, "sms": True, "whatsapp": True}
 
@@ -34,6 +40,14 @@ def test_alert_links_to_its_report(run_tasks, sent_messages, channel):
     run_tasks()
 
     assert f"https://dawuro.example/r/{report.report_number}" in sent_messages[0].text
+
+
+def test_email_about_a_hidden_report_points_to_the_app(run_tasks, sent_messages):
+    change_status(create_report(create_subscriber(email=True)), "hidden")
+
+    run_tasks()
+
+    assert "under My Reports" in sent_messages[0].text
 
 
 class TestChangeBetweenFanOutAndSending:

@@ -1,0 +1,45 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { navigationRef } from '../../../src/navigation/navigationRef';
+import { signOut } from '../../../src/services/signOut';
+import { buildNotification } from '../../support/alerts';
+import { buildUser } from '../../support/factories';
+import { installFakeClock } from '../../support/outbox';
+import { renderApp } from '../../support/renderApp';
+
+function queryBanner() {
+  return screen.queryByRole('button', {
+    name: /^New alert, Kofi A. commented/,
+  });
+}
+
+beforeEach(async () => {
+  const { push } = await renderApp({ user: buildUser() });
+  installFakeClock();
+  act(() => push.emitMessage(buildNotification()));
+});
+
+it('opens its report', () => {
+  fireEvent.press(queryBanner());
+
+  expect(navigationRef.getCurrentRoute().params).toEqual({
+    reportId: 'report-1',
+  });
+});
+
+it('can be dismissed', () => {
+  fireEvent.press(screen.getByRole('button', { name: 'Dismiss alert' }));
+
+  expect(queryBanner()).toBeNull();
+});
+
+it('disappears after 8 seconds', () => {
+  act(() => jest.advanceTimersByTime(8000));
+
+  expect(queryBanner()).toBeNull();
+});
+
+it('disappears at sign-out', async () => {
+  await act(signOut);
+
+  expect(queryBanner()).toBeNull();
+});

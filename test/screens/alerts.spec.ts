@@ -1,0 +1,159 @@
+import { randomUUID } from 'node:crypto';
+import {
+  callApi,
+  captureScreen,
+  createReport,
+  createResident,
+  executeSql,
+  expect,
+  generatePhone,
+  getUrls,
+  openApp,
+  openScreen,
+  setAirplaneMode,
+  signIn,
+  test,
+  waitForMessage,
+} from '../e2e/support';
+
+const LONGEST_NAME = 'Nana Akua Owusu-Ansah Boatemaa Agyekum-K';
+const LONGEST_TITLE =
+  'Ɛkwan no asɛe: the whole road between the lorry park and the clinic is flooded';
+const SCREENS = [
+  { route: 'AlertSettings', name: 'alert-settings', path: '/me/alerts' },
+  { route: 'Notifications', name: 'notifications', path: '/me/notifications' },
+];
+
+async function createVerifiedResident(overrides = {}) {
+  const { user } = await createResident(overrides);
+  await executeSql(
+    `UPDATE users SET email_verified = true, phone_e164 = '${generatePhone()}',
+      home_area = 'Kaneshie, Accra', home_lat = 5.57, home_lng = -0.23
+    WHERE id = '${user.id}'`,
+  );
+  return signIn(user.email);
+}
+
+async function postComment(reportId: string, displayName: string) {
+  await callApi(
+    await createResident({ displayName }),
+    'POST',
+    `/reports/${reportId}/updates`,
+    {
+      id: randomUUID(),
+      kind: 'comment',
+      text: 'The water is going down, but trotros still cannot pass.',
+    },
+  );
+}
+
+for (const { route, name, path } of SCREENS) {
+  test(`${name}: loading and offline`, async ({ page }) => {
+    await page.route(getUrls().api + path, () => {});
+    await openApp(page, { account: await createResident() });
+    await openScreen(page, route);
+    await captureScreen(page, `${name}-loading`);
+    await setAirplaneMode(page, true);
+    await captureScreen(page, `${name}-offline-unsaved`);
+  });
+
+  test(`${name}: error`, async ({ page }) => {
+    await page.route(getUrls().api + path, request => request.abort());
+    await openApp(page, { account: await createResident() });
+    await openScreen(page, route);
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+    await captureScreen(page, `${name}-error`);
+  });
+}
+
+test('alert-settings: set up, then offline', async ({ page }) => {
+  const account = await createVerifiedResident({
+    email: 'nana.akua.owusu-ansah.boatemaa@mail.example.com',
+  });
+  await callApi(account, 'PATCH', '/me/alerts', {
+    whatsapp: true,
+    nearbyRadiusKm: 5,
+  });
+  await openApp(page, { account });
+  await openScreen(page, 'AlertSettings');
+  await expect(page.getByRole('radio', { name: '5 km' })).toBeVisible();
+  await captureScreen(page, 'alert-settings');
+  await setAirplaneMode(page, true);
+  await captureScreen(page, 'alert-settings-offline');
+});
+
+test('alert-settings: no area, no channel, WhatsApp unavailable', async ({
+  page,
+}) => {
+  const account = await createResident();
+  await callApi(account, 'PATCH', '/me/alerts', {
+    push: false,
+    nearbyRadiusKm: 5,
+  });
+  const config = await callApi(null, 'GET', '/config');
+  config.alertChannels.whatsapp = false;
+  await page.route(`${getUrls().api}/config`, request =>
+    request.fulfill({ json: config }),
+  );
+  await openApp(page, { account });
+  await openScreen(page, 'AlertSettings');
+  await expect(page.getByRole('radio', { name: '5 km' })).toBeVisible();
+  await captureScreen(page, 'alert-settings-no-channel');
+  await page
+    .getByRole('button', { name: 'Choose my area' })
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'alert-settings-no-area');
+});
+
+test('notifications: list, then offline', async ({ page }) => {
+  await openApp(page, { account: await signIn('ama@example.com') });
+  await page
+    .getByRole('button', { name: /^Notifications, \d+ unread/ })
+    .click();
+  await expect(
+    page.getByRole('button', { name: /^Unread/ }).first(),
+  ).toBeVisible();
+  await captureScreen(page, 'notifications');
+  await setAirplaneMode(page, true);
+  await captureScreen(page, 'notifications-offline');
+});
+
+test('notifications: empty, then a banner with the longest text', async ({
+  page,
+}) => {
+  const account = await createResident();
+  const report = await createReport(account, {
+    title: LONGEST_TITLE,
+    fileNames: ['voice_note.m4a'],
+  });
+  await openApp(page, { account });
+  await openScreen(page, 'Notifications');
+  await expect(page.getByText('No notifications yet')).toBeVisible();
+  await captureScreen(page, 'notifications-empty');
+  await postComment(report.id, LONGEST_NAME);
+  await expect(page.getByRole('button', { name: /^New alert/ })).toBeVisible();
+  await captureScreen(page, 'notifications-banner');
+});
+
+test('offer after a first follow', async ({ page }) => {
+  const report = await createReport(await createResident());
+  await openApp(page, { account: await createResident() });
+  await openScreen(page, 'ReportDetail', { reportId: report.id });
+  await page.getByRole('button', { name: /^Follow/ }).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen(page, 'alert-offer');
+});
+
+test('alert email and unsubscribe page', async ({ page }) => {
+  const account = await createVerifiedResident();
+  await callApi(account, 'PATCH', '/me/alerts', { email: true });
+  await postComment((await createReport(account)).id, 'Kofi A.');
+  await page.setContent((await waitForMessage(account.user.email)).html);
+  await captureScreen(page, 'alert-email');
+  await page.getByRole('link', { name: /^Unsubscribe/ }).click();
+  await expect(page.getByText('Stop email alerts?')).toBeVisible();
+  await captureScreen(page, 'unsubscribe');
+  await page.getByRole('button', { name: 'Unsubscribe' }).click();
+  await expect(page.getByText('Email alerts are off')).toBeVisible();
+  await captureScreen(page, 'unsubscribed');
+});

@@ -1,0 +1,98 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { navigationRef } from '../../../src/navigation/navigationRef';
+import { buildNotification } from '../../support/alerts';
+import { mockRoute } from '../../support/apiServer';
+import { buildPage, buildUser } from '../../support/factories';
+import { renderApp } from '../../support/renderApp';
+
+function openNotifications(notifications) {
+  mockRoute('GET /me/notifications', buildPage(notifications));
+  return renderApp({ user: buildUser(), route: 'Notifications' });
+}
+
+function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
+}
+
+it('groups notifications under Today and Earlier', async () => {
+  await openNotifications([
+    buildNotification({ id: '1' }),
+    buildNotification({ id: '2' }),
+    buildNotification({ id: '3', createdAt: '2020-01-01T00:00:00Z' }),
+  ]);
+
+  const headings = await screen.findAllByRole('heading', {
+    name: /Today|Earlier/,
+  });
+
+  expect(headings.map(heading => heading.props.children)).toEqual([
+    'Today',
+    'Earlier',
+  ]);
+});
+
+it('opens the report of a row', async () => {
+  await openNotifications([buildNotification()]);
+
+  fireEvent.press(await findButton(/Kofi A. commented/));
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'ReportDetail',
+    params: { reportId: 'report-1' },
+  });
+});
+
+it('marks the opened report as read', async () => {
+  const requests = mockRoute('POST /me/notifications/read');
+  await openNotifications([buildNotification()]);
+
+  fireEvent.press(await findButton(/^Unread/));
+
+  await waitFor(() =>
+    expect(requests[0].body).toEqual({ reportId: 'report-1' }),
+  );
+});
+
+it('clears the unread state on Mark all read', async () => {
+  mockRoute('POST /me/notifications/read');
+  await openNotifications([buildNotification()]);
+
+  fireEvent.press(await findButton('Mark all read'));
+
+  expect(await findButton(/^Kofi A. commented/)).toBeOnTheScreen();
+});
+
+it('says when Mark all read fails', async () => {
+  mockRoute('POST /me/notifications/read', Response.error());
+  await openNotifications([buildNotification()]);
+
+  fireEvent.press(await findButton('Mark all read'));
+
+  expect(await screen.findByText(/connection/)).toBeOnTheScreen();
+});
+
+it('leads from the empty state to Alert settings', async () => {
+  await openNotifications([]);
+
+  fireEvent.press(await findButton('Choose alerts'));
+
+  expect(navigationRef.getCurrentRoute().name).toBe('AlertSettings');
+});
+
+describe('the bell', () => {
+  it('names the unread count', async () => {
+    mockRoute('GET /me/notifications/unread-count', { unreadCount: 3 });
+
+    await renderApp({ user: buildUser() });
+
+    expect(await findButton('Notifications, 3 unread')).toBeOnTheScreen();
+  });
+
+  it('sends a guest to sign-in', async () => {
+    await renderApp();
+
+    fireEvent.press(await findButton('Notifications'));
+
+    expect(navigationRef.getCurrentRoute().name).toBe('SignIn');
+  });
+});
