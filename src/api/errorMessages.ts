@@ -31,6 +31,7 @@ const MESSAGES: Record<FailureCode, string> = {
   outside_ghana: 'Reports must be located in Ghana',
   report_limit_reached: 'You can post up to 10 reports in 24 hours.',
   update_limit_reached: 'You can post up to 50 updates in 24 hours.',
+  flag_limit_reached: 'You can flag up to 50 posts in 24 hours.',
   upload_limit_reached: 'You have uploaded too many files for today.',
   edit_window_closed:
     'A report can be edited for 24 hours only. Add an update instead.',
