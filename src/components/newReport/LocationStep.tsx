@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useIsShortScreen } from '../../hooks/device/useIsShortScreen';
 import type { StepProps } from '../../hooks/newReport/useDraft';
 import { isInsideGhana } from '../../utils/geo';
 import LocationPicker from '../places/LocationPicker';
@@ -8,11 +9,15 @@ import Button from '../ui/Button';
 import Text from '../ui/Text';
 
 export default function LocationStep({ draft, onChange }: StepProps) {
+  const isShortScreen = useIsShortScreen();
+
   return (
     <>
-      <Text role="heading" variant="heading" style={styles.heading}>
-        Where is it?
-      </Text>
+      {!isShortScreen && (
+        <Text role="heading" variant="heading" style={styles.heading}>
+          Where is it?
+        </Text>
+      )}
       <LocationPicker
         location={draft.location}
         onChange={location => onChange({ location })}

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useIsShortScreen } from '../../hooks/device/useIsShortScreen';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 import type { OnboardingContent } from './onboardingCards';
@@ -7,9 +8,10 @@ import OnboardingIllustration from './OnboardingIllustration';
 
 type Props = { content: OnboardingContent; width: number; isCurrent: boolean };
 
-const MIN_DISPLAY_TITLE_WIDTH = 360;
-
 export default function OnboardingCard({ content, width, isCurrent }: Props) {
+  const isShortScreen = useIsShortScreen();
+  const bodyVariant = isShortScreen ? 'body' : 'bodyLarge';
+
   return (
     <ScrollView
       aria-hidden={!isCurrent}
@@ -17,14 +19,11 @@ export default function OnboardingCard({ content, width, isCurrent }: Props) {
       contentContainerStyle={styles.content}
     >
       <OnboardingIllustration image={content.image} caption={content.caption} />
-      <Text
-        role="heading"
-        variant={width < MIN_DISPLAY_TITLE_WIDTH ? 'title' : 'display'}
-      >
+      <Text role="heading" variant={isShortScreen ? 'title' : 'display'}>
         {content.title}
       </Text>
       {content.body ? (
-        <Text variant="bodyLarge" color="textSecondary">
+        <Text variant={bodyVariant} color="textSecondary">
           {content.body}
         </Text>
       ) : null}
@@ -32,7 +31,7 @@ export default function OnboardingCard({ content, width, isCurrent }: Props) {
         <View key={rule} style={styles.rule}>
           <Icon name="check-circle" size={24} color="success" />
           <Text
-            variant="bodyLarge"
+            variant={bodyVariant}
             color="textSecondary"
             style={styles.ruleText}
           >
@@ -49,7 +48,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.xl,
-    paddingTop: spacing.xs,
+    paddingVertical: spacing.xs,
   },
   rule: { flexDirection: 'row', gap: spacing.sm },
   ruleText: { flex: 1 },

@@ -1,5 +1,6 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
+import { useIsShortScreen } from '../../hooks/device/useIsShortScreen';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import Card from '../ui/Card';
 import IconTile from '../ui/IconTile';
@@ -10,6 +11,7 @@ type Props = Pick<OnboardingContent, 'image' | 'caption'>;
 
 export default function OnboardingIllustration({ image, caption }: Props) {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
 
   return (
     <View style={styles.container}>
@@ -20,10 +22,14 @@ export default function OnboardingIllustration({ image, caption }: Props) {
       <Card variant="floating" style={styles.caption}>
         <IconTile icon={caption.icon} tone={caption.tone} shape="circle" />
         <View style={styles.captionText}>
-          <Text variant="bodyStrong">{caption.title}</Text>
-          <Text variant="caption" color="textMuted">
-            {caption.subtitle}
+          <Text variant={isShortScreen ? 'label' : 'bodyStrong'}>
+            {caption.title}
           </Text>
+          {!isShortScreen && (
+            <Text variant="caption" color="textMuted">
+              {caption.subtitle}
+            </Text>
+          )}
         </View>
       </Card>
     </View>
@@ -35,7 +41,7 @@ const useStyles = createThemedStyles(colors =>
     container: {
       flexGrow: 1,
       minHeight: 160,
-      maxHeight: 320,
+      maxHeight: 360,
       justifyContent: 'flex-end',
       marginVertical: spacing.md,
     },

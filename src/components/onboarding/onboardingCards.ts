@@ -45,7 +45,7 @@ export const ONBOARDING_CARDS: OnboardingContent[] = [
     rules: [
       'Report only what you have seen.',
       'Keep out faces, names and number plates.',
-      'No insults, accusations or adverts.',
+      'No insults, blame or adverts.',
     ],
   },
 ];

@@ -5,8 +5,10 @@ import { useLocationPicker } from '../../hooks/places/useLocationPicker';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import { getServices } from '../../services/registry';
 import type { ReportLocation } from '../../types/draft';
-import LocationSummary from './LocationSummary';
+import Icon from '../ui/Icon';
+import Text from '../ui/Text';
 import LocationModeButton from './LocationModeButton';
+import LocationSummary from './LocationSummary';
 import PlaceSearchButton from './PlaceSearchButton';
 import PlaceSearchOverlay from './PlaceSearchOverlay';
 
@@ -41,8 +43,22 @@ export default function LocationPicker({ location, onChange }: Props) {
           }
         />
       </View>
-      <View style={MapView ? styles.mapArea : styles.searchArea}>
-        {MapView && <MapView {...picker.mapProps} style={styles.map} />}
+      <View style={styles.mapArea}>
+        {MapView ? (
+          <MapView {...picker.mapProps} style={StyleSheet.absoluteFill} />
+        ) : (
+          <View style={styles.mapPlaceholder}>
+            <Icon
+              name="map-marker-radius-outline"
+              size={40}
+              color="textMuted"
+            />
+            <Text color="textSecondary" align="center">
+              This version has no map. Use your location, or search for the
+              place.
+            </Text>
+          </View>
+        )}
         <PlaceSearchButton onPress={() => setIsSearching(true)} />
       </View>
       {/* Under the map, not over it: the map's attribution must stay visible. */}
@@ -75,8 +91,15 @@ const useStyles = createThemedStyles(colors =>
       flex: 1,
       paddingHorizontal: spacing.lg,
       paddingTop: spacing.md,
+      backgroundColor: colors.background,
     },
-    map: { position: 'absolute', inset: 0 },
-    searchArea: { padding: spacing.lg, backgroundColor: colors.background },
+    mapPlaceholder: {
+      position: 'absolute',
+      inset: 0,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.xl,
+    },
   }),
 );

@@ -1,7 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { radii, shadows, sizes, spacing } from '../../config/theme';
+import { useIsShortScreen } from '../../hooks/device/useIsShortScreen';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import Icon from '../ui/Icon';
+import IconButton from '../ui/IconButton';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 import { PLACE_SEARCH_LABEL } from './PlaceSearch';
@@ -10,6 +12,20 @@ type Props = { onPress(): void };
 
 export default function PlaceSearchButton({ onPress }: Props) {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
+
+  // On a short map a full-width field would cover the pin.
+  if (isShortScreen) {
+    return (
+      <IconButton
+        icon="magnify"
+        label={PLACE_SEARCH_LABEL}
+        variant="floating"
+        onPress={onPress}
+        style={styles.iconButton}
+      />
+    );
+  }
 
   return (
     <Touchable
@@ -39,5 +55,6 @@ const useStyles = createThemedStyles(colors =>
       boxShadow: shadows.floating,
     },
     label: { flex: 1 },
+    iconButton: { alignSelf: 'flex-end' },
   }),
 );
