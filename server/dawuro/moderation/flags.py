@@ -20,7 +20,7 @@ FLAG_LIMIT = RateLimit(
     action="flag",
     max_count=50,
     window=timedelta(hours=24),
-    error_code=ErrorCode.UPDATE_LIMIT_REACHED,
+    error_code=ErrorCode.FLAG_LIMIT_REACHED,
 )
 
 

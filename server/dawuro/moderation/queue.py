@@ -9,14 +9,13 @@ from sqlalchemy.orm import Session, contains_eager, selectinload
 from dawuro.activity.models import ReportUpdate
 from dawuro.media.urls import build_media_response
 from dawuro.moderation.action_log import build_action_summary
-from dawuro.moderation.availability import is_content_available
 from dawuro.moderation.models import Flag, FlagState, ModerationAction, ModerationCase
 from dawuro.moderation.schemas import ContentPreview, QueueItem, QueuePage, QueueQuery, ReasonCount
 from dawuro.moderation.targets import Target
 from dawuro.paging import select_page
 from dawuro.reports.models import Report
 from dawuro.reports.responses import build_report_summary
-from dawuro.reports.visibility import get_author_name
+from dawuro.reports.visibility import get_author_name, is_content_available
 from dawuro.users.models import User
 
 

@@ -6,10 +6,10 @@ from sqlalchemy import Select, case
 from sqlalchemy.orm import Session
 
 from dawuro.activity.models import ReportUpdate
-from dawuro.moderation.availability import is_content_available
 from dawuro.moderation.models import TargetColumns, TargetType
 from dawuro.moderation.schemas import TargetReference
 from dawuro.reports.models import Report
+from dawuro.reports.visibility import is_content_available
 
 Record = TypeVar("Record", bound=TargetColumns)
 

@@ -8,10 +8,9 @@ from sqlalchemy.orm import Session
 
 from dawuro.activity.models import ReportUpdate
 from dawuro.errors import ApiError, ErrorCode
-from dawuro.moderation.availability import is_content_available
 from dawuro.moderation.models import TargetType
 from dawuro.reports.models import Report, ReportStatus
-from dawuro.reports.visibility import get_visible_report, get_visible_update
+from dawuro.reports.visibility import get_visible_report, get_visible_update, is_content_available
 from dawuro.users.models import User
 
 

@@ -1,7 +1,9 @@
+from dataclasses import replace
+
 import pytest
 
 from dawuro.activity.models import UpdateKind
-from dawuro.moderation.flags import FLAG_LIMIT
+from dawuro.moderation import flags
 from dawuro.moderation.models import Flag, ModerationCase
 from dawuro.reports.models import ReportStatus
 from tests.factories import create_block, create_report, create_update, create_user
@@ -78,9 +80,9 @@ def test_status_change_can_be_flagged_only_with_a_note(client, report, text, exp
     assert flag_target(client, status_change).status_code == expected_status
 
 
-def test_flag_past_the_daily_limit_is_refused(client, report):
+def test_flag_past_the_daily_limit_is_refused(client, report, comment, monkeypatch):
+    monkeypatch.setattr(flags, "FLAG_LIMIT", replace(flags.FLAG_LIMIT, max_count=1))
     resident = create_user()
-    for _ in range(FLAG_LIMIT.max_count):
-        flag_target(client, create_update(report), resident).raise_for_status()
+    flag_target(client, comment, resident)
 
-    assert get_error(flag_target(client, report, resident)) == (429, "update_limit_reached")
+    assert get_error(flag_target(client, report, resident)) == (429, "flag_limit_reached")
