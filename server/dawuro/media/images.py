@@ -1,7 +1,6 @@
 """Photos are decoded and encoded again, so that nothing but their pixels is stored."""
 
 from io import BytesIO
-from typing import BinaryIO
 
 from PIL import ExifTags, Image
 
@@ -27,14 +26,14 @@ TRANSPOSE_BY_ORIENTATION = {
 }
 
 
-def decode_photo(file: BinaryIO) -> Image.Image:
+def decode_photo(content: bytes) -> Image.Image:
     """Return an upright RGB image of at most `PHOTO_MAX_SIDE_PX` a side."""
     try:
-        source = Image.open(file, formats=PHOTO_FORMATS)
+        source = Image.open(BytesIO(content), formats=PHOTO_FORMATS)
         check_pixel_count(source.width, source.height)
         # libjpeg decodes at 1/2, 1/4 or 1/8 scale for a fraction of the cost of a resize.
         source.draft(None, fit_size(source.size, DRAFT_MIN_SIDE_PX))
-        photo = shrink_image(convert_to_rgb(source), PHOTO_MAX_SIDE_PX)
+        photo = shrink_image(convert_to_rgb(subsample_large_image(source)), PHOTO_MAX_SIDE_PX)
         orientation = source.getexif().get(ExifTags.Base.Orientation)
     except Image.DecompressionBombError as error:
         message = f"image size exceeds limit of {MAX_PIXEL_COUNT} pixels"
@@ -46,6 +45,13 @@ def decode_photo(file: BinaryIO) -> Image.Image:
     if orientation in TRANSPOSE_BY_ORIENTATION:
         return photo.transpose(TRANSPOSE_BY_ORIENTATION[orientation])
     return photo
+
+
+def subsample_large_image(image: Image.Image) -> Image.Image:
+    """Avoid full-size copies, which take 200 MB each at the pixel limit."""
+    if max(image.size) <= 2 * PHOTO_MAX_SIDE_PX:
+        return image
+    return image.resize(fit_size(image.size, PHOTO_MAX_SIDE_PX), Image.Resampling.NEAREST)
 
 
 def convert_to_rgb(image: Image.Image) -> Image.Image:

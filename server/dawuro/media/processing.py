@@ -20,7 +20,7 @@ def process_media(file: BinaryIO, kind: MediaKind) -> ProcessedMedia:
     check_byte_count(kind, file.seek(0, os.SEEK_END))
     file.seek(0)
     if kind is MediaKind.PHOTO:
-        photo = decode_photo(file)
+        photo = decode_photo(file.read())
         return ProcessedMedia(encode_jpeg(photo), encode_thumbnail(photo), duration_s=None)
     recording = remux_recording(file, kind)
     thumbnail = encode_thumbnail(recording.poster) if recording.poster else None

@@ -2,7 +2,7 @@ from pathlib import Path
 from uuid import UUID
 
 from fastapi.responses import FileResponse, Response
-from sqlalchemy import Select, bindparam, case, select
+from sqlalchemy import ColumnElement, Select, bindparam, case, select
 from sqlalchemy.orm import Session
 
 from dawuro.activity.models import ReportUpdate
@@ -11,7 +11,7 @@ from dawuro.media.models import Media, MediaKind
 from dawuro.media.storage import get_content_path, get_thumbnail_path
 from dawuro.media.urls import EXTENSION_BY_KIND, decode_viewer_id
 from dawuro.reports.models import Report
-from dawuro.reports.visibility import is_report_visible, is_update_visible
+from dawuro.reports.visibility import is_content_available, is_report_visible, is_update_visible
 from dawuro.users.models import User
 
 CONTENT_TYPE_BY_KIND = {
@@ -27,15 +27,21 @@ FILE_HEADERS = {
 }
 
 
-def select_visible_media(viewer: User | None) -> Select[tuple[Media]]:
-    is_visible = case(
+def is_media_visible(viewer: User | None) -> ColumnElement[bool]:
+    if viewer and viewer.is_moderator:
+        # The moderation queue shows content whatever the moderator's own blocks are.
+        return is_content_available()
+    return case(
         (Media.update_id.is_(None), is_report_visible(viewer)), else_=is_update_visible(viewer)
     )
+
+
+def select_visible_media(viewer: User | None) -> Select[tuple[Media]]:
     return (
         select(Media)
         .join(Report, Report.id == Media.report_id)
         .outerjoin(ReportUpdate, ReportUpdate.id == Media.update_id)
-        .where(Media.id == bindparam("media_id"), is_visible)
+        .where(Media.id == bindparam("media_id"), is_media_visible(viewer))
         # A moderator's photo is on an update without an author, which the rule above keeps.
         .join(User, User.id == Media.uploader_id)
         .where(User.deletion_requested_at.is_(None))

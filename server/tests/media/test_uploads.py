@@ -1,5 +1,6 @@
 import errno
 import os
+import tempfile
 from unittest.mock import ANY, Mock
 from uuid import uuid4
 
@@ -14,7 +15,9 @@ from tests.media.helpers import list_stored_files, post_media
 
 @pytest.fixture
 def full_disk(monkeypatch):
-    monkeypatch.setattr(os, "fsync", Mock(side_effect=OSError(errno.ENOSPC, "no space")))
+    raise_enospc = Mock(side_effect=OSError(errno.ENOSPC, "no space"))
+    monkeypatch.setattr(os, "fsync", raise_enospc)
+    monkeypatch.setattr(tempfile.SpooledTemporaryFile, "rollover", raise_enospc)
 
 
 def test_upload_returns_relative_urls_with_extensions(client):
