@@ -31,6 +31,11 @@ textarea {
   outline: none;
 }
 
+/* Android's status and gesture bars: react-native-safe-area-context measures this element. */
+body > [style*='safe-area-inset'] {
+  padding: 24px 0 16px !important;
+}
+
 /* Keep inactive screens laid out, so that FlashList retains its scroll offset. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
