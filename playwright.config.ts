@@ -13,7 +13,11 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Unhinted text has the widths that it has on a phone.
+      args: ['--disable-gpu', '--font-render-hinting=none'],
+    },
     actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',

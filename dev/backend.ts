@@ -7,7 +7,7 @@ export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
 export const DATABASE_URL = process.env.DATABASE_URL || 'postgresql:///dawuro';
 
 export const VENV_BIN_DIRECTORY = path.join(SERVER_DIRECTORY, '.venv', 'bin');
-const STARTUP_TIMEOUT_MS = 120_000;
+const STARTUP_TIMEOUT_MS = 600_000;
 const POLL_INTERVAL_MS = 200;
 
 export type BackendConfig = {

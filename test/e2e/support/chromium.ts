@@ -1,12 +1,18 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// In order of preference: the headless shell opens a page with the least CPU.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export function findChromium(): string {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const candidates = PATH.split(path.delimiter).flatMap(directory =>
-    EXECUTABLE_NAMES.map(name => path.join(directory, name)),
+  const candidates = EXECUTABLE_NAMES.flatMap(name =>
+    PATH.split(path.delimiter).map(directory => path.join(directory, name)),
   );
   const executablePath = CHROMIUM_PATH || candidates.find(existsSync);
   if (!executablePath) {
