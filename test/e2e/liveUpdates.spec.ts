@@ -1,0 +1,33 @@
+import { randomUUID } from 'node:crypto';
+import {
+  callApi,
+  createReport,
+  createResident,
+  expect,
+  openApp,
+  openScreen,
+  test,
+} from './support';
+
+test('a comment posted during a connection gap appears after reconnecting', async ({
+  page,
+}) => {
+  const author = await createResident();
+  const report = await createReport(author);
+  let isSocketReachable = false;
+  await page.routeWebSocket(/realtime/, socket =>
+    isSocketReachable ? socket.connectToServer() : socket.close(),
+  );
+  await openApp(page, { device: { hasMap: false } });
+  await openScreen(page, 'ReportDetail', { reportId: report.id });
+  await expect(page.getByText('reported this')).toBeVisible();
+
+  await callApi(author, 'POST', `/reports/${report.id}/updates`, {
+    id: randomUUID(),
+    kind: 'comment',
+    text: 'The water is going down.',
+  });
+  isSocketReachable = true;
+
+  await expect(page.getByText('The water is going down.')).toBeVisible();
+});
