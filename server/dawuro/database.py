@@ -41,6 +41,8 @@ def get_engine() -> Engine:
         make_url(settings.database_url).set(drivername="postgresql+psycopg"),
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        # The most recently used connection has its statements prepared already.
+        pool_use_lifo=True,
         # Parameters hold contacts and coordinates, which must stay out of logged exceptions.
         hide_parameters=True,
         connect_args={

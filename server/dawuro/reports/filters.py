@@ -54,11 +54,12 @@ class ReportSearchFilters(ReportFilters):
 def build_category_and_status_conditions(
     filters: ReportFilters, model: type[Report] | type[TileCount]
 ) -> Conditions:
-    conditions = [
-        model.status.in_(filters.status)
-        if filters.status
-        else model.status != ReportStatus.DUPLICATE
-    ]
+    conditions: Conditions = []
+    if filters.status:
+        # No hidden report is public, and looking for one would scan every report.
+        conditions.append(model.status.in_(set(filters.status) - {ReportStatus.HIDDEN}))
+    else:
+        conditions.append(model.status != ReportStatus.DUPLICATE)
     if filters.category:
         conditions.append(model.category.in_(filters.category))
     return conditions
@@ -77,5 +78,5 @@ def build_search_conditions(filters: ReportSearchFilters) -> Conditions:
     if filters.bbox is not None:
         conditions.append(is_within_box(Report.point, parse_bbox(filters.bbox)))
     if filters.q:
-        conditions.append(matches_search_text(filters.q))
+        conditions.append(matches_search_text(filters.q, filters.category, filters.status))
     return conditions

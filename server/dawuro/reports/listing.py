@@ -1,5 +1,6 @@
 """Lists of reports: Explore, My Reports and the duplicate hint."""
 
+import math
 from datetime import timedelta
 
 from sqlalchemy import ColumnElement, and_, select
@@ -27,7 +28,7 @@ DUPLICATE_RADIUS_M = 100
 DUPLICATE_WINDOW = timedelta(days=14)
 MAX_DUPLICATE_CANDIDATES = 3
 # At 1,000,000 reports, this makes the two steps of a search cost about the same.
-SEARCH_PROBE_ROWS_PER_PAGE = 3000
+SEARCH_PROBE_ROW_COUNT = 3000
 
 NEWEST_FIRST = (Report.created_at.desc(), Report.report_number.desc())
 
@@ -65,7 +66,7 @@ def load_search_results(
     leading_rows = select_leading_rows(
         statement.add_columns(is_match.label("is_match")),
         query,
-        SEARCH_PROBE_ROWS_PER_PAGE * query.page,
+        SEARCH_PROBE_ROW_COUNT * math.isqrt(query.page),
     )
     leading_matches = select(leading_rows).where(leading_rows.c.is_match)
     summaries = load_summaries(session, apply_order_and_page(leading_matches, query))

@@ -90,14 +90,7 @@ class Report(Base):
             postgresql_where="is_public",
         ),
         Index(None, "point", "created_at", postgresql_using="gist", postgresql_where="is_public"),
-        Index(
-            "ix_reports_search",
-            "search_vector",
-            "category",
-            "status",
-            postgresql_using="gin",
-            postgresql_where="is_public",
-        ),
+        Index(None, "search_vector", postgresql_using="gin", postgresql_where="is_public"),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -148,7 +141,7 @@ class Report(Base):
     )
     search_vector: Mapped[str] = mapped_column(
         TSVECTOR,
-        Computed("build_search_vector(title || ' ' || description || ' ' || area_name)"),
+        Computed("build_search_vector(title, description, area_name, category, status)"),
         deferred=True,
     )
 

@@ -1,9 +1,11 @@
 """Interprets the text of a report search."""
 
 import re
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, or_
+from sqlalchemy import ColumnElement, cast, func, or_
+from sqlalchemy.dialects.postgresql import TSQUERY
 
 from dawuro.reports.models import Report
 
@@ -14,13 +16,22 @@ BARE_NUMBER = re.compile(r"[0-9]{1,9}")
 LABELLED_NUMBER = re.compile(r"(?:report\s*#?|#|\S*/r/)\s*([0-9]{1,9})/?", re.IGNORECASE)
 
 
-def matches_search_text(text: str) -> ColumnElement[bool]:
+def matches_search_text(text: str, *facets: Sequence[str]) -> ColumnElement[bool]:
+    """Build the condition for `text`.
+
+    Each of `facets` repeats the categories or statuses by which the caller filters. The search
+    vector holds those as lexemes too, so that one index scan rules out the other reports.
+    """
     if REPORT_ID.fullmatch(text):
         return Report.id == UUID(text)
     if match := LABELLED_NUMBER.fullmatch(text):
         return Report.report_number == int(match[1])
 
-    matches_words = Report.search_vector.bool_op("@@")(func.build_search_query(text))
+    search_query: ColumnElement[str] = func.build_search_query(text)
+    for values in filter(None, facets):
+        any_value = " | ".join(f"={value}" for value in set(values))
+        search_query = search_query.op("&&")(cast(any_value, TSQUERY))
+    matches_words = Report.search_vector.bool_op("@@")(search_query)
     if BARE_NUMBER.fullmatch(text):
         # A number can also be part of a name, as in "37 Station".
         return or_(Report.report_number == int(text), matches_words)

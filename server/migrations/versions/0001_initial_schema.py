@@ -34,10 +34,8 @@ MEDIA_KIND = sa.Enum("photo", "video", "audio", name="media_kind")
 UPDATE_KIND = sa.Enum("comment", "progress", "status_change", name="update_kind")
 
 # fold_text removes case, accents and punctuation. It maps the letters of Ghanaian languages, and
-# the look-alikes that people type for them, to ASCII. A search vector holds each word as written
-# and as its English stem. A search query requires each word as a prefix or by its stem, and drops
-# stop words (which have no stem) unless it has no others.
-SEARCH_FUNCTIONS = r"""
+# the look-alikes that people type for them, to ASCII.
+FOLD_TEXT_FUNCTION = r"""
 CREATE FUNCTION fold_text(source text) RETURNS text
 LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
 RETURN btrim(regexp_replace(
@@ -48,11 +46,20 @@ RETURN btrim(regexp_replace(
     )),
     '[^[:alnum:]]+', ' ', 'g'
 ));
+"""
 
-CREATE FUNCTION build_search_vector(source text) RETURNS tsvector
+# A search vector holds each word as written and as its English stem, plus "=category" and
+# "=status". A search query requires each word as a prefix or by its stem, and drops stop words
+# (which have no stem) unless it has no others.
+SEARCH_FUNCTIONS = r"""
+CREATE FUNCTION build_search_vector(
+    title text, description text, area_name text, category report_category, status report_status
+) RETURNS tsvector
 LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
-RETURN strip(
-    to_tsvector('simple', fold_text(source)) || to_tsvector('english', fold_text(source))
+RETURN (
+    SELECT strip(to_tsvector('simple', words) || to_tsvector('english', words))
+        || array_to_tsvector(ARRAY['=' || category, '=' || status])
+    FROM fold_text(title || ' ' || description || ' ' || area_name) AS words
 );
 
 CREATE FUNCTION build_search_query(source text) RETURNS tsquery
@@ -125,13 +132,15 @@ VALUES (:name, :aliases, :kind, nullif(:city, ''), :region, :lat, :lng)
 def upgrade() -> None:
     for extension in ("postgis", "pg_trgm", "btree_gin", "btree_gist"):
         op.execute(f"CREATE EXTENSION IF NOT EXISTS {extension}")
-    op.execute(SEARCH_FUNCTIONS)
+    op.execute(FOLD_TEXT_FUNCTION)
     create_users()
     create_auth_sessions()
     create_limit_usages()
     create_places()
-    create_reports()
     create_tile_counts()
+    op.execute(SEARCH_FUNCTIONS)
+    create_reports()
+    op.execute(TILE_COUNT_TRIGGERS)
     create_report_updates()
     create_media()
     create_confirmations()
@@ -321,7 +330,7 @@ def create_reports() -> None:
         sa.Column(
             "search_vector",
             postgresql.TSVECTOR(),
-            sa.Computed("build_search_vector(title || ' ' || description || ' ' || area_name)"),
+            sa.Computed("build_search_vector(title, description, area_name, category, status)"),
             nullable=False,
         ),
         sa.CheckConstraint("accuracy_m >= 0", name="accuracy_not_negative"),
@@ -376,9 +385,9 @@ def create_reports() -> None:
         postgresql_where="is_public",
     )
     op.create_index(
-        "ix_reports_search",
+        "ix_reports_search_vector",
         "reports",
-        ["search_vector", "category", "status"],
+        ["search_vector"],
         postgresql_using="gin",
         postgresql_where="is_public",
     )
@@ -400,7 +409,6 @@ def create_tile_counts() -> None:
         sa.Column("report_number_sum", sa.BigInteger(), nullable=False),
         sa.PrimaryKeyConstraint("level", "tile_x", "tile_y", "category", "status"),
     )
-    op.execute(TILE_COUNT_TRIGGERS)
 
 
 def create_report_updates() -> None:

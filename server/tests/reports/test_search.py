@@ -79,9 +79,12 @@ def test_search_does_not_find_a_hidden_report_by_number(client):
 
 def test_search_combines_with_filters(client):
     create_report(title="Market flooded", category="flooding")
-    create_report(title="Market pothole", category="road")
+    create_report(title="Market pothole", category="road", status=ReportStatus.RESOLVED)
+    create_report(title="Market rubbish", category="waste_dumping")
 
-    assert search_titles(client, "market", category="road") == ["Market pothole"]
+    titles = search_titles(client, "market", category=["road", "waste_dumping"], status="open")
+
+    assert titles == ["Market rubbish"]
 
 
 @pytest.mark.parametrize("sort", ["newest", "nearest", "most_confirmed"])
@@ -94,7 +97,7 @@ def test_results_are_the_same_whether_or_not_the_leading_rows_fill_the_page(
     expected = search_titles(client, "", sort=sort, **KANESHIE)
 
     from_leading_rows = search_titles(client, "flood", sort=sort, **KANESHIE)
-    monkeypatch.setattr("dawuro.reports.listing.SEARCH_PROBE_ROWS_PER_PAGE", 1)
+    monkeypatch.setattr("dawuro.reports.listing.SEARCH_PROBE_ROW_COUNT", 1)
     from_all_matches = search_titles(client, "flood", sort=sort, **KANESHIE)
 
     assert from_leading_rows == from_all_matches == expected
