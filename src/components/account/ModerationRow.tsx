@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { usePendingFlagCount } from '../../hooks/moderation/usePendingFlagCount';
+import CountPill from '../ui/CountPill';
 import ListRow from '../ui/ListRow';
 
 export default function ModerationRow() {
   const navigation = useNavigation();
+  const pendingCount = usePendingFlagCount();
 
   return (
     <ListRow
@@ -10,6 +13,10 @@ export default function ModerationRow() {
       title="Moderation"
       subtitle="Flagged reports and comments"
       onPress={() => navigation.navigate('Moderation')}
+      {...(pendingCount > 0 && {
+        'aria-label': `Moderation, ${pendingCount} waiting`,
+        trailing: <CountPill count={pendingCount} />,
+      })}
     />
   );
 }

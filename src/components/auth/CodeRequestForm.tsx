@@ -81,6 +81,8 @@ export default function CodeRequestForm({
         name="address"
         {...fieldProps}
         hint={hint}
+        // A lock belongs to one address, so another can be tried at once.
+        onChange={codeRequest.isError ? codeRequest.reset : undefined}
         enterKeyHint="send"
         onSubmitEditing={requestCode}
       />

@@ -37,6 +37,8 @@ export default function EmailSignInForm({ canResetPassword }: Props) {
         control={control}
         name="email"
         {...EMAIL_FIELD_PROPS}
+        // A lock belongs to one account, so another can be tried at once.
+        onChange={signIn.isError ? signIn.reset : undefined}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
