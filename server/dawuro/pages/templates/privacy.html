@@ -29,7 +29,7 @@
 <ul>
 <li><strong>See it.</strong> In the app, open Account, then Download my data.</li>
 <li><strong>Change it.</strong> Edit your name, area and alerts, hide your name on a report, or delete a report or comment, at any time.</li>
-<li><strong>Delete it.</strong> We keep your account until you use Delete my data, in the app or <a href="/delete-account">on this site</a>. Everything is hidden at once and erased after {{ purge_delay_days }} days. We cannot take back copies that other people have saved.</li>
+<li><strong>Delete it.</strong> We keep your account until you use Delete my data, in the app or <a href="/delete-account">on this site</a>. Everything is hidden at once and erased after {{ purge_delay_days }} days, and it leaves our backups within 30. We cannot take back copies that other people have saved.</li>
 </ul>
 {% include "operator_contact.html" %}
 {% endblock %}
