@@ -2,7 +2,6 @@ import type { ReportSummary } from '../api/generated';
 import { CATEGORIES } from '../config/categories';
 import { STATUSES } from '../config/statuses';
 import type { Coordinates } from '../types/geo';
-import { formatRelativeTime } from './formatDate';
 import { formatCount, formatDistance } from './formatQuantity';
 import { measureDistanceM } from './geo';
 
@@ -19,6 +18,7 @@ export function describeReportLocation(
 /** What a screen reader says for a report's card. */
 export function describeReport(
   report: ReportSummary,
+  relativeTime: string,
   origin?: Coordinates | null,
 ): string {
   return [
@@ -26,7 +26,7 @@ export function describeReport(
     CATEGORIES[report.category].label,
     STATUSES[report.status].label,
     describeReportLocation(report, origin),
-    formatRelativeTime(report.createdAt),
+    relativeTime,
     formatCount(report.confirmCount, 'confirmation'),
   ].join('. ');
 }

@@ -85,7 +85,10 @@ test('loading', async ({ page }) => {
 });
 
 test('error', async ({ page }) => {
-  await page.route(`${getUrls().api}/reports**`, route => route.abort());
+  // A 4xx is not retried, so the error returns at once after each resize.
+  await page.route(`${getUrls().api}/reports**`, route =>
+    route.fulfill({ status: 400, json: { code: 'internal_error' } }),
+  );
   await openApp(page);
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'explore-map-error');

@@ -103,7 +103,8 @@ const styles = StyleSheet.create({
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: spacing.sm,
-    marginBottom: spacing.sm,
+    columnGap: spacing.sm,
+    rowGap: spacing.md,
+    marginBottom: spacing.xs,
   },
 });

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import type { ReportSummary } from '../../api/generated';
+import { useRelativeTime } from '../../hooks/useRelativeTime';
 import type { Coordinates } from '../../types/geo';
 import { describeReport } from '../../utils/describeReport';
 import Card from '../ui/Card';
@@ -14,10 +15,12 @@ type Props = {
 };
 
 function ReportCard({ report, onPress, origin, variant }: Props) {
+  const relativeTime = useRelativeTime(report.createdAt);
+
   return (
     <Card
       variant={variant}
-      aria-label={describeReport(report, origin)}
+      aria-label={describeReport(report, relativeTime, origin)}
       onPress={() => onPress(report.id)}
     >
       <ReportCardContent report={report} origin={origin} />

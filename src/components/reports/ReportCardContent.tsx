@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import type { ReportSummary } from '../../api/generated';
 import { resolveApiUrl } from '../../api/urls';
 import { spacing } from '../../config/theme';
+import { useRelativeTime } from '../../hooks/useRelativeTime';
 import type { Coordinates } from '../../types/geo';
 import { describeReportLocation } from '../../utils/describeReport';
-import { formatRelativeTime } from '../../utils/formatDate';
 import { formatCompactCount } from '../../utils/formatQuantity';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
@@ -19,6 +19,8 @@ type Props = {
 };
 
 export default function ReportCardContent({ report, origin }: Props) {
+  const relativeTime = useRelativeTime(report.createdAt);
+
   return (
     <View style={styles.content}>
       <Thumbnail
@@ -31,7 +33,7 @@ export default function ReportCardContent({ report, origin }: Props) {
         <View style={styles.row}>
           <CategoryLabel category={report.category} />
           <Text variant="caption" color="textMuted">
-            {formatRelativeTime(report.createdAt)}
+            {relativeTime}
           </Text>
         </View>
         <Text variant="cardTitle" numberOfLines={3}>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import Button from './Button';
@@ -15,6 +15,9 @@ type Props = {
   children?: ReactNode;
 };
 
+/** In a shorter window, the full illustration pushes the action out of view. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
+
 export default function EmptyState({
   icon,
   title,
@@ -23,13 +26,14 @@ export default function EmptyState({
   children,
 }: Props) {
   const styles = useStyles();
+  const size = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT ? 56 : 112;
 
   return (
     <View style={styles.container}>
-      <View style={styles.illustration}>
+      <View style={[styles.illustration, { width: size, height: size }]}>
         <View style={[styles.tile, styles.backTile]} />
         <View style={[styles.tile, styles.frontTile]}>
-          <Icon name={icon} size={56} />
+          <Icon name={icon} size={size / 2} />
         </View>
       </View>
       <Text role="heading" variant="heading" align="center">
@@ -53,9 +57,9 @@ const useStyles = createThemedStyles(colors =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.sm,
-      padding: spacing.lg,
+      paddingHorizontal: spacing.lg,
     },
-    illustration: { width: 112, height: 112, marginBottom: spacing.md },
+    illustration: { marginVertical: spacing.sm },
     tile: {
       position: 'absolute',
       width: '100%',
@@ -74,6 +78,6 @@ const useStyles = createThemedStyles(colors =>
       backgroundColor: colors.surface,
     },
     message: { maxWidth: 310 },
-    action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },
+    action: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },
   }),
 );

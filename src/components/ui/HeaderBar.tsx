@@ -29,6 +29,7 @@ const useStyles = createThemedStyles(colors =>
       minHeight: 56,
       flexDirection: 'row',
       flexWrap: 'wrap',
+      alignContent: 'center',
       alignItems: 'center',
       paddingVertical: spacing.xs,
     },

@@ -1,21 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
-import { useThrottledCallback } from 'use-debounce';
 import { listReports } from '../../api/generated';
-import { useNewReportsSignal } from '../realtime/useNewReportsSignal';
 import { useExploreParams } from './useExploreParams';
+import { useOnNewReports } from './useOnNewReports';
 
-const MIN_CHECK_INTERVAL_MS = 30_000;
-
-/**
- * The server announces reports from anywhere in Ghana. This checks that one of
- * them matches the filters and is newer than `listedAt`, the list's snapshot.
- */
+/** True once a report that matches the filters is newer than `listedAt`. */
 export function useHasNewReports(listedAt: string | undefined): boolean {
   const { params } = useExploreParams();
-  const isFocused = useIsFocused();
-  const announcedAt = useNewReportsSignal();
   const { data: newestAt, refetch } = useQuery({
     queryKey: ['newestReportTime', params],
     queryFn: async ({ signal }) => {
@@ -28,17 +18,11 @@ export function useHasNewReports(listedAt: string | undefined): boolean {
     listedAt && newestAt && newestAt > Date.parse(listedAt),
   );
 
-  const fetchNewestTime = useThrottledCallback(refetch, MIN_CHECK_INTERVAL_MS);
-  const handleAnnouncement = useEffectEvent(() => {
+  useOnNewReports(() => {
     if (params.sort === 'newest' && !hasNewReports) {
-      fetchNewestTime();
+      refetch();
     }
   });
-  useEffect(() => {
-    if (announcedAt > 0 && isFocused) {
-      handleAnnouncement();
-    }
-  }, [announcedAt, isFocused]);
 
   return hasNewReports;
 }

@@ -1,4 +1,9 @@
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  skipToken,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 import {
   getReportMap,
@@ -14,6 +19,7 @@ import { formatBbox } from '../../utils/bbox';
 import { formatCompactCount, formatCount } from '../../utils/formatQuantity';
 import { useIsOffline } from '../device/useIsOffline';
 import { reportKeys } from '../reports/reportKeys';
+import { useOnNewReports } from './useOnNewReports';
 
 export type ClusterMarker = MapCluster & {
   reportCount: number;
@@ -49,20 +55,32 @@ export function useMapMarkers(
   savedReports: ReportPin[] | undefined,
 ) {
   const filters = useExploreStore(state => state.filters);
+  const queryClient = useQueryClient();
   const isOffline = useIsOffline();
   const params = viewport && {
     ...filters,
     bbox: formatBbox(viewport.bounds),
     zoom: Math.round(viewport.zoom),
   };
+  const queryKey = reportKeys.map(params ?? {});
   const query = useQuery({
-    queryKey: reportKeys.map(params ?? {}),
+    queryKey,
     // Reading `signal` makes React Query cancel the request when the key changes.
     queryFn: params
       ? async ({ signal }) =>
           (await getReportMap({ query: params, signal })).data
       : skipToken,
     placeholderData: isOffline ? undefined : keepPreviousData,
+    staleTime: 0,
+  });
+
+  useOnNewReports(() => {
+    // The list is only marked as stale, and loads when it is next shown.
+    queryClient.invalidateQueries({
+      queryKey: reportKeys.collections,
+      refetchType: 'none',
+    });
+    queryClient.refetchQueries({ queryKey, type: 'active' });
   });
 
   const isUnreachable = isOffline || query.isError;

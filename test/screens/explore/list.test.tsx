@@ -1,16 +1,17 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import { queryClient } from '../../../src/api/queryClient';
 import { createFakeServices } from '../../fakes/services';
-import { FakeWebSocket } from '../../fakes/webSocket';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { buildPage } from '../../support/factories';
+import { pressButton } from '../../support/userActions';
 import {
+  announceNewReports,
   getLastQuery,
   GUTTER,
   mockReports,
   POTHOLE,
-  pressControl,
+  selectOption,
   renderExplore,
 } from './renderExplore';
 
@@ -27,25 +28,18 @@ function mockSecondPage(secondPage) {
   );
 }
 
-function announceNewReports() {
-  act(() => {
-    FakeWebSocket.latest.acceptConnection();
-    FakeWebSocket.latest.emitEvent({ type: 'reports_created' });
-  });
-}
-
 describe('filters', () => {
   it('sends the chosen filters in one request', async () => {
     mockReports(POTHOLE);
     await renderList();
     const requests = mockReports(GUTTER);
 
-    await pressControl('button', 'Filters');
-    await pressControl('checkbox', 'Flooding');
-    await pressControl('checkbox', 'Drainage');
-    await pressControl('radio', 'Open');
-    await pressControl('radio', '7 days');
-    await pressControl('button', 'Show reports');
+    await pressButton('Filters');
+    await selectOption('Flooding');
+    await selectOption('Drainage');
+    await selectOption('Open');
+    await selectOption('7 days');
+    await pressButton('Show reports');
 
     await screen.findByText(GUTTER.title);
     expect(requests.map(({ query }) => String(query))).toEqual([
@@ -57,10 +51,10 @@ describe('filters', () => {
     mockReports(POTHOLE);
     await renderList();
 
-    await pressControl('button', 'Filters');
-    await pressControl('checkbox', 'Flooding');
-    await pressControl('button', 'Close dialog');
-    await pressControl('button', 'Filters');
+    await pressButton('Filters');
+    await selectOption('Flooding');
+    await pressButton('Close dialog');
+    await pressButton('Filters');
 
     expect(
       await screen.findByRole('checkbox', { name: 'Flooding' }),
@@ -74,7 +68,7 @@ describe('filters', () => {
       filters: { category: ['road'], status: [], days: 30 },
     });
 
-    await pressControl('button', 'Remove filter: Last 30 days');
+    await pressButton('Remove filter: Last 30 days');
 
     await waitFor(() =>
       expect(getLastQuery(requests)).toEqual({
@@ -93,8 +87,8 @@ describe('sorting', () => {
     const requests = mockReports(POTHOLE);
     await renderList();
 
-    await pressControl('button', 'Sort: Newest');
-    await pressControl('radio', label);
+    await pressButton('Sort: Newest');
+    await selectOption(label);
 
     await waitFor(() => expect(getLastQuery(requests)).toEqual(expected));
   });
@@ -105,8 +99,8 @@ describe('sorting', () => {
     services.permissions.statuses.location = 'denied';
     await renderList(services);
 
-    await pressControl('button', 'Sort: Newest');
-    await pressControl('radio', 'Nearest');
+    await pressButton('Sort: Newest');
+    await selectOption('Nearest');
 
     expect(await screen.findByText(/needs your location/)).toBeOnTheScreen();
   });
@@ -163,7 +157,7 @@ describe('new reports', () => {
     announceNewReports();
     await screen.findByText('New reports');
     expect(screen.queryByText(NEW_REPORT.title)).toBeNull();
-    await pressControl('button', 'New reports');
+    await pressButton('New reports');
 
     expect(await screen.findByText(NEW_REPORT.title)).toBeOnTheScreen();
   });
@@ -185,7 +179,7 @@ it('loads the list on Retry', async () => {
   await screen.findByText('Could not load this');
   mockReports(POTHOLE);
 
-  await pressControl('button', 'Retry');
+  await pressButton('Retry');
 
   expect(await screen.findByText(POTHOLE.title)).toBeOnTheScreen();
 });

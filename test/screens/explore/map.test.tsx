@@ -5,11 +5,12 @@ import { createViewport } from '../../fakes/map';
 import { createFakeServices } from '../../fakes/services';
 import { mockRoute } from '../../support/apiServer';
 import { buildReportDetail } from '../../support/factories';
+import { pressButton } from '../../support/userActions';
 import {
+  announceNewReports,
   getLastQuery,
   mockReports,
   POTHOLE,
-  pressControl,
   renderExplore,
 } from './renderExplore';
 
@@ -72,7 +73,7 @@ it('returns to the device when the locate button is pressed', async () => {
   panTo({ lat: 9.4, lng: -0.85 });
   location.initialFix = { ...KUMASI, accuracyM: 10 };
 
-  await pressControl('button', 'Show my location');
+  await pressButton('Show my location');
 
   await waitFor(() =>
     expect(mapHandle.moveCamera).toHaveBeenCalledWith({
@@ -85,8 +86,8 @@ it('returns to the device when the locate button is pressed', async () => {
 it('offers Settings when the location permission is blocked', async () => {
   const { permissions } = await renderEmptyMap(null, 'blocked');
 
-  await pressControl('button', 'Show my location');
-  await pressControl('button', 'Open Settings');
+  await pressButton('Show my location');
+  await pressButton('Open Settings');
 
   await waitFor(() => expect(permissions.openSettings).toHaveBeenCalled());
 });
@@ -96,7 +97,7 @@ it('previews the report of a pressed pin', async () => {
   mockRoute(`GET /reports/${POTHOLE.id}`, buildReportDetail(POTHOLE));
   await renderExplore();
 
-  await pressControl('button', 'Road, Open');
+  await pressButton('Road, Open');
 
   expect(await screen.findByText(POTHOLE.title)).toBeOnTheScreen();
 });
@@ -106,11 +107,20 @@ it('says so when the report of a pin has been deleted', async () => {
   mockReports(POTHOLE);
   await renderExplore();
 
-  await pressControl('button', 'Road, Open');
+  await pressButton('Road, Open');
 
   expect(
     await screen.findByText('This report is no longer available'),
   ).toBeOnTheScreen();
+});
+
+it('adds the pin of an announced report', async () => {
+  await renderEmptyMap(null);
+  mockMarkers({ pins: [POTHOLE] });
+
+  announceNewReports();
+
+  expect(await screen.findByLabelText('Road, Open')).toBeOnTheScreen();
 });
 
 it('zooms to a pressed cluster', async () => {
@@ -119,7 +129,7 @@ it('zooms to a pressed cluster', async () => {
   });
   const { mapHandle } = await renderExplore();
 
-  await pressControl('button', '18 reports');
+  await pressButton('18 reports');
 
   expect(mapHandle.fitBounds).toHaveBeenCalledWith({
     west: -0.22,
@@ -135,7 +145,7 @@ it('draws the saved page as pins after an offline pan', async () => {
 
   act(() => connectivity.setOnline(false));
   panTo(POTHOLE);
-  await pressControl('button', 'Road, Open');
+  await pressButton('Road, Open');
 
   expect(await screen.findByText(POTHOLE.title)).toBeOnTheScreen();
 });

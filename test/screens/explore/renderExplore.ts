@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { createFakeServices } from '../../fakes/services';
+import { FakeWebSocket } from '../../fakes/webSocket';
 import { mockRoute } from '../../support/apiServer';
 import { buildPage, buildReportSummary } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
@@ -21,8 +22,12 @@ export function mockReports(...reports) {
   return mockRoute('GET /reports', buildPage(reports));
 }
 
-export async function pressControl(role: string, name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
+export async function selectOption(label: string) {
+  await userEvent.press(await screen.findByLabelText(label));
+}
+
+export function announceNewReports() {
+  act(() => FakeWebSocket.latest.emitEvent({ type: 'reports_created' }));
 }
 
 export function getLastQuery(requests) {

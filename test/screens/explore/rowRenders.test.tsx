@@ -4,7 +4,7 @@ import { enqueueOutboxItem } from '../../../src/services/outbox/outbox';
 import { mockRoute } from '../../support/apiServer';
 import { buildReportDetail, buildUser } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
-import { GUTTER, mockReports, POTHOLE, pressControl } from './renderExplore';
+import { GUTTER, mockReports, POTHOLE, selectOption } from './renderExplore';
 
 jest.mock('../../../src/components/reports/ReportCardContent', () =>
   jest.fn(
@@ -33,7 +33,7 @@ it('re-renders no row while the user types', async () => {
 it('re-renders only the row of a confirmed report', async () => {
   mockReports(POTHOLE, GUTTER);
   await renderApp({ user: buildUser() });
-  await pressControl('radio', 'List');
+  await selectOption('List');
   await screen.findByText(GUTTER.title);
   const confirmedReport = { ...POTHOLE, confirmCount: 1 };
   mockRoute('POST /reports/:id/confirm', buildReportDetail(confirmedReport));
