@@ -6,3 +6,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 global.WebSocket = require('../fakes/webSocket').FakeWebSocket;
+// The test renderer has no node handles, which the sheet's scroll view warns about.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));
