@@ -12,11 +12,12 @@ from dawuro.errors import ApiError, ErrorCode
 from dawuro.schemas import Schema
 
 WGS84_SRID = 4326
-# The shortest degree of latitude, so that a box sized with it always contains its circle.
-MIN_METRES_PER_DEGREE = 110_574
+# Less than any degree in or near Ghana, so that a box sized with it always contains its circle.
+MIN_METRES_PER_DEGREE = 108_000
 
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
+Degrees = float | ColumnElement[float]
 PointColumn = InstrumentedAttribute[WKBElement]
 
 
@@ -64,11 +65,11 @@ def require_inside_ghana(lat: float, lng: float) -> None:
         )
 
 
-def build_point(lat: float, lng: float) -> ColumnElement[WKBElement]:
+def build_point(lat: Degrees, lng: Degrees) -> ColumnElement[WKBElement]:
     return func.ST_Point(lng, lat, WGS84_SRID)
 
 
-def measure_distance_m(column: PointColumn, lat: float, lng: float) -> ColumnElement[float]:
+def measure_distance_m(column: PointColumn, lat: Degrees, lng: Degrees) -> ColumnElement[float]:
     """Build the great-circle distance from `column` to the point. It uses no index."""
     use_spheroid = False
     return func.ST_Distance(
@@ -86,10 +87,10 @@ def is_within_box(column: PointColumn, box: BoundingBox) -> ColumnElement[bool]:
 
 
 def is_within_radius(
-    column: PointColumn, lat: float, lng: float, radius_m: float
+    column: PointColumn, lat: Degrees, lng: Degrees, radius_m: float
 ) -> ColumnElement[bool]:
     """Build an exact radius condition that can use the GiST index on `column`."""
-    radius_degrees = radius_m / (MIN_METRES_PER_DEGREE * math.cos(math.radians(lat)))
+    radius_degrees = radius_m / MIN_METRES_PER_DEGREE
     return and_(
         column.bool_op("&&")(func.ST_Expand(build_point(lat, lng), radius_degrees)),
         measure_distance_m(column, lat, lng) <= radius_m,

@@ -4,7 +4,7 @@ import csv
 from pathlib import Path
 from typing import Annotated
 
-from pydantic import BaseModel, Field, TypeAdapter, ValidationError
+from pydantic import BaseModel, Field, StringConstraints, TypeAdapter, ValidationError
 from sqlalchemy import text
 from sqlalchemy.orm import Session
 
@@ -80,6 +80,8 @@ UPSERT_PLACES = text("""
     RETURNING id
 """)
 
+Code = Annotated[str, StringConstraints(pattern="^[A-Za-z0-9]*$", to_upper=True), Trimmed]
+
 
 class InvalidDumpError(Exception):
     pass
@@ -91,8 +93,8 @@ class GeoNamesEntry(BaseModel):
     alternate_names: Annotated[str, Trimmed]
     lat: Latitude
     lng: Longitude
-    feature_code: Annotated[str, Trimmed]
-    country_code: Annotated[str, Trimmed]
+    feature_code: Code
+    country_code: Code
     population: int
 
     @property

@@ -1,18 +1,15 @@
-"""Lists of reports: Explore, My Reports and the duplicate hint."""
+"""Lists of reports: Explore and My Reports."""
 
 import math
-from datetime import timedelta
 
 from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.orm import Session
 
-from dawuro.clock import get_current_time
-from dawuro.geometry import is_within_radius, measure_distance_m
 from dawuro.paging import PAGE_FETCH_SIZE, PageQuery, select_page
 from dawuro.reports.filters import ReportSearchFilters, build_search_conditions
-from dawuro.reports.models import UNRESOLVED_STATUSES, Report
+from dawuro.reports.models import Report
 from dawuro.reports.responses import SummarySelect, load_summaries, select_summaries
-from dawuro.reports.schemas import DuplicateCandidatesQuery, ReportPage, ReportSummary
+from dawuro.reports.schemas import ReportPage, ReportSummary
 from dawuro.reports.sorting import (
     ReportSort,
     SortQuery,
@@ -24,9 +21,6 @@ from dawuro.reports.sorting import (
 from dawuro.reports.visibility import is_report_listed
 from dawuro.users.models import User
 
-DUPLICATE_RADIUS_M = 100
-DUPLICATE_WINDOW = timedelta(days=14)
-MAX_DUPLICATE_CANDIDATES = 3
 # At 1,000,000 reports, this makes the two steps of a search cost about the same.
 SEARCH_PROBE_ROW_COUNT = 3000
 
@@ -80,21 +74,3 @@ def list_authored_reports(session: Session, author: User, paging: PageQuery) -> 
     statement = select_summaries().where(Report.author_id == author.id).order_by(*NEWEST_FIRST)
     summaries = load_summaries(session, select_page(statement, Report.created_at, paging), author)
     return ReportPage.from_items(summaries, paging)
-
-
-def list_duplicate_candidates(
-    session: Session, query: DuplicateCandidatesQuery, viewer: User | None
-) -> list[ReportSummary]:
-    statement = (
-        select_summaries()
-        .where(
-            is_report_listed(viewer),
-            is_within_radius(Report.point, query.lat, query.lng, DUPLICATE_RADIUS_M),
-            Report.category == query.category,
-            Report.status.in_(UNRESOLVED_STATUSES),
-            Report.created_at >= get_current_time() - DUPLICATE_WINDOW,
-        )
-        .order_by(measure_distance_m(Report.point, query.lat, query.lng), *NEWEST_FIRST)
-        .limit(MAX_DUPLICATE_CANDIDATES)
-    )
-    return load_summaries(session, statement)

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query, status
 from dawuro.auth.dependencies import Credentials, CurrentUser, PostingUser, run_as_viewer
 from dawuro.database import DatabaseSession
 from dawuro.paging import Paging
-from dawuro.reports import creation, listing, markers
+from dawuro.reports import creation, duplicate_hint, listing, markers
 from dawuro.reports.responses import build_report_detail, load_report_detail
 from dawuro.reports.schemas import (
     CreateReportRequest,
@@ -48,7 +48,7 @@ async def list_duplicate_candidates(
     credentials: Credentials, query: Annotated[DuplicateCandidatesQuery, Query()]
 ) -> DuplicateCandidatesResponse:
     """Return the nearest unresolved reports of the category within 100 m and 14 days."""
-    items = await run_as_viewer(credentials, listing.list_duplicate_candidates, query)
+    items = await run_as_viewer(credentials, duplicate_hint.list_candidates, query)
     return DuplicateCandidatesResponse(items=items)
 
 

@@ -77,6 +77,12 @@ def test_streams_and_abandoned_places_are_left_out(import_dump):
     assert count_imported_places() == 1
 
 
+def test_codes_in_lower_case_are_understood(import_dump):
+    import_dump(build_line().lower())
+
+    assert count_imported_places() == 1
+
+
 def test_dump_saved_on_windows_is_imported(import_dump):
     import_dump(build_line().replace("\n", "\r\n\r\n"), encoding="utf-8-sig")
 
