@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import type { IconName } from '../components/ui/Icon';
 
 type ConfirmationOptions = {
   title: string;
@@ -6,6 +7,7 @@ type ConfirmationOptions = {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  icon?: IconName;
 };
 
 type DialogState = {

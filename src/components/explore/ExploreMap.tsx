@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ComponentType, type RefObject } from 'react';
+import { useEffect, useState, type ComponentType, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useDevicePoint } from '../../hooks/device/useDevicePoint';
@@ -12,6 +12,7 @@ import {
 } from '../../hooks/explore/useMapMarkers';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import type { MapCamera, MapViewProps } from '../../services/mapTypes';
+import { useExploreStore } from '../../stores/exploreStore';
 import IconButton from '../ui/IconButton';
 import SavedResultsBanner from '../ui/SavedResultsBanner';
 import SheetPanel from '../ui/SheetPanel';
@@ -51,6 +52,9 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
   const { query, pins, clusters } = useMapMarkers(viewport, savedReports);
   const hasMarkers = pins.length + clusters.length > 0;
   useBackHandler(useIsFocused() && selection !== null, clearSelection);
+
+  // New filters may exclude the selection.
+  useEffect(() => useExploreStore.subscribe(() => setSelection(null)), []);
 
   function clearSelection() {
     setSelection(null);

@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { CategoryCount } from '../../api/generated';
 import { CATEGORIES } from '../../config/categories';
-import { radii, spacing } from '../../config/theme';
+import { MAX_FONT_SCALE, radii, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import { formatCompactCount, formatCount } from '../../utils/formatQuantity';
 import Card from '../ui/Card';
@@ -14,9 +14,13 @@ type Props = {
 };
 
 const MAX_CATEGORY_COUNT = 4;
+/** Fits the longest label. A shared width keeps the bars comparable. */
+const LABEL_WIDTH = 104;
 
 export default function CategoryRanking({ categories }: Props) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const labelWidth = LABEL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
 
   return (
     <Card style={styles.card}>
@@ -34,7 +38,7 @@ export default function CategoryRanking({ categories }: Props) {
               style={styles.row}
             >
               <Icon name={icon} size={18} />
-              <Text variant="captionStrong" style={styles.label}>
+              <Text variant="captionStrong" style={{ width: labelWidth }}>
                 {label}
               </Text>
               <View style={styles.track}>
@@ -54,7 +58,6 @@ const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     card: { gap: spacing.lg },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    label: { width: '38%' },
     track: { flex: 1 },
     bar: {
       height: 8,

@@ -68,23 +68,9 @@ export default function TrendChart({ buckets, endsAt }: Props) {
 
   return (
     <Card style={styles.card}>
-      <View
-        accessible
-        role="img"
-        aria-label={describeBuckets(buckets)}
-        onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      >
-        <Text variant="footnote" color="textMuted">
+      <View style={styles.labelRow}>
+        <Text variant="footnote" color="textMuted" aria-hidden>
           {formatNumber(maxCount)}
-        </Text>
-        <Divider />
-        <Svg width="100%" height={CHART_HEIGHT}>
-          {bars}
-        </Svg>
-      </View>
-      <View style={styles.footer}>
-        <Text variant="footnote" color="textMuted">
-          {formatDayAndMonth(buckets[0].startsAt)}
         </Text>
         <View style={styles.legend}>
           {SERIES.map(({ label, color }) => (
@@ -96,6 +82,22 @@ export default function TrendChart({ buckets, endsAt }: Props) {
             </View>
           ))}
         </View>
+      </View>
+      <View
+        accessible
+        role="img"
+        aria-label={describeBuckets(buckets)}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      >
+        <Divider />
+        <Svg width={width} height={CHART_HEIGHT}>
+          {bars}
+        </Svg>
+      </View>
+      <View style={styles.labelRow}>
+        <Text variant="footnote" color="textMuted">
+          {formatDayAndMonth(buckets[0].startsAt)}
+        </Text>
         <Text variant="footnote" color="textMuted">
           {formatDayAndMonth(endsAt)}
         </Text>
@@ -105,8 +107,8 @@ export default function TrendChart({ buckets, endsAt }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
-  footer: {
+  card: { gap: spacing.xs },
+  labelRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

@@ -20,6 +20,7 @@ export default function ConfirmDialog() {
     confirmLabel,
     cancelLabel = 'Cancel',
     isDestructive,
+    icon = isDestructive ? 'alert-outline' : 'help',
   } = request;
 
   return (
@@ -33,10 +34,7 @@ export default function ConfirmDialog() {
         contentContainerStyle={styles.content}
         alwaysBounceVertical={false}
       >
-        <IconTile
-          icon={isDestructive ? 'alert-outline' : 'help'}
-          tone={isDestructive ? 'danger' : 'warning'}
-        />
+        <IconTile icon={icon} tone={isDestructive ? 'danger' : 'warning'} />
         <Text role="heading" variant="heading">
           {title}
         </Text>

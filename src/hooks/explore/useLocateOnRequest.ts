@@ -16,6 +16,7 @@ async function offerSettings(): Promise<void> {
       'Allow it in Settings to see the reports around you, or search for a place instead.',
     confirmLabel: 'Open Settings',
     cancelLabel: 'Not now',
+    icon: 'map-marker-off-outline',
   });
   if (isConfirmed) {
     await getServices().permissions.openSettings();

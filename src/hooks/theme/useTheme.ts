@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { Appearance } from 'react-native';
+import { create } from 'zustand';
 import { darkColors, lightColors, type Colors } from '../../config/theme';
 
 type Theme = { colors: Colors; isDark: boolean };
@@ -7,15 +7,14 @@ type Theme = { colors: Colors; isDark: boolean };
 const LIGHT_THEME: Theme = { colors: lightColors, isDark: false };
 const DARK_THEME: Theme = { colors: darkColors, isDark: true };
 
-function subscribeToAppearance(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
-}
-
-function getTheme(): Theme {
+function getSystemTheme(): Theme {
   return Appearance.getColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
 }
 
+// One listener serves every component, so that they all change in one render.
+const useThemeStore = create(getSystemTheme);
+Appearance.addChangeListener(() => useThemeStore.setState(getSystemTheme()));
+
 export function useTheme(): Theme {
-  return useSyncExternalStore(subscribeToAppearance, getTheme);
+  return useThemeStore();
 }
