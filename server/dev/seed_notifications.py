@@ -15,7 +15,7 @@ from dawuro.notifications.schemas import UpdateAlertPreferencesRequest
 from dawuro.reports.models import Report
 from dawuro.users.models import User
 
-UNREAD_PERIOD = timedelta(days=1)
+UNREAD_PERIOD = timedelta(hours=2)
 
 
 def seed_notifications(session: Session) -> None:

@@ -10,6 +10,7 @@ import {
   generatePhone,
   openApp,
   openScreen,
+  pressButton,
   readMessages,
   test,
   waitForCode,
@@ -58,7 +59,7 @@ async function requestWhatsAppCode(page: Page) {
   await openScreen(page, 'AlertSettings');
   await page.getByRole('switch', { name: /^WhatsApp/ }).click();
   await page.getByRole('textbox', { name: 'Mobile number' }).fill(phone);
-  await page.getByRole('button', { name: 'Send code' }).click();
+  await pressButton(page, 'Send code');
   return waitForCode(phone);
 }
 
@@ -127,7 +128,7 @@ test('the link in an alert email turns email alerts off', async ({ page }) => {
   const { text } = await waitForMessage(author.user.email);
 
   await page.goto(text.match(/\S+\/unsubscribe\S+/)[0]);
-  await page.getByRole('button', { name: 'Unsubscribe' }).click();
+  await pressButton(page, 'Unsubscribe');
 
   await expect(
     page.getByRole('heading', { name: 'Email alerts are off' }),

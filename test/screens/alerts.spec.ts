@@ -10,6 +10,7 @@ import {
   getUrls,
   openApp,
   openScreen,
+  pressButton,
   setAirplaneMode,
   signIn,
   test,
@@ -153,7 +154,7 @@ test('alert email and unsubscribe page', async ({ page }) => {
   await page.getByRole('link', { name: /^Unsubscribe/ }).click();
   await expect(page.getByText('Stop email alerts?')).toBeVisible();
   await captureScreen(page, 'unsubscribe');
-  await page.getByRole('button', { name: 'Unsubscribe' }).click();
+  await pressButton(page, 'Unsubscribe');
   await expect(page.getByText('Email alerts are off')).toBeVisible();
   await captureScreen(page, 'unsubscribed');
 });

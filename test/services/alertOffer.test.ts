@@ -1,16 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { offerAlertChannels } from '../../src/services/alertOffer';
 import { mockAlertSettings } from '../support/alerts';
 import { mockRoute } from '../support/apiServer';
 import { buildUser } from '../support/factories';
 import { renderApp, restartApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 const TITLE = 'Hear when something changes';
 
 async function answerOffer(name: string) {
   const offer = offerAlertChannels();
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await pressButton(name);
   await offer;
 }
 

@@ -62,16 +62,16 @@ def attempt_delivery(delivery: Delivery, recipient: str, content: MessageContent
         message = render_message(delivery.id, delivery.channel, recipient, content)
         create_sender(get_settings(), delivery.channel).send_message(message)
     except SendError as error:
-        _record_failure(delivery, str(error), is_permanent=error.is_permanent)
+        record_failure(delivery, str(error), is_permanent=error.is_permanent)
     except Exception as error:
         # Propagating would leave this row at the head of the queue, blocking the channel. Only
         # the type is logged, because the exception's text may quote the recipient.
-        _record_failure(delivery, type(error).__name__, is_permanent=False)
+        record_failure(delivery, type(error).__name__, is_permanent=False)
     else:
         delivery.state = DeliveryState.SENT
 
 
-def _record_failure(delivery: Delivery, reason: str, *, is_permanent: bool) -> None:
+def record_failure(delivery: Delivery, reason: str, *, is_permanent: bool) -> None:
     summary = (
         f"{delivery.channel} message {delivery.id} failed on attempt {delivery.attempt_count}: "
         f"{reason}"

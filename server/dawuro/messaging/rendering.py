@@ -47,7 +47,7 @@ def render_message(
         case Channel.SMS:
             return Message(message_id, channel, recipient, format_sms(content.short_text, url))
         case Channel.WHATSAPP:
-            text = _join_lines(content.short_text).translate(WHATSAPP_MARKUP_REPLACEMENTS)
+            text = join_lines(content.short_text).translate(WHATSAPP_MARKUP_REPLACEMENTS)
             return Message(message_id, channel, recipient, f"{text}\n{url}" if url else text)
         case Channel.EMAIL:
             return Message(
@@ -55,11 +55,11 @@ def render_message(
                 channel,
                 recipient,
                 text=templates.get_template("email.txt").render(content=content),
-                subject=_join_lines(content.subject),
+                subject=join_lines(content.subject),
                 html=templates.get_template("email.html").render(content=content),
                 unsubscribe_url=content.unsubscribe_url,
             )
 
 
-def _join_lines(text: str) -> str:
+def join_lines(text: str) -> str:
     return " ".join(text.split())

@@ -25,7 +25,7 @@ def queue_message(
     require_available_channel(settings, channel)
     is_code = content.code is not None
     if is_code and channel in PAID_CHANNELS:
-        _enforce_daily_code_limit(session, settings.daily_code_limit)
+        enforce_daily_code_limit(session, settings.daily_code_limit)
     session.add(
         OutgoingMessage(
             channel=channel,
@@ -37,7 +37,7 @@ def queue_message(
     enqueue_after_commit(session, send_queued_messages, channel)
 
 
-def _enforce_daily_code_limit(session: Session, limit: int) -> None:
+def enforce_daily_code_limit(session: Session, limit: int) -> None:
     # Held until the commit, so that concurrent requests cannot both take the last code.
     session.execute(select(func.pg_advisory_xact_lock(func.hashtext("daily_code_limit"))))
     now = get_current_time()

@@ -20,7 +20,7 @@ MESSAGE_RETENTION = timedelta(days=2)
 
 @celery_app.task
 def send_queued_messages(channel: str) -> None:
-    drain_channel(send_queued_messages, Channel(channel), _send_next_message)
+    drain_channel(send_queued_messages, Channel(channel), send_next_message)
 
 
 @celery_app.task
@@ -38,7 +38,7 @@ def delete_old_messages() -> None:
         session.execute(delete(OutgoingMessage).where(OutgoingMessage.created_at < cutoff))
 
 
-def _send_next_message(session: Session, channel: Channel) -> bool:
+def send_next_message(session: Session, channel: Channel) -> bool:
     message = session.scalar(
         select(OutgoingMessage)
         .where(OutgoingMessage.channel == channel, OutgoingMessage.is_due())

@@ -51,7 +51,7 @@ def create_notifications(session: Session, event: ReportEvent) -> None:
     ).select_from(ReportEvent)
     recipients = (
         audience.join_event_content(columns)
-        .join(User, _is_candidate(event))
+        .join(User, is_candidate(event))
         .outerjoin(AlertPreferences, AlertPreferences.user_id == User.id)
         .where(
             ReportEvent.id == event.id,
@@ -108,7 +108,7 @@ def publish_push_messages(session: Session, event: ReportEvent) -> None:
     publish_notifications(session, recipients.tuples().all())
 
 
-def _is_candidate(event: ReportEvent) -> ColumnElement[bool]:
+def is_candidate(event: ReportEvent) -> ColumnElement[bool]:
     """Narrow the users through an index, which each user's own preferences cannot do."""
     report = event.report
     if event.kind == EventKind.NEW_REPORT:

@@ -21,7 +21,7 @@ MAX_UNREAD_COUNT = 100
 def select_notifications(user: User) -> Select[tuple[Notification]]:
     """Select the notifications of `user`, newest first, with all that their text needs."""
     load_event = contains_eager(Notification.event)
-    return _select_visible(user).options(
+    return select_visible(user).options(
         load_event.contains_eager(ReportEvent.report),
         load_event.contains_eager(ReportEvent.update).joinedload(ReportUpdate.author),
     )
@@ -29,7 +29,7 @@ def select_notifications(user: User) -> Select[tuple[Notification]]:
 
 def load_page(session: Session, user: User, paging: PageQuery) -> NotificationPage:
     statement = select_page(select_notifications(user), Notification.created_at, paging)
-    items = [_build_response(notification, user) for notification in session.scalars(statement)]
+    items = [build_response(notification, user) for notification in session.scalars(statement)]
     return NotificationPage.from_items(items, paging)
 
 
@@ -39,11 +39,11 @@ def get_notification(session: Session, user: User, notification_id: UUID) -> Not
     )
     if notification is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"notification {notification_id} not found")
-    return _build_response(notification, user)
+    return build_response(notification, user)
 
 
 def count_unread(session: Session, user: User) -> int:
-    unread = _select_visible(user).where(~Notification.is_read).limit(MAX_UNREAD_COUNT)
+    unread = select_visible(user).where(~Notification.is_read).limit(MAX_UNREAD_COUNT)
     return session.execute(select(func.count()).select_from(unread.subquery())).scalar_one()
 
 
@@ -54,7 +54,7 @@ def mark_read(session: Session, user: User, report_id: UUID | None) -> None:
     session.execute(statement.values(is_read=True))
 
 
-def _select_visible(user: User) -> Select[tuple[Notification]]:
+def select_visible(user: User) -> Select[tuple[Notification]]:
     return (
         audience.join_event_content(select(Notification).join(Notification.event))
         .where(Notification.user_id == user.id, audience.is_event_visible(user))
@@ -62,7 +62,7 @@ def _select_visible(user: User) -> Select[tuple[Notification]]:
     )
 
 
-def _build_response(notification: Notification, user: User) -> NotificationResponse:
+def build_response(notification: Notification, user: User) -> NotificationResponse:
     report = build_report_summary(notification.event.report, user)
     return NotificationResponse(
         id=notification.id,

@@ -28,7 +28,7 @@ def apply_daily_limits(session: Session, operator_limit: int) -> None:
     """Count each paid delivery that is due today against today, or defer it to a digest."""
     session.execute(select(func.pg_advisory_xact_lock(func.hashtext("daily_alert_limits"))))
     today = get_current_time().date()
-    deliveries = _claim_uncounted_deliveries(session, today)
+    deliveries = claim_uncounted_deliveries(session, today)
     if not deliveries:
         return
 
@@ -47,12 +47,12 @@ def apply_daily_limits(session: Session, operator_limit: int) -> None:
             over_limit.append(delivery)
 
     if over_limit:
-        _defer_to_digests(session, over_limit, today + timedelta(days=1))
+        defer_to_digests(session, over_limit, today + timedelta(days=1))
     if remaining_count <= 0:
         logger.warning("DAILY_PAID_ALERT_LIMIT of %d is reached", operator_limit)
 
 
-def _claim_uncounted_deliveries(session: Session, today: date) -> Sequence[AlertDelivery]:
+def claim_uncounted_deliveries(session: Session, today: date) -> Sequence[AlertDelivery]:
     return session.scalars(
         select(AlertDelivery)
         .where(
@@ -72,7 +72,7 @@ def _claim_uncounted_deliveries(session: Session, today: date) -> Sequence[Alert
     ).all()
 
 
-def _defer_to_digests(session: Session, deliveries: list[AlertDelivery], digest_date: date) -> None:
+def defer_to_digests(session: Session, deliveries: list[AlertDelivery], digest_date: date) -> None:
     digest_at = datetime.combine(digest_date, DIGEST_TIME)
     for delivery in deliveries:
         delivery.state = DeliveryState.DEFERRED

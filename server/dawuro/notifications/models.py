@@ -91,6 +91,13 @@ class Notification(Base):
     __table_args__ = (
         UniqueConstraint("event_id", "user_id"),
         Index(None, "user_id", "created_at", "event_id"),
+        Index(
+            "ix_notifications_unread",
+            "user_id",
+            "created_at",
+            "event_id",
+            postgresql_where="NOT is_read",
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -34,7 +34,7 @@ def update_preferences(
         return get_preferences(session, user.id)
     for channel in Channel:
         if changes.get(channel):
-            _require_usable_channel(user, channel)
+            require_usable_channel(user, channel)
 
     row = session.scalar(
         insert(AlertPreferences)
@@ -45,7 +45,7 @@ def update_preferences(
     return AlertPreferencesResponse.model_validate(row)
 
 
-def _require_usable_channel(user: User, channel: Channel) -> None:
+def require_usable_channel(user: User, channel: Channel) -> None:
     if channel not in get_alert_channels(get_settings()):
         raise ApiError(ErrorCode.CHANNEL_UNAVAILABLE, f"this server sends no {channel} alerts")
     is_verified = user.email_verified if channel == Channel.EMAIL else user.phone_e164 is not None

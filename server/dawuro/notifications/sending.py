@@ -17,22 +17,22 @@ from dawuro.users.models import User
 
 def send_next_alert(session: Session, channel: Channel) -> bool:
     """Handle the next due delivery on `channel`. Return False if there is none."""
-    delivery = _claim_next_delivery(session, channel)
+    delivery = claim_next_delivery(session, channel)
     if delivery is None:
         return False
 
     user = session.get_one(User, delivery.user_id)
     if delivery.digest_date is None:
-        _send_alert(session, delivery, user)
+        send_alert(session, delivery, user)
     else:
-        _send_digest(session, delivery, user)
+        send_digest(session, delivery, user)
 
     if delivery.state in (DeliveryState.SKIPPED, DeliveryState.FAILED):
         delivery.counted_date = None
     return True
 
 
-def _claim_next_delivery(session: Session, channel: Channel) -> AlertDelivery | None:
+def claim_next_delivery(session: Session, channel: Channel) -> AlertDelivery | None:
     statement = (
         select(AlertDelivery)
         .where(AlertDelivery.channel == channel, AlertDelivery.is_due())
@@ -45,10 +45,10 @@ def _claim_next_delivery(session: Session, channel: Channel) -> AlertDelivery | 
     return session.scalar(statement)
 
 
-def _send_alert(session: Session, delivery: AlertDelivery, user: User) -> None:
-    recipient = _find_recipient(session, user, delivery.channel)
+def send_alert(session: Session, delivery: AlertDelivery, user: User) -> None:
+    recipient = find_recipient(session, user, delivery.channel)
     notification = session.scalar(
-        _select_subscribed_notifications(user).where(Notification.id == delivery.notification_id)
+        select_subscribed_notifications(user).where(Notification.id == delivery.notification_id)
     )
     if recipient and notification:
         attempt_delivery(delivery, recipient, compose_alert(notification))
@@ -56,7 +56,7 @@ def _send_alert(session: Session, delivery: AlertDelivery, user: User) -> None:
         delivery.state = DeliveryState.SKIPPED
 
 
-def _send_digest(session: Session, digest: AlertDelivery, user: User) -> None:
+def send_digest(session: Session, digest: AlertDelivery, user: User) -> None:
     deferred_deliveries = session.scalars(
         select(AlertDelivery)
         .where(
@@ -68,13 +68,13 @@ def _send_digest(session: Session, digest: AlertDelivery, user: User) -> None:
     ).all()
     notification_ids = [delivery.notification_id for delivery in deferred_deliveries]
     notifications = session.scalars(
-        _select_subscribed_notifications(user).where(
-            Notification.id.in_(notification_ids), ~_has_counted_delivery()
+        select_subscribed_notifications(user).where(
+            Notification.id.in_(notification_ids), ~has_counted_delivery()
         )
     ).all()
-    uses_whatsapp = _find_recipient(session, user, Channel.WHATSAPP) is not None
+    uses_whatsapp = find_recipient(session, user, Channel.WHATSAPP) is not None
     digest.channel = Channel.WHATSAPP if uses_whatsapp else Channel.SMS
-    recipient = _find_recipient(session, user, digest.channel)
+    recipient = find_recipient(session, user, digest.channel)
     if recipient and notifications:
         attempt_delivery(digest, recipient, compose_digest(notifications))
     else:
@@ -85,14 +85,14 @@ def _send_digest(session: Session, digest: AlertDelivery, user: User) -> None:
             delivery.state = digest.state
 
 
-def _has_counted_delivery() -> ColumnElement[bool]:
+def has_counted_delivery() -> ColumnElement[bool]:
     """Match a notification that was deferred on one paid channel but not on the other."""
     return exists().where(
         AlertDelivery.notification_id == Notification.id, AlertDelivery.counted_date.is_not(None)
     )
 
 
-def _select_subscribed_notifications(user: User) -> Select[tuple[Notification]]:
+def select_subscribed_notifications(user: User) -> Select[tuple[Notification]]:
     return (
         select_notifications(user)
         .join(User, User.id == Notification.user_id)
@@ -101,7 +101,7 @@ def _select_subscribed_notifications(user: User) -> Select[tuple[Notification]]:
     )
 
 
-def _find_recipient(session: Session, user: User, channel: Channel) -> str | None:
+def find_recipient(session: Session, user: User, channel: Channel) -> str | None:
     """Return the address of `user` on `channel`, or None if alerts on it are off."""
     if channel not in get_alert_channels(get_settings()):
         return None

@@ -26,7 +26,7 @@ def fan_out_events() -> None:
             event = fan_out.claim_next_event(session)
             if event is None:
                 return
-            _fan_out_event(session, event)
+            fan_out_event(session, event)
 
 
 @celery_app.task
@@ -57,7 +57,7 @@ def delete_old_notifications() -> None:
         )
 
 
-def _fan_out_event(session: Session, event: ReportEvent) -> None:
+def fan_out_event(session: Session, event: ReportEvent) -> None:
     fan_out.create_notifications(session, event)
     fan_out.publish_push_messages(session, event)
     for channel in fan_out.create_deliveries(session, event, get_alert_channels(get_settings())):

@@ -35,9 +35,9 @@ def build_unsubscribe_url(user_id: UUID) -> str:
 @router.get("/unsubscribe")
 def show_unsubscribe_page(session: DatabaseSession, token: str = "") -> HTMLResponse:
     """Change nothing, because mail scanners open every link."""
-    user = _find_user(session, token)
+    user = find_user(session, token)
     if user is None:
-        return _render_invalid_link()
+        return render_invalid_link()
     state = "subscribed" if get_preferences(session, user.id).email else "unsubscribed"
     return render_page(TEMPLATE_NAME, {"state": state})
 
@@ -45,17 +45,17 @@ def show_unsubscribe_page(session: DatabaseSession, token: str = "") -> HTMLResp
 @router.post("/unsubscribe")
 def unsubscribe_from_email(session: DatabaseSession, token: str = "") -> HTMLResponse:
     """Serve both the page's button and a mail client's one-click request (RFC 8058)."""
-    user = _find_user(session, token)
+    user = find_user(session, token)
     if user is None:
-        return _render_invalid_link()
+        return render_invalid_link()
     update_preferences(session, user, UpdateAlertPreferencesRequest(email=False))
     return render_page(TEMPLATE_NAME, {"state": "unsubscribed"})
 
 
-def _find_user(session: Session, token: str) -> User | None:
+def find_user(session: Session, token: str) -> User | None:
     claims = decode_token(token, TOKEN_AUDIENCE, UnsubscribeClaims)
     return session.get(User, claims.sub) if claims else None
 
 
-def _render_invalid_link() -> HTMLResponse:
+def render_invalid_link() -> HTMLResponse:
     return render_page(TEMPLATE_NAME, {"state": "invalid"}, HTTPStatus.NOT_FOUND)

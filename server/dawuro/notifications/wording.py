@@ -36,8 +36,8 @@ def compose_headline(notification: Notification) -> str:
         subject=report_phrase.capitalize(),
         object=report_phrase,
         author=get_author_name(report, author) if author else "",
-        neighbours=_format_count(report.confirm_count, "neighbour"),
-        proximity=_format_proximity(notification.distance_m or 0),
+        neighbours=format_count(report.confirm_count, "neighbour"),
+        proximity=format_proximity(notification.distance_m or 0),
     )
 
 
@@ -54,7 +54,7 @@ def compose_alert(notification: Notification) -> MessageContent:
         ),
         quote=event.update.text if event.update else report.description,
         paragraphs=[] if report.is_public else [HIDDEN_REPORT_NOTE],
-        link=_build_report_link(report),
+        link=build_report_link(report),
         unsubscribe_url=build_unsubscribe_url(notification.user_id),
     )
 
@@ -64,7 +64,7 @@ def compose_digest(notifications: Sequence[Notification]) -> MessageContent:
     updates = [item for item in notifications if item.event.kind != EventKind.NEW_REPORT]
     count_by_noun = {"update": len(updates), "new nearby report": len(notifications) - len(updates)}
     summary = " and ".join(
-        _format_count(count, noun) for noun, count in count_by_noun.items() if count > 0
+        format_count(count, noun) for noun, count in count_by_noun.items() if count > 0
     )
     # A report that the user wrote or follows matters more to them than a nearby one.
     report = (updates or notifications)[0].event.report
@@ -72,19 +72,19 @@ def compose_digest(notifications: Sequence[Notification]) -> MessageContent:
         subject=summary,
         heading=summary,
         short_text=f"Dawuro summary: {summary}. Latest: {report.title}",
-        link=_build_report_link(report),
+        link=build_report_link(report),
     )
 
 
-def _build_report_link(report: Report) -> Link:
+def build_report_link(report: Report) -> Link:
     return Link(label="View report", url=build_share_url(report.report_number))
 
 
-def _format_count(count: int, noun: str) -> str:
+def format_count(count: int, noun: str) -> str:
     return f"1 {noun}" if count == 1 else f"{count:,} {noun}s"
 
 
-def _format_proximity(distance_m: float) -> str:
+def format_proximity(distance_m: float) -> str:
     rounded_m = round(distance_m, -2)
     if rounded_m == 0:
         return "in"

@@ -90,6 +90,13 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.UniqueConstraint("event_id", "user_id"),
         sa.Index(None, "user_id", "created_at", "event_id"),
+        sa.Index(
+            "ix_notifications_unread",
+            "user_id",
+            "created_at",
+            "event_id",
+            postgresql_where="NOT is_read",
+        ),
     )
     op.create_table(
         "alert_deliveries",

@@ -28,7 +28,7 @@ class Gateway:
 def gateway(monkeypatch):
     gateway = Gateway()
     client = httpx.Client(transport=httpx.MockTransport(gateway.handle_request))
-    monkeypatch.setattr("dawuro.messaging.senders.http._get_http_client", lambda: client)
+    monkeypatch.setattr("dawuro.messaging.senders.http.get_http_client", lambda: client)
     return gateway
 
 

@@ -11,6 +11,7 @@ from tests.notifications.factories import (
     change_status,
     create_follower,
     create_subscriber,
+    get_headlines,
     patch_preferences,
     post_comment,
 )
@@ -48,6 +49,18 @@ def test_email_about_a_hidden_report_points_to_the_app(run_tasks, sent_messages)
     run_tasks()
 
     assert "under My Reports" in sent_messages[0].text
+
+
+def test_server_without_gateways_only_lists_the_notification(
+    client, settings, run_tasks, sent_messages
+):
+    settings.smtp_host = settings.sms_webhook_url = settings.whatsapp_webhook_url = None
+    author = create_subscriber(**ALL_CHANNELS)
+    post_comment(create_report(author))
+
+    run_tasks()
+
+    assert (get_headlines(client, author), sent_messages) == (["Kofi A. commented"], [])
 
 
 class TestChangeBetweenFanOutAndSending:

@@ -2840,7 +2840,7 @@ export type CountUnreadNotificationsResponse = CountUnreadNotificationsResponses
 
 export type MarkNotificationsReadData = {
     /**
-     * Request
+     * Body
      */
     body?: MarkNotificationsReadRequest | null;
     path?: never;

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { NotificationResponse } from '../../api/generated';
 import { resolveApiUrl } from '../../api/urls';
 import { spacing } from '../../config/theme';
-import { formatRelativeTime } from '../../utils/formatDate';
+import { useRelativeTime } from '../../hooks/useRelativeTime';
 import Thumbnail from '../reports/Thumbnail';
 import Card from '../ui/Card';
 import Text from '../ui/Text';
@@ -16,7 +16,7 @@ type Props = {
 
 export default function NotificationCard({ notification, onPress }: Props) {
   const { headline, reportTitle, thumbUrl, isRead } = notification;
-  const time = formatRelativeTime(notification.createdAt);
+  const time = useRelativeTime(notification.createdAt);
   const label = `${headline}, ${reportTitle}, ${time}`;
 
   return (

@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { navigationRef } from '../../../src/navigation/navigationRef';
 import { buildNotification } from '../../support/alerts';
 import { mockRoute } from '../../support/apiServer';
 import { buildPage, buildUser } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 
 function openNotifications(notifications) {
   mockRoute('GET /me/notifications', buildPage(notifications));
@@ -34,7 +35,7 @@ it('groups notifications under Today and Earlier', async () => {
 it('opens the report of a row', async () => {
   await openNotifications([buildNotification()]);
 
-  fireEvent.press(await findButton(/Kofi A. commented/));
+  await pressButton(/Kofi A. commented/);
 
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: 'ReportDetail',
@@ -46,7 +47,7 @@ it('marks the opened report as read', async () => {
   const requests = mockRoute('POST /me/notifications/read');
   await openNotifications([buildNotification()]);
 
-  fireEvent.press(await findButton(/^Unread/));
+  await pressButton(/^Unread/);
 
   await waitFor(() =>
     expect(requests[0].body).toEqual({ reportId: 'report-1' }),
@@ -57,7 +58,7 @@ it('clears the unread state on Mark all read', async () => {
   mockRoute('POST /me/notifications/read');
   await openNotifications([buildNotification()]);
 
-  fireEvent.press(await findButton('Mark all read'));
+  await pressButton('Mark all read');
 
   expect(await findButton(/^Kofi A. commented/)).toBeOnTheScreen();
 });
@@ -66,7 +67,7 @@ it('says when Mark all read fails', async () => {
   mockRoute('POST /me/notifications/read', Response.error());
   await openNotifications([buildNotification()]);
 
-  fireEvent.press(await findButton('Mark all read'));
+  await pressButton('Mark all read');
 
   expect(await screen.findByText(/connection/)).toBeOnTheScreen();
 });
@@ -74,7 +75,7 @@ it('says when Mark all read fails', async () => {
 it('leads from the empty state to Alert settings', async () => {
   await openNotifications([]);
 
-  fireEvent.press(await findButton('Choose alerts'));
+  await pressButton('Choose alerts');
 
   expect(navigationRef.getCurrentRoute().name).toBe('AlertSettings');
 });
@@ -91,7 +92,7 @@ describe('the bell', () => {
   it('sends a guest to sign-in', async () => {
     await renderApp();
 
-    fireEvent.press(await findButton('Notifications'));
+    await pressButton('Notifications');
 
     expect(navigationRef.getCurrentRoute().name).toBe('SignIn');
   });

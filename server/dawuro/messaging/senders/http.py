@@ -25,7 +25,7 @@ class WebhookSender:
             "recipient": message.recipient,
             "text": message.text,
         }
-        _require_success(_get_http_client().post(self.url, headers=headers, json=body))
+        require_success(get_http_client().post(self.url, headers=headers, json=body))
 
 
 @dataclass(frozen=True)
@@ -46,15 +46,15 @@ class KannelSender:
             "X-Kannel-From": self.sender_id,
             "X-Kannel-To": message.recipient,
         }
-        _require_success(_get_http_client().post(self.url, headers=headers, content=message.text))
+        require_success(get_http_client().post(self.url, headers=headers, content=message.text))
 
 
 @cache
-def _get_http_client() -> httpx.Client:
+def get_http_client() -> httpx.Client:
     return httpx.Client(timeout=SEND_TIMEOUT_S)
 
 
-def _require_success(response: httpx.Response) -> None:
+def require_success(response: httpx.Response) -> None:
     if not response.is_success:
         is_temporary = response.is_server_error or response.status_code in TEMPORARY_CLIENT_ERRORS
         raise SendError(f"HTTP status {response.status_code}", is_permanent=not is_temporary)

@@ -25,15 +25,15 @@ class SmtpSender:
 
     def send_message(self, message: Message) -> None:
         try:
-            asyncio.run(self._send_email(message))
+            asyncio.run(self.send_email(message))
         except aiosmtplib.SMTPRecipientsRefused as error:
-            raise _build_reply_error(error.recipients[0].code) from None
+            raise build_reply_error(error.recipients[0].code) from None
         except aiosmtplib.SMTPResponseException as error:
-            raise _build_reply_error(error.code) from None
+            raise build_reply_error(error.code) from None
 
-    async def _send_email(self, message: Message) -> None:
+    async def send_email(self, message: Message) -> None:
         sender_name, sender_address = parseaddr(self.from_address)
-        email = _build_email(message, sender_name or DEFAULT_SENDER_NAME, sender_address)
+        email = build_email(message, sender_name or DEFAULT_SENDER_NAME, sender_address)
         needs_utf8 = not message.recipient.isascii()
         wire_policy = policy.SMTP.clone(max_line_length=MAX_HEADER_LINE_LENGTH, utf8=needs_utf8)
         password = self.settings.smtp_password
@@ -52,7 +52,7 @@ class SmtpSender:
         )
 
 
-def _build_email(message: Message, sender_name: str, sender_address: str) -> EmailMessage:
+def build_email(message: Message, sender_name: str, sender_address: str) -> EmailMessage:
     email = EmailMessage()
     email["From"] = formataddr((sender_name, sender_address))
     email["To"] = message.recipient
@@ -69,7 +69,7 @@ def _build_email(message: Message, sender_name: str, sender_address: str) -> Ema
     return email
 
 
-def _build_reply_error(reply_code: int) -> SendError:
+def build_reply_error(reply_code: int) -> SendError:
     return SendError(
         f"SMTP reply {reply_code}", is_permanent=reply_code >= MIN_PERMANENT_REPLY_CODE
     )
