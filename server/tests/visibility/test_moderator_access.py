@@ -2,6 +2,7 @@
 
 import pytest
 
+from tests.factories import create_block
 from tests.helpers import update_row
 from tests.moderation.helpers import flag_target, list_handled, suspend_author
 from tests.visibility.helpers import ANY_CONTENT, DELETIONS, find_exposing_paths, hide_content
@@ -57,3 +58,10 @@ def test_former_moderator_loses_access(client, hidden_markers, moderator):
     update_row(moderator, is_moderator=False)
 
     assert find_exposing_paths(client, hidden_markers, moderator) == set()
+
+
+def test_moderators_own_block_does_not_limit_access(client, content, hidden_markers, moderator):
+    _, author = content
+    create_block(moderator, blocked_user_id=author.id)
+
+    assert find_exposing_paths(client, hidden_markers, moderator) == set(hidden_markers)

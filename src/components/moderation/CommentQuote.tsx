@@ -3,7 +3,6 @@ import type { QueueItem } from '../../api/generated';
 import { resolveApiUrl } from '../../api/urls';
 import { radii, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
-import { formatRelativeTime } from '../../utils/formatDate';
 import Thumbnail from '../reports/Thumbnail';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
@@ -22,7 +21,7 @@ export default function CommentQuote({ item, onPress }: Props) {
           <Text color="textSecondary">{preview.text}</Text>
         ) : null}
         <Text variant="caption" color="textMuted">
-          {`On “${report.title}” · ${formatRelativeTime(preview.createdAt)}`}
+          {`On “${report.title}”`}
         </Text>
       </View>
       {thumbUrl ? (

@@ -39,11 +39,14 @@ export default function RecordCard({ record, kind, title, children }: Props) {
         <IconTile icon={icon} tone={tone} shape="circle" />
         <View style={styles.text}>
           <Text variant="bodyStrong">{title}</Text>
+          <Text variant="captionStrong" color="textSecondary">
+            {`${targetName} ${reportNumber}`}
+          </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={3}>
             {reportId ? text : `This ${TARGET_NOUNS[targetType]} was deleted.`}
           </Text>
           <Text variant="caption" color="textMuted">
-            {`${targetName} ${reportNumber} · ${formatDateTime(createdAt)}`}
+            {formatDateTime(createdAt)}
           </Text>
         </View>
         {reportId !== null && <Icon name="chevron-right" color="textMuted" />}

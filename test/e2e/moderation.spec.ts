@@ -1,0 +1,131 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import {
+  callApi,
+  createModerator,
+  createReport,
+  createResident,
+  expect,
+  openApp,
+  openScreen,
+  test,
+} from './support';
+
+function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+function confirmDialog(page: Page, name: string) {
+  return page.getByRole('alertdialog').getByRole('button', { name }).click();
+}
+
+test('acceptance check 11: a moderator hides a flagged report, which only its author still sees', async ({
+  page,
+  secondPage,
+}) => {
+  const [author, neighbour, moderator] = await Promise.all([
+    createResident(),
+    createResident(),
+    createModerator(),
+  ]);
+  const report = await createReport(author);
+  await callApi(neighbour, 'POST', `/reports/${report.id}/flag`, {
+    reason: 'false_info',
+  });
+  await openApp(page, { account: moderator });
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await getButton(page, /^Moderation/).click();
+  await expect(page.getByText('False information · 1')).toBeVisible();
+
+  await getButton(page, 'Hide').click();
+  await confirmDialog(page, 'Hide');
+
+  await expect(page.getByText('Nothing is waiting')).toBeVisible();
+  expect((await callApi(neighbour, 'GET', '/reports')).items).toEqual([]);
+  await expect(
+    callApi(neighbour, 'GET', `/reports/${report.id}`),
+  ).rejects.toThrow(/404/);
+  await openApp(secondPage, { account: author });
+  await secondPage.getByRole('tab', { name: 'My Reports' }).click();
+  await getButton(secondPage, new RegExp(report.title)).click();
+  await expect(
+    secondPage.getByText('Hidden by moderators').first(),
+  ).toBeInViewport();
+});
+
+test('a flag on a comment reaches the queue, and hiding removes the comment live', async ({
+  page,
+  secondPage,
+}) => {
+  const [author, neighbour, moderator] = await Promise.all([
+    createResident(),
+    createResident(),
+    createModerator(),
+  ]);
+  const report = await createReport(author);
+  const text = 'Call the culprit on 024 000 0000.';
+  await callApi(author, 'POST', `/reports/${report.id}/updates`, {
+    id: randomUUID(),
+    kind: 'comment',
+    text,
+  });
+  await openApp(page, { account: neighbour });
+  await openScreen(page, 'ReportDetail', { reportId: report.id });
+  await getButton(page, /, options$/).click();
+  await getButton(page, /^Flag comment/).click();
+  await page.getByRole('radio', { name: /^Personal data/ }).click();
+  await getButton(page, 'Send flag').click();
+  await expect(page.getByText(text)).toBeVisible();
+  await openApp(secondPage, { account: moderator });
+  await openScreen(secondPage, 'Moderation');
+
+  await getButton(secondPage, 'Hide').click();
+  await confirmDialog(secondPage, 'Hide');
+
+  await expect(page.getByText(text)).toBeHidden();
+});
+
+test('a moderator finds the original by number, and the duplicate links to it', async ({
+  page,
+}) => {
+  const [author, moderator] = await Promise.all([
+    createResident(),
+    createModerator(),
+  ]);
+  const report = await createReport(author);
+  const distantOriginal = await createReport(author, { lat: 5.7, lng: -0.2 });
+  const originalNumber = String(distantOriginal.reportNumber);
+  await openApp(page, { account: moderator });
+  await openScreen(page, 'ReportDetail', { reportId: report.id });
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Mark duplicate of…').click();
+
+  await page.getByRole('searchbox').fill(originalNumber);
+  await getButton(page, `Choose report ${originalNumber}`).click();
+  await confirmDialog(page, 'Mark duplicate');
+
+  await expect(getButton(page, `Open Report ${originalNumber}`)).toBeVisible();
+});
+
+test('a blocked person’s report leaves Explore until they are unblocked', async ({
+  page,
+}) => {
+  const [author, neighbour] = await Promise.all([
+    createResident({ displayName: 'Kwame D.' }),
+    createResident(),
+  ]);
+  const report = await createReport(author);
+  const reportCard = getButton(page, new RegExp(report.title));
+  await openApp(page, { account: neighbour, device: { hasMap: false } });
+  await reportCard.click();
+
+  await getButton(page, 'More options').click();
+  await getButton(page, /^Block Kwame D\./).click();
+  await confirmDialog(page, 'Block');
+  await expect(page.getByText('No reports here yet')).toBeVisible();
+
+  await openScreen(page, 'BlockedPeople');
+  await getButton(page, 'Unblock Kwame D.').click();
+  await getButton(page, 'Back').click();
+  await expect(reportCard).toBeVisible();
+});

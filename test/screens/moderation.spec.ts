@@ -1,0 +1,175 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import {
+  callApi,
+  captureScreen,
+  createReport,
+  createResident,
+  expect,
+  getUrls,
+  openApp,
+  openScreen,
+  setAirplaneMode,
+  signIn,
+  test,
+  uploadMedia,
+} from '../e2e/support';
+
+const LONGEST_NAME = 'Nana Akosua Serwaa Frimpong-Boatemaa III';
+const EMPTY_PAGE = { items: [], nextPage: null };
+const LISTS = [
+  { screen: 'Moderation', route: '/moderation/flags', name: 'queue' },
+  {
+    screen: 'Suspensions',
+    route: '/moderation/suspensions',
+    name: 'suspensions',
+  },
+  { screen: 'ActionLog', route: '/moderation/actions', name: 'action-log' },
+  { screen: 'BlockedPeople', route: '/me/blocks', name: 'blocked' },
+];
+
+async function openAsModerator(page: Page, screen: string, params?: object) {
+  await openApp(page, { account: await signIn('moderator@example.com') });
+  await openScreen(page, screen, params);
+}
+
+async function captureWithText(page: Page, text: string, name: string) {
+  await expect(page.getByText(text).last()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+function pressFirstButton(page: Page, name: string) {
+  return page.getByRole('button', { name }).first().click();
+}
+
+async function findReportId(words: string): Promise<string> {
+  const { items } = await callApi(null, 'GET', `/reports?q=${words}`);
+  return items[0].id;
+}
+
+test('queue', async ({ page }) => {
+  await openAsModerator(page, 'Moderation');
+  await captureWithText(page, 'False information · 3', 'queue-waiting');
+  await pressFirstButton(page, 'Preview');
+  await captureScreen(page, 'queue-preview');
+  await pressFirstButton(page, 'Hide');
+  await captureScreen(page, 'queue-hide');
+  await pressFirstButton(page, 'Cancel');
+  await page.getByRole('radio', { name: 'Handled' }).click();
+  await captureWithText(page, 'Hidden by Nana Adjei', 'queue-handled');
+});
+
+test('queue, offline', async ({ page }) => {
+  await openApp(page, { account: await signIn('moderator@example.com') });
+  await setAirplaneMode(page, true);
+  await openScreen(page, 'Moderation');
+  await captureWithText(page, 'You are offline', 'queue-offline');
+});
+
+test('queue, refused', async ({ page }) => {
+  await openApp(page, { account: await signIn('ama@example.com') });
+  await openScreen(page, 'Moderation');
+  await captureWithText(page, 'not allowed', 'queue-error');
+});
+
+test('suspensions and action log', async ({ page }) => {
+  await openAsModerator(page, 'Suspensions');
+  await captureWithText(page, 'Lift suspension', 'suspensions');
+  await openScreen(page, 'ActionLog');
+  await captureWithText(page, 'Dismissed by', 'action-log');
+});
+
+for (const { screen, route, name } of LISTS) {
+  test(`${name}, loading and empty`, async ({ page }) => {
+    let respond: (value?: unknown) => void;
+    const responseGate = new Promise(resolve => (respond = resolve));
+    await page.route(`${getUrls().api}${route}*`, async request => {
+      await responseGate;
+      await request.fulfill({ json: EMPTY_PAGE });
+    });
+    await openAsModerator(page, screen);
+    await captureScreen(page, `${name}-loading`);
+    respond();
+    await captureScreen(page, `${name}-empty`);
+  });
+}
+
+test('mark duplicate', async ({ page }) => {
+  const reportId = await findReportId('market road under water');
+  await openAsModerator(page, 'MarkDuplicate', { reportId });
+  await captureWithText(page, 'Choose report', 'duplicate-nearby');
+  await page.getByRole('searchbox').fill('99999');
+  await captureWithText(page, 'No other report matches', 'duplicate-empty');
+});
+
+test('menu and flag', async ({ page }) => {
+  const reportId = await findReportId('market road under water');
+  await openAsModerator(page, 'ReportDetail', { reportId });
+  await pressFirstButton(page, 'More options');
+  await captureWithText(page, 'Suspend author', 'moderator-menu');
+  await pressFirstButton(page, 'Flag report');
+  await page.getByRole('radio', { name: 'Personal data' }).click();
+  await captureScreen(page, 'flag');
+});
+
+test('longest text and blocked people', async ({ page }) => {
+  const author = await createResident({ displayName: LONGEST_NAME });
+  const moderator = await signIn('moderator@example.com');
+  const report = await createReport(author, {
+    title: 'Ɛkwan no asɛe koraa between the lorry park and the polyclinic 🌊',
+  });
+  const comment = await callApi(
+    author,
+    'POST',
+    `/reports/${report.id}/updates`,
+    {
+      id: randomUUID(),
+      kind: 'comment',
+      text: 'The water has entered every shop on the lane. '.repeat(10),
+      mediaId: await uploadMedia(author, report.id, 'drainage.jpg'),
+    },
+  );
+  await callApi(moderator, 'POST', `/moderation/updates/${comment.id}/hide`);
+  await callApi(
+    moderator,
+    'POST',
+    `/moderation/reports/${report.id}/duplicate`,
+    {
+      duplicateOfId: await findReportId('storm drain'),
+    },
+  );
+  const targetIds = [
+    await findReportId('dark stretch'),
+    await findReportId('storm drain'),
+    report.id,
+  ];
+  for (const targetId of targetIds) {
+    const target = { targetType: 'report', targetId };
+    await callApi(moderator, 'POST', '/me/blocks', target);
+  }
+
+  await openAsModerator(page, 'Moderation');
+  await page.getByRole('radio', { name: 'Handled' }).click();
+  await captureWithText(page, LONGEST_NAME, 'queue-longest');
+  await openScreen(page, 'BlockedPeople');
+  await captureWithText(page, 'Anonymous report', 'blocked');
+});
+
+for (const [fileName, playerSelector] of [
+  ['flooding.mp4', 'video'],
+  ['voice_note.m4a', '[aria-label="Pause voice note"]'],
+]) {
+  test(`preview of a hidden ${fileName}`, async ({ page }) => {
+    const moderator = await signIn('moderator@example.com');
+    const author = await createResident();
+    const report = await createReport(author, { fileNames: [fileName] });
+    await callApi(moderator, 'POST', `/moderation/reports/${report.id}/hide`);
+    await openAsModerator(page, 'Moderation');
+    await page.getByRole('radio', { name: 'Handled' }).click();
+    await pressFirstButton(page, 'Preview');
+    await captureScreen(page, `queue-${report.mediaKind}`);
+    await pressFirstButton(page, 'Play');
+    await expect(page.getByLabel(/^Stop loading/)).toBeHidden();
+    await expect(page.locator(playerSelector)).toBeVisible();
+  });
+}
