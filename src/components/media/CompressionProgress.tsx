@@ -16,7 +16,7 @@ export default function CompressionProgress({ fraction, onCancel }: Props) {
         <View style={styles.fill}>
           <Text variant="cardTitle">Preparing video</Text>
           <Text variant="caption" color="textSecondary">
-            Making it smaller to save your data.
+            Making it smaller to save data.
           </Text>
         </View>
       </View>

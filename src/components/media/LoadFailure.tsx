@@ -7,6 +7,9 @@ import TextLink from '../ui/TextLink';
 
 type Props = { kind: 'photo' | 'video'; isRemote: boolean; onRetry(): void };
 
+// The thumbnail of a photo is usually still visible behind the message.
+const SUBJECTS = { photo: 'The full photo', video: 'This video' };
+
 /** A message centred over a photo or a video that did not load. */
 export default function LoadFailure({ kind, isRemote, onRetry }: Props) {
   const needsConnection = useIsOffline() && isRemote;
@@ -25,8 +28,8 @@ export default function LoadFailure({ kind, isRemote, onRetry }: Props) {
           style={styles.message}
         >
           {needsConnection
-            ? `This ${kind} needs a connection`
-            : `This ${kind} did not load`}
+            ? `${SUBJECTS[kind]} needs a connection`
+            : `${SUBJECTS[kind]} did not load`}
         </Text>
         {!needsConnection && (
           <TextLink

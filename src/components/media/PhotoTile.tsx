@@ -1,11 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import {
-  Keyboard,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Thumbnail from '../reports/Thumbnail';
 import Touchable from '../ui/Touchable';
 import type { DisplayMedia } from './displayMedia';
@@ -25,14 +19,13 @@ type Props = {
 export default function PhotoTile({ photo, label, children, style }: Props) {
   const [isViewerOpen, setIsViewerOpen] = useState(false);
 
-  function openViewer() {
-    Keyboard.dismiss();
-    setIsViewerOpen(true);
-  }
-
   return (
     <View style={style}>
-      <Touchable aria-label={label} onPress={openViewer} style={styles.fill}>
+      <Touchable
+        aria-label={label}
+        onPress={() => setIsViewerOpen(true)}
+        style={styles.fill}
+      >
         <Thumbnail
           kind="photo"
           uri={photo.previewUri ?? photo.uri}

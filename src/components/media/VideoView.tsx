@@ -55,7 +55,7 @@ export default function VideoView({ video }: Props) {
         />
       )}
       {status !== 'playing' && video.previewUri !== null && (
-        <View aria-hidden style={StyleSheet.absoluteFill}>
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.poster]}>
           <Image
             source={{ uri: video.previewUri }}
             blurRadius={BACKDROP_BLUR_RADIUS}
@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: fixedColors.mediaBackground,
   },
+  poster: { backgroundColor: fixedColors.mediaBackground },
   backdrop: { opacity: 0.6 },
   pressArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   playButton: {

@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { fixedColors, radii, spacing } from '../../config/theme';
+import { useIsShortScreen } from '../../hooks/device/useIsShortScreen';
 import {
   LEVEL_SAMPLE_COUNT,
   type RecordingState,
@@ -20,13 +21,11 @@ type Props = {
   onStop(): void;
 };
 
-/** In a shorter window, the full layout puts the button below the fold. */
-const FULL_LAYOUT_MIN_HEIGHT = 760;
 const BUTTON_SIZE = 88;
 const COMPACT_BUTTON_SIZE = 60;
 
 export default function VoiceRecorder({ recording, onStart, onStop }: Props) {
-  const isCompact = useWindowDimensions().height < FULL_LAYOUT_MIN_HEIGHT;
+  const isCompact = useIsShortScreen();
   const { elapsedMs, levels } = recording ?? { elapsedMs: 0, levels: [] };
   const buttonSize = isCompact ? COMPACT_BUTTON_SIZE : BUTTON_SIZE;
 

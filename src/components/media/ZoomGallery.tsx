@@ -11,14 +11,17 @@ import { usePhotoPaging } from '../../hooks/media/usePhotoPaging';
 import IconButton from '../ui/IconButton';
 import Text from '../ui/Text';
 import type { DisplayMedia } from './displayMedia';
+import FittedFrame from './FittedFrame';
 import LoadFailure from './LoadFailure';
 import ProgressivePhoto from './ProgressivePhoto';
 
 type Props = { photos: DisplayMedia[]; initialIndex: number; onClose(): void };
 
+const MAX_ZOOM_SCALE = 3.5;
+
 export default function ZoomGallery({ photos, initialIndex, onClose }: Props) {
   const galleryRef = useRef<GalleryRefType>(null);
-  const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
+  const [bounds, setBounds] = useState({ width: 0, height: 0 });
   const paging = usePhotoPaging(photos, initialIndex);
   const { currentIndex } = paging;
 
@@ -26,6 +29,23 @@ export default function ZoomGallery({ photos, initialIndex, onClose }: Props) {
     if (direction === 'down') {
       onClose();
     }
+  }
+
+  function renderPhoto(photo: DisplayMedia) {
+    const loadState = paging.getLoadState(photo.id);
+    if (loadState === 'deferred') {
+      return <View />;
+    }
+    return (
+      <FittedFrame uri={photo.previewUri ?? photo.uri} bounds={bounds}>
+        <ProgressivePhoto
+          photo={photo}
+          loadState={loadState}
+          resizeMode="contain"
+          onError={paging.markFailed}
+        />
+      </FittedFrame>
+    );
   }
 
   return (
@@ -43,7 +63,7 @@ export default function ZoomGallery({ photos, initialIndex, onClose }: Props) {
         </Text>
       </View>
       <View
-        onLayout={event => setLayout(event.nativeEvent.layout)}
+        onLayout={event => setBounds(event.nativeEvent.layout)}
         style={styles.gallery}
       >
         <Gallery
@@ -53,16 +73,8 @@ export default function ZoomGallery({ photos, initialIndex, onClose }: Props) {
           initialIndex={initialIndex}
           onIndexChange={paging.setCurrentIndex}
           onSwipe={handleSwipe}
-          renderItem={photo => (
-            <View style={{ width, height }}>
-              <ProgressivePhoto
-                photo={photo}
-                loadState={paging.getLoadState(photo.id)}
-                resizeMode="contain"
-                onError={paging.markFailed}
-              />
-            </View>
-          )}
+          maxScale={MAX_ZOOM_SCALE}
+          renderItem={renderPhoto}
         />
         {paging.hasCurrentFailed && (
           <LoadFailure

@@ -3,12 +3,8 @@ import { Dimensions, Image } from 'react-native';
 import MediaCarousel from '../../../src/components/media/MediaCarousel';
 import { API_BASE_URL } from '../../support/apiServer';
 import { buildMedia } from '../../support/factories';
-import {
-  leaveScreen,
-  pressControl,
-  renderInScreen,
-  setOnline,
-} from './support';
+import { pressButton } from '../../support/userActions';
+import { leaveScreen, renderInScreen, setOnline } from './support';
 
 const PHOTOS = ['a', 'b', 'c'].map(id =>
   buildMedia({ id, remoteUrl: `/${id}.jpg`, thumbUrl: `/${id}/thumb.jpg` }),
@@ -58,7 +54,7 @@ describe('photos', () => {
   });
 
   it('opens the viewer at the pressed photo', async () => {
-    await pressControl('View photo 2 of 3');
+    await pressButton('View photo 2 of 3');
 
     expect(screen.getByLabelText('Photo viewer')).toHaveTextContent(/2 \/ 3/);
   });
@@ -72,7 +68,7 @@ describe('photos', () => {
   it('requests a failed photo again on Retry', async () => {
     failPhoto();
 
-    await pressControl('Retry photo');
+    await pressButton('Retry photo');
 
     expect(getImagePaths()).toContain('/a.jpg');
   });
@@ -98,14 +94,14 @@ describe('video', () => {
   it('mounts the player when it is pressed', async () => {
     renderInScreen(<MediaCarousel media={[VIDEO]} />);
 
-    await pressControl(/Play video/);
+    await pressButton(/Play video/);
 
     expect(screen.getByTestId('video-player')).toBeOnTheScreen();
   });
 
   it('stops when its screen is left', async () => {
     renderInScreen(<MediaCarousel media={[VIDEO]} />);
-    await pressControl(/Play video/);
+    await pressButton(/Play video/);
 
     await leaveScreen();
 
@@ -116,7 +112,7 @@ describe('video', () => {
 
   it('offers Retry when the player fails', async () => {
     const { VideoPlayer } = renderInScreen(<MediaCarousel media={[VIDEO]} />);
-    await pressControl(/Play video/);
+    await pressButton(/Play video/);
 
     act(() => screen.UNSAFE_getByType(VideoPlayer).props.onError());
 

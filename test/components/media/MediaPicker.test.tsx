@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { stubPickedPhotos, stubPickedVideo } from '../../support/mediaFiles';
-import { pressControl, renderMediaPicker } from './support';
+import { pressButton } from '../../support/userActions';
+import { selectKind, renderMediaPicker } from './support';
 
 function renderWithPendingCompression() {
   const { services, state } = renderMediaPicker();
@@ -17,8 +18,8 @@ function renderWithPendingCompression() {
 }
 
 async function recordVideo() {
-  await pressControl('Video', 'radio');
-  await pressControl('Record a video');
+  await selectKind('Video');
+  await pressButton('Record a video');
 }
 
 describe('photos', () => {
@@ -26,7 +27,7 @@ describe('photos', () => {
     const { services, state } = renderMediaPicker([{ id: 'first' }]);
     stubPickedPhotos(services);
 
-    await pressControl('Take a photo');
+    await pressButton('Take a photo');
 
     expect(state.media).toMatchObject([{ id: 'first' }, { kind: 'photo' }]);
   });
@@ -34,7 +35,7 @@ describe('photos', () => {
   it('asks the gallery for the remaining count', async () => {
     const { services } = renderMediaPicker([{}]);
 
-    await pressControl('From gallery');
+    await pressButton('From gallery');
 
     expect(services.mediaPicker.pickPhotos).toHaveBeenCalledWith('gallery', 3);
   });
@@ -51,7 +52,7 @@ describe('photos', () => {
       { fileName: 'b.jpg' },
     ]);
 
-    await pressControl('Remove photo 1');
+    await pressButton('Remove photo 1');
 
     expect(await services.files.listFileNames()).toEqual(['b.jpg']);
   });
@@ -60,7 +61,7 @@ describe('photos', () => {
     const { services } = renderMediaPicker();
     stubPickedPhotos(services, 5);
 
-    await pressControl('From gallery');
+    await pressButton('From gallery');
 
     expect(screen.getByText('Too many photos')).toBeOnTheScreen();
   });
@@ -89,7 +90,7 @@ describe('video', () => {
     const state = renderWithPendingCompression();
     await recordVideo();
 
-    await pressControl('Cancel');
+    await pressButton('Cancel');
 
     expect(state).toEqual({ media: [], isBusy: false });
     expect(screen.queryByRole('alert')).toBeNull();
@@ -109,8 +110,8 @@ describe('switching kind', () => {
   it('keeps the media when the user declines', async () => {
     const { state } = renderMediaPicker([{}]);
 
-    await pressControl('Video', 'radio');
-    await pressControl('Keep');
+    await selectKind('Video');
+    await pressButton('Keep');
 
     expect(state.media).toHaveLength(1);
     expect(screen.getByRole('radio', { name: 'Photos' })).toBeChecked();
@@ -119,8 +120,8 @@ describe('switching kind', () => {
   it('removes the media when the user agrees', async () => {
     const { state } = renderMediaPicker([{}]);
 
-    await pressControl('Video', 'radio');
-    await pressControl('Remove');
+    await selectKind('Video');
+    await pressButton('Remove');
 
     expect(state.media).toEqual([]);
     expect(screen.getByRole('radio', { name: 'Video' })).toBeChecked();
@@ -137,8 +138,8 @@ describe('permissions', () => {
   it('requests none until the camera or the microphone is used', async () => {
     const { services } = renderMediaPicker();
 
-    await pressControl('From gallery');
-    await pressControl('Voice note', 'radio');
+    await pressButton('From gallery');
+    await selectKind('Voice note');
 
     expect(services.permissions.requestPermission).not.toHaveBeenCalled();
   });
@@ -164,8 +165,8 @@ describe('permissions', () => {
     async function renderRefusal() {
       const { services, state } = renderMediaPicker();
       services.permissions.statuses[name] = status;
-      await pressControl(kind, 'radio');
-      await pressControl(button);
+      await selectKind(kind);
+      await pressButton(button);
       return { services, state };
     }
 
@@ -178,7 +179,7 @@ describe('permissions', () => {
     it('offers Settings', async () => {
       const { services } = await renderRefusal();
 
-      await pressControl('Open Settings');
+      await pressButton('Open Settings');
 
       expect(services.permissions.openSettings).toHaveBeenCalled();
     });
@@ -187,7 +188,7 @@ describe('permissions', () => {
       const { services, state } = await renderRefusal();
       stubPickedPhotos(services);
 
-      await pressControl('Use gallery');
+      await pressButton('Use gallery');
 
       expect(state.media).toMatchObject([{ kind: 'photo' }]);
     });

@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../fakes/services';
 import { stubRecordedVoiceNote } from '../../support/mediaFiles';
+import { pressButton } from '../../support/userActions';
 import {
   leaveScreen,
   moveToBackground,
-  pressControl,
+  selectKind,
   renderMediaPicker,
 } from './support';
 
@@ -22,8 +23,8 @@ async function emitProgress(services: FakeServices, elapsedMs: number) {
 async function renderRecording(elapsedMs: number) {
   const { services, state } = renderMediaPicker();
   stubRecordedVoiceNote(services);
-  await pressControl('Voice note', 'radio');
-  await pressControl('Start recording');
+  await selectKind('Voice note');
+  await pressButton('Start recording');
   await emitProgress(services, elapsedMs);
   return state;
 }
@@ -36,7 +37,7 @@ describe('recording a voice note', () => {
   });
 
   it.each([
-    ['the user stops it', () => pressControl('Stop recording')],
+    ['the user stops it', () => pressButton('Stop recording')],
     ['the app goes to the background', moveToBackground],
     ['the screen is left', leaveScreen],
   ])('keeps the recording when %s', async (_, endRecording) => {
@@ -63,7 +64,7 @@ describe('recording a voice note', () => {
   it('refuses a recording under one second', async () => {
     await renderRecording(300);
 
-    await pressControl('Stop recording');
+    await pressButton('Stop recording');
 
     expect(screen.getByText('That was too short')).toBeOnTheScreen();
   });
@@ -71,7 +72,7 @@ describe('recording a voice note', () => {
   it('keeps recording when another kind is pressed', async () => {
     await renderRecording(5000);
 
-    await pressControl('Photos', 'radio');
+    await selectKind('Photos');
 
     expect(
       screen.getByRole('button', { name: 'Stop recording' }),
@@ -84,10 +85,10 @@ describe('recording again', () => {
     const { services, state } = renderMediaPicker([OLD_VOICE_NOTE]);
     stubRecordedVoiceNote(services);
 
-    await pressControl('Record again');
-    await pressControl('Start recording');
+    await pressButton('Record again');
+    await pressButton('Start recording');
     await emitProgress(services, 3000);
-    await pressControl('Stop recording');
+    await pressButton('Stop recording');
 
     const [fileName] = await services.files.listFileNames();
     expect(state.media).toMatchObject([{ fileName, durationS: 3 }]);
@@ -97,8 +98,8 @@ describe('recording again', () => {
     const { services, state } = renderMediaPicker([OLD_VOICE_NOTE]);
     services.audioRecorder.startRecording.mockRejectedValue(new Error('busy'));
 
-    await pressControl('Record again');
-    await pressControl('Start recording');
+    await pressButton('Record again');
+    await pressButton('Start recording');
 
     expect(screen.getByText('Recording did not work')).toBeOnTheScreen();
     expect(state.media).toMatchObject([OLD_VOICE_NOTE]);

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import MediaCarousel from '../../../src/components/media/MediaCarousel';
 import { buildMedia } from '../../support/factories';
+import { pressButton } from '../../support/userActions';
 import {
   leaveScreen,
   moveToBackground,
-  pressControl,
   renderInScreen,
   renderMediaPicker,
   setOnline,
@@ -24,7 +24,7 @@ function renderPlayers() {
 
 async function renderPlayingVoiceNote() {
   const audioPlayer = renderPlayers();
-  await pressControl('Play voice note');
+  await pressButton('Play voice note');
   const [, listeners] = audioPlayer.startPlayback.mock.lastCall;
   return { audioPlayer, listeners };
 }
@@ -56,8 +56,8 @@ describe('voice player', () => {
   it('resumes after a pause without downloading again', async () => {
     const { audioPlayer } = await renderPlayingVoiceNote();
 
-    await pressControl('Pause voice note');
-    await pressControl('Play voice note');
+    await pressButton('Pause voice note');
+    await pressButton('Play voice note');
 
     expect(audioPlayer.resumePlayback).toHaveBeenCalled();
     expect(audioPlayer.startPlayback).toHaveBeenCalledTimes(1);
@@ -75,7 +75,7 @@ describe('voice player', () => {
     const audioPlayer = renderPlayers();
     seekForward();
 
-    await pressControl('Play voice note');
+    await pressButton('Play voice note');
 
     expect(audioPlayer.seekTo.mock.calls).toEqual([[5000]]);
   });
@@ -99,16 +99,16 @@ describe('voice player', () => {
   it('stops when a video starts', async () => {
     const { audioPlayer } = await renderPlayingVoiceNote();
 
-    await pressControl(/Play video/);
+    await pressButton(/Play video/);
 
     expect(audioPlayer.stopPlayback).toHaveBeenCalled();
   });
 
   it('stops a video when it starts', async () => {
     renderPlayers();
-    await pressControl(/Play video/);
+    await pressButton(/Play video/);
 
-    await pressControl('Play voice note');
+    await pressButton('Play voice note');
 
     expect(screen.queryByTestId('video-player')).toBeNull();
   });
@@ -118,9 +118,9 @@ describe('voice player', () => {
     renderPlayers().startPlayback.mockReturnValue(
       new Promise(resolve => (finishDownload = resolve)),
     );
-    await pressControl('Play voice note');
+    await pressButton('Play voice note');
 
-    await pressControl('Stop loading voice note');
+    await pressButton('Stop loading voice note');
     await act(async () => finishDownload());
 
     expect(
@@ -131,7 +131,7 @@ describe('voice player', () => {
   it('offers Retry when the download fails', async () => {
     renderPlayers().startPlayback.mockRejectedValue(new Error('status 404'));
 
-    await pressControl('Play voice note');
+    await pressButton('Play voice note');
 
     expect(
       screen.getByRole('button', { name: 'Retry voice note' }),
@@ -152,7 +152,7 @@ describe('voice player', () => {
     const { services } = renderMediaPicker([{ kind: 'audio', durationS: 5 }]);
     await setOnline(false);
 
-    await pressControl('Play voice note');
+    await pressButton('Play voice note');
 
     expect(services.audioPlayer.startPlayback).toHaveBeenCalled();
   });

@@ -63,11 +63,8 @@ export function renderMediaPicker(initialFields: Partial<LocalMedia>[] = []) {
   return { services, state };
 }
 
-export async function pressControl(name: string | RegExp, role = 'button') {
-  const control = screen.getByRole(role, { name });
-  await act(async () => {
-    fireEvent.press(control);
-  });
+export async function selectKind(name: string) {
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name })));
 }
 
 export async function leaveScreen() {

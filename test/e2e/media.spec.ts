@@ -1,0 +1,100 @@
+import type { Page } from '@playwright/test';
+import {
+  createReport,
+  createResident,
+  expect,
+  getUrls,
+  openApp,
+  openScreen,
+  test,
+} from './support';
+import {
+  completeDetailsStep,
+  completeLocationStep,
+  pressButton,
+} from './support/newReport';
+
+/** Collects the URLs of full-size media files, as the page requests them. */
+function recordDownloads(page: Page): Set<string> {
+  const urls = new Set<string>();
+  page.on('request', request => {
+    const url = request.url();
+    if (
+      url.startsWith(`${getUrls().api}/media/`) &&
+      !url.endsWith('/thumb.jpg')
+    ) {
+      urls.add(url);
+    }
+  });
+  return urls;
+}
+
+async function openMediaStep(page: Page, kind: string) {
+  await openApp(page, { account: await createResident() });
+  await page.getByRole('tab', { name: 'New Report' }).click();
+  await page.getByRole('radio', { name: kind }).click();
+}
+
+async function submitReport(page: Page) {
+  await pressButton(page, 'Next');
+  await completeLocationStep(page);
+  await completeDetailsStep(page, 'Market road under water');
+  await pressButton(page, 'Submit');
+  await pressButton(page, 'Not now');
+}
+
+test('a voice note report is recorded, posted and played', async ({ page }) => {
+  await openMediaStep(page, 'Voice note');
+  await pressButton(page, 'Start recording');
+  await expect(page.getByRole('timer')).not.toHaveText('0:00');
+  await pressButton(page, 'Stop recording');
+  await submitReport(page);
+
+  await pressButton(page, 'Play voice note');
+
+  await expect(page.getByText(/0:0[1-6] \/ 0:07/)).toBeVisible();
+});
+
+test('a video report is recorded, posted and played', async ({ page }) => {
+  await openMediaStep(page, 'Video');
+  await pressButton(page, 'Record a video');
+  await submitReport(page);
+
+  await page.getByRole('button', { name: /^Play video, 0:06/ }).click();
+
+  await expect
+    .poll(() => page.locator('video').evaluate(video => video.currentTime))
+    .toBeGreaterThan(0);
+});
+
+test('a press on the middle of the track seeks a voice note', async ({
+  page,
+}) => {
+  const report = await createReport(await createResident(), {
+    fileNames: ['voice_note.m4a'],
+  });
+  await openApp(page);
+  await openScreen(page, 'ReportDetail', { reportId: report.id });
+
+  await page.getByRole('slider').click();
+
+  await expect(page.getByText('0:03 / 0:07')).toBeVisible();
+});
+
+test('the viewer downloads only the photos that it has shown', async ({
+  page,
+}) => {
+  const { id, media } = await createReport(await createResident(), {
+    fileNames: ['flooding.jpg', 'road.jpg', 'water.jpg'],
+  });
+  const downloads = recordDownloads(page);
+  await openApp(page);
+  await openScreen(page, 'ReportDetail', { reportId: id });
+
+  await pressButton(page, 'View photo 1 of 3');
+  await pressButton(page, 'Next photo');
+
+  await expect
+    .poll(() => [...downloads])
+    .toEqual(media.slice(0, 2).map(photo => getUrls().api + photo.remoteUrl));
+});

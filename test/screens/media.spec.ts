@@ -1,0 +1,175 @@
+import type { Page } from '@playwright/test';
+import type { DeviceState } from '../../dev/preview/deviceState';
+import {
+  captureScreen,
+  createReport,
+  createResident,
+  expect,
+  getUrls,
+  openApp,
+  openScreen,
+  setAirplaneMode,
+  test,
+} from '../e2e/support';
+import { pressButton } from '../e2e/support/newReport';
+
+const PHOTO_FILE_NAMES = ['road.jpg', 'flooding.jpg', 'water.jpg'];
+
+async function openMediaStep(
+  page: Page,
+  kind: string,
+  device?: Partial<DeviceState>,
+) {
+  await openApp(page, { account: await createResident(), device });
+  await openScreen(page, 'NewReport');
+  await page.getByRole('radio', { name: kind }).click();
+}
+
+async function openReport(page: Page, fileNames: string[]) {
+  const report = await createReport(await createResident(), { fileNames });
+  await openApp(page);
+  await openScreen(page, 'ReportDetail', { reportId: report.id });
+}
+
+/** The preview's compressor reads its input by fetching a blob URL. */
+async function suspendCompressor(page: Page) {
+  await page.evaluate(() => {
+    const { fetch } = window;
+    window.fetch = (url, options) =>
+      String(url).startsWith('blob:')
+        ? new Promise(() => {})
+        : fetch(url, options);
+  });
+}
+
+/** A page that renders continuously can miss a change of colour scheme. */
+async function limitRecorderProgress(page: Page, durationMs: number) {
+  await page.evaluate(timeoutMs => {
+    const { setInterval } = window;
+    window.setInterval = (callback, intervalMs) => {
+      const timer = setInterval(callback, intervalMs);
+      setTimeout(() => clearInterval(timer), timeoutMs);
+      return timer;
+    };
+  }, durationMs);
+}
+
+/** Holds requests for full-size files, and returns a function that fails them. */
+async function suspendDownloads(page: Page) {
+  let failDownloads = () => {};
+  const failure = new Promise<void>(resolve => (failDownloads = resolve));
+  await page.route(`${getUrls().api}/media/*`, async route => {
+    await failure;
+    await route.abort();
+  });
+  return failDownloads;
+}
+
+test('picker: photos', async ({ page }) => {
+  await openMediaStep(page, 'Photos');
+  await captureScreen(page, 'picker-photos-empty');
+  await pressButton(page, 'Take a photo');
+  await pressButton(page, 'Take a photo');
+  await expect(
+    page.getByRole('button', { name: 'Remove photo 2' }),
+  ).toBeEnabled();
+  await captureScreen(page, 'picker-photos');
+  await page.getByRole('radio', { name: 'Video' }).click();
+  await captureScreen(page, 'picker-switch-kind');
+  await pressButton(page, 'Keep');
+  await suspendCompressor(page);
+  await pressButton(page, 'Take a photo');
+  await captureScreen(page, 'picker-photos-preparing');
+});
+
+test('picker: video', async ({ page }) => {
+  await openMediaStep(page, 'Video');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'From gallery');
+  await (
+    await fileChooser
+  ).setFiles({
+    name: 'damaged.mp4',
+    mimeType: 'video/mp4',
+    buffer: Buffer.from('not a video'),
+  });
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'picker-video-failed');
+  await pressButton(page, 'Record a video');
+  await expect(
+    page.getByRole('button', { name: 'Remove video' }),
+  ).toBeVisible();
+  await captureScreen(page, 'picker-video');
+  await pressButton(page, 'Remove video');
+  await pressButton(page, 'Remove');
+  await suspendCompressor(page);
+  await pressButton(page, 'Record a video');
+  await captureScreen(page, 'picker-video-compressing');
+});
+
+test('picker: voice note', async ({ page }) => {
+  await openMediaStep(page, 'Voice note');
+  await captureScreen(page, 'picker-voice-ready');
+  await limitRecorderProgress(page, 3500);
+  await pressButton(page, 'Start recording');
+  await expect(page.getByRole('timer')).toHaveText('0:03');
+  await captureScreen(page, 'picker-voice-recording');
+  await pressButton(page, 'Stop recording');
+  await page.getByRole('slider').click();
+  await captureScreen(page, 'picker-voice-recorded');
+});
+
+test('picker: refused permissions', async ({ page }) => {
+  await openMediaStep(page, 'Photos', {
+    cameraPermission: 'blocked',
+    microphonePermission: 'denied',
+  });
+  await pressButton(page, 'Take a photo');
+  await captureScreen(page, 'picker-camera-blocked');
+  await page.getByRole('radio', { name: 'Voice note' }).click();
+  await pressButton(page, 'Start recording');
+  await captureScreen(page, 'picker-microphone-denied');
+});
+
+test('carousel: photos and viewer', async ({ page }) => {
+  await openReport(page, PHOTO_FILE_NAMES);
+  await captureScreen(page, 'carousel-photos');
+  await pressButton(page, 'View photo 1 of 3');
+  await pressButton(page, 'Next photo');
+  await captureScreen(page, 'viewer');
+});
+
+for (const { name, fileNames, playLabel } of [
+  { name: 'photos', fileNames: PHOTO_FILE_NAMES },
+  { name: 'video', fileNames: ['flooding.mp4'], playLabel: 'Play video' },
+  {
+    name: 'voice',
+    fileNames: ['voice_note.m4a'],
+    playLabel: 'Play voice note',
+  },
+]) {
+  test(`carousel: ${name} on a failing network`, async ({ page }) => {
+    const failDownloads = await suspendDownloads(page);
+    await openReport(page, fileNames);
+    if (playLabel) {
+      await captureScreen(page, `carousel-${name}`);
+      await page.getByRole('button', { name: playLabel }).click();
+    }
+    await captureScreen(page, `carousel-${name}-loading`);
+    failDownloads();
+    await expect(page.getByText(/did not load$/)).toBeVisible();
+    await captureScreen(page, `carousel-${name}-failed`);
+    await setAirplaneMode(page, true);
+    await captureScreen(page, `carousel-${name}-offline`);
+  });
+}
+
+test('photo field', async ({ page }) => {
+  const account = await createResident();
+  const report = await createReport(account);
+  await openApp(page, { account });
+  await openScreen(page, 'AddUpdate', { reportId: report.id });
+  await captureScreen(page, 'photo-field-empty');
+  await pressButton(page, 'Take a photo');
+  await captureScreen(page, 'photo-field');
+});
