@@ -86,12 +86,10 @@ export default function FilterBar({ hasSort }: Props) {
   );
 }
 
-// A scroll view clips touches, so its padding holds the chips' hit slop.
 const styles = StyleSheet.create({
-  bar: { marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
+  bar: { marginHorizontal: -spacing.lg, marginVertical: -6 },
   chips: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
   },
 });

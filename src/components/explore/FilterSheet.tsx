@@ -104,7 +104,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.sm,
-    rowGap: spacing.md,
-    marginBottom: spacing.xs,
+    marginTop: -6,
   },
 });

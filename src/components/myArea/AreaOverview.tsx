@@ -102,5 +102,10 @@ export default function AreaOverview({ place, onChangePlace }: Props) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginVertical: -6,
+  },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import Icon, { type IconName } from './Icon';
@@ -34,24 +34,29 @@ export default function Chip({
       role={role}
       aria-label={ariaLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
-      hitSlop={(sizes.touchTarget - CHIP_HEIGHT) / 2}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={styles.target}
     >
-      {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="label" color={color} style={styles.label}>
-        {label}
-      </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <Text variant="label" color={color} style={styles.label}>
+          {label}
+        </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
+      </View>
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
+    // Padding rather than hitSlop, which stops at the parent's edge.
+    target: {
+      maxWidth: '100%',
+      paddingVertical: (sizes.touchTarget - CHIP_HEIGHT) / 2,
+    },
     chip: {
       minHeight: CHIP_HEIGHT,
-      maxWidth: '100%',
       flexDirection: 'row',
       alignItems: 'center',
       gap: 6,

@@ -20,8 +20,7 @@ type Props<Value> = {
   style?: StyleProp<ViewStyle>;
 };
 
-const SEGMENT_HEIGHT = 38;
-const VERTICAL_HIT_SLOP = (sizes.touchTarget - SEGMENT_HEIGHT) / 2;
+const GROUP_PADDING = 4;
 
 export default function SegmentedControl<Value>({
   label,
@@ -43,7 +42,7 @@ export default function SegmentedControl<Value>({
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
-            hitSlop={{ top: VERTICAL_HIT_SLOP, bottom: VERTICAL_HIT_SLOP }}
+            hitSlop={{ top: GROUP_PADDING, bottom: GROUP_PADDING }}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
@@ -67,19 +66,19 @@ const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     group: {
       flexDirection: 'row',
-      padding: 3,
+      padding: GROUP_PADDING,
       borderRadius: radii.control + 2,
       backgroundColor: colors.surfaceMuted,
     },
     segment: {
       flexGrow: 1,
       flexShrink: 1,
-      minHeight: SEGMENT_HEIGHT,
+      minHeight: sizes.touchTarget - 2 * GROUP_PADDING,
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.xs,
-      paddingHorizontal: spacing.sm,
+      paddingHorizontal: 6,
       borderRadius: radii.control,
     },
     selected: { backgroundColor: colors.inverse },
