@@ -9,6 +9,7 @@ import {
   openApp,
   openScreen,
   PASSWORD,
+  pressButton,
   setAirplaneMode,
   test,
   type Account,
@@ -17,10 +18,6 @@ import {
 async function openReport(page: Page, reportId: string, account?: Account) {
   await openApp(page, { account });
   await openScreen(page, 'ReportDetail', { reportId });
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).last().click();
 }
 
 async function postComment(page: Page, text: string) {

@@ -10,6 +10,7 @@ import {
   getUrls,
   openApp,
   openScreen,
+  pressButton,
   setAirplaneMode,
   signIn,
   test,
@@ -49,10 +50,6 @@ async function openReport(page: Page, reportId: string, options = {}) {
   await openApp(page, options);
   await openScreen(page, 'ReportDetail', { reportId });
   await expect(page.getByText('reported this')).toBeVisible();
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).last().click();
 }
 
 async function captureFrom(page: Page, text: string, name: string) {
@@ -127,7 +124,7 @@ test('owner actions', async ({ page }) => {
   await captureScreen(page, 'report-owner');
   await pressButton(page, 'More options');
   await captureScreen(page, 'report-owner-menu');
-  await pressButton(page, 'Edit');
+  await page.getByRole('dialog').getByRole('button', { name: 'Edit' }).click();
   await captureScreen(page, 'edit-report');
   await pressButton(page, 'Change location');
   await captureScreen(page, 'edit-report-location');

@@ -50,10 +50,6 @@ export async function renderReport(
   return { report, services };
 }
 
-export async function pressButton(label: string) {
-  fireEvent.press(await screen.findByLabelText(label));
-}
-
 export async function pressDialogButton(title: string, label: string) {
   await screen.findByText(title);
   fireEvent.press(screen.getAllByLabelText(label).at(-1));

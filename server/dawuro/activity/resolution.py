@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from dawuro.activity.editing import lock_own_report
+from dawuro.activity.models import ReportUpdate
 from dawuro.activity.schemas import StatusChangeRequest
 from dawuro.activity.status import change_report_status, require_status
 from dawuro.activity.updates import UPDATE_LIMIT
@@ -27,9 +28,11 @@ def resolve_report(
     else:
         report = lock_own_report(session, report_id, user)
     require_status(report, *UNRESOLVED_STATUSES)
-    post_status_change(session, report, ReportStatus.RESOLVED, user, request)
+    update = post_status_change(session, report, ReportStatus.RESOLVED, user, request)
     if user.id != report.author_id:
-        log_action(session, ModerationActionKind.RESOLVE, Target(report), user)
+        action = log_action(session, ModerationActionKind.RESOLVE, Target(report), user)
+        # The entry has no author, so account deletion finds its note through the log.
+        action.update_id = update.id
     return report
 
 
@@ -49,7 +52,7 @@ def post_status_change(
     new_status: ReportStatus,
     user: User,
     request: StatusChangeRequest,
-) -> None:
+) -> ReportUpdate:
     is_by_reporter = user.id == report.author_id
     if is_by_reporter:
         # Each change alerts every follower, so it counts as an update.
@@ -64,3 +67,4 @@ def post_status_change(
     )
     if request.media_id is not None:
         attach_update_photo(session, update, request.media_id, user)
+    return update

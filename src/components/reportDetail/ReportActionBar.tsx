@@ -1,13 +1,13 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../config/theme';
-import type { ReportAction } from '../../hooks/activity/useOwnerActions';
+import type { ReportMenuAction } from '../../hooks/activity/useOwnerActions';
 import BottomActionBar from '../ui/BottomActionBar';
 import Button from '../ui/Button';
 import IconButton from '../ui/IconButton';
 import Text from '../ui/Text';
 
 /** The first action is the primary one. */
-type Props = { actions: ReportAction[] };
+type Props = { actions: ReportMenuAction[] };
 
 /** The window widths, at the default text size, from which two labels fit. */
 const MIN_WIDTH_FOR_TWO_LABELS = 350;

@@ -3,7 +3,7 @@ import type { MenuAction } from '../../components/ui/MenuSheet';
 import { requestConfirmation } from '../../stores/dialogStore';
 import { useDeleteReport, useReopenReport } from './useReportMutations';
 
-export type ReportAction = MenuAction & { isBusy?: boolean };
+export type ReportMenuAction = MenuAction & { isBusy?: boolean };
 
 export function useOwnerActions(reportId: string) {
   const navigation = useNavigation();
@@ -59,5 +59,5 @@ export function useOwnerActions(reportId: string) {
       isBusy: deletion.isPending,
       onPress: confirmDeletion,
     },
-  } satisfies Record<string, ReportAction>;
+  } satisfies Record<string, ReportMenuAction>;
 }

@@ -3,7 +3,7 @@ import { useCurrentUser } from '../../stores/sessionStore';
 import { isUnresolved } from '../../utils/reportRules';
 import { useSafetyActions } from '../moderation/useSafetyActions';
 import { useCommunityActions } from './useCommunityActions';
-import { useOwnerActions, type ReportAction } from './useOwnerActions';
+import { useOwnerActions, type ReportMenuAction } from './useOwnerActions';
 
 /** Chooses the actions for the viewer's role and the report's status. */
 export function useReportActions(report: ReportDetail) {
@@ -13,7 +13,7 @@ export function useReportActions(report: ReportDetail) {
   const isModerator = useCurrentUser()?.isModerator;
   const isHidden = report.status === 'hidden';
 
-  function listBarActions(): ReportAction[] {
+  function listBarActions(): ReportMenuAction[] {
     if (isHidden || owner.delete.isBusy) {
       return report.isAuthor ? [owner.delete] : [];
     }
@@ -32,7 +32,7 @@ export function useReportActions(report: ReportDetail) {
     return [community.comment, community.toggleFollow];
   }
 
-  function listMenuActions(): ReportAction[] {
+  function listMenuActions(): ReportMenuAction[] {
     if (isHidden) {
       return report.isAuthor ? [owner.edit, owner.delete] : [];
     }

@@ -11,6 +11,10 @@ import {
 } from '../../api/generated';
 import { queryClient } from '../../api/queryClient';
 import { uploadLocalMedia } from '../../api/upload';
+import { deleteLocalMedia } from '../../services/media/localMedia';
+import { getActionMedia } from '../../services/outbox/actions';
+import { runWithReportLock } from '../../services/outbox/scheduler';
+import { getOutboxItems, removeOutboxItem } from '../../stores/outboxStore';
 import { showErrorToast, showToast } from '../../stores/toastStore';
 import type { LocalMedia } from '../../types/media';
 import { reportKeys } from '../reports/reportKeys';
@@ -27,6 +31,18 @@ function ignoreNotFound(error: unknown): void {
   if (!hasErrorCode(error, 'not_found')) {
     throw error;
   }
+}
+
+/** A report still queued after a lost response would otherwise be posted again. */
+function deleteReportAndUnsentItems(id: string): Promise<void> {
+  return runWithReportLock(id, async () => {
+    await deleteReport({ path: { id } }).catch(ignoreNotFound);
+    const items = getOutboxItems().filter(item => item.action.reportId === id);
+    for (const { localId, action } of items) {
+      await removeOutboxItem(localId);
+      await deleteLocalMedia(getActionMedia(action));
+    }
+  });
 }
 
 export function useEditReport(id: string) {
@@ -70,7 +86,7 @@ export function useDeleteReport(id: string) {
   const navigation = useNavigation();
 
   return useMutation({
-    mutationFn: () => deleteReport({ path: { id } }).catch(ignoreNotFound),
+    mutationFn: () => deleteReportAndUnsentItems(id),
     onSuccess: () => {
       if (navigation.isFocused()) {
         navigation.goBack();

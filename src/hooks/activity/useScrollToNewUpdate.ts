@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import type { FlatList } from 'react-native';
+import type { FlatList, ScrollView } from 'react-native';
 import type { TimelineItem } from './useTimeline';
 
 /** Returns a ref for the list, which scrolls to an update that the user posts. */
@@ -18,7 +18,11 @@ export function useScrollToNewUpdate(items: TimelineItem[]) {
     // The update is queued while its form still covers the list.
     if (isFocused && hasNewUpdateRef.current) {
       hasNewUpdateRef.current = false;
-      requestAnimationFrame(() => listRef.current?.scrollToEnd());
+      // FlatList's own scrollToEnd needs the new row to be measured already.
+      const scrollView = listRef.current?.getNativeScrollRef() as
+        | ScrollView
+        | undefined;
+      scrollView?.scrollToEnd();
     }
   }, [isFocused, unsentCount]);
 

@@ -3,13 +3,13 @@ import { navigationRef } from '../../../src/navigation/navigationRef';
 import { endSession } from '../../../src/stores/sessionStore';
 import {
   buildTimelineEntry,
-  pressButton,
   pressDialogButton,
   renderReport,
 } from '../../support/activity';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { stubPickedPhotos } from '../../support/mediaFiles';
 import { restartApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 
 async function typeComment(text: string) {
   fireEvent.changeText(await screen.findByLabelText('Your comment'), text);

@@ -2,11 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import {
   EDITABLE_FIELDS,
-  pressButton,
   pressDialogButton,
   renderReport,
 } from '../../support/activity';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
+import { pressButton } from '../../support/userActions';
 
 async function renderEditScreen(fields = {}) {
   const { report } = await renderReport({ ...EDITABLE_FIELDS, ...fields });

@@ -1,11 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import { navigationRef } from '../../../src/navigation/navigationRef';
+import { enqueueOutboxItem } from '../../../src/services/outbox/outbox';
+import { getOutboxItems } from '../../../src/stores/outboxStore';
 import { createFakeServices } from '../../fakes/services';
 import { FakeWebSocket } from '../../fakes/webSocket';
 import {
   buildTimelineEntry,
-  pressButton,
   pressDialogButton,
   renderReport,
 } from '../../support/activity';
@@ -16,6 +17,7 @@ import {
   buildUser,
 } from '../../support/factories';
 import { renderApp, restartApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 
 const ACTION_LABELS = [
   'Still an issue',
@@ -219,6 +221,24 @@ describe('actions', () => {
     await pressDialogButton('Delete this report?', 'Delete');
 
     expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+  });
+
+  it('drops the unsent items of a deleted report', async () => {
+    mockRoute('POST /reports/:id/follow', HttpResponse.error());
+    mockRoute('DELETE /reports/:id');
+    const { report } = await renderReport({ isAuthor: true });
+    await enqueueOutboxItem({
+      kind: 'follow',
+      reportId: report.id,
+      reportTitle: report.title,
+    });
+
+    await pressButton('More options');
+    await pressButton('Delete');
+    await pressDialogButton('Delete this report?', 'Delete');
+
+    await screen.findByText('Your report is deleted.');
+    expect(getOutboxItems()).toEqual([]);
   });
 
   it('deletes the user’s own comment', async () => {

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
-import { pressButton, renderReport } from '../../support/activity';
+import { renderReport } from '../../support/activity';
 import { mockRoute } from '../../support/apiServer';
+import { pressButton } from '../../support/userActions';
 
 async function renderFormWithNote(note: string) {
   const { report } = await renderReport({ isAuthor: true });

@@ -1,0 +1,54 @@
+import { InfiniteQueryObserver } from '@tanstack/react-query';
+import { PAGED_QUERY_OPTIONS } from '../../../src/api/paging';
+import { queryClient } from '../../../src/api/queryClient';
+import { cacheReaction } from '../../../src/hooks/activity/reportCache';
+import { reportKeys } from '../../../src/hooks/reports/reportKeys';
+import { buildPage, buildReportDetail } from '../../support/factories';
+
+const report = buildReportDetail({ confirmCount: 1 });
+
+/** Loads a list that holds `report`, and observes it as a mounted screen does. */
+async function observeList(queryKey) {
+  const queryFn = jest.fn(async () => buildPage([report]));
+  const observer = new InfiniteQueryObserver(queryClient, {
+    ...PAGED_QUERY_OPTIONS,
+    queryKey,
+    queryFn,
+    staleTime: Infinity,
+  });
+  await observer.refetch();
+  observer.subscribe(() => {});
+  queryFn.mockClear();
+  return { observer, queryFn };
+}
+
+beforeEach(() => {
+  queryClient.setQueryData(reportKeys.detail(report.id), report);
+});
+
+it('updates a confirmed report’s row without refetching the list', async () => {
+  const { observer, queryFn } = await observeList(reportKeys.list({}));
+
+  await cacheReaction({ ...report, confirmCount: 2 });
+
+  expect(observer.getCurrentResult().data.pages[0].items).toMatchObject([
+    { confirmCount: 2 },
+  ]);
+  expect(queryFn).not.toHaveBeenCalled();
+});
+
+it('refetches lists when a confirmation changes the status', async () => {
+  const { queryFn } = await observeList(reportKeys.list({}));
+
+  await cacheReaction({ ...report, status: 'acknowledged_by_community' });
+
+  expect(queryFn).toHaveBeenCalledTimes(1);
+});
+
+it('refetches the Following list after a follow', async () => {
+  const { queryFn } = await observeList(reportKeys.following());
+
+  await cacheReaction({ ...report, isFollowing: true });
+
+  expect(queryFn).toHaveBeenCalledTimes(1);
+});
