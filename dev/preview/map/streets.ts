@@ -12,7 +12,7 @@ const RADIUS_BLOCKS: Record<PlaceKind, number> = {
   neighbourhood: 24,
 };
 
-export type Streets = { minor: Path2D; main: Path2D; parks: Path2D };
+type Streets = { minor: Path2D; main: Path2D; parks: Path2D };
 
 const streetsByPlace = new Map<Place, Streets>();
 
