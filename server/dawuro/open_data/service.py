@@ -1,6 +1,6 @@
 from collections.abc import AsyncIterator, Sequence
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from dawuro.database import run_in_transaction
@@ -21,14 +21,16 @@ ReportBatches = AsyncIterator[list[ExportedReport]]
 
 def find_report_numbers(session: Session, query: ExportQuery) -> Sequence[int]:
     """Fix the rows of an export before it starts, while it can still be refused."""
-    report_numbers = session.scalars(
+    matches = (
         select(Report.report_number)
         .where(
             is_report_listed(None), *build_search_conditions(query), *build_area_conditions(query)
         )
         .order_by(*NEWEST_FIRST)
         .limit(MAX_EXPORT_ROWS + 1)
-    ).all()
+    )
+    # One array takes far less memory than a result row for each number.
+    report_numbers: list[int] = session.scalars(select(func.array(matches.scalar_subquery()))).one()
     if len(report_numbers) > MAX_EXPORT_ROWS:
         raise ApiError(
             ErrorCode.EXPORT_TOO_LARGE,
