@@ -6,7 +6,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { useColorScheme } from 'react-native';
+import { useTheme } from '../../../src/hooks/theme/useTheme';
 import type { MapViewport, MapViewProps } from '../../../src/services/mapTypes';
 import { BasemapLayer } from './BasemapLayer';
 import { loadMapData } from './mapData';
@@ -36,7 +36,7 @@ export function useLeafletMap(props: MapViewProps) {
   const mapRef = useRef<LeafletMap>(null);
   const [map, setMap] = useState<LeafletMap | null>(null);
   const [{ initialCamera, isStatic }] = useState(props);
-  const palette = useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
+  const palette = useTheme().isDark ? DARK_PALETTE : LIGHT_PALETTE;
   const getProps = useEffectEvent(() => props);
 
   useEffect(() => {
