@@ -75,7 +75,7 @@ export async function createModerator(): Promise<Account> {
   return signIn(user.email);
 }
 
-export function getIllustrationPath(fileName: string): string {
+function getIllustrationPath(fileName: string): string {
   return path.join(PROJECT_DIRECTORY, 'dev', 'illustrations', fileName);
 }
 
