@@ -8,7 +8,7 @@ export const apiServer = setupServer(
   http.all('*', () => buildErrorResponse(404, 'not_found')),
 );
 
-export type RecordedRequest = {
+type RecordedRequest = {
   params: Record<string, unknown>;
   query: URLSearchParams;
   headers: Headers;

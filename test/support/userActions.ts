@@ -2,5 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 export async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  // The handler's promise is not awaited: it may be waiting for a dialog.
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
