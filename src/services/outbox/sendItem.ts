@@ -4,6 +4,7 @@ import type { ReportDetail } from '../../api/generated';
 import { uploadLocalMedia } from '../../api/upload';
 import {
   cacheChangedReport,
+  cacheReaction,
   refetchReport,
 } from '../../hooks/activity/reportCache';
 import {
@@ -20,7 +21,7 @@ import { deleteLocalMedia } from '../media/localMedia';
 import { getActionMedia, hasContent } from './actions';
 import { postAction } from './requests';
 import { isRefusal, planNextAttempt } from './retryPolicy';
-import type { OutboxItem } from './types';
+import type { OutboxAction, OutboxItem } from './types';
 
 async function uploadMissingMedia(
   { localId, action }: OutboxItem,
@@ -44,12 +45,24 @@ async function uploadMissingMedia(
   }
 }
 
+function updateQueryCache(
+  action: OutboxAction,
+  report: ReportDetail | undefined,
+): Promise<void> {
+  if (!report) {
+    return refetchReport(action.reportId);
+  }
+  return action.kind === 'report'
+    ? cacheChangedReport(report)
+    : cacheReaction(report);
+}
+
 export async function completeItem(
   { localId, action }: OutboxItem,
   report?: ReportDetail,
 ): Promise<void> {
   // Screens overlay pending items on cached data, so the cache changes first.
-  await (report ? cacheChangedReport(report) : refetchReport(action.reportId));
+  await updateQueryCache(action, report);
   await removeOutboxItem(localId);
   await deleteLocalMedia(getActionMedia(action));
   if (hasContent(action)) {
