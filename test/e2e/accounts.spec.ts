@@ -3,7 +3,6 @@ import {
   fillField,
   openAccountTab,
   openEmailSignIn,
-  pressButton,
 } from './support/accountSteps';
 import {
   createReport,
@@ -13,6 +12,7 @@ import {
   getUrls,
   openApp,
   PASSWORD,
+  pressButton,
   signIn,
   test,
   waitForCode,

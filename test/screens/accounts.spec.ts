@@ -3,7 +3,6 @@ import {
   fillField,
   openAccountTab,
   openEmailSignIn,
-  pressButton,
 } from '../e2e/support/accountSteps';
 import {
   callApi,
@@ -16,6 +15,7 @@ import {
   getUrls,
   openApp,
   openScreen,
+  pressButton,
   setAirplaneMode,
   signIn,
   test,

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { fixedColors, radii, spacing } from '../../config/theme';
+import { useIsShortScreen } from '../../hooks/device/useIsShortScreen';
 import FormScrollView from '../form/FormScrollView';
 import Icon, { type IconName } from '../ui/Icon';
 import Logo from '../ui/Logo';
@@ -22,8 +23,6 @@ type Props = Pick<
 };
 
 const ICON_TILE_SIZE = 64;
-/** On a shorter window the icon would push the form's button out of view. */
-const MIN_WINDOW_HEIGHT_FOR_ICON = 660;
 
 export default function AuthLayout({
   icon,
@@ -33,7 +32,7 @@ export default function AuthLayout({
   footer,
   ...headerProps
 }: Props) {
-  const { height } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   const iconTile = icon ? (
     <View style={styles.iconTile}>
       <Icon name={icon} size={34} color="onPrimary" />
@@ -46,7 +45,7 @@ export default function AuthLayout({
     <Screen background="surface">
       <ScreenHeader hasBorder={false} {...headerProps} />
       <FormScrollView contentContainerStyle={styles.content}>
-        {height >= MIN_WINDOW_HEIGHT_FOR_ICON && iconTile}
+        {!isShortScreen && iconTile}
         <View style={styles.heading}>
           <Text role="heading" variant="title">
             {title}

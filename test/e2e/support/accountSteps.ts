@@ -1,8 +1,5 @@
 import type { Page } from '@playwright/test';
-
-export function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from '.';
 
 export function fillField(page: Page, name: string, text: string) {
   return page.getByRole('textbox', { name, exact: true }).fill(text);

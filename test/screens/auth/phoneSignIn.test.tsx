@@ -2,9 +2,10 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { openSignIn } from '../../../src/navigation/signInFlow';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { buildSession } from '../../support/factories';
-import { fillField, pressButton } from '../../support/formSteps';
+import { fillField } from '../../support/fillField';
 import { advanceTime, installFakeClock } from '../../support/outbox';
 import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 
 const PHONE = '+233241234567';
 const REQUEST_ROUTE = 'POST /auth/phone/request';
