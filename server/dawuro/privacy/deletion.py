@@ -11,10 +11,12 @@ from dawuro.activity.models import Confirmation, Follow, ReportUpdate
 from dawuro.auth.sessions import end_all_sessions
 from dawuro.clock import get_current_time
 from dawuro.limits.service import lock_user
+from dawuro.media.models import Media
 from dawuro.media.tasks import enqueue_file_removal
 from dawuro.messaging.channels import get_available_channels
 from dawuro.messaging.content import MessageContent
 from dawuro.messaging.service import queue_message
+from dawuro.privacy.authorship import is_update_written_by, select_resolution_ids
 from dawuro.realtime.publishing import publish_report_changed
 from dawuro.reports.models import Report
 from dawuro.settings import get_settings
@@ -31,6 +33,7 @@ def request_deletion(session: Session, user: User) -> None:
     lock_user(session, user)
     user.deletion_requested_at = get_current_time()
     hide_content(session, user)
+    erase_resolution_notes(session, user)
     end_all_sessions(session, user)
     send_confirmation(session, user, purge_at=user.deletion_requested_at + PURGE_DELAY)
 
@@ -46,10 +49,17 @@ def hide_content(session: Session, user: User) -> None:
         restore_duplicates(session, report_id)
     # The visibility rule hides a deleted author's updates, so they need only the live event.
     commented_report_ids = session.scalars(
-        select(ReportUpdate.report_id).where(ReportUpdate.author_id == user.id)
+        select(ReportUpdate.report_id).where(is_update_written_by(user))
     )
     for report_id in {*own_report_ids, *commented_report_ids}:
         publish_report_changed(session, report_id)
+
+
+def erase_resolution_notes(session: Session, user: User) -> None:
+    """Erase a moderator's notes and photos, which the visibility rule cannot attribute to them."""
+    update_ids = select_resolution_ids(user)
+    session.execute(update(ReportUpdate).where(ReportUpdate.id.in_(update_ids)).values(text=None))
+    session.execute(delete(Media).where(Media.update_id.in_(update_ids)))
 
 
 def send_confirmation(session: Session, user: User, purge_at: datetime) -> None:

@@ -13,6 +13,7 @@ from dawuro.media.models import Media
 from dawuro.media.urls import build_media_url
 from dawuro.moderation.export import export_moderation_data
 from dawuro.notifications.export import export_alert_data
+from dawuro.privacy.authorship import is_update_written_by
 from dawuro.privacy.schemas import AccountExport, ExportedMedia
 from dawuro.reports.models import Report
 from dawuro.settings import get_settings
@@ -28,7 +29,7 @@ def build_account_export(session: Session, user: User) -> AccountExport:
         "limit_usages": select(LimitUsage).where(LimitUsage.user_id == user.id),
         "reports": select(Report).where(Report.author_id == user.id).order_by(Report.created_at),
         "updates": select(ReportUpdate)
-        .where(ReportUpdate.author_id == user.id)
+        .where(is_update_written_by(user))
         .order_by(ReportUpdate.sequence_number),
         "confirmations": select(Confirmation).where(Confirmation.user_id == user.id),
         "follows": select(Follow).where(Follow.user_id == user.id),

@@ -5,8 +5,8 @@ import pytest
 from dawuro.users.models import ContactKind
 from tests.factories import PASSWORD, create_auth_headers, create_report, create_update, create_user
 from tests.helpers import get_error, run_concurrently
-from tests.media.helpers import add_report_media
-from tests.privacy.helpers import delete_account
+from tests.media.helpers import add_report_media, post_media
+from tests.privacy.helpers import delete_account, resolve_report
 from tests.verification.helpers import PHONE
 
 
@@ -64,6 +64,17 @@ def test_deletion_hides_the_photos_of_comments(client):
     delete_account(client, user)
 
     assert client.get(media["remoteUrl"]).status_code == 404
+
+
+def test_deletion_erases_the_note_and_photo_of_a_moderator_resolution(client):
+    moderator, report = create_user(is_moderator=True), create_report()
+    media_id = post_media(client, moderator, reportId=report.id).json()["id"]
+    resolve_report(client, report, moderator, text="Cleared today.", mediaId=media_id)
+
+    delete_account(client, moderator)
+
+    [entry] = client.get(f"/reports/{report.id}/updates").json()["items"]
+    assert (entry["newStatus"], entry["text"], entry["media"]) == ("resolved", None, None)
 
 
 def test_deletion_restores_the_duplicates_of_its_reports(client):

@@ -5,7 +5,7 @@ import pytest
 
 from tests.factories import create_auth_headers, create_report, create_update, create_user
 from tests.media.helpers import add_report_media
-from tests.privacy.helpers import list_user_columns
+from tests.privacy.helpers import list_user_columns, resolve_report
 
 SECTION_BY_TABLE = {
     "alert_deliveries": "alerts.deliveries",
@@ -61,6 +61,15 @@ def test_export_does_not_identify_other_users(client, active_user, neighbour):
 
     assert str(neighbour.id) not in export_text
     assert neighbour.display_name not in export_text
+
+
+def test_export_holds_the_note_of_a_moderator_resolution(client):
+    moderator = create_user(is_moderator=True)
+    resolve_report(client, create_report(), moderator, text="Cleared today.")
+
+    [update] = get_export(client, moderator).json()["updates"]
+
+    assert update["text"] == "Cleared today."
 
 
 def test_export_omits_the_password_hash(client):
