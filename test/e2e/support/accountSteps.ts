@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { pressButton } from '.';
+import { pressButton } from './newReport';
 
 export function fillField(page: Page, name: string, text: string) {
   return page.getByRole('textbox', { name, exact: true }).fill(text);
