@@ -34,22 +34,28 @@ function buildBundle(platform: string, bundlePath: string): string[] {
   return sourceMap.sources.map(source => relative('.', source));
 }
 
+function getCompilerCommand(): string[] {
+  const { platform, arch } = process;
+  const compilerPath = `node_modules/hermes-compiler/hermesc/${HERMES_COMPILERS[platform]}`;
+  // The Linux compiler is published for x86-64 only.
+  return platform === 'linux' && arch !== 'x64'
+    ? ['qemu-x86_64', compilerPath]
+    : [compilerPath];
+}
+
 /** Returns the size of the bytecode in bytes. */
 function compileBytecode(bundlePath: string): number {
   const bytecodePath = `${bundlePath}.hbc`;
-  execFileSync(
-    `node_modules/hermes-compiler/hermesc/${
-      HERMES_COMPILERS[process.platform]
-    }`,
-    [
-      '-w',
-      '-O',
-      '-emit-binary',
-      '-output-source-map',
-      `-out=${bytecodePath}`,
-      bundlePath,
-    ],
-  );
+  const [command, ...commandArguments] = getCompilerCommand();
+  execFileSync(command, [
+    ...commandArguments,
+    '-w',
+    '-O',
+    '-emit-binary',
+    '-output-source-map',
+    `-out=${bytecodePath}`,
+    bundlePath,
+  ]);
   return statSync(bytecodePath).size;
 }
 
