@@ -5,6 +5,7 @@ import { clearRecentPlaces } from '../stores/recentPlacesStore';
 import { endSession, useSessionStore } from '../stores/sessionStore';
 import { clearUpdateDrafts } from '../stores/updateDraftStore';
 import { deleteUnreferencedMedia } from './deviceCleanup';
+import { getServices } from './registry';
 
 /**
  * Removes the account's session, cache, draft, unsent items and files from the
@@ -26,4 +27,5 @@ export async function signOut(): Promise<void> {
   await setDraft(session.user.id, undefined);
   await Promise.all(items.map(item => removeOutboxItem(item.localId)));
   await deleteUnreferencedMedia();
+  await getServices().sharing.deleteSharedFiles();
 }

@@ -57,6 +57,8 @@ export type TextFile = { fileName: string; mimeType: string; text: string };
 export type SharingService = {
   shareText(text: string): Promise<void>;
   shareFile(file: TextFile): Promise<void>;
+  /** Deletes the copies that `shareFile` left for other apps to read. */
+  deleteSharedFiles(): Promise<void>;
   copyText(text: string): Promise<void>;
 };
 

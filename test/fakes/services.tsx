@@ -51,6 +51,7 @@ export function createFakeServices() {
     sharing: {
       shareText: createAsyncMock(),
       shareFile: createAsyncMock(),
+      deleteSharedFiles: createAsyncMock(),
       copyText: createAsyncMock(),
     },
     push: createFakePushService(),

@@ -64,6 +64,8 @@ export const sharing: SharingService = {
     link.download = fileName;
     link.click();
   },
+  // A download leaves no copy in the app.
+  async deleteSharedFiles() {},
   async copyText(text) {
     deviceStore.setState({ copiedText: text });
     await navigator.clipboard.writeText(text);

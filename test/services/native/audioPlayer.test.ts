@@ -1,9 +1,9 @@
 import { createAudioPlayer } from '../../../src/services/native/audioPlayer';
 import { sounds } from './support/nitroSoundMock';
 
-jest.mock('react-native-nitro-sound', () =>
-  require('./support/nitroSoundMock'),
-);
+jest.mock('react-native-nitro-sound', () => ({
+  createSound: require('./support/nitroSoundMock').createSound,
+}));
 
 let player;
 let listeners;

@@ -6,9 +6,9 @@ import { createAudioRecorder } from '../../../src/services/native/audioRecorder'
 import { sounds } from './support/nitroSoundMock';
 
 jest.mock('react-native-blob-util', () => require('./support/blobUtilMock'));
-jest.mock('react-native-nitro-sound', () =>
-  require('./support/nitroSoundMock'),
-);
+jest.mock('react-native-nitro-sound', () => ({
+  createSound: require('./support/nitroSoundMock').createSound,
+}));
 jest.mock('@sayem314/react-native-keep-awake', () => ({
   activateKeepAwake: jest.fn(),
   deactivateKeepAwake: jest.fn(),

@@ -33,11 +33,19 @@ it('copies text to the clipboard', async () => {
 it('shares a UTF-8 file from the cache directory', async () => {
   await sharing.shareFile(file);
 
-  expect(storedFiles.get('/cache/data.json').toString()).toBe(file.text);
+  expect(storedFiles.get('/cache/shared/data.json').toString()).toBe(file.text);
   expect(FileShare.open.mock.lastCall[0]).toMatchObject({
-    url: 'file:///cache/data.json',
+    url: 'file:///cache/shared/data.json',
     type: 'application/json',
   });
+});
+
+it('deletes the files that it shared', async () => {
+  await sharing.shareFile(file);
+
+  await sharing.deleteSharedFiles();
+
+  expect([...storedFiles.keys()]).toEqual([]);
 });
 
 it('resolves when the file sheet is dismissed', async () => {

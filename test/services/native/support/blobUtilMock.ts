@@ -19,9 +19,16 @@ function readStoredFile(path) {
   return storedFiles.get(path);
 }
 
+/** Lists the file at `path`, or the files under it. */
+function listPathsAt(path) {
+  return [...storedFiles.keys()].filter(storedPath =>
+    `${storedPath}/`.startsWith(`${path}/`),
+  );
+}
+
 const fs = {
   dirs: { CacheDir: '/cache', DocumentDir: '/documents' },
-  exists: async path => storedFiles.has(path),
+  exists: async path => listPathsAt(path).length > 0,
   stat: async path => ({ size: readStoredFile(path).length }),
   readFile: async (path, encoding) => readStoredFile(path).toString(encoding),
   async mkdir(path) {
@@ -46,9 +53,11 @@ const fs = {
     storedFiles.delete(source);
   },
   async unlink(path) {
-    if (!storedFiles.delete(path)) {
+    const paths = listPathsAt(path);
+    if (paths.length === 0) {
       throw createError('EUNSPECIFIED', path);
     }
+    paths.forEach(storedPath => storedFiles.delete(storedPath));
   },
   async slice(source, destination, start, end) {
     storedFiles.set(destination, readStoredFile(source).subarray(start, end));
