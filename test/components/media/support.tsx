@@ -64,7 +64,9 @@ export function renderMediaPicker(initialFields: Partial<LocalMedia>[] = []) {
 }
 
 export async function selectKind(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('radio', { name })));
+  await act(async () => {
+    fireEvent.press(screen.getByRole('radio', { name }));
+  });
 }
 
 export async function leaveScreen() {
