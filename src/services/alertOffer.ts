@@ -42,6 +42,7 @@ export async function offerAlertChannels(): Promise<void> {
 
   recordAlertOffer(userId);
   const isAccepted = await requestConfirmation({
+    icon: 'bell-ring-outline',
     title: 'Hear when something changes',
     message: `Push alerts only reach you while Dawuro is open. We can also tell you by ${formatChannels(
       channels,

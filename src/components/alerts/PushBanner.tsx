@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { NotificationResponse } from '../../api/generated';
 import { spacing } from '../../config/theme';
 import { useOpenNotification } from '../../hooks/notifications/useOpenNotification';
+import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import {
   hidePushBanner,
   usePushBannerStore,
@@ -22,6 +23,7 @@ function formatLabel({ headline, reportTitle }: NotificationResponse): string {
 }
 
 export default function PushBanner() {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const notification = usePushBannerStore(state => state.notification);
   const openNotification = useOpenNotification();
@@ -73,16 +75,24 @@ export default function PushBanner() {
   );
 }
 
-const styles = StyleSheet.create({
-  container: { position: 'absolute', left: spacing.lg, right: spacing.lg },
-  card: { flexDirection: 'row', alignItems: 'center', padding: 0 },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-    paddingLeft: spacing.md,
-  },
-  text: { flex: 1 },
-});
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    container: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+    card: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      padding: 0,
+      borderColor: colors.primary,
+      backgroundColor: colors.primarySoft,
+    },
+    content: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      paddingVertical: spacing.md,
+      paddingLeft: spacing.md,
+    },
+    text: { flex: 1 },
+  }),
+);
