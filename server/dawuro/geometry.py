@@ -83,7 +83,8 @@ def measure_distance_degrees(column: PointColumn, lat: float, lng: float) -> Col
 
 
 def is_within_box(column: PointColumn, box: BoundingBox) -> ColumnElement[bool]:
-    return func.ST_Intersects(column, func.ST_MakeEnvelope(*box, WGS84_SRID))
+    # A polygon without area intersects nothing; ST_Envelope turns it into a point or a line.
+    return func.ST_Intersects(column, func.ST_Envelope(func.ST_MakeEnvelope(*box, WGS84_SRID)))
 
 
 def is_within_radius(

@@ -130,7 +130,7 @@ VALUES (:name, :aliases, :kind, nullif(:city, ''), :region, :lat, :lng)
 
 
 def upgrade() -> None:
-    for extension in ("postgis", "pg_trgm", "btree_gin", "btree_gist"):
+    for extension in ("postgis", "pg_trgm", "btree_gist"):
         op.execute(f"CREATE EXTENSION IF NOT EXISTS {extension}")
     op.execute(FOLD_TEXT_FUNCTION)
     create_users()
@@ -160,6 +160,9 @@ def downgrade() -> None:
     op.drop_table("limit_usages")
     op.drop_table("auth_sessions")
     op.drop_table("users")
+    op.execute(
+        "DROP FUNCTION update_tile_counts, build_search_query, build_search_vector, fold_text"
+    )
     for enum_type in (
         PLACE_KIND,
         REPORT_CATEGORY,
@@ -170,9 +173,6 @@ def downgrade() -> None:
         UPDATE_KIND,
     ):
         enum_type.drop(op.get_bind())
-    op.execute(
-        "DROP FUNCTION update_tile_counts, build_search_query, build_search_vector, fold_text"
-    )
 
 
 def create_users() -> None:

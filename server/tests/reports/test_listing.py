@@ -86,6 +86,12 @@ def test_bbox_includes_its_edge_and_nothing_beyond(client):
     assert list_titles(client, bbox="-0.3,5.5,-0.1,5.6") == ["On the edge"]
 
 
+def test_bbox_without_area_matches_its_point(client):
+    report = create_report(lat=5.6, lng=-0.2)
+
+    assert list_titles(client, bbox="-0.2,5.6,-0.2,5.6") == [report.title]
+
+
 @pytest.mark.parametrize("sort", ["newest", "nearest", "most_confirmed"])
 def test_report_posted_between_pages_repeats_and_skips_no_row(client, sort):
     author, created_at = create_user(), get_past_time(hours=1)

@@ -19,6 +19,8 @@ def search_titles(client, text, **params):
         ("cafe", "Rubbish by the café"),
         ("potholes", "Deep pothole"),
         ("streetl", "Streetlights off"),
+        ("street light", "Streetlights off"),
+        ("potholes kaneshie", "Deep pot hole"),
         ("gutter choked", "Choked gutter"),
         ("gutter", "Road/gutter blocked"),
         ("the flood in kaneshie", "Flooding again"),
@@ -85,6 +87,14 @@ def test_search_combines_with_filters(client):
     titles = search_titles(client, "market", category=["road", "waste_dumping"], status="open")
 
     assert titles == ["Market rubbish"]
+
+
+def test_filters_apply_to_both_spellings_of_a_compound_word(client):
+    create_report(title="Deep pothole", category="road")
+    create_report(title="Deep pot hole", category="road")
+    create_report(title="Flooded pothole", category="flooding")
+
+    assert search_titles(client, "pothole", category="road") == ["Deep pot hole", "Deep pothole"]
 
 
 @pytest.mark.parametrize("sort", ["newest", "nearest", "most_confirmed"])
