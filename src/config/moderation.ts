@@ -17,22 +17,22 @@ export const FLAG_REASONS: Record<
   },
   offensive: {
     label: 'Offensive',
-    description: 'Insults, threats or indecent pictures',
+    description: 'Insults, threats or nudity',
     icon: 'emoticon-angry-outline',
   },
   personal_data: {
     label: 'Personal data',
-    description: 'Someone’s face, number or home',
+    description: 'A face, number or address',
     icon: 'card-account-details-outline',
   },
   spam: {
     label: 'Spam',
-    description: 'Adverts, scams or repeated posts',
+    description: 'An advert or a scam',
     icon: 'bullhorn-outline',
   },
   other: {
     label: 'Other',
-    description: 'A duplicate, or another problem',
+    description: 'A duplicate, for example',
     icon: 'dots-horizontal',
   },
 };
@@ -48,7 +48,7 @@ export const MODERATION_ACTIONS: Record<
   dismiss: { label: 'Dismissed', icon: 'flag-off-outline', tone: 'neutral' },
   mark_duplicate: {
     label: 'Marked duplicate',
-    icon: 'content-copy',
+    icon: 'call-merge',
     tone: 'neutral',
   },
   resolve: { label: 'Marked resolved', icon: 'check-bold', tone: 'success' },

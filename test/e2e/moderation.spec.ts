@@ -8,6 +8,7 @@ import {
   expect,
   openApp,
   openScreen,
+  pressButton,
   test,
 } from './support';
 
@@ -37,7 +38,7 @@ test('acceptance check 11: a moderator hides a flagged report, which only its au
   await getButton(page, /^Moderation/).click();
   await expect(page.getByText('False information · 1')).toBeVisible();
 
-  await getButton(page, 'Hide').click();
+  await pressButton(page, 'Hide');
   await confirmDialog(page, 'Hide');
 
   await expect(page.getByText('Nothing is waiting')).toBeVisible();
@@ -74,12 +75,12 @@ test('a flag on a comment reaches the queue, and hiding removes the comment live
   await getButton(page, /, options$/).click();
   await getButton(page, /^Flag comment/).click();
   await page.getByRole('radio', { name: /^Personal data/ }).click();
-  await getButton(page, 'Send flag').click();
+  await pressButton(page, 'Send flag');
   await expect(page.getByText(text)).toBeVisible();
   await openApp(secondPage, { account: moderator });
   await openScreen(secondPage, 'Moderation');
 
-  await getButton(secondPage, 'Hide').click();
+  await pressButton(secondPage, 'Hide');
   await confirmDialog(secondPage, 'Hide');
 
   await expect(page.getByText(text)).toBeHidden();
@@ -97,11 +98,11 @@ test('a moderator finds the original by number, and the duplicate links to it', 
   const originalNumber = String(distantOriginal.reportNumber);
   await openApp(page, { account: moderator });
   await openScreen(page, 'ReportDetail', { reportId: report.id });
-  await getButton(page, 'More options').click();
-  await getButton(page, 'Mark duplicate of…').click();
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Mark duplicate of…');
 
   await page.getByRole('searchbox').fill(originalNumber);
-  await getButton(page, `Choose report ${originalNumber}`).click();
+  await pressButton(page, `Choose report ${originalNumber}`);
   await confirmDialog(page, 'Mark duplicate');
 
   await expect(getButton(page, `Open Report ${originalNumber}`)).toBeVisible();
@@ -119,13 +120,13 @@ test('a blocked person’s report leaves Explore until they are unblocked', asyn
   await openApp(page, { account: neighbour, device: { hasMap: false } });
   await reportCard.click();
 
-  await getButton(page, 'More options').click();
+  await pressButton(page, 'More options');
   await getButton(page, /^Block Kwame D\./).click();
   await confirmDialog(page, 'Block');
   await expect(page.getByText('No reports here yet')).toBeVisible();
 
   await openScreen(page, 'BlockedPeople');
-  await getButton(page, 'Unblock Kwame D.').click();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Unblock Kwame D.');
+  await pressButton(page, 'Back');
   await expect(reportCard).toBeVisible();
 });

@@ -83,7 +83,7 @@ for (const { screen, route, name } of LISTS) {
   test(`${name}, loading and empty`, async ({ page }) => {
     let respond: (value?: unknown) => void;
     const responseGate = new Promise(resolve => (respond = resolve));
-    await page.route(`${getUrls().api}${route}*`, async request => {
+    await page.route(`${getUrls().api}${route}{*,/count}`, async request => {
       await responseGate;
       await request.fulfill({ json: EMPTY_PAGE });
     });

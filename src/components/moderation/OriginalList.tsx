@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReportSummary } from '../../api/generated';
+import { MODERATION_ACTIONS } from '../../config/moderation';
 import { spacing } from '../../config/theme';
 import { useOriginalCandidates } from '../../hooks/moderation/useOriginalCandidates';
 import ReportCardSkeleton from '../reports/ReportCardSkeleton';
@@ -29,7 +30,7 @@ export default function OriginalList({ duplicate, searchText }: Props) {
       header={
         <View style={styles.header}>
           <Notice
-            icon="content-copy"
+            icon={MODERATION_ACTIONS.mark_duplicate.icon}
             message={`Choose the original of report ${duplicate.reportNumber}, “${duplicate.title}”.`}
           />
           <SectionLabel>

@@ -25,7 +25,7 @@ export default function QueueList({ states, reportNumber, emptyState }: Props) {
     <PagedList
       query={query}
       getItemKey={getTargetId}
-      // The key resets the expanded and busy states in a recycled row.
+      // The key resets the preview and busy states in a recycled row.
       renderItem={item => <QueueCard key={item.targetId} item={item} />}
       skeleton={<QueueCardSkeleton />}
       emptyState={emptyState}

@@ -1,0 +1,34 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { mockRoute } from '../../support/apiServer';
+import { buildReportDetail, buildUser } from '../../support/factories';
+import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
+
+const report = buildReportDetail();
+
+function openFlagScreen() {
+  mockRoute(`GET /reports/${report.id}`, report);
+  const params = { reportId: report.id };
+  return renderApp({ user: buildUser(), route: 'Flag', params });
+}
+
+it('disables Send flag until a reason is chosen', async () => {
+  await openFlagScreen();
+
+  expect(screen.getByRole('button', { name: 'Send flag' })).toBeDisabled();
+});
+
+it('sends a flag that was made offline after reconnecting', async () => {
+  const requests = mockRoute(`POST /reports/${report.id}/flag`);
+  const { connectivity } = await openFlagScreen();
+  act(() => connectivity.setOnline(false));
+  await userEvent.press(screen.getByRole('radio', { name: /^Spam/ }));
+  await pressButton('Send flag');
+  await screen.findByText('Your flag will be sent when you are back online.');
+
+  act(() => connectivity.setOnline(true));
+
+  await waitFor(() =>
+    expect(requests.map(({ body }) => body)).toEqual([{ reason: 'spam' }]),
+  );
+});

@@ -1,0 +1,118 @@
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { pressDialogButton } from '../../support/activity';
+import { buildErrorResponse, mockRoute } from '../../support/apiServer';
+import {
+  buildMedia,
+  buildPage,
+  buildReportSummary,
+} from '../../support/factories';
+import { buildQueueItem, MODERATOR } from '../../support/moderation';
+import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
+
+async function openQueue(item = buildQueueItem()) {
+  const requests = mockRoute('GET /moderation/flags', buildPage([item]));
+  mockRoute('GET /moderation/flags/count', { pendingCount: 1 });
+  await renderApp({ user: MODERATOR, route: 'Moderation' });
+  await screen.findByText('False information · 3');
+  return requests;
+}
+
+it('shows the number of waiting items', async () => {
+  await openQueue();
+
+  expect(await screen.findByText('Waiting · 1')).toBeOnTheScreen();
+});
+
+it('mounts the player only when the preview is opened', async () => {
+  const media = [buildMedia({ kind: 'audio', thumbUrl: null, durationS: 42 })];
+  await openQueue(buildQueueItem({ preview: { media } }));
+  expect(screen.queryByRole('button', { name: /^Play/ })).toBeNull();
+
+  await pressButton('Preview');
+
+  expect(screen.getByRole('button', { name: /^Play/ })).toBeOnTheScreen();
+});
+
+it.each([
+  ['report', 'POST /moderation/reports/target-1/dismiss'],
+  ['update', 'POST /moderation/updates/target-1/dismiss'],
+])('removes a dismissed %s from the queue', async (targetType, route) => {
+  await openQueue(buildQueueItem({ targetType, targetId: 'target-1' }));
+  mockRoute(route, () => {
+    mockRoute('GET /moderation/flags', buildPage([]));
+  });
+
+  await pressButton('Dismiss');
+
+  expect(await screen.findByText('Nothing is waiting')).toBeOnTheScreen();
+});
+
+it('hides nothing if the confirmation is cancelled', async () => {
+  const requests = mockRoute('POST /moderation/reports/:id/hide');
+  await openQueue();
+
+  await pressButton('Hide');
+  await pressDialogButton('Hide this report?', 'Cancel');
+
+  expect(requests).toEqual([]);
+});
+
+it('explains a refusal and refetches the queue', async () => {
+  await openQueue();
+  mockRoute('GET /moderation/flags', buildPage([]));
+  mockRoute(
+    'POST /moderation/reports/:id/dismiss',
+    buildErrorResponse(409, 'invalid_status'),
+  );
+
+  await pressButton('Dismiss');
+
+  expect(await screen.findByText(/status has changed/)).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing is waiting')).toBeOnTheScreen();
+});
+
+it.each(['hidden', 'duplicate'])('restores a %s report', async status => {
+  const report = buildReportSummary({ status });
+  const preview = { hidden: status === 'hidden' };
+  mockRoute(`POST /moderation/reports/${report.id}/restore`);
+  await openQueue(buildQueueItem({ state: 'actioned', report, preview }));
+
+  await pressButton('Restore');
+  await pressDialogButton('Restore this report?', 'Restore');
+
+  expect(await screen.findByText('The report is restored')).toBeOnTheScreen();
+});
+
+it('suspends an author by the target', async () => {
+  const requests = mockRoute('POST /moderation/suspensions');
+  await openQueue(buildQueueItem({ targetId: 'report-1' }));
+  await pressButton('Preview');
+
+  await pressButton('Suspend author');
+  await pressDialogButton('Suspend the author?', 'Suspend');
+
+  await screen.findByText('The author is suspended');
+  expect(requests[0].body).toEqual({
+    targetType: 'report',
+    targetId: 'report-1',
+  });
+});
+
+it('searches Handled for the number in pasted text', async () => {
+  const requests = await openQueue();
+  await userEvent.press(screen.getByRole('radio', { name: 'Handled' }));
+
+  fireEvent.changeText(screen.getByRole('searchbox'), ' Report #4821');
+
+  await waitFor(() =>
+    expect(String(requests.at(-1).query)).toBe(
+      'state=actioned&state=dismissed&reportNumber=4821',
+    ),
+  );
+});
