@@ -22,7 +22,7 @@ from dawuro.reports.visibility import is_report_listed
 from dawuro.users.models import User
 
 # At 1,000,000 reports, this makes the two steps of a search cost about the same.
-SEARCH_PROBE_ROW_COUNT = 3000
+SEARCH_PROBE_ROW_COUNT = 2000
 
 NEWEST_FIRST = (Report.created_at.desc(), Report.report_number.desc())
 

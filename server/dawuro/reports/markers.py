@@ -98,8 +98,7 @@ def load_stored_totals(
 
 
 def compute_totals(session: Session, tiles: TileRange, filters: ReportFilters) -> list[TileTotal]:
-    tile_x = Report.tile_x.bitwise_rshift(MAX_TILE_LEVEL - tiles.level)
-    tile_y = Report.tile_y.bitwise_rshift(MAX_TILE_LEVEL - tiles.level)
+    shift = MAX_TILE_LEVEL - tiles.level
     statement = (
         select(
             func.count(),
@@ -114,11 +113,12 @@ def compute_totals(session: Session, tiles: TileRange, filters: ReportFilters) -
         .where(
             # Counts ignore blocks, like the stored ones.
             is_report_listed(None),
-            tile_x.between(tiles.min_x, tiles.max_x),
-            tile_y.between(tiles.min_y, tiles.max_y),
+            # The planner has statistics for the bare columns only.
+            Report.tile_x.between(tiles.min_x << shift, ((tiles.max_x + 1) << shift) - 1),
+            Report.tile_y.between(tiles.min_y << shift, ((tiles.max_y + 1) << shift) - 1),
             *build_filter_conditions(filters),
         )
-        .group_by(tile_x, tile_y)
+        .group_by(Report.tile_x.bitwise_rshift(shift), Report.tile_y.bitwise_rshift(shift))
     )
     # A wider view has a days filter, and is faster as an index-only scan of ix_reports_newest.
     if tiles.level > MAX_STORED_LEVEL:

@@ -14,10 +14,6 @@ REPORT_ID = re.compile(r"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}", re.IGNORECA
 BARE_NUMBER = re.compile(r"[0-9]{1,9}")
 # "Report 4821", "#4821" or "https://dawuro.example/r/4821".
 LABELLED_NUMBER = re.compile(r"(?:report\s*#?|#|\S*/r/)\s*([0-9]{1,9})/?", re.IGNORECASE)
-# Common words that people write both joined and apart.
-COMPOUND_WORD = re.compile(
-    r"\b(street|pot|man|bore|tro)[ -]?(lights?|holes?|tros?)\b", re.IGNORECASE
-)
 
 
 def matches_search_text(text: str, *facets: Sequence[str]) -> ColumnElement[bool]:
@@ -31,7 +27,7 @@ def matches_search_text(text: str, *facets: Sequence[str]) -> ColumnElement[bool
     if match := LABELLED_NUMBER.fullmatch(text):
         return Report.report_number == int(match[1])
 
-    search_query = build_word_query(text)
+    search_query: ColumnElement[str] = func.build_search_query(text)
     for values in filter(None, facets):
         any_value = " | ".join(f"={value}" for value in set(values))
         search_query = search_query.op("&&")(cast(any_value, TSQUERY))
@@ -40,10 +36,3 @@ def matches_search_text(text: str, *facets: Sequence[str]) -> ColumnElement[bool
         # A number can also be part of a name, as in "37 Station".
         return or_(Report.report_number == int(text), matches_words)
     return matches_words
-
-
-def build_word_query(text: str) -> ColumnElement[str]:
-    if not COMPOUND_WORD.search(text):
-        return func.build_search_query(text)
-    joined, separated = COMPOUND_WORD.sub(r"\1\2", text), COMPOUND_WORD.sub(r"\1 \2", text)
-    return func.build_search_query(joined).op("||")(func.build_search_query(separated))

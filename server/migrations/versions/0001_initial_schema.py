@@ -49,15 +49,20 @@ RETURN btrim(regexp_replace(
 """
 
 # A search vector holds each word as written and as its English stem, plus "=category" and
-# "=status". A search query requires each word as a prefix or by its stem, and drops stop words
-# (which have no stem) unless it has no others.
+# "=status". A search query requires each word as written or by its stem, takes the last word as a
+# prefix, and drops stop words (which have no stem) unless it has no others. Both join the common
+# compounds that people also write apart, such as "street light".
 SEARCH_FUNCTIONS = r"""
+CREATE FUNCTION join_compound_words(words text) RETURNS text
+LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+RETURN regexp_replace(words, '\m(street|pot|man|bore|tro) (lights?|holes?|tros?)\M', '\1\2', 'g');
+
 CREATE FUNCTION build_search_vector(
     title text, description text, area_name text, category report_category, status report_status
 ) RETURNS tsvector
 LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
 RETURN (
-    SELECT strip(to_tsvector('simple', words) || to_tsvector('english', words))
+    SELECT strip(to_tsvector('simple', words) || to_tsvector('english', join_compound_words(words)))
         || array_to_tsvector(ARRAY['=' || category, '=' || status])
     FROM fold_text(title || ' ' || description || ' ' || area_name) AS words
 );
@@ -68,10 +73,12 @@ RETURN (
     SELECT coalesce(
         string_agg(term, ' & ') FILTER (WHERE stem IS NOT NULL), string_agg(term, ' & ')
     )::tsquery
-    FROM string_to_table(fold_text(source), ' ') AS word,
+    FROM string_to_array(join_compound_words(fold_text(source)), ' ') AS words,
+        unnest(words) AS word,
         LATERAL (SELECT (ts_lexize('english_stem', word))[1] AS stem) AS stems,
         concat(
-            '(', word, CASE WHEN word ~ '^\D\D' THEN ':*' END, ' | ' || nullif(stem, word), ')'
+            '(', word, CASE WHEN word = words[cardinality(words)] AND word ~ '^\D\D' THEN ':*' END,
+            ' | ' || nullif(stem, word), ')'
         ) AS term
 );
 """
@@ -160,9 +167,8 @@ def downgrade() -> None:
     op.drop_table("limit_usages")
     op.drop_table("auth_sessions")
     op.drop_table("users")
-    op.execute(
-        "DROP FUNCTION update_tile_counts, build_search_query, build_search_vector, fold_text"
-    )
+    op.execute("DROP FUNCTION update_tile_counts, build_search_query, build_search_vector")
+    op.execute("DROP FUNCTION join_compound_words, fold_text")
     for enum_type in (
         PLACE_KIND,
         REPORT_CATEGORY,
