@@ -1,12 +1,10 @@
-import { Portal } from '@gorhom/portal';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useBackHandler } from '../../hooks/useBackHandler';
 import type { ReportLocation } from '../../types/draft';
 import { isInsideGhana } from '../../utils/geo';
 import LocationPicker from '../places/LocationPicker';
 import BottomActionBar from '../ui/BottomActionBar';
 import Button from '../ui/Button';
+import FullScreenOverlay from '../ui/FullScreenOverlay';
 import Screen from '../ui/Screen';
 import ScreenHeader from '../ui/ScreenHeader';
 
@@ -24,7 +22,6 @@ export default function EditLocationOverlay({
   onClose,
 }: Props) {
   const [location, setLocation] = useState(initialLocation);
-  useBackHandler(true, onClose);
 
   function selectLocation() {
     onClose();
@@ -32,31 +29,24 @@ export default function EditLocationOverlay({
   }
 
   return (
-    <Portal>
-      <View
-        role="dialog"
-        aria-label={TITLE}
-        aria-modal
-        style={StyleSheet.absoluteFill}
-      >
-        <Screen background="surface" hasBottomBar>
-          <ScreenHeader
-            title={TITLE}
-            onLeadingPress={onClose}
-            hasBorder={false}
+    <FullScreenOverlay label={TITLE} onClose={onClose}>
+      <Screen background="surface" hasBottomBar>
+        <ScreenHeader
+          title={TITLE}
+          onLeadingPress={onClose}
+          hasBorder={false}
+        />
+        <LocationPicker location={location} onChange={setLocation} />
+        <BottomActionBar>
+          <Button
+            label="Use this location"
+            isDisabled={
+              location === initialLocation || !isInsideGhana(location)
+            }
+            onPress={selectLocation}
           />
-          <LocationPicker location={location} onChange={setLocation} />
-          <BottomActionBar>
-            <Button
-              label="Use this location"
-              isDisabled={
-                location === initialLocation || !isInsideGhana(location)
-              }
-              onPress={selectLocation}
-            />
-          </BottomActionBar>
-        </Screen>
-      </View>
-    </Portal>
+        </BottomActionBar>
+      </Screen>
+    </FullScreenOverlay>
   );
 }

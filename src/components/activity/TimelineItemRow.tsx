@@ -46,6 +46,7 @@ export default function TimelineItemRow({ item, report, isLast }: Props) {
       {...describeStatusChange(entry.newStatus, entry, report)}
       text={entry.text}
       menuButton={<UpdateMenu entry={entry} report={report} />}
+      isHidden={entry.hidden}
       isLast={isLast}
     >
       {entry.media && !isAfterPhoto && <UpdatePhoto photo={entry.media} />}

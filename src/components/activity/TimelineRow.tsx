@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
+import Notice from '../ui/Notice';
 import Text from '../ui/Text';
 
 type Props = {
@@ -12,6 +13,7 @@ type Props = {
   caption?: string;
   text?: string | null;
   menuButton?: ReactNode;
+  isHidden?: boolean;
   /** The last row draws no line to the next one. */
   isLast: boolean;
   children?: ReactNode;
@@ -24,6 +26,7 @@ export default function TimelineRow({
   caption,
   text,
   menuButton,
+  isHidden = false,
   isLast,
   children,
 }: Props) {
@@ -58,6 +61,12 @@ export default function TimelineRow({
           </Text>
         ) : null}
         {children}
+        {isHidden && (
+          <Notice
+            icon="eye-off-outline"
+            message="Moderators hid this. Other people cannot see it."
+          />
+        )}
       </View>
     </View>
   );

@@ -2,7 +2,6 @@ import type { ReportDetail, TimelineEntry } from '../../api/generated';
 import { formatDateTime } from '../../utils/formatDate';
 import Avatar from '../ui/Avatar';
 import Badge from '../ui/Badge';
-import Notice from '../ui/Notice';
 import TimelineRow from './TimelineRow';
 import UpdateMenu from './UpdateMenu';
 import UpdatePhoto from './UpdatePhoto';
@@ -26,15 +25,10 @@ export default function UpdateRow({ entry, report, isLast }: Props) {
       caption={formatDateTime(entry.createdAt)}
       text={entry.text}
       menuButton={<UpdateMenu entry={entry} report={report} />}
+      isHidden={entry.hidden}
       isLast={isLast}
     >
       {entry.media && <UpdatePhoto photo={entry.media} />}
-      {entry.hidden && (
-        <Notice
-          icon="eye-off-outline"
-          message="Moderators hid this. Other people cannot see it."
-        />
-      )}
     </TimelineRow>
   );
 }

@@ -59,5 +59,5 @@ export default function ReportActionBar({ actions }: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   button: { flexGrow: 1, paddingHorizontal: spacing.sm },
-  primaryButton: { flexGrow: 2, flexShrink: 1 },
+  primaryButton: { flexGrow: 2, flexShrink: 1, paddingHorizontal: spacing.xs },
 });

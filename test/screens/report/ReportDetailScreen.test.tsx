@@ -52,6 +52,15 @@ describe('content', () => {
     expect(screen.getByText('Hidden by moderators')).toBeOnTheScreen();
   });
 
+  it('tells its author that a comment is hidden', async () => {
+    await renderReport(
+      {},
+      { entries: [buildTimelineEntry({ isAuthor: true, hidden: true })] },
+    );
+
+    expect(await screen.findByText(/^Moderators hid this\./)).toBeOnTheScreen();
+  });
+
   it('opens the original of a duplicate', async () => {
     const original = buildReportDetail({
       reportNumber: 12,
@@ -180,6 +189,17 @@ describe('actions', () => {
 
     expect(await screen.findByText(/suspended your account/)).toBeOnTheScreen();
     expect(screen.getByText('2 neighbours confirmed this')).toBeOnTheScreen();
+  });
+
+  it('offers other alert channels after a first follow', async () => {
+    mockRoute('GET /config', { alertChannels: { email: true } });
+    mockRoute('GET /me/alerts', { push: true });
+    const { report } = await renderReport();
+    mockRoute('POST /reports/:id/follow', { ...report, isFollowing: true });
+
+    await pressButton('Follow');
+
+    expect(await screen.findByLabelText('Choose alerts')).toBeOnTheScreen();
   });
 
   it('shares text with the link', async () => {
