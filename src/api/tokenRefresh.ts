@@ -1,4 +1,5 @@
 import { openSignIn } from '../navigation/signInFlow';
+import { signOut } from '../services/signOut';
 import {
   endSession,
   startSession,
@@ -6,13 +7,25 @@ import {
 } from '../stores/sessionStore';
 import { showToast } from '../stores/toastStore';
 import { getFailureMessage } from './errorMessages';
-import { parseApiError } from './errors';
+import { parseApiError, type FailureCode } from './errors';
 import { refreshSession } from './generated';
 
 let pendingRefresh: Promise<void> | undefined;
 
 function getRefreshToken(): string | undefined {
   return useSessionStore.getState().session?.refreshToken;
+}
+
+async function handleRefusal(code: FailureCode): Promise<void> {
+  if (code === 'account_deleted') {
+    showToast(getFailureMessage(code), 'error');
+    await signOut();
+  } else if (code === 'invalid_refresh_token') {
+    // The user's drafts and unsent items wait for their next sign-in.
+    showToast(getFailureMessage(code), 'error');
+    endSession();
+    openSignIn();
+  }
 }
 
 async function exchangeRefreshToken(): Promise<void> {
@@ -26,13 +39,8 @@ async function exchangeRefreshToken(): Promise<void> {
       startSession(data);
     }
   } catch (error) {
-    const { code } = parseApiError(error);
-    const isRefused =
-      code === 'invalid_refresh_token' || code === 'account_deleted';
-    if (isRefused && getRefreshToken() === refreshToken) {
-      endSession();
-      showToast(getFailureMessage(code), 'error');
-      openSignIn();
+    if (getRefreshToken() === refreshToken) {
+      await handleRefusal(parseApiError(error).code);
     }
     throw error;
   }

@@ -4,7 +4,11 @@ import { checkHealth } from '../../src/api/generated';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { getCurrentUser, startSession } from '../../src/stores/sessionStore';
 import { buildErrorResponse, mockRoute } from '../support/apiServer';
-import { buildSession, buildUser } from '../support/factories';
+import {
+  buildSession,
+  buildUser,
+  createLocalMedia,
+} from '../support/factories';
 import { renderApp } from '../support/renderApp';
 
 const NEW_SESSION = buildSession({ accessToken: 'new-token' });
@@ -21,7 +25,11 @@ function sendRequest() {
   return act(() => checkHealth({ throwOnError: false }));
 }
 
-beforeEach(() => renderApp({ user: buildUser() }));
+let services;
+
+beforeEach(async () => {
+  services = await renderApp({ user: buildUser() });
+});
 
 it('repeats a request with the refreshed token', async () => {
   mockExpiredAccessToken();
@@ -76,6 +84,16 @@ it('returns to sign-in when the refresh token is refused', async () => {
 
   expect(getCurrentUser()).toBeUndefined();
   expect(navigationRef.getCurrentRoute()?.name).toBe('SignIn');
+});
+
+it('erases the files of an account that was deleted elsewhere', async () => {
+  createLocalMedia(services);
+  mockExpiredAccessToken();
+  mockRoute('POST /auth/refresh', buildErrorResponse(403, 'account_deleted'));
+
+  await sendRequest();
+
+  expect(await services.files.listFileNames()).toEqual([]);
 });
 
 it('does not repeat a request as a different user', async () => {

@@ -27,6 +27,7 @@ SELECT_SESSION_USER = (
 
 class SessionClaims(BaseModel):
     sid: UUID
+    sub: UUID
     generation: int
 
 
@@ -59,6 +60,9 @@ def refresh_session(session: Session, refresh_token: str) -> SessionResponse:
         .with_for_update(key_share=True)
     )
     if auth_session is None:
+        # This answer tells the account's other phones to erase its drafts and files.
+        if user := session.get(User, claims.sub):
+            require_not_deleted(user)
         raise ApiError(ErrorCode.INVALID_REFRESH_TOKEN, "refreshToken is expired or revoked")
     require_not_deleted(auth_session.user)
     auth_session.generation = claims.generation + 1
@@ -99,7 +103,9 @@ def require_not_deleted(user: User) -> None:
 
 
 def build_session_response(auth_session: AuthSession) -> SessionResponse:
-    claims = SessionClaims(sid=auth_session.id, generation=auth_session.generation)
+    claims = SessionClaims(
+        sid=auth_session.id, sub=auth_session.user_id, generation=auth_session.generation
+    )
     access_expires_at = get_current_time() + ACCESS_TOKEN_LIFETIME
     return SessionResponse(
         access_token=encode_token(claims, ACCESS_AUDIENCE, access_expires_at),

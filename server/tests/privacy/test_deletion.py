@@ -28,6 +28,16 @@ def test_deletion_ends_the_sessions_of_other_phones(client):
     assert get_error(client.get("/me", headers=other_phone_headers)) == (401, "unauthenticated")
 
 
+def test_refresh_on_another_phone_fails_as_deleted(client):
+    user = create_user()
+    tokens = client.post("/auth/login", json={"email": user.email, "password": PASSWORD}).json()
+    delete_account(client, user)
+
+    response = client.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})
+
+    assert get_error(response) == (403, "account_deleted")
+
+
 def test_deletion_hides_only_the_reports_of_that_account(client):
     user = create_user()
     create_report(user)
