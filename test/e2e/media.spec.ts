@@ -1,18 +1,16 @@
 import type { Page } from '@playwright/test';
 import {
+  completeDetailsStep,
+  completeLocationStep,
   createReport,
   createResident,
   expect,
   getUrls,
   openApp,
   openScreen,
+  pressButton,
   test,
 } from './support';
-import {
-  completeDetailsStep,
-  completeLocationStep,
-  pressButton,
-} from './support/newReport';
 
 /** Collects the URLs of full-size media files, as the page requests them. */
 function recordDownloads(page: Page): Set<string> {
@@ -42,6 +40,47 @@ async function submitReport(page: Page) {
   await pressButton(page, 'Submit');
   await pressButton(page, 'Not now');
 }
+
+/** Draws a noisy 4128x3096 JPEG, which is several megabytes like a camera's. */
+async function createCameraPhoto(page: Page): Promise<Buffer> {
+  const dataUrl = await page.evaluate(() => {
+    const canvas = Object.assign(document.createElement('canvas'), {
+      width: 4128,
+      height: 3096,
+    });
+    const pixels = new ImageData(canvas.width, canvas.height);
+    const words = new Uint32Array(pixels.data.buffer);
+    words.forEach(
+      (_, index) => (words[index] = 0xff000000 + ((index * index) % 0xfffffd)),
+    );
+    canvas.getContext('2d').putImageData(pixels, 0, 0);
+    return canvas.toDataURL('image/jpeg', 0.4);
+  });
+  return Buffer.from(dataUrl.split(',')[1], 'base64');
+}
+
+test('a 4128x3096 photo over 2 MB is compressed and posted', async ({
+  page,
+}) => {
+  await openMediaStep(page, 'Photos');
+  const buffer = await createCameraPhoto(page);
+  expect(buffer.length).toBeGreaterThan(2 * 1024 * 1024);
+
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, 'From gallery'),
+  ]);
+  await fileChooser.setFiles({
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer,
+  });
+  await submitReport(page);
+
+  await expect(
+    page.getByRole('heading', { name: 'Market road under water' }),
+  ).toBeVisible();
+});
 
 test('a voice note report is recorded, posted and played', async ({ page }) => {
   await openMediaStep(page, 'Voice note');
