@@ -19,8 +19,6 @@ export type PermissionName = 'camera' | 'microphone' | 'location';
 export type PermissionStatus = 'granted' | 'denied' | 'blocked';
 
 export type PermissionService = {
-  /** Never shows the system's dialog. */
-  hasPermission(name: PermissionName): Promise<boolean>;
   requestPermission(name: PermissionName): Promise<PermissionStatus>;
   openSettings(): Promise<void>;
 };

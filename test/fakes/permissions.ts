@@ -12,9 +12,6 @@ export function createFakePermissions() {
   };
   return {
     statuses,
-    hasPermission: jest.fn(
-      async (name: PermissionName) => statuses[name] === 'granted',
-    ),
     requestPermission: jest.fn(async (name: PermissionName) => statuses[name]),
     openSettings: jest.fn(async () => {}),
   };

@@ -7,9 +7,6 @@ import type {
 import { deviceStore } from '../deviceStore';
 
 export const permissions: PermissionService = {
-  async hasPermission(name) {
-    return deviceStore.getState()[`${name}Permission`] === 'granted';
-  },
   async requestPermission(name) {
     const state = deviceStore.getState()[`${name}Permission`];
     const status = state === 'undetermined' ? 'granted' : state;

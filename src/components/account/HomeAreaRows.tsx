@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { getErrorMessage } from '../../api/errorMessages';
 import { useProfileUpdate } from '../../hooks/account/useProfile';
-import { showToast } from '../../stores/toastStore';
+import { showErrorToast, showToast } from '../../stores/toastStore';
 import ListRow from '../ui/ListRow';
 import RowSection from './RowSection';
 
@@ -16,7 +15,7 @@ export default function HomeAreaRows({ homeArea }: Props) {
       { homeArea: null, homePoint: null },
       {
         onSuccess: () => showToast('Your area has been removed.'),
-        onError: error => showToast(getErrorMessage(error), 'error'),
+        onError: showErrorToast,
       },
     );
   }

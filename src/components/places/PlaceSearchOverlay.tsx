@@ -1,7 +1,5 @@
-import { Portal } from '@gorhom/portal';
-import { StyleSheet, View } from 'react-native';
 import type { PlaceResult } from '../../api/generated';
-import { useBackHandler } from '../../hooks/useBackHandler';
+import FullScreenOverlay from '../ui/FullScreenOverlay';
 import Screen from '../ui/Screen';
 import ScreenHeader from '../ui/ScreenHeader';
 import PlaceSearch from './PlaceSearch';
@@ -12,31 +10,22 @@ const TITLE = 'Find a place';
 
 /** Covers the screen: on a small phone the keyboard leaves no room for less. */
 export default function PlaceSearchOverlay({ onSelect, onClose }: Props) {
-  useBackHandler(true, onClose);
-
   return (
-    <Portal>
-      <View
-        role="dialog"
-        aria-label={TITLE}
-        aria-modal
-        style={StyleSheet.absoluteFill}
-      >
-        <Screen background="surface">
-          <ScreenHeader
-            title={TITLE}
-            leading="close"
-            onLeadingPress={onClose}
-            hasBorder={false}
-          />
-          <PlaceSearch
-            onSelect={place => {
-              onClose();
-              onSelect(place);
-            }}
-          />
-        </Screen>
-      </View>
-    </Portal>
+    <FullScreenOverlay label={TITLE} onClose={onClose}>
+      <Screen background="surface">
+        <ScreenHeader
+          title={TITLE}
+          leading="close"
+          onLeadingPress={onClose}
+          hasBorder={false}
+        />
+        <PlaceSearch
+          onSelect={place => {
+            onClose();
+            onSelect(place);
+          }}
+        />
+      </Screen>
+    </FullScreenOverlay>
   );
 }

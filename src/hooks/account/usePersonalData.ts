@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { getErrorMessage } from '../../api/errorMessages';
 import { deleteAccount, exportAccountData } from '../../api/generated';
 import { getServices } from '../../services/registry';
 import { signOut } from '../../services/signOut';
-import { showToast } from '../../stores/toastStore';
+import { showErrorToast, showToast } from '../../stores/toastStore';
 
 export function useDataExport() {
   return useMutation({
@@ -15,7 +14,7 @@ export function useDataExport() {
         text: JSON.stringify(data, null, 2),
       });
     },
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 }
 

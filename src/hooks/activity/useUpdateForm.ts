@@ -2,11 +2,11 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { MAX_UPDATE_CODE_POINTS } from '../../config/activity';
 import { getCurrentUser } from '../../stores/sessionStore';
 import { getUpdateDraft, setUpdateDraft } from '../../stores/updateDraftStore';
-import { countCodePoints } from '../../utils/countCodePoints';
+import { buildTextSchema } from '../../utils/textSchema';
 
 type Options = {
   /** The report that the text is for, or the unsent update that it replaces. */
@@ -15,14 +15,7 @@ type Options = {
   initialText?: string;
 };
 
-const optionalText = string()
-  .trim()
-  .defined()
-  .test(
-    'maxLength',
-    `Keep it to ${MAX_UPDATE_CODE_POINTS} characters.`,
-    text => countCodePoints(text) <= MAX_UPDATE_CODE_POINTS,
-  );
+const optionalText = buildTextSchema('text', 0, MAX_UPDATE_CODE_POINTS);
 const requiredText = optionalText.required('Write a few words first.');
 
 /** The text of an update or a resolution note. It survives the end of the process. */

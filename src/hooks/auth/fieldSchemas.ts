@@ -1,6 +1,6 @@
 import { string } from 'yup';
-import { countCodePoints } from '../../utils/countCodePoints';
 import { parsePhone } from '../../utils/phoneNumber';
+import { buildTextSchema } from '../../utils/textSchema';
 
 const MIN_NAME_CODE_POINTS = 2;
 export const MAX_NAME_CODE_POINTS = 40;
@@ -34,16 +34,8 @@ export const newPasswordSchema = string()
     password => Array.from(password).length <= MAX_PASSWORD_CODE_POINTS,
   );
 
-export const displayNameSchema = string()
-  .trim()
-  .defined()
-  .test(
-    'minLength',
-    `Enter a name of at least ${MIN_NAME_CODE_POINTS} characters.`,
-    name => countCodePoints(name) >= MIN_NAME_CODE_POINTS,
-  )
-  .test(
-    'maxLength',
-    `Keep your name to ${MAX_NAME_CODE_POINTS} characters.`,
-    name => countCodePoints(name) <= MAX_NAME_CODE_POINTS,
-  );
+export const displayNameSchema = buildTextSchema(
+  'name',
+  MIN_NAME_CODE_POINTS,
+  MAX_NAME_CODE_POINTS,
+);

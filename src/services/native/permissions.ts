@@ -1,11 +1,9 @@
 import { Platform } from 'react-native';
 import {
-  checkMultiple,
   openSettings,
   PERMISSIONS,
   requestMultiple,
   type Permission,
-  type PermissionStatus as LibraryStatus,
 } from 'react-native-permissions';
 import type {
   PermissionName,
@@ -31,18 +29,15 @@ const IOS_PERMISSIONS: Record<PermissionName, Permission[]> = {
   location: [PERMISSIONS.IOS.LOCATION_WHEN_IN_USE],
 };
 
-async function resolveStatus(
+async function requestPermission(
   name: PermissionName,
-  queryStatuses: (
-    required: Permission[],
-  ) => Promise<Record<string, LibraryStatus>>,
 ): Promise<PermissionStatus> {
   const required =
     Platform.OS === 'ios' ? IOS_PERMISSIONS[name] : ANDROID_PERMISSIONS[name];
   if (required.length === 0) {
     return 'granted';
   }
-  const statuses = Object.values(await queryStatuses(required));
+  const statuses = Object.values(await requestMultiple(required));
   if (statuses.includes('granted')) {
     return 'granted';
   }
@@ -51,8 +46,6 @@ async function resolveStatus(
 }
 
 export const permissions: PermissionService = {
-  hasPermission: async name =>
-    (await resolveStatus(name, checkMultiple)) === 'granted',
-  requestPermission: name => resolveStatus(name, requestMultiple),
+  requestPermission,
   openSettings: () => openSettings('application'),
 };

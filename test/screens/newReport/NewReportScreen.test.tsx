@@ -98,8 +98,8 @@ describe('location step', () => {
 
 describe('details step', () => {
   it.each([
-    ['  Road  ', 'Write a title of at least 5 characters.'],
-    ['🌊'.repeat(81), 'Keep the title to 80 characters.'],
+    ['  Road  ', 'Enter a title of at least 5 characters.'],
+    ['🌊'.repeat(81), 'Keep your title to 80 characters.'],
     ['🌊'.repeat(80), 'Check and send'],
   ])(
     'measures title %# in trimmed code points',

@@ -1,4 +1,4 @@
-import { checkMultiple, requestMultiple } from 'react-native-permissions';
+import { requestMultiple } from 'react-native-permissions';
 import { permissions } from '../../../src/services/native/permissions';
 import { setPlatform } from './support/platform';
 
@@ -42,11 +42,4 @@ it.each([
   requestMultiple.mockResolvedValueOnce({ [FINE]: fine, [COARSE]: coarse });
 
   expect(await permissions.requestPermission('location')).toBe(expected);
-});
-
-it('checks a permission without requesting it', async () => {
-  checkMultiple.mockResolvedValueOnce({ 'ios.permission.CAMERA': 'denied' });
-
-  expect(await permissions.hasPermission('camera')).toBe(false);
-  expect(requestMultiple).not.toHaveBeenCalled();
 });
