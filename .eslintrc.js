@@ -59,7 +59,7 @@ module.exports = {
     },
     { files: ['test/**'], env: { jest: true, node: true } },
     {
-      files: ['dev/preview/**', 'test/e2e/**', 'test/screens/**'],
+      files: ['dev/preview/**', 'test/e2e/**', 'test/screenshots/**'],
       env: { browser: true },
     },
   ],
