@@ -1,3 +1,4 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReportPage } from './generated';
 
 type PageQuery = { page?: number; createdBefore?: string };
@@ -11,3 +12,14 @@ export const PAGED_QUERY_OPTIONS = {
   }: Page): PageQuery | undefined =>
     nextPage ? { page: nextPage, createdBefore } : undefined,
 };
+
+/** For `onEndReached`. A page that failed waits for the list's Retry button. */
+export function loadNextPage(query: UseInfiniteQueryResult<unknown>): void {
+  if (
+    query.hasNextPage &&
+    !query.isFetchingNextPage &&
+    !query.isFetchNextPageError
+  ) {
+    query.fetchNextPage();
+  }
+}

@@ -41,6 +41,7 @@ export async function uploadLocalMedia(
     media.fileName,
     media.mimeType,
   ) as UploadMediaData['body']['file'];
+  const releaseWakeLock = getServices().acquireWakeLock();
   try {
     await uploadMedia({
       body: { id: media.id, reportId, kind: media.kind, order, file },
@@ -54,6 +55,7 @@ export async function uploadLocalMedia(
       },
     });
   } finally {
+    releaseWakeLock();
     clearTimeout(stallTimer);
     signal?.removeEventListener('abort', abortUpload);
   }

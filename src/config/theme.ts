@@ -12,7 +12,6 @@ export const fixedColors = {
   mediaBackground: '#000000',
   mediaScrim: 'rgba(15, 23, 42, 0.8)',
   onMedia: '#FFFFFF',
-  transparent: 'transparent',
 };
 
 export const lightColors = {
@@ -122,7 +121,7 @@ export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = 2;
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const radii = { control: 4, media: 8, card: 12, sheet: 16, pill: 999 };
 

@@ -1,21 +1,12 @@
 import { PortalProvider } from '@gorhom/portal';
-import {
-  DefaultTheme,
-  NavigationContainer,
-  type LinkingOptions,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useTheme } from '../hooks/theme/useTheme';
 import OnboardingScreen from '../screens/onboarding/OnboardingScreen';
 import { getServices } from '../services/registry';
 import { usePreferencesStore } from '../stores/preferencesStore';
+import { buildLinkingOptions } from './linking';
 import { navigationRef } from './navigationRef';
 import StackNavigator from './StackNavigator';
-import type { RootStackParamList } from './types';
-
-const DEEP_LINK_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
-  initialRouteName: 'Tabs',
-  screens: { ReportDetail: 'reports/:reportId' },
-};
 
 export default function RootNavigator() {
   const { colors, isDark } = useTheme();
@@ -30,11 +21,7 @@ export default function RootNavigator() {
   return (
     <NavigationContainer
       ref={navigationRef}
-      linking={{
-        prefixes: getServices().deepLinkPrefixes,
-        enabled: getServices().deepLinkPrefixes.length > 0,
-        config: DEEP_LINK_CONFIG,
-      }}
+      linking={buildLinkingOptions(getServices().deepLinkPrefixes)}
       theme={{
         ...DefaultTheme,
         dark: isDark,

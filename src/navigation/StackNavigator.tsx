@@ -30,9 +30,15 @@ import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // iOS 26 would otherwise take a rightward drag on a seek bar as Back.
+  fullScreenGestureEnabled: false,
+};
+
 export default function StackNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="MyArea" component={MyAreaScreen} />
       <Stack.Screen name="NewReport" component={NewReportScreen} />

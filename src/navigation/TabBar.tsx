@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { useOutboxItems } from '../hooks/outbox/useOutboxItems';
 import { createThemedStyles } from '../hooks/theme/createThemedStyles';
+import { useIsCovered } from '../hooks/useOverlayStack';
 import { openNewReport } from './signInFlow';
 import TabButton from './TabButton';
 import type { TabParamList } from './types';
@@ -13,6 +14,7 @@ export default function TabBar({
   insets,
 }: BottomTabBarProps) {
   const styles = useStyles();
+  const isCovered = useIsCovered();
   const unsentCount = useOutboxItems().length;
 
   function getRouteProps(routeName: keyof TabParamList) {
@@ -23,7 +25,11 @@ export default function TabBar({
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      aria-hidden={isCovered}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       <TabButton
         label="Explore"
         icon="compass-outline"

@@ -1,24 +1,12 @@
 import type { Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { ReportCategory, ReportStatus } from '../api/generated';
 import type { Bounds, Coordinates } from '../types/geo';
 
 export type MapPin = Coordinates & {
   id: string;
-  category:
-    | 'road'
-    | 'sanitation'
-    | 'streetlight'
-    | 'flooding'
-    | 'waste_dumping'
-    | 'water'
-    | 'drainage'
-    | 'other';
-  status:
-    | 'open'
-    | 'acknowledged_by_community'
-    | 'resolved'
-    | 'hidden'
-    | 'duplicate';
+  category: ReportCategory;
+  status: ReportStatus;
   accessibilityLabel: string;
 };
 

@@ -82,5 +82,7 @@ export type Services = {
   secureStorage: KeyValueStorage;
   sharing: SharingService;
   push: PushService;
+  /** Keeps the screen on until released. A locked phone suspends the app. */
+  acquireWakeLock(): Unsubscribe;
   hideSplash(): Promise<void>;
 };

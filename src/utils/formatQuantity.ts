@@ -1,5 +1,5 @@
 const BYTES_PER_KB = 1024;
-const BYTES_PER_MB = 1024 * 1024;
+export const BYTES_PER_MB = 1024 * 1024;
 
 const numberFormat = new Intl.NumberFormat('en-GB', {
   maximumFractionDigits: 1,

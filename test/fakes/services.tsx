@@ -55,6 +55,7 @@ export function createFakeServices() {
       copyText: createAsyncMock(),
     },
     push: createFakePushService(),
+    acquireWakeLock: jest.fn(() => jest.fn()),
     hideSplash: createAsyncMock(),
   };
 }

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { navigationRef } from '../../src/navigation/navigationRef';
 import { createFakeServices } from '../fakes/services';
 import { mockRoute } from '../support/apiServer';
 import { buildReportDetail } from '../support/factories';
@@ -28,4 +29,16 @@ it('goes back from the linked report to Explore', async () => {
   await pressButton('Back');
 
   expect(await screen.findByRole('tab', { name: 'Explore' })).toBeSelected();
+});
+
+it('returns to a linked report that is lower in the stack', async () => {
+  await act(async () => navigationRef.navigate('About'));
+  const [, handleUrl] = jest.mocked(Linking.addEventListener).mock.lastCall;
+
+  await act(async () => handleUrl({ url: `dawuro://reports/${report.id}` }));
+
+  const routeNames = navigationRef
+    .getRootState()
+    .routes.map(({ name }) => name);
+  expect(routeNames).toEqual(['Tabs', 'ReportDetail']);
 });

@@ -31,6 +31,8 @@ export async function createPreviewServices(): Promise<Services> {
     secureStorage: createStorage(SECURE_KEY_PREFIX),
     sharing,
     push: createSocketPushService(),
+    // A browser tab keeps running while the screen is off.
+    acquireWakeLock: () => () => {},
     hideSplash: async () => document.getElementById('splash')?.remove(),
   };
 }

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useClusterReports } from '../../hooks/explore/useClusterReports';
 import type { ClusterMarker } from '../../hooks/explore/useMapMarkers';
-import { useOpenReport } from '../../hooks/reports/useOpenReport';
+import { openReport } from '../../navigation/openReport';
 import { formatCount } from '../../utils/formatQuantity';
 import ReportCard from '../reports/ReportCard';
 import ReportCardSkeleton from '../reports/ReportCardSkeleton';
@@ -15,7 +15,6 @@ type Props = { cluster: ClusterMarker };
 
 export default function ClusterPreview({ cluster }: Props) {
   const query = useClusterReports(cluster.bounds);
-  const openReport = useOpenReport();
   const reports = query.data?.pages.flatMap(page => page.items);
 
   return (

@@ -1,7 +1,7 @@
 import { hasErrorCode } from '../../api/errors';
 import type { ReportSummary } from '../../api/generated';
 import { useExploreParams } from '../../hooks/explore/useExploreParams';
-import { useOpenReport } from '../../hooks/reports/useOpenReport';
+import { openReport } from '../../navigation/openReport';
 import { useReport } from '../../hooks/reports/useReport';
 import ReportCard from '../reports/ReportCard';
 import Notice from '../ui/Notice';
@@ -16,7 +16,6 @@ type Props = {
 export default function PinPreview({ reportId, savedReport }: Props) {
   const query = useReport(reportId);
   const { origin } = useExploreParams();
-  const openReport = useOpenReport();
   const report = query.data ?? savedReport;
 
   if (hasErrorCode(query.error, 'not_found')) {

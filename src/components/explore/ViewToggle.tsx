@@ -1,4 +1,5 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+import { MAX_FONT_SCALE } from '../../config/theme';
 import type { ExploreView } from '../../stores/exploreStore';
 import SegmentedControl, { type SegmentOption } from '../ui/SegmentedControl';
 
@@ -11,9 +12,17 @@ const OPTIONS: SegmentOption<ExploreView>[] = [
 const TEXT_OPTIONS = OPTIONS.map(({ value, label }) => ({ value, label }));
 /** Below this width, the icons would push the header onto a second line. */
 const MIN_WIDTH_FOR_ICONS = 360;
+const FRAME_WIDTH = { withIcons: 101, textOnly: 63 };
+/** Both labels at the default text size. */
+const LABELS_WIDTH = 52;
 
 export default function ViewToggle({ value, onChange }: Props) {
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width >= MIN_WIDTH_FOR_ICONS;
+  // Without an explicit width, Yoga lets the growing segments take the whole row.
+  const controlWidth =
+    (hasIcons ? FRAME_WIDTH.withIcons : FRAME_WIDTH.textOnly) +
+    LABELS_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
 
   return (
     <SegmentedControl
@@ -21,12 +30,7 @@ export default function ViewToggle({ value, onChange }: Props) {
       options={hasIcons ? OPTIONS : TEXT_OPTIONS}
       value={value}
       onChange={onChange}
-      style={hasIcons ? styles.regular : styles.narrow}
+      style={{ width: controlWidth }}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  regular: { minWidth: 150 },
-  narrow: { minWidth: 112 },
-});

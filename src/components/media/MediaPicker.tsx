@@ -94,16 +94,16 @@ export default function MediaPicker({ media, onChange, onBusyChange }: Props) {
       showToast(text.busy, 'info');
       return false;
     }
-    const isEmpty =
+    const canChangeKind =
       media.length === 0 ||
       (await confirmRemoval(
         'A report can have photos, a video or a voice note, but not a mix.',
       ));
-    if (isEmpty) {
+    if (canChangeKind) {
       capture.clearError();
       setSelectedKind(nextKind);
     }
-    return isEmpty;
+    return canChangeKind;
   }
 
   async function openGallery() {

@@ -58,7 +58,8 @@ export default function SeekBar({ positionMs, durationMs, onSeek }: Props) {
   return (
     <View
       accessible
-      role="slider"
+      // role="slider" would not give iOS the adjustable trait.
+      accessibilityRole="adjustable"
       aria-label="Voice note position"
       aria-valuemin={0}
       aria-valuemax={Math.floor(durationMs / 1000)}

@@ -95,7 +95,11 @@ export default function ZoomGallery({ photos, initialIndex, onClose }: Props) {
               onPress={() => galleryRef.current?.setIndex(currentIndex - 1)}
               style={styles.button}
             />
-            <Text aria-live="polite" variant="bodyStrong" color="onMedia">
+            <Text
+              accessibilityLiveRegion="polite"
+              variant="bodyStrong"
+              color="onMedia"
+            >
               {`${currentIndex + 1} / ${photos.length}`}
             </Text>
             <IconButton

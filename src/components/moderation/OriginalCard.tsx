@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import type { ReportSummary } from '../../api/generated';
 import { spacing } from '../../config/theme';
 import { useMarkDuplicate } from '../../hooks/moderation/useMarkDuplicate';
-import { useOpenReport } from '../../hooks/reports/useOpenReport';
+import { openReport } from '../../navigation/openReport';
 import ReportCard from '../reports/ReportCard';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
@@ -10,7 +10,6 @@ import Card from '../ui/Card';
 type Props = { duplicate: ReportSummary; candidate: ReportSummary };
 
 export default function OriginalCard({ duplicate, candidate }: Props) {
-  const openReport = useOpenReport();
   const markDuplicate = useMarkDuplicate(duplicate, candidate);
 
   return (

@@ -1,5 +1,5 @@
 import type { QueueItem } from '../../api/generated';
-import { useOpenReport } from '../../hooks/reports/useOpenReport';
+import { openReport } from '../../navigation/openReport';
 import ReportCard from '../reports/ReportCard';
 import Card from '../ui/Card';
 import CommentQuote from './CommentQuote';
@@ -10,8 +10,6 @@ import QueueCardPreview from './QueueCardPreview';
 type Props = { item: QueueItem };
 
 export default function QueueCard({ item }: Props) {
-  const openReport = useOpenReport();
-
   return (
     <Card>
       <QueueCardHeader item={item} />

@@ -7,7 +7,7 @@ import type {
 } from '../../api/generated';
 import { MODERATION_ACTIONS, TARGET_NOUNS } from '../../config/moderation';
 import { spacing } from '../../config/theme';
-import { useOpenReport } from '../../hooks/reports/useOpenReport';
+import { openReport } from '../../navigation/openReport';
 import { formatDateTime } from '../../utils/formatDate';
 import Card from '../ui/Card';
 import Icon from '../ui/Icon';
@@ -24,7 +24,6 @@ type Props = {
 
 /** A log entry or a suspension. It opens its target, unless that is deleted. */
 export default function RecordCard({ record, kind, title, children }: Props) {
-  const openReport = useOpenReport();
   const { reportId, reportNumber, targetType, text, createdAt } = record;
   const { icon, tone } = MODERATION_ACTIONS[kind];
   const targetName = targetType === 'report' ? 'Report' : 'Comment on report';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { StatisticsResponse } from '../../api/generated';
 import { spacing } from '../../config/theme';
-import { useOpenReport } from '../../hooks/reports/useOpenReport';
+import { openReport } from '../../navigation/openReport';
 import type { AreaParams } from '../../hooks/statistics/useStatistics';
 import { openNewReport } from '../../navigation/signInFlow';
 import { formatNumber, formatTimeSpan } from '../../utils/formatQuantity';
@@ -17,7 +17,6 @@ import TrendChart from './TrendChart';
 type Props = { statistics: StatisticsResponse; params: AreaParams };
 
 export default function AreaFigures({ statistics, params }: Props) {
-  const openReport = useOpenReport();
   const { reportCount, resolvedCount, medianResolutionS, mostConfirmed } =
     statistics;
 

@@ -15,7 +15,11 @@ export default function DraftStatus({ hasSaveFailed }: Props) {
         size={16}
         color={color}
       />
-      <Text variant="captionStrong" color={color} aria-live="polite">
+      <Text
+        variant="captionStrong"
+        color={color}
+        accessibilityLiveRegion="polite"
+      >
         {hasSaveFailed ? 'Not saved' : 'Draft saved'}
       </Text>
     </View>

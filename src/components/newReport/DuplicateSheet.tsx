@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReportSummary } from '../../api/generated';
+import { openReport } from '../../navigation/openReport';
 import type { Coordinates } from '../../types/geo';
 import { formatDistance } from '../../utils/formatQuantity';
 import { measureDistanceM } from '../../utils/geo';
@@ -25,7 +25,6 @@ export default function DuplicateSheet({
   onSubmit,
   onClose,
 }: Props) {
-  const navigation = useNavigation();
   const distance = formatDistance(measureDistanceM(origin, duplicate));
 
   return (
@@ -34,11 +33,7 @@ export default function DuplicateSheet({
         This was reported {distance} from your pin. If you follow it, your draft
         is discarded.
       </Text>
-      <ReportCard
-        report={duplicate}
-        origin={origin}
-        onPress={reportId => navigation.navigate('ReportDetail', { reportId })}
-      />
+      <ReportCard report={duplicate} origin={origin} onPress={openReport} />
       <Button
         label="Follow this report"
         icon="bell-plus-outline"

@@ -1,14 +1,13 @@
 import { StyleSheet } from 'react-native';
 import type { ReportDetail } from '../../api/generated';
 import { spacing } from '../../config/theme';
-import { useOpenReport } from '../../hooks/reports/useOpenReport';
+import { openReport } from '../../navigation/openReport';
 import Button from '../ui/Button';
 import Notice from '../ui/Notice';
 
 type Props = { report: ReportDetail };
 
 export default function ModerationBanner({ report }: Props) {
-  const openReport = useOpenReport();
   const original = report.duplicateOf;
 
   if (report.status === 'hidden') {

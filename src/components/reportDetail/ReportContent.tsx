@@ -1,5 +1,6 @@
 import { FlatList, StyleSheet } from 'react-native';
 import type { ReportDetail } from '../../api/generated';
+import { loadNextPage } from '../../api/paging';
 import { spacing } from '../../config/theme';
 import { refetchReport } from '../../hooks/activity/reportCache';
 import { useScrollToNewUpdate } from '../../hooks/activity/useScrollToNewUpdate';
@@ -17,16 +18,6 @@ export default function ReportContent({ report }: Props) {
   const listRef = useScrollToNewUpdate(items);
   const refreshProps = usePullToRefresh(() => refetchReport(report.id));
 
-  function loadNextPage() {
-    if (
-      query.hasNextPage &&
-      !query.isFetchingNextPage &&
-      !query.isFetchNextPageError
-    ) {
-      query.fetchNextPage();
-    }
-  }
-
   // FlatList, because FlashList would recycle a row's open menu and photo viewer.
   return (
     <FlatList
@@ -42,7 +33,7 @@ export default function ReportContent({ report }: Props) {
       ListHeaderComponent={<ReportOverview report={report} />}
       ListFooterComponent={<TimelineFooter query={query} />}
       ListFooterComponentStyle={styles.footer}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={0.5}
       // Android's default would detach the map and a playing video.
       removeClippedSubviews={false}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ReportSummary } from '../../api/generated';
-import { useOpenReport } from '../../hooks/reports/useOpenReport';
+import { openReport } from '../../navigation/openReport';
 import type { Coordinates } from '../../types/geo';
 import PagedList, { type PagedQuery } from '../ui/PagedList';
 import ReportCard from './ReportCard';
@@ -20,8 +20,6 @@ function getReportId(report: ReportSummary): string {
 }
 
 export default function ReportList({ origin, ...listProps }: Props) {
-  const openReport = useOpenReport();
-
   return (
     <PagedList
       getItemKey={getReportId}

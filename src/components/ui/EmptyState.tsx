@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
+import { useIsShortScreen } from '../../hooks/device/useIsShortScreen';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import Button from './Button';
 import Icon, { type IconName } from './Icon';
@@ -15,9 +16,6 @@ type Props = {
   children?: ReactNode;
 };
 
-/** In a shorter window, the full illustration pushes the action out of view. */
-const MIN_TALL_WINDOW_HEIGHT = 700;
-
 export default function EmptyState({
   icon,
   title,
@@ -26,7 +24,7 @@ export default function EmptyState({
   children,
 }: Props) {
   const styles = useStyles();
-  const size = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT ? 56 : 112;
+  const size = useIsShortScreen() ? 56 : 112;
 
   return (
     <View style={styles.container}>

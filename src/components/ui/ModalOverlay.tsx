@@ -4,7 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import { useBackHandler } from '../../hooks/useBackHandler';
-import { registerOverlay } from '../../stores/overlayStore';
+import { useOverlayId } from '../../hooks/useOverlayStack';
 
 type Props = {
   role: 'dialog' | 'alertdialog';
@@ -28,17 +28,14 @@ export default function ModalOverlay({
 }: Props) {
   const styles = useStyles();
   useBackHandler(true, onDismiss);
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    return registerOverlay();
-  }, []);
+  useOverlayId(true);
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Animated.View
       role={role}
       aria-label={label}
-      aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={onDismiss}
       entering={FadeIn.duration(FADE_DURATION_MS)}
       exiting={FadeOut.duration(FADE_DURATION_MS)}

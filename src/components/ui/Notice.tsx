@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, spacing, type Tone } from '../../config/theme';
 import { useTheme } from '../../hooks/theme/useTheme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import Icon, { type IconName } from './Icon';
 import Text from './Text';
 
@@ -32,10 +33,12 @@ export default function Notice({
   style,
 }: Props) {
   const { colors } = useTheme();
+  useAnnouncement(
+    tone === 'danger' || tone === 'warning' ? message : undefined,
+  );
 
   return (
     <View
-      aria-live="polite"
       style={[styles.notice, { backgroundColor: colors[`${tone}Soft`] }, style]}
     >
       <View style={styles.row}>

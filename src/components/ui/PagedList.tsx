@@ -5,6 +5,7 @@ import type {
 } from '@tanstack/react-query';
 import { Fragment, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { loadNextPage } from '../../api/paging';
 import { spacing } from '../../config/theme';
 import { usePullToRefresh } from '../../hooks/lists/usePullToRefresh';
 import { useStayAtTop } from '../../hooks/lists/useStayAtTop';
@@ -52,16 +53,6 @@ export default function PagedList<Item>({
     items.length > 0 ? getItemKey(items[0]) : undefined,
   );
 
-  function loadNextPage() {
-    if (
-      query.hasNextPage &&
-      !query.isFetchingNextPage &&
-      !query.isFetchNextPageError
-    ) {
-      query.fetchNextPage();
-    }
-  }
-
   const fallback = (
     <QueryFallback
       query={query}
@@ -86,7 +77,7 @@ export default function PagedList<Item>({
         ListFooterComponent={
           <PagedListFooter query={query} skeleton={skeleton} />
         }
-        onEndReached={loadNextPage}
+        onEndReached={() => loadNextPage(query)}
         onScroll={handleScroll}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

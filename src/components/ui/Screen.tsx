@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/theme/useTheme';
-import { useHasOpenOverlay } from '../../stores/overlayStore';
+import { useIsCovered } from '../../hooks/useOverlayStack';
 
 type Props = {
   children: ReactNode;
@@ -20,7 +20,7 @@ export default function Screen({
 }: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const hasOpenOverlay = useHasOpenOverlay();
+  const isCovered = useIsCovered();
   const safeAreaPadding = {
     paddingLeft: insets.left,
     paddingRight: insets.right,
@@ -29,8 +29,7 @@ export default function Screen({
 
   return (
     <KeyboardAvoidingView
-      // Android ignores `aria-modal`, so TalkBack would read behind a dialog.
-      aria-hidden={hasOpenOverlay}
+      aria-hidden={isCovered}
       behavior="padding"
       // The open keyboard covers the bottom inset, so that padding goes under it.
       keyboardVerticalOffset={-insets.bottom}

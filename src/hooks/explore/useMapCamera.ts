@@ -11,10 +11,9 @@ import type {
   MapViewport,
 } from '../../services/mapTypes';
 import type { Coordinates } from '../../types/geo';
-import { ACCRA, measureDistanceM } from '../../utils/geo';
+import { ACCRA, CITY_ZOOM, measureDistanceM } from '../../utils/geo';
 import { useExploreParams } from './useExploreParams';
 
-const CITY_ZOOM = 12;
 const NEIGHBOURHOOD_ZOOM = 13;
 /** A map reports a centre slightly off the one that it was given. */
 const CENTER_TOLERANCE_M = 100;

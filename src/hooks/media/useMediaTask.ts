@@ -4,10 +4,11 @@ import {
   MediaError,
   type MediaErrorCode,
 } from '../../services/media/mediaError';
+import { getServices } from '../../services/registry';
 
 /**
- * Runs one capture task at a time and keeps its error. The task's signal
- * aborts on `abortTask`, when the screen loses focus, and on unmount.
+ * Runs one capture task at a time, with the screen on, and keeps its error. Its
+ * signal aborts on `abortTask`, when the screen loses focus, and on unmount.
  */
 export function useMediaTask(onBusyChange?: (isBusy: boolean) => void) {
   const controllerRef = useRef<AbortController | null>(null);
@@ -33,6 +34,7 @@ export function useMediaTask(onBusyChange?: (isBusy: boolean) => void) {
     const controller = new AbortController();
     setController(controller);
     setErrorCode(null);
+    const releaseWakeLock = getServices().acquireWakeLock();
     try {
       await task(controller.signal);
     } catch (error) {
@@ -40,6 +42,7 @@ export function useMediaTask(onBusyChange?: (isBusy: boolean) => void) {
         error instanceof MediaError ? error.code : fallbackErrorCode,
       );
     } finally {
+      releaseWakeLock();
       setController(null);
     }
   }

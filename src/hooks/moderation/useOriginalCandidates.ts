@@ -5,6 +5,7 @@ import {
   type ReportSummary,
 } from '../../api/generated';
 import { PAGED_QUERY_OPTIONS } from '../../api/paging';
+import { formatBbox, getBoundsAround } from '../../utils/bbox';
 import { reportKeys } from '../reports/reportKeys';
 
 // About 2 km.
@@ -14,12 +15,7 @@ function buildNearbyQuery({
   lat,
   lng,
 }: ReportSummary): NonNullable<ListReportsData['query']> {
-  const bbox = [
-    lng - NEARBY_DEGREES,
-    lat - NEARBY_DEGREES,
-    lng + NEARBY_DEGREES,
-    lat + NEARBY_DEGREES,
-  ].join(',');
+  const bbox = formatBbox(getBoundsAround({ lat, lng }, NEARBY_DEGREES));
   return { bbox, sort: 'nearest', lat, lng };
 }
 

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { NotificationResponse } from '../../api/generated';
-import { navigationRef } from '../../navigation/navigationRef';
+import { openReport } from '../../navigation/openReport';
 import { reportKeys } from '../reports/reportKeys';
 import { useMarkNotificationsRead } from './useMarkNotificationsRead';
 
@@ -14,6 +14,6 @@ export function useOpenNotification() {
       // A cached copy of the report may predate the event.
       queryClient.invalidateQueries({ queryKey: reportKeys.report(reportId) });
     }
-    navigationRef.navigate('ReportDetail', { reportId });
+    openReport(reportId);
   };
 }

@@ -3,11 +3,10 @@ import type { MapHandle, MapViewProps } from '../../services/mapTypes';
 import { useCurrentUser } from '../../stores/sessionStore';
 import type { ReportLocation } from '../../types/draft';
 import type { Coordinates } from '../../types/geo';
-import { ACCRA } from '../../utils/geo';
+import { ACCRA, CITY_ZOOM } from '../../utils/geo';
 import { useDeviceLocation } from '../device/useDeviceLocation';
 import { useDevicePoint } from '../device/useDevicePoint';
 
-const CITY_ZOOM = 12;
 const STREET_ZOOM = 16;
 
 export function useLocationPicker(

@@ -6,8 +6,6 @@ export const reportKeys = {
   map: (query: object) => [...reportKeys.collections, 'map', query] as const,
   mine: () => [...reportKeys.collections, 'mine'] as const,
   following: () => [...reportKeys.collections, 'following'] as const,
-  duplicateCandidates: (query: object) =>
-    [...reportKeys.collections, 'duplicateCandidates', query] as const,
   /** The prefix of one report's detail and timeline. */
   report: (reportId: string) => [...reportKeys.all, reportId] as const,
   detail: (reportId: string) =>

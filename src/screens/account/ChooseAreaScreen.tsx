@@ -37,7 +37,11 @@ export default function ChooseAreaScreen({
         title="Choose your area"
         trailing={
           update.isPending && (
-            <Text variant="caption" color="textMuted" aria-live="polite">
+            <Text
+              variant="caption"
+              color="textMuted"
+              accessibilityLiveRegion="polite"
+            >
               Saving…
             </Text>
           )

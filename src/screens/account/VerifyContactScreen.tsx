@@ -37,10 +37,11 @@ export default function VerifyContactScreen({
   route,
 }: ScreenProps<'VerifyContact'>) {
   const { contactType } = route.params;
-  const { purpose, noun, formatAddress, ...type } = CONTACT_TYPES[contactType];
+  const { purpose, noun, formatAddress, ...contactOptions } =
+    CONTACT_TYPES[contactType];
   const user = useCurrentUser();
-  const currentAddress = user?.[type.addressField] ?? '';
-  const isReplacing = user?.[type.verifiedField] ?? false;
+  const currentAddress = user?.[contactOptions.addressField] ?? '';
+  const isReplacing = user?.[contactOptions.verifiedField] ?? false;
   const [address, setAddress] = useState(isReplacing ? '' : currentAddress);
   const [isCodeSent, setIsCodeSent] = useState(false);
   const verification = useContactVerification(contactType);
@@ -71,7 +72,7 @@ export default function VerifyContactScreen({
   if (!isCodeSent) {
     return (
       <AuthLayout
-        icon={type.icon}
+        icon={contactOptions.icon}
         title={`${isReplacing ? 'Change' : 'Verify'} your ${noun}`}
         message={`We will send you a 6-digit code. Your ${noun} is never shown to other people.`}
       >
@@ -92,7 +93,7 @@ export default function VerifyContactScreen({
   return (
     <AuthLayout
       onLeadingPress={showAddressStep}
-      icon={type.codeIcon}
+      icon={contactOptions.codeIcon}
       title="Enter your code"
       message={<CodeSentMessage address={formatAddress(address)} />}
     >

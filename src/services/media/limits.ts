@@ -1,4 +1,4 @@
-const BYTES_PER_MB = 1024 * 1024;
+import { BYTES_PER_MB } from '../../utils/formatQuantity';
 
 export const MAX_PHOTO_COUNT = 4;
 export const MAX_PHOTO_BYTES = 2 * BYTES_PER_MB;

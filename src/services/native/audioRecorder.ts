@@ -1,7 +1,3 @@
-import {
-  activateKeepAwake,
-  deactivateKeepAwake,
-} from '@sayem314/react-native-keep-awake';
 import { createSound } from 'react-native-nitro-sound';
 import type { AudioRecorderService } from '../mediaTypes';
 import { createTemporaryPath } from './filePaths';
@@ -41,8 +37,6 @@ export function createAudioRecorder(): AudioRecorderService {
       );
       activeRecording = { sound, startPromise };
       await startPromise;
-      // The screen timeout would background the app, which ends the recording.
-      activateKeepAwake();
     },
 
     async stopRecording() {
@@ -58,7 +52,6 @@ export function createAudioRecorder(): AudioRecorderService {
       if (startResult.status === 'rejected') {
         return null;
       }
-      deactivateKeepAwake();
       return sound.stopRecorder();
     },
   };

@@ -15,6 +15,7 @@ import NativeVideoPlayer from './NativeVideoPlayer';
 import { permissions } from './permissions';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
+import { acquireWakeLock } from './wakeLock';
 
 export function createNativeServices(): Services {
   return {
@@ -35,6 +36,7 @@ export function createNativeServices(): Services {
     secureStorage,
     sharing,
     push: createSocketPushService(),
+    acquireWakeLock,
     hideSplash: () => BootSplash.hide({ fade: true }),
   };
 }

@@ -30,7 +30,7 @@ async function renderPlayingVoiceNote() {
 }
 
 function seekForward() {
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 }

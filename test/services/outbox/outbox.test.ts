@@ -58,6 +58,13 @@ describe('a posted report', () => {
     expect(await services.files.listFileNames()).toEqual([]);
   });
 
+  it('has held the screen on only for its upload', async () => {
+    await submitAction();
+
+    const [{ value: releaseWakeLock }] = services.acquireWakeLock.mock.results;
+    expect(releaseWakeLock).toHaveBeenCalledTimes(1);
+  });
+
   it('is announced to the user', async () => {
     await submitAction();
 

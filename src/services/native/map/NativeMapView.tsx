@@ -4,12 +4,12 @@ import MapView, { type MapPressEvent } from 'react-native-maps';
 import type { MapViewProps } from '../../mapTypes';
 import MapMarkers from './MapMarkers';
 import { convertToCoordinates, type MapSize } from './regions';
-import { useMapCamera } from './useMapCamera';
+import { useNativeMapCamera } from './useNativeMapCamera';
 
 export default function NativeMapView(props: MapViewProps) {
   const { isStatic = false, onMapPress, style } = props;
   const [size, setSize] = useState<MapSize | null>(null);
-  const cameraProps = useMapCamera(props, size);
+  const cameraProps = useNativeMapCamera(props, size);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (layout.width > 0 && layout.height > 0) {

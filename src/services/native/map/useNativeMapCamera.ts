@@ -14,7 +14,7 @@ import {
 const ANIMATION_DURATION_MS = 350;
 
 /** Returns the camera props of the library's MapView, or null until `size` is known. */
-export function useMapCamera(
+export function useNativeMapCamera(
   { ref, initialCamera, onViewportChange }: MapViewProps,
   size: MapSize | null,
 ) {
