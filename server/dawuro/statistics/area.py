@@ -18,6 +18,7 @@ def is_in_area(lat: float, lng: float, radius_km: float) -> ColumnElement[bool]:
     Unlike `geometry.is_within_radius`, it reads only columns of ix_reports_newest, so a city's
     reports are counted without visiting the table. In Ghana the error is under 0.1%.
     """
-    north_km = (Report.lat - lat) * KM_PER_DEGREE
-    east_km = (Report.lng - lng) * (KM_PER_DEGREE * math.cos(math.radians(lat)))
-    return north_km * north_km + east_km * east_km <= radius_km**2
+    north = Report.lat - lat
+    east = Report.lng - lng
+    east_scale = math.cos(math.radians(lat))
+    return north * north + east * east * east_scale**2 <= (radius_km / KM_PER_DEGREE) ** 2
