@@ -7,7 +7,6 @@ from unittest.mock import Mock
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import event
-from sqlalchemy.exc import OperationalError
 
 from dawuro.database import get_engine
 from dawuro.main import create_app
@@ -71,11 +70,11 @@ def test_cors_allows_only_the_configured_origins(settings, origin, is_allowed):
     assert ("Access-Control-Allow-Origin" in response.headers) is is_allowed
 
 
-def test_failed_commit_answers_503_and_stores_nothing(client):
-    def fail_commit(connection):
-        raise OperationalError("COMMIT", None, ConnectionResetError())
+def test_connection_lost_at_commit_answers_503_and_stores_nothing(client):
+    def drop_connection(connection):
+        connection.connection.dbapi_connection.close()
 
-    event.listen(get_engine(), "commit", fail_commit, once=True)
+    event.listen(get_engine(), "commit", drop_connection, once=True)
 
     response = client.post("/auth/signup", json=SIGN_UP_BODY)
 
