@@ -48,7 +48,7 @@ test('acceptance check 11: a moderator hides a flagged report, which only its au
   ).rejects.toThrow(/404/);
   await openApp(secondPage, { account: author });
   await secondPage.getByRole('tab', { name: 'My Reports' }).click();
-  await getButton(secondPage, new RegExp(report.title)).click();
+  await getButton(secondPage, new RegExp(`^${report.title}`)).click();
   await expect(
     secondPage.getByText('Hidden by moderators').first(),
   ).toBeInViewport();
