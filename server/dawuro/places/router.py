@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 from dawuro.database import DatabaseSession
 from dawuro.geometry import Point
 from dawuro.places import service
-from dawuro.places.schemas import AreaResponse, PlaceSearchQuery, PlaceSearchResponse
+from dawuro.places.schemas import PlaceResult, PlaceSearchQuery, PlaceSearchResponse
 
 router = APIRouter(prefix="/places", tags=["places"])
 
@@ -19,5 +19,6 @@ def search_places(
 
 
 @router.get("/reverse")
-def reverse_geocode(session: DatabaseSession, point: Annotated[Point, Query()]) -> AreaResponse:
+def reverse_geocode(session: DatabaseSession, point: Annotated[Point, Query()]) -> PlaceResult:
+    """Name the area around a point. The response's `lat` and `lng` are the area's centre."""
     return service.find_area(session, point.lat, point.lng)

@@ -9,12 +9,9 @@ class PlaceSearchQuery(Schema):
     q: Annotated[str, Field(max_length=100, description="A name or coordinates."), Trimmed]
 
 
-class AreaResponse(Schema):
+class PlaceResult(Schema):
     area_name: str
     region: str
-
-
-class PlaceResult(AreaResponse):
     lat: float
     lng: float
 

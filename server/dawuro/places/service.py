@@ -15,7 +15,7 @@ from dawuro.geometry import (
 )
 from dawuro.places.coordinates import parse_coordinates
 from dawuro.places.models import Place, PlaceKind
-from dawuro.places.schemas import AreaResponse, PlaceResult
+from dawuro.places.schemas import PlaceResult
 
 NEIGHBOURHOOD_RADIUS_M = 3000
 SETTLEMENT_RADIUS_M = 5000
@@ -27,8 +27,8 @@ MIN_WORD_SIMILARITY = 0.4
 VILLAGE_SIMILARITY_PENALTY = 0.2
 
 
-def find_area(session: Session, lat: float, lng: float) -> AreaResponse:
-    """Name the area around the point, or raise `outside_ghana`."""
+def find_area(session: Session, lat: float, lng: float) -> PlaceResult:
+    """Return the name and centre of the area around the point, or raise `outside_ghana`."""
     require_inside_ghana(lat, lng)
     distance = measure_distance_m(Place.point, lat, lng)
     neighbourhood = session.scalar(
@@ -41,7 +41,7 @@ def find_area(session: Session, lat: float, lng: float) -> AreaResponse:
         .limit(1)
     )
     if neighbourhood is not None:
-        return AreaResponse.model_validate(neighbourhood)
+        return PlaceResult.model_validate(neighbourhood)
 
     candidates = session.execute(
         select(Place, distance.label("distance_m"))
@@ -51,7 +51,12 @@ def find_area(session: Session, lat: float, lng: float) -> AreaResponse:
     )
     settlement, distance_m = min(candidates, key=lambda candidate: candidate.distance_m)
     prefix = "" if distance_m <= SETTLEMENT_RADIUS_M else "Near "
-    return AreaResponse(area_name=prefix + settlement.name, region=settlement.region)
+    return PlaceResult(
+        area_name=prefix + settlement.name,
+        region=settlement.region,
+        lat=settlement.lat,
+        lng=settlement.lng,
+    )
 
 
 def search_places(session: Session, text: str) -> list[PlaceResult]:
@@ -66,9 +71,10 @@ def search_places(session: Session, text: str) -> list[PlaceResult]:
 def describe_point(session: Session, point: Point) -> PlaceResult:
     if GHANA_BOUNDS.contains_point(point.lat, point.lng):
         area = find_area(session, point.lat, point.lng)
+        area_name, region = area.area_name, area.region
     else:
-        area = AreaResponse(area_name=f"{point.lat:g}, {point.lng:g}", region="Outside Ghana")
-    return PlaceResult(area_name=area.area_name, region=area.region, lat=point.lat, lng=point.lng)
+        area_name, region = f"{point.lat:g}, {point.lng:g}", "Outside Ghana"
+    return PlaceResult(area_name=area_name, region=region, lat=point.lat, lng=point.lng)
 
 
 def find_by_prefix(session: Session, text: str) -> Sequence[Place]:

@@ -666,6 +666,8 @@ export const searchPlaces = <ThrowOnError extends boolean = true>(options: Optio
 
 /**
  * Reverse Geocode
+ *
+ * Name the area around a point. The response's `lat` and `lng` are the area's centre.
  */
 export const reverseGeocode = <ThrowOnError extends boolean = true>(options: Options<ReverseGeocodeData, ThrowOnError>) => (options.client ?? client).get<ReverseGeocodeResponses, ReverseGeocodeErrors, ThrowOnError>({
     responseType: 'json',

@@ -190,20 +190,6 @@ export type AlertPreferencesResponse = {
 };
 
 /**
- * AreaResponse
- */
-export type AreaResponse = {
-    /**
-     * Areaname
-     */
-    areaName: string;
-    /**
-     * Region
-     */
-    region: string;
-};
-
-/**
  * AuthenticateMessage
  *
  * Subscribes to the user's notifications, until the token's session ends.
@@ -3912,7 +3898,7 @@ export type ReverseGeocodeResponses = {
     /**
      * Successful Response
      */
-    200: AreaResponse;
+    200: PlaceResult;
 };
 
 export type ReverseGeocodeResponse = ReverseGeocodeResponses[keyof ReverseGeocodeResponses];

@@ -2,10 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import {
   getProfile,
+  reverseGeocode,
   updateProfile,
   verifyEmail,
   verifyPhone,
   type ContactKind,
+  type PlaceResult,
   type UpdateProfileRequest,
   type UserResponse,
 } from '../../api/generated';
@@ -32,6 +34,23 @@ export function useProfile(): UserResponse | undefined {
 export function useProfileUpdate() {
   return useMutation({
     mutationFn: (body: UpdateProfileRequest) => updateProfile({ body }),
+    onSuccess: ({ data }) => setCurrentUser(data),
+  });
+}
+
+export function useHomeAreaUpdate() {
+  return useMutation({
+    mutationFn: async (place: PlaceResult) => {
+      // Typed coordinates carry their area's name, and must not be stored exactly.
+      const { data: area } = await reverseGeocode({
+        query: { lat: place.lat, lng: place.lng },
+      });
+      const { areaName, lat, lng } =
+        area.areaName === place.areaName ? area : place;
+      return updateProfile({
+        body: { homeArea: areaName, homePoint: { lat, lng } },
+      });
+    },
     onSuccess: ({ data }) => setCurrentUser(data),
   });
 }

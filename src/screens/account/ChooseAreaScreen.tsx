@@ -7,28 +7,25 @@ import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import Text from '../../components/ui/Text';
 import { spacing } from '../../config/theme';
-import { useProfileUpdate } from '../../hooks/account/useProfile';
+import { useHomeAreaUpdate } from '../../hooks/account/useProfile';
 import type { ScreenProps } from '../../navigation/types';
 import { showToast } from '../../stores/toastStore';
 
 export default function ChooseAreaScreen({
   navigation,
 }: ScreenProps<'ChooseArea'>) {
-  const update = useProfileUpdate();
+  const update = useHomeAreaUpdate();
 
-  function saveArea({ areaName, lat, lng }: PlaceResult) {
+  function saveArea(place: PlaceResult) {
     if (update.isPending) {
       return;
     }
-    update.mutate(
-      { homeArea: areaName, homePoint: { lat, lng } },
-      {
-        onSuccess: () => {
-          showToast(`Your area is now ${areaName}.`);
-          navigation.goBack();
-        },
+    update.mutate(place, {
+      onSuccess: () => {
+        showToast(`Your area is now ${place.areaName}.`);
+        navigation.goBack();
       },
-    );
+    });
   }
 
   return (

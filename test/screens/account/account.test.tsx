@@ -95,14 +95,17 @@ describe('profile', () => {
     expect(await screen.findByText('Discard your new name?')).toBeOnTheScreen();
   });
 
-  it('saves the chosen area with its centre', async () => {
+  it("saves the area's centre instead of typed coordinates", async () => {
     const homePoint = { lat: 5.57, lng: -0.24 };
     const place = { areaName: 'Kaneshie, Accra', region: 'Greater Accra' };
-    mockRoute('GET /places/search', { items: [{ ...place, ...homePoint }] });
+    mockRoute('GET /places/search', {
+      items: [{ ...place, lat: 5.568, lng: -0.237 }],
+    });
+    mockRoute('GET /places/reverse', { ...place, ...homePoint });
     mockRoute('PATCH /me', ({ body }) => buildUser(body));
     await renderApp({ route: 'ChooseArea', user });
 
-    await fillField(PLACE_SEARCH_LABEL, 'Kane');
+    await fillField(PLACE_SEARCH_LABEL, '5.568, -0.237');
     await pressButton(/Kaneshie/);
 
     await waitForScreenToClose();
