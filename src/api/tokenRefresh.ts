@@ -10,7 +10,10 @@ import { getFailureMessage } from './errorMessages';
 import { parseApiError, type FailureCode } from './errors';
 import { refreshSession } from './generated';
 
+const FRESH_TOKEN_MAX_AGE_MS = 60_000;
+
 let pendingRefresh: Promise<void> | undefined;
+let refreshedAtMs = 0;
 
 function getRefreshToken(): string | undefined {
   return useSessionStore.getState().session?.refreshToken;
@@ -37,6 +40,7 @@ async function exchangeRefreshToken(): Promise<void> {
     const { data } = await refreshSession({ body: { refreshToken } });
     if (getRefreshToken() === refreshToken) {
       startSession(data);
+      refreshedAtMs = Date.now();
     }
   } catch (error) {
     if (getRefreshToken() === refreshToken) {
@@ -55,4 +59,11 @@ export function refreshAccessToken(): Promise<void> {
     pendingRefresh = undefined;
   });
   return pendingRefresh;
+}
+
+/** Gives a long request nearly the whole lifetime of an access token. */
+export async function ensureFreshAccessToken(): Promise<void> {
+  if (Math.abs(Date.now() - refreshedAtMs) > FRESH_TOKEN_MAX_AGE_MS) {
+    await refreshAccessToken();
+  }
 }

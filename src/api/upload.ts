@@ -1,7 +1,7 @@
 import { getServices } from '../services/registry';
 import type { LocalMedia } from '../types/media';
 import { uploadMedia, type UploadMediaData } from './generated';
-import { refreshAccessToken } from './tokenRefresh';
+import { ensureFreshAccessToken } from './tokenRefresh';
 
 export const UPLOAD_STALL_TIMEOUT_MS = 30_000;
 
@@ -27,7 +27,7 @@ export async function uploadLocalMedia(
   { reportId, order, onProgress, signal }: UploadOptions,
 ): Promise<void> {
   // With an expired token the whole file would be sent only to be refused.
-  await refreshAccessToken();
+  await ensureFreshAccessToken();
 
   const controller = new AbortController();
   const abortUpload = () => controller.abort();

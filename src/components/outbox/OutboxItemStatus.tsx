@@ -35,7 +35,7 @@ function explainState(item: OutboxItem, isOffline: boolean): string {
   if (state === 'failed') {
     return `${reason}It is still saved on this phone.`;
   }
-  if (isOffline) {
+  if (isOffline && !item.isRateLimited) {
     return 'Sends when you are back online.';
   }
   if (state === 'queued' && item.nextAttemptAt > 0) {

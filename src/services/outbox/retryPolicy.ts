@@ -23,6 +23,11 @@ export function planNextAttempt(
     return { state: 'queued', lastError, nextAttemptAt, isRateLimited: true };
   }
 
+  // A launch or reconnect brought this attempt forward, so the scheduled one stands.
+  if (failure.isTransient && Date.now() < item.nextAttemptAt) {
+    return { state: 'queued', lastError };
+  }
+
   const attempts = item.attempts + 1;
   if (isRefusal(failure) || attempts > RETRY_DELAYS_MS.length) {
     return { state: 'failed', lastError, attempts };

@@ -9,6 +9,8 @@ type Lock = { controller: AbortController; task: Promise<unknown> };
 
 /** One task at a time for each report keeps that report's items in order. */
 const locksByReportId = new Map<string, Lock>();
+/** The items that are sent once without waiting for `nextAttemptAt`. */
+const expeditedIds = new Set<string>();
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 let isStarted = false;
 
@@ -60,7 +62,8 @@ export function sendDueItems(): void {
   const delaysMs: number[] = [];
   for (const item of getNextItems()) {
     const delayMs = item.nextAttemptAt - Date.now();
-    if (delayMs > 0) {
+    const isExpedited = expeditedIds.delete(item.localId);
+    if (delayMs > 0 && !isExpedited) {
       delaysMs.push(delayMs);
     } else {
       runWithReportLock(item.action.reportId, signal => sendItem(item, signal));
@@ -76,11 +79,11 @@ function abortRunningTasks(): void {
 }
 
 function sendWithoutBackoff(): void {
-  useOutboxStore.setState(({ items }) => ({
-    items: items.map(item =>
-      item.isRateLimited ? item : { ...item, nextAttemptAt: 0 },
-    ),
-  }));
+  for (const { localId, state, isRateLimited } of getOutboxItems()) {
+    if (state === 'queued' && !isRateLimited) {
+      expeditedIds.add(localId);
+    }
+  }
   sendDueItems();
 }
 

@@ -84,7 +84,12 @@ async function recordFailure(
       getActionMedia(item.action).map(({ id }) => id),
     );
   }
-  await updateOutboxItem(item.localId, planNextAttempt(item, failure));
+  await updateOutboxItem(item.localId, {
+    ...planNextAttempt(item, failure),
+    // The server answered this attempt with a 4xx, so it applied nothing.
+    ...(!failure.isTransient &&
+      failure.code !== 'unexpected_error' && { wasSent: item.wasSent }),
+  });
 }
 
 /**

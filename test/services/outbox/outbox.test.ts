@@ -154,6 +154,19 @@ describe('retries', () => {
     expect(requests).toHaveLength(2);
   });
 
+  it('uses no attempt for a retry that was brought forward', async () => {
+    mockRoute('POST /reports', () => HttpResponse.error());
+    await submitAction();
+
+    for (let launchIndex = 0; launchIndex < 4; launchIndex++) {
+      stopOutbox();
+      stopOutbox = await launchOutbox(services);
+      await advanceTime(1000);
+    }
+
+    expect(getOutboxItems()).toMatchObject([{ state: 'queued', attempts: 1 }]);
+  });
+
   it('waits out a 429 even after reconnecting', async () => {
     const requests = mockRoute(
       'POST /reports',
