@@ -2,6 +2,7 @@ import type { Bounds, Coordinates } from '../types/geo';
 
 export const ACCRA: Coordinates = { lat: 5.58, lng: -0.21 };
 export const CITY_ZOOM = 12;
+export const DEGREES_PER_POINT_AT_ZOOM_0 = 360 / 256;
 
 const GHANA_BOUNDS: Bounds = { west: -3.3, south: 4.5, east: 1.3, north: 11.2 };
 const METRES_PER_DEGREE = 111_195;

@@ -91,3 +91,27 @@ test('a cold start offline shows the last list and an opened report', async ({
   await reportCard.click();
   await expect(page.getByText(description)).toBeVisible();
 });
+
+test('a dead connection leaves the map on its saved pins, with Retry', async ({
+  page,
+}) => {
+  await createReport(await createResident());
+  await openApp(page, { device: { locationPermission: 'denied' } });
+  await waitForSavedCache(page, 'Market road');
+  const mapUrls = new Set<string>();
+  page.on(
+    'request',
+    request =>
+      request.url().includes('/reports/map') && mapUrls.add(request.url()),
+  );
+
+  await page.route(`${getUrls().api}/**`, route => route.abort());
+  await restartApp(page);
+
+  await expect(page.getByText(OFFLINE_BANNER)).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Flooding, Open' }),
+  ).toBeVisible();
+  await pressButton(page, 'Retry');
+  expect(mapUrls.size).toBe(1);
+});

@@ -75,13 +75,6 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
 
   return (
     <View style={styles.fill}>
-      <SavedResultsBanner
-        query={{
-          data: query.data ?? savedReports,
-          error: query.error,
-          isRefetchError: query.isError,
-        }}
-      />
       <MapView
         ref={mapRef}
         initialCamera={initialCamera}
@@ -95,6 +88,17 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
         onClusterPress={openCluster}
         style={styles.fill}
       />
+      {/* Over the map: resizing it would start a new request and clear the error. */}
+      <View style={styles.banner}>
+        {' '}
+        <SavedResultsBanner
+          query={{
+            data: query.data ?? savedReports,
+            error: query.error,
+            isRefetchError: query.isError,
+          }}
+        />
+      </View>
       <View
         style={[
           styles.controls,
@@ -138,6 +142,7 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
+  banner: { position: 'absolute', top: 0, left: 0, right: 0 },
   controls: {
     position: 'absolute',
     left: 0,

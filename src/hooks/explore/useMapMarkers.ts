@@ -17,6 +17,7 @@ import { useExploreStore } from '../../stores/exploreStore';
 import type { Bounds } from '../../types/geo';
 import { formatBbox } from '../../utils/bbox';
 import { formatCompactCount, formatCount } from '../../utils/formatQuantity';
+import { mergeOverlappingClusters } from '../../utils/mergeClusters';
 import { useIsOffline } from '../device/useIsOffline';
 import { reportKeys } from '../reports/reportKeys';
 import { useOnNewReports } from './useOnNewReports';
@@ -49,7 +50,7 @@ function buildClusterMarker({
   };
 }
 
-/** While the server cannot be reached, `savedReports` are the pins. */
+/** Until the server has answered, `savedReports` are the pins. */
 export function useMapMarkers(
   viewport: MapViewport | undefined,
   savedReports: ReportPin[] | undefined,
@@ -67,8 +68,11 @@ export function useMapMarkers(
     queryKey,
     // Reading `signal` makes React Query cancel the request when the key changes.
     queryFn: params
-      ? async ({ signal }) =>
-          (await getReportMap({ query: params, signal })).data
+      ? async ({ signal }) => {
+          const { data } = await getReportMap({ query: params, signal });
+          const clusters = mergeOverlappingClusters(data.clusters, params.zoom);
+          return { pins: data.pins, clusters };
+        }
       : skipToken,
     placeholderData: isOffline ? undefined : keepPreviousData,
     staleTime: 0,
@@ -83,9 +87,7 @@ export function useMapMarkers(
     queryClient.refetchQueries({ queryKey, type: 'active' });
   });
 
-  const isUnreachable = isOffline || query.isError;
-  const reportPins =
-    query.data?.pins ?? (isUnreachable ? savedReports : undefined);
+  const reportPins = query.data?.pins ?? savedReports;
   const pins = useMemo(
     () => reportPins?.map(buildPinMarker) ?? [],
     [reportPins],

@@ -1,11 +1,11 @@
 import type { LatLng, Region } from 'react-native-maps';
 import type { Bounds, Coordinates } from '../../../types/geo';
+import { DEGREES_PER_POINT_AT_ZOOM_0 } from '../../../utils/geo';
 import type { MapCamera, MapViewport } from '../../mapTypes';
 
 /** In points. */
 export type MapSize = { width: number; height: number };
 
-const DEGREES_PER_POINT_AT_ZOOM_0 = 360 / 256;
 /** Keeps the pins at the edge of fitted bounds on the screen. */
 const BOUNDS_PADDING_FACTOR = 1.4;
 /** About 110 m, so that the bounds of a single point have a finite zoom. */
