@@ -1,7 +1,6 @@
 import { signOut as revokeSession } from '../api/generated';
 import { setDraft } from '../stores/draftStore';
 import { getOutboxItems, removeOutboxItem } from '../stores/outboxStore';
-import { clearRecentPlaces } from '../stores/recentPlacesStore';
 import { endSession, useSessionStore } from '../stores/sessionStore';
 import { clearUpdateDrafts } from '../stores/updateDraftStore';
 import { deleteUnreferencedMedia } from './deviceCleanup';
@@ -22,7 +21,6 @@ export async function signOut(): Promise<void> {
     body: { refreshToken: session.refreshToken },
     throwOnError: false,
   });
-  clearRecentPlaces();
   clearUpdateDrafts();
   await setDraft(session.user.id, undefined);
   await Promise.all(items.map(item => removeOutboxItem(item.localId)));

@@ -1,19 +1,14 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { configureApiClient } from '../api/client';
-import {
-  clearOfflineCache,
-  restoreOfflineCache,
-  startOfflineCache,
-} from '../api/offlineCache';
-import { closeAccountScreens } from '../navigation/closeAccountScreens';
+import { restoreOfflineCache, startOfflineCache } from '../api/offlineCache';
 import { useAlertOfferStore } from '../stores/alertOfferStore';
 import { useDraftStore } from '../stores/draftStore';
 import { useExploreStore } from '../stores/exploreStore';
 import { useOutboxStore } from '../stores/outboxStore';
 import { usePreferencesStore } from '../stores/preferencesStore';
 import { useRecentPlacesStore } from '../stores/recentPlacesStore';
-import { subscribeToUserChange, useSessionStore } from '../stores/sessionStore';
+import { useSessionStore } from '../stores/sessionStore';
 import { useUpdateDraftStore } from '../stores/updateDraftStore';
 import {
   deleteUnreferencedMedia,
@@ -24,6 +19,7 @@ import { startPush } from './push/startPush';
 import { startRealtime } from './realtime/realtime';
 import { setServices } from './registry';
 import type { Services, Unsubscribe } from './types';
+import { startUserChangeCleanup } from './userChange';
 
 const PERSISTED_STORES = [
   useSessionStore,
@@ -76,8 +72,7 @@ export async function restoreDeviceState(): Promise<boolean> {
 export function startSynchronization(): Unsubscribe {
   const subscriptions = [
     startOfflineCache(),
-    subscribeToUserChange(clearOfflineCache),
-    subscribeToUserChange(closeAccountScreens),
+    startUserChangeCleanup(),
     startOutbox(),
     startRealtime(),
     startPush(),

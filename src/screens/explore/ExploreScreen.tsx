@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { PlaceResult } from '../../api/generated';
 import NotificationBell from '../../components/alerts/NotificationBell';
@@ -27,6 +27,7 @@ import {
   type ExploreView,
 } from '../../stores/exploreStore';
 import { addRecentPlace } from '../../stores/recentPlacesStore';
+import { useCurrentUser } from '../../stores/sessionStore';
 
 export default function ExploreScreen() {
   const { MapView } = getServices();
@@ -35,9 +36,16 @@ export default function ExploreScreen() {
   const [searchText, setSearchText] = useState('');
   const reportSearch = useReportSearch(searchText);
   const placeSearch = usePlaceSearch(searchText);
+  const isGuest = useCurrentUser() === undefined;
   const isSearching = searchText.trim() !== '';
   const isMapShown = MapView !== null && view === 'map' && !isSearching;
   useLocateOnLaunch();
+  // A search must not outlast its user's session.
+  useEffect(() => {
+    if (isGuest) {
+      setSearchText('');
+    }
+  }, [isGuest]);
   useBackHandler(useIsFocused() && isSearching, endSearch);
 
   function endSearch() {

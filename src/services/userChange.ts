@@ -1,0 +1,52 @@
+import { clearOfflineCache } from '../api/offlineCache';
+import { closeScreens } from '../navigation/navigationRef';
+import type { RootStackParamList } from '../navigation/types';
+import { clearPlace } from '../stores/exploreStore';
+import { clearRecentPlaces } from '../stores/recentPlacesStore';
+import { getCurrentUser, subscribeToUserChange } from '../stores/sessionStore';
+import type { Unsubscribe } from './types';
+
+type RouteNames = (keyof RootStackParamList)[];
+
+const ACCOUNT_ROUTE_NAMES: RouteNames = [
+  'EditProfile',
+  'ChooseArea',
+  'VerifyContact',
+  'DeleteData',
+  'AlertSettings',
+  'Notifications',
+  'Flag',
+  'BlockedPeople',
+  'Moderation',
+  'MarkDuplicate',
+  'Suspensions',
+  'ActionLog',
+];
+
+/** These stay open when a session expires, so that their user can carry on. */
+const FORM_ROUTE_NAMES: RouteNames = [
+  'AddUpdate',
+  'EditReport',
+  'ResolveReport',
+  'SendingReport',
+];
+
+/** Keeps one account's data and screens from the next person on the phone. */
+export function startUserChangeCleanup(): Unsubscribe {
+  let lastUserId = getCurrentUser()?.id;
+
+  return subscribeToUserChange(() => {
+    const userId = getCurrentUser()?.id;
+    clearOfflineCache();
+    if (!userId) {
+      closeScreens(ACCOUNT_ROUTE_NAMES);
+      clearRecentPlaces();
+      clearPlace();
+      return;
+    }
+    if (userId !== lastUserId) {
+      closeScreens(FORM_ROUTE_NAMES);
+    }
+    lastUserId = userId;
+  });
+}
