@@ -6,6 +6,7 @@ import {
   expect,
   openApp,
   openScreen,
+  pressButton,
   test,
 } from './support';
 
@@ -30,4 +31,19 @@ test('a comment posted during a connection gap appears after reconnecting', asyn
   isSocketReachable = true;
 
   await expect(page.getByText('The water is going down.')).toBeVisible();
+});
+
+test('a report that is deleted while open leaves the list', async ({
+  page,
+}) => {
+  const author = await createResident();
+  const report = await createReport(author);
+  await openApp(page, { device: { hasMap: false } });
+  await page.getByRole('button', { name: report.title }).click();
+  await expect(page.getByText('reported this')).toBeVisible();
+
+  await callApi(author, 'DELETE', `/reports/${report.id}`);
+  await pressButton(page, 'See other reports');
+
+  await expect(page.getByText('No reports here yet')).toBeVisible();
 });

@@ -1,11 +1,40 @@
 import type { InfiniteData } from '@tanstack/react-query';
-import type { ReportDetail, ReportPage } from '../../api/generated';
+import type {
+  ReportDetail,
+  ReportPage,
+  ReportSummary,
+} from '../../api/generated';
 import { queryClient } from '../../api/queryClient';
+import { notificationKeys } from '../notifications/notificationKeys';
 import { reportKeys } from '../reports/reportKeys';
+
+const LISTED_FIELDS = ['status', 'category', 'title', 'lat', 'lng'] as const;
 
 async function cacheDetail(report: ReportDetail): Promise<void> {
   await queryClient.cancelQueries({ queryKey: reportKeys.detail(report.id) });
   queryClient.setQueryData(reportKeys.detail(report.id), report);
+}
+
+function findListQueries() {
+  return queryClient.getQueryCache().findAll({
+    queryKey: reportKeys.collections,
+    predicate: query => query.queryType === 'infinite',
+  });
+}
+
+/** Returns the report's cached detail and its rows in the cached lists. */
+function findCachedCopies(reportId: string): ReportSummary[] {
+  const detail = queryClient.getQueryData<ReportDetail>(
+    reportKeys.detail(reportId),
+  );
+  const rows = findListQueries()
+    .flatMap(
+      ({ queryKey }) =>
+        queryClient.getQueryData<InfiniteData<ReportPage>>(queryKey)?.pages ??
+        [],
+    )
+    .flatMap(page => page.items.filter(item => item.id === reportId));
+  return detail ? [detail, ...rows] : rows;
 }
 
 function patchListRows({ id, status, confirmCount }: ReportDetail): void {
@@ -15,11 +44,7 @@ function patchListRows({ id, status, confirmCount }: ReportDetail): void {
       item.id === id ? { ...item, status, confirmCount } : item,
     ),
   });
-  const listQueries = queryClient.getQueryCache().findAll({
-    queryKey: reportKeys.collections,
-    predicate: query => query.queryType === 'infinite',
-  });
-  for (const { queryKey, state } of listQueries) {
+  for (const { queryKey, state } of findListQueries()) {
     queryClient.setQueryData<InfiniteData<ReportPage>>(
       queryKey,
       data => data && { ...data, pages: data.pages.map(patchPage) },
@@ -62,4 +87,20 @@ export function refetchReport(reportId: string): Promise<void> {
   return queryClient.invalidateQueries({
     queryKey: reportKeys.report(reportId),
   });
+}
+
+/** Refetches the lists and the map if they contradict `report`; null means that it is gone. */
+export function reconcileLists(
+  reportId: string,
+  report: ReportDetail | null,
+): void {
+  const isOutdated = findCachedCopies(reportId).some(copy =>
+    LISTED_FIELDS.some(field => copy[field] !== report?.[field]),
+  );
+  if (isOutdated) {
+    queryClient.invalidateQueries({ queryKey: reportKeys.collections });
+  }
+  if (!report) {
+    queryClient.invalidateQueries({ queryKey: notificationKeys.all });
+  }
 }

@@ -1,6 +1,8 @@
 import { v4 as createUuid } from 'uuid';
+import type { EventKind } from '../../api/generated';
 import { queryClient } from '../../api/queryClient';
 import { notificationKeys } from '../../hooks/notifications/notificationKeys';
+import { reportKeys } from '../../hooks/reports/reportKeys';
 import { hidePushBanner, showPushBanner } from '../../stores/pushBannerStore';
 import {
   getCurrentUser,
@@ -10,8 +12,21 @@ import { addRealtimeListener } from '../realtime/realtime';
 import { getServices } from '../registry';
 import type { Unsubscribe } from '../types';
 
+const EVENTS_WITHOUT_STATUS_CHANGE: EventKind[] = [
+  'new_report',
+  'comment',
+  'progress',
+];
+
 function refreshNotifications(): void {
   queryClient.invalidateQueries({ queryKey: notificationKeys.all });
+}
+
+function refreshOwnLists(kind: EventKind): void {
+  if (!EVENTS_WITHOUT_STATUS_CHANGE.includes(kind)) {
+    queryClient.invalidateQueries({ queryKey: reportKeys.mine() });
+    queryClient.invalidateQueries({ queryKey: reportKeys.following() });
+  }
 }
 
 /** Keeps the device registered for whoever is signed in, and shows their messages. */
@@ -32,6 +47,7 @@ export function startPush(): Unsubscribe {
     subscribeToUserChange(updateRegistration),
     push.onMessage(message => {
       showPushBanner(message);
+      refreshOwnLists(message.kind);
       refreshNotifications();
     }),
     addRealtimeListener(event => {
