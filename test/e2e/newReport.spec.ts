@@ -131,3 +131,22 @@ test('the duplicate hint follows the existing report instead of posting', async 
     .toMatchObject([{ id: existingReport.id }]);
   expect((await callApi(account, 'GET', '/me/reports')).items).toEqual([]);
 });
+
+test('a double tap on Review does not submit', async ({ page }) => {
+  await openApp(page, { account: await createResident() });
+  await draftReport(page, 'Road flood');
+  await pressButton(page, 'Edit details');
+  await page.clock.install();
+  const reviewButton = page.getByRole('button', { name: 'Review' });
+  await reviewButton.click({ trial: true });
+  await page.clock.pauseAt(Date.now() + 5000);
+
+  await reviewButton.click();
+  await expect(page.getByText('Check and send')).toBeVisible();
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.resume();
+
+  await pressButton(page, 'Edit details');
+  await expect(reviewButton).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { UserResponse } from '../../api/generated';
 import { spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
@@ -15,7 +15,9 @@ const MAX_HEADING_NAME_LENGTH = 16;
 export default function ProfileHeader({ user }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const isNameLong = user.displayName.length > MAX_HEADING_NAME_LENGTH;
+  const { fontScale } = useWindowDimensions();
+  const isNameLong =
+    user.displayName.length * fontScale > MAX_HEADING_NAME_LENGTH;
 
   return (
     <View style={styles.header}>

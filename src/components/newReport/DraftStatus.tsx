@@ -17,6 +17,8 @@ export default function DraftStatus({ hasSaveFailed }: Props) {
       />
       <Text
         variant="captionStrong"
+        // Larger text would wrap the header.
+        maxFontSizeMultiplier={1}
         color={color}
         accessibilityLiveRegion="polite"
       >

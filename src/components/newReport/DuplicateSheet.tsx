@@ -25,7 +25,9 @@ export default function DuplicateSheet({
   onSubmit,
   onClose,
 }: Props) {
-  const distance = formatDistance(measureDistanceM(origin, duplicate));
+  const distance = formatDistance(
+    Math.max(measureDistanceM(origin, duplicate), 1),
+  );
 
   return (
     <Sheet isOpen title="Follow this instead?" onClose={onClose}>

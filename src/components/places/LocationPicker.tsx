@@ -89,6 +89,7 @@ const useStyles = createThemedStyles(colors =>
     },
     mapArea: {
       flex: 1,
+      minHeight: 120,
       paddingHorizontal: spacing.lg,
       paddingTop: spacing.md,
       backgroundColor: colors.background,

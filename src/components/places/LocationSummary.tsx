@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
 import type { LocationStatus } from '../../hooks/device/useDeviceLocation';
 import { getServices } from '../../services/registry';
@@ -31,17 +31,17 @@ function getPrompt(status: LocationStatus, isManual: boolean) {
 
 export default function LocationSummary({ location, status, isManual }: Props) {
   return (
-    <View style={styles.summary}>
+    <ScrollView alwaysBounceVertical={false} style={styles.summary}>
       {location ? (
         <LocationRow location={location} />
       ) : (
         <ListRow icon="map-marker-outline" {...getPrompt(status, isManual)} />
       )}
       <LocationNotice location={location} status={status} />
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingHorizontal: spacing.lg },
+  summary: { flexGrow: 0, paddingHorizontal: spacing.lg },
 });

@@ -1,3 +1,4 @@
+import { useCallback, useEffect, useState } from 'react';
 import {
   Image,
   StyleSheet,
@@ -7,6 +8,7 @@ import {
 } from 'react-native';
 import type { MediaKind } from '../../api/generated';
 import { radii, spacing } from '../../config/theme';
+import { useIsOffline } from '../../hooks/device/useIsOffline';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import { formatDuration } from '../../utils/formatQuantity';
 import Icon from '../ui/Icon';
@@ -27,6 +29,16 @@ const WAVEFORM_BAR_HEIGHTS = [8, 32, 16, 12, 10, 18, 22, 28, 24, 12];
 export default function Thumbnail({ kind, uri, durationS, style }: Props) {
   const styles = useStyles();
   const duration = durationS ? formatDuration(durationS) : null;
+  const isOffline = useIsOffline();
+  const [failedUri, setFailedUri] = useState<Props['uri']>();
+  const markFailed = useCallback(() => setFailedUri(uri), [uri]);
+
+  // Mounting the image again repeats its request.
+  useEffect(() => {
+    if (!isOffline) {
+      setFailedUri(undefined);
+    }
+  }, [isOffline]);
 
   if (kind === 'audio') {
     return (
@@ -43,8 +55,13 @@ export default function Thumbnail({ kind, uri, durationS, style }: Props) {
   return (
     <View aria-hidden style={[styles.thumbnail, style]}>
       <Icon name="image-outline" size={24} color="inputBorder" />
-      {uri ? (
-        <Image key={uri} source={{ uri }} style={StyleSheet.absoluteFill} />
+      {uri && uri !== failedUri ? (
+        <Image
+          key={uri}
+          source={{ uri }}
+          onError={markFailed}
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
       {duration !== null && (
         <MediaLabel icon="play" label={duration} style={styles.duration} />

@@ -1,4 +1,10 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { radii, sizes, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import Icon, { type IconName } from './Icon';
@@ -21,6 +27,8 @@ type Props<Value> = {
 };
 
 const GROUP_PADDING = 4;
+/** With larger text, the labels need the icons' space. */
+const MAX_FONT_SCALE_FOR_ICONS = 1.2;
 
 export default function SegmentedControl<Value>({
   label,
@@ -30,6 +38,7 @@ export default function SegmentedControl<Value>({
   style,
 }: Props<Value>) {
   const styles = useStyles();
+  const hasIcons = useWindowDimensions().fontScale <= MAX_FONT_SCALE_FOR_ICONS;
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
@@ -46,7 +55,9 @@ export default function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            {option.icon && <Icon name={option.icon} size={16} color={color} />}
+            {hasIcons && option.icon && (
+              <Icon name={option.icon} size={16} color={color} />
+            )}
             <Text
               variant="label"
               color={color}

@@ -1,4 +1,4 @@
-import { getFailureMessage } from '../../api/errorMessages';
+import SuspendedState from '../../components/account/SuspendedState';
 import NewReportSteps from '../../components/newReport/NewReportSteps';
 import EmptyState from '../../components/ui/EmptyState';
 import Screen from '../../components/ui/Screen';
@@ -16,11 +16,7 @@ export default function NewReportScreen() {
     <Screen background="surface">
       <ScreenHeader title="New report" leading="close" />
       {user ? (
-        <EmptyState
-          icon="account-cancel-outline"
-          title="You cannot post"
-          message={getFailureMessage('account_suspended')}
-        />
+        <SuspendedState />
       ) : (
         <EmptyState
           icon="account-lock-outline"

@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import SuspendedState from '../../components/account/SuspendedState';
 import AddUpdateForm from '../../components/activity/AddUpdateForm';
 import ReportFormLoader from '../../components/activity/ReportFormLoader';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
+import { useProfile } from '../../hooks/account/useProfile';
 import type { AddUpdateTarget } from '../../hooks/activity/useAddUpdateForm';
 import type { ScreenProps } from '../../navigation/types';
 import { findOutboxItem } from '../../stores/outboxStore';
@@ -19,7 +21,16 @@ function findFailedItem(
 export default function AddUpdateScreen({ route }: ScreenProps<'AddUpdate'>) {
   const { reportId, outboxItemId } = route.params;
   const [failedItem] = useState(() => findFailedItem(outboxItemId));
+  const user = useProfile();
 
+  if (user?.isSuspended) {
+    return (
+      <Screen background="surface">
+        <ScreenHeader title="Add an update" leading="close" />
+        <SuspendedState />
+      </Screen>
+    );
+  }
   return (
     <Screen background="surface" hasBottomBar>
       <ScreenHeader

@@ -1,0 +1,12 @@
+import { getFailureMessage } from '../../api/errorMessages';
+import EmptyState from '../ui/EmptyState';
+
+export default function SuspendedState() {
+  return (
+    <EmptyState
+      icon="account-cancel-outline"
+      title="You cannot post"
+      message={getFailureMessage('account_suspended')}
+    />
+  );
+}
