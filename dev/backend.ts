@@ -24,7 +24,7 @@ export function assertServerInstalled(): void {
   // Poetry installs the project's own script last.
   if (!existsSync(path.join(VENV_BIN_DIRECTORY, 'dawuro'))) {
     throw new Error(
-      "The server's packages are not in server/.venv. Run: poetry -C server install",
+      "The server's packages are not in server/.venv. Run: poetry -P server install",
     );
   }
 }
