@@ -1,5 +1,6 @@
 """Builds the summaries and details that every report route returns."""
 
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -83,6 +84,7 @@ def build_share_url(report_number: int) -> str:
     return f"{get_settings().public_base_url}/r/{report_number}"
 
 
+@cache
 def select_summaries() -> SummarySelect:
     """Start a statement for `load_summaries`. The caller adds visibility, order and limit."""
     return select(*SUMMARY_COLUMNS)
