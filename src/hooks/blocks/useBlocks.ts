@@ -56,7 +56,7 @@ export function useDeleteBlock() {
 
   return useMutation({
     mutationFn: (id: string) => deleteBlock({ path: { id } }),
-    onSuccess: () => showToast('Unblocked'),
+    onSuccess: () => showToast('Unblocked.'),
     onError: showErrorToast,
     onSettled: () => refetchAffectedQueries(queryClient),
   });

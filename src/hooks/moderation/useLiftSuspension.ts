@@ -4,7 +4,7 @@ import { useModerationAction } from './useModerationAction';
 export function useLiftSuspension(suspensionId: string) {
   return useModerationAction({
     request: () => liftSuspension({ path: { id: suspensionId } }),
-    successMessage: 'The suspension is lifted',
+    successMessage: 'The suspension is lifted.',
     confirmation: {
       title: 'Lift this suspension?',
       message:

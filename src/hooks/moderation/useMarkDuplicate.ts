@@ -12,7 +12,7 @@ export function useMarkDuplicate(
         path: { id: report.id },
         body: { duplicateOfId: original.id },
       }),
-    successMessage: `Marked as a duplicate of report ${original.reportNumber}`,
+    successMessage: `Marked as a duplicate of report ${original.reportNumber}.`,
     confirmation: {
       title: `Duplicate of report ${original.reportNumber}?`,
       message: `Report ${report.reportNumber} will leave Explore and link to “${original.title}”. Its author and followers will follow that one.`,

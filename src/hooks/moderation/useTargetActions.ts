@@ -32,7 +32,7 @@ export function useTargetActions({ targetType, targetId }: TargetRequest) {
   return {
     hide: useModerationAction({
       request: () => requests.hide({ path }),
-      successMessage: `The ${noun} is hidden`,
+      successMessage: `The ${noun} is hidden.`,
       confirmation: {
         title: `Hide this ${noun}?`,
         message:
@@ -43,7 +43,7 @@ export function useTargetActions({ targetType, targetId }: TargetRequest) {
     }),
     restore: useModerationAction({
       request: () => requests.restore({ path }),
-      successMessage: `The ${noun} is restored`,
+      successMessage: `The ${noun} is restored.`,
       confirmation: {
         title: `Restore this ${noun}?`,
         message: 'Everyone will see it as it was before.',
@@ -56,7 +56,7 @@ export function useTargetActions({ targetType, targetId }: TargetRequest) {
     }),
     suspend: useModerationAction({
       request: () => suspendAuthor({ body: { targetType, targetId } }),
-      successMessage: 'The author is suspended',
+      successMessage: 'The author is suspended.',
       confirmation: {
         title: 'Suspend the author?',
         message: `They can still read, but cannot post until a moderator lifts the suspension. This does not hide the ${noun}.`,

@@ -86,7 +86,7 @@ it.each(['hidden', 'duplicate'])('restores a %s report', async status => {
   await pressButton('Restore');
   await pressDialogButton('Restore this report?', 'Restore');
 
-  expect(await screen.findByText('The report is restored')).toBeOnTheScreen();
+  expect(await screen.findByText('The report is restored.')).toBeOnTheScreen();
 });
 
 it('suspends an author by the target', async () => {
@@ -97,7 +97,7 @@ it('suspends an author by the target', async () => {
   await pressButton('Suspend author');
   await pressDialogButton('Suspend the author?', 'Suspend');
 
-  await screen.findByText('The author is suspended');
+  await screen.findByText('The author is suspended.');
   expect(requests[0].body).toEqual({
     targetType: 'report',
     targetId: 'report-1',
