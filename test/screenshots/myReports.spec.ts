@@ -4,6 +4,7 @@ import {
   draftReport,
   executeSql,
   expect,
+  getUrls,
   openApp,
   pressButton,
   setAirplaneMode,
@@ -27,6 +28,17 @@ test('empty', async ({ page }) => {
   await captureScreen(page, 'my-reports-empty');
   await page.getByRole('radio', { name: 'Following' }).click();
   await captureScreen(page, 'following-empty');
+});
+
+test('loading and error', async ({ page }) => {
+  await openApp(page, { account: await createResident() });
+  await page.route(`${getUrls().api}/me/reports`, () => {});
+  await page.route(`${getUrls().api}/me/following`, route => route.abort());
+  await openMyReports(page);
+  await captureScreen(page, 'my-reports-loading');
+  await page.getByRole('radio', { name: 'Following' }).click();
+  await expect(page.getByText('Could not load this')).toBeVisible();
+  await captureScreen(page, 'following-error');
 });
 
 test('offline, with an unsent report', async ({ page }) => {

@@ -1,13 +1,11 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import type { ReportSort } from '../../api/generated';
 import { useExploreParams } from '../../hooks/explore/useExploreParams';
 import { useLocateOnRequest } from '../../hooks/explore/useLocateOnRequest';
 import { setSort } from '../../stores/exploreStore';
 import Chip from '../ui/Chip';
-import Icon, { type IconName } from '../ui/Icon';
-import ListRow from '../ui/ListRow';
-import Sheet from '../ui/Sheet';
+import type { IconName } from '../ui/Icon';
+import MenuSheet from '../ui/MenuSheet';
 
 const SORTS: Record<ReportSort, { label: string; icon: IconName }> = {
   newest: { label: 'Newest', icon: 'clock-outline' },
@@ -25,7 +23,6 @@ export default function SortChip() {
   const label = isLocating ? 'Finding you…' : SORTS[params.sort].label;
 
   function selectSort(sort: ReportSort) {
-    setIsSheetOpen(false);
     if (sort === 'nearest' && !origin) {
       locateDevice();
     } else {
@@ -41,25 +38,16 @@ export default function SortChip() {
         aria-label={`Sort: ${label}`}
         onPress={() => setIsSheetOpen(true)}
       />
-      <Sheet
+      <MenuSheet
         title="Sort by"
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-      >
-        <View role="radiogroup">
-          {SORT_VALUES.map(sort => (
-            <ListRow
-              key={sort}
-              role="radio"
-              aria-checked={sort === params.sort}
-              icon={SORTS[sort].icon}
-              title={SORTS[sort].label}
-              trailing={sort === params.sort && <Icon name="check-bold" />}
-              onPress={() => selectSort(sort)}
-            />
-          ))}
-        </View>
-      </Sheet>
+        actions={SORT_VALUES.map(sort => ({
+          ...SORTS[sort],
+          isSelected: sort === params.sort,
+          onPress: () => selectSort(sort),
+        }))}
+      />
     </>
   );
 }

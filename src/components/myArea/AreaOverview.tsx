@@ -93,6 +93,7 @@ export default function AreaOverview({ place, onChangePlace }: Props) {
         actions={RADIUS_OPTIONS.map(({ value, ...option }) => ({
           ...option,
           label: `${value} km`,
+          isSelected: value === radiusKm,
           onPress: () => setRadiusKm(value),
         }))}
       />

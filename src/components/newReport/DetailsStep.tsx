@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import type { StepProps } from '../../hooks/newReport/useDraft';
 import { useReportDetailsForm } from '../../hooks/reports/useReportDetailsForm';
-import { showToast } from '../../stores/toastStore';
+import { hideToast, showToast } from '../../stores/toastStore';
 import type { ReportDetails } from '../../types/draft';
 import FormScrollView from '../form/FormScrollView';
 import BottomActionBar from '../ui/BottomActionBar';
@@ -31,6 +31,11 @@ export default function DetailsStep({ draft, onChange }: StepProps) {
     [subscribe, onChange],
   );
 
+  function showReview(details: ReportDetails) {
+    hideToast();
+    onChange({ details, step: 'review' });
+  }
+
   return (
     <>
       <FormScrollView>
@@ -43,10 +48,7 @@ export default function DetailsStep({ draft, onChange }: StepProps) {
         <Button
           label="Review"
           trailingIcon="arrow-right"
-          onPress={handleSubmit(
-            details => onChange({ details, step: 'review' }),
-            showCategoryError,
-          )}
+          onPress={handleSubmit(showReview, showCategoryError)}
         />
       </BottomActionBar>
     </>

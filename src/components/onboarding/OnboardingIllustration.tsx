@@ -40,7 +40,7 @@ const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     container: {
       flexGrow: 1,
-      minHeight: 160,
+      minHeight: 128,
       maxHeight: 360,
       justifyContent: 'flex-end',
       marginVertical: spacing.md,

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import type { IconName } from './Icon';
+import Icon, { type IconName } from './Icon';
 import ListRow from './ListRow';
 import Sheet from './Sheet';
 
@@ -8,6 +8,8 @@ export type MenuAction = {
   icon: IconName;
   description?: string;
   isDestructive?: boolean;
+  /** Set it on every action of a menu that is a single choice. */
+  isSelected?: boolean;
   onPress(): void;
 };
 
@@ -29,7 +31,9 @@ export default function MenuSheet({ isOpen, onClose, title, actions }: Props) {
             title={action.label}
             subtitle={action.description}
             isDestructive={action.isDestructive}
-            trailing={null}
+            role={action.isSelected === undefined ? 'button' : 'radio'}
+            aria-checked={action.isSelected}
+            trailing={action.isSelected ? <Icon name="check-bold" /> : null}
             onPress={() => {
               onClose();
               action.onPress();
