@@ -26,6 +26,13 @@ const developmentCode = {
   message: 'A release bundle must not contain development or test code.',
 };
 
+const NON_TEXT_ELEMENT =
+  'JSXElement:not([openingElement.name.name=/^(Text|SectionLabel)$/])';
+const rawText = {
+  selector: `${NON_TEXT_ELEMENT} > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])`,
+  message: 'A string outside <Text> renders in a browser, but not on a phone.',
+};
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -45,6 +52,7 @@ module.exports = {
           'error',
           { patterns: [nativeLibraries, developmentCode] },
         ],
+        'no-restricted-syntax': ['error', rawText],
       },
     },
     {

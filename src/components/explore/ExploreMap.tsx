@@ -90,7 +90,6 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
       />
       {/* Over the map: resizing it would start a new request and clear the error. */}
       <View style={styles.banner}>
-        {' '}
         <SavedResultsBanner
           query={{
             data: query.data ?? savedReports,
