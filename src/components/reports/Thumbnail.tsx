@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import type { MediaKind } from '../../api/generated';
+import { queryClient } from '../../api/queryClient';
 import { radii, spacing } from '../../config/theme';
 import { useIsOffline } from '../../hooks/device/useIsOffline';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
@@ -39,6 +40,16 @@ export default function Thumbnail({ kind, uri, durationS, style }: Props) {
       setFailedUri(undefined);
     }
   }, [isOffline]);
+  // A phone whose data bundle has run out stays "online" throughout.
+  useEffect(() => {
+    if (failedUri) {
+      return queryClient.getQueryCache().subscribe(event => {
+        if (event.type === 'updated' && event.action.type === 'success') {
+          setFailedUri(undefined);
+        }
+      });
+    }
+  }, [failedUri]);
 
   if (kind === 'audio') {
     return (
