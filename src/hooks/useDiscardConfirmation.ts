@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { requestConfirmation } from '../stores/dialogStore';
+import { getCurrentUser } from '../stores/sessionStore';
 
 type Options = { title: string; message: string; onDiscard?(): void };
 
@@ -14,9 +15,11 @@ export function useDiscardConfirmation(
 ): () => void {
   const navigation = useNavigation();
   const isSavedRef = useRef(false);
+  const [ownerId] = useState(() => getCurrentUser()?.id);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isSavedRef.current) {
+    // Another person must not be offered to keep editing this user's text.
+    if (isSavedRef.current || getCurrentUser()?.id !== ownerId) {
       navigation.dispatch(data.action);
       return;
     }

@@ -1,4 +1,5 @@
 import {
+  CommonActions,
   createNavigationContainerRef,
   StackActions,
 } from '@react-navigation/native';
@@ -21,5 +22,22 @@ export function closeScreens(
     return false;
   }
   navigationRef.dispatch(StackActions.pop(routes.length - index));
+  return true;
+}
+
+/** Removes only the screens named in `routeNames`. Returns false if none is open. */
+export function removeScreens(
+  routeNames: (keyof RootStackParamList)[],
+): boolean {
+  const state = navigationRef.current?.getRootState();
+  const routes = state?.routes.filter(
+    route => !routeNames.some(name => name === route.name),
+  );
+  if (!state || !routes || routes.length === state.routes.length) {
+    return false;
+  }
+  navigationRef.dispatch(
+    CommonActions.reset({ ...state, routes, index: routes.length - 1 }),
+  );
   return true;
 }

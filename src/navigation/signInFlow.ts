@@ -18,6 +18,10 @@ export function requireSignIn(action: () => void): void {
   }
 }
 
+export function cancelPendingAction(): void {
+  pendingAction = undefined;
+}
+
 /** Closes SignIn and every screen above it, then runs the pending action. */
 export function finishSignIn(): void {
   // SignIn is already closed if the user left while its request was in flight.

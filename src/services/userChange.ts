@@ -1,5 +1,6 @@
 import { clearOfflineCache } from '../api/offlineCache';
-import { closeScreens } from '../navigation/navigationRef';
+import { closeScreens, removeScreens } from '../navigation/navigationRef';
+import { cancelPendingAction } from '../navigation/signInFlow';
 import type { RootStackParamList } from '../navigation/types';
 import { clearPlace } from '../stores/exploreStore';
 import { clearRecentPlaces } from '../stores/recentPlacesStore';
@@ -44,8 +45,9 @@ export function startUserChangeCleanup(): Unsubscribe {
       clearPlace();
       return;
     }
-    if (userId !== lastUserId) {
-      closeScreens(FORM_ROUTE_NAMES);
+    if (userId !== lastUserId && removeScreens(FORM_ROUTE_NAMES)) {
+      // The action may be the previous user's Post.
+      cancelPendingAction();
     }
     lastUserId = userId;
   });
