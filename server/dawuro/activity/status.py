@@ -7,9 +7,9 @@ from sqlalchemy.orm import Session
 from dawuro.activity.models import ReportUpdate, UpdateKind
 from dawuro.clock import get_current_time
 from dawuro.errors import ApiError, ErrorCode
-from dawuro.notifications.events import MODERATED_STATUSES, record_report_event
+from dawuro.notifications.events import record_report_event
 from dawuro.realtime.publishing import publish_report_changed
-from dawuro.reports.models import UNRESOLVED_STATUSES, Report, ReportStatus
+from dawuro.reports.models import MODERATED_STATUSES, UNRESOLVED_STATUSES, Report, ReportStatus
 from dawuro.users.models import User
 
 

@@ -4,10 +4,9 @@ from dawuro.activity.models import ReportUpdate
 from dawuro.background import enqueue_after_commit
 from dawuro.notifications.models import EventKind, ReportEvent
 from dawuro.notifications.tasks import fan_out_events
-from dawuro.reports.models import Report, ReportStatus
+from dawuro.reports.models import MODERATED_STATUSES, Report, ReportStatus
 from dawuro.users.models import User
 
-MODERATED_STATUSES = (ReportStatus.HIDDEN, ReportStatus.DUPLICATE)
 EVENT_KIND_BY_STATUS = {
     ReportStatus.OPEN: EventKind.REOPENED,
     ReportStatus.ACKNOWLEDGED_BY_COMMUNITY: EventKind.ACKNOWLEDGED,

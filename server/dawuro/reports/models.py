@@ -46,6 +46,7 @@ class ReportStatus(StrEnum):
 
 
 UNRESOLVED_STATUSES = (ReportStatus.OPEN, ReportStatus.ACKNOWLEDGED_BY_COMMUNITY)
+MODERATED_STATUSES = (ReportStatus.HIDDEN, ReportStatus.DUPLICATE)
 
 
 class LocationSource(StrEnum):
