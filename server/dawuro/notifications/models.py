@@ -131,9 +131,8 @@ class AlertDelivery(Delivery):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"))
     # The row outlives a deleted report, because it still counts against the daily limits.
-    notification_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey(Notification.id, ondelete="SET NULL")
-    )
+    # A foreign key would make that deletion wait for the lock of a sender whose gateway hangs.
+    notification_id: Mapped[UUID | None]
     digest_date: Mapped[date | None]
     # Nearby alerts and digests go out in thousands, so they yield to the other alerts.
     is_bulk: Mapped[bool]
