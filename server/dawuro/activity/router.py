@@ -1,6 +1,7 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, status
+from fastapi import APIRouter, Query, status
 
 from dawuro.activity import confirmations, editing, follows, resolution, timeline, updates
 from dawuro.activity.schemas import (
@@ -9,6 +10,7 @@ from dawuro.activity.schemas import (
     StatusChangeRequest,
     TimelineEntry,
     TimelinePage,
+    TimelineQuery,
 )
 from dawuro.auth.dependencies import CurrentUser, OptionalUser, PostingUser
 from dawuro.database import DatabaseSession
@@ -78,10 +80,13 @@ def list_followed_reports(
 
 @router.get("/reports/{id}/updates")
 def list_updates(
-    session: DatabaseSession, viewer: OptionalUser, id: UUID, paging: Paging
+    session: DatabaseSession,
+    viewer: OptionalUser,
+    id: UUID,
+    query: Annotated[TimelineQuery, Query()],
 ) -> TimelinePage:
-    """List the report's comments, progress updates and status changes, oldest first."""
-    return timeline.list_entries(session, get_visible_report(session, id, viewer), viewer, paging)
+    """List the report's comments, progress updates and status changes."""
+    return timeline.list_entries(session, get_visible_report(session, id, viewer), viewer, query)
 
 
 @router.post("/reports/{id}/updates", status_code=status.HTTP_201_CREATED)

@@ -7,7 +7,7 @@ from pydantic import Field, model_validator
 from dawuro.activity.models import UpdateKind
 from dawuro.geometry import Latitude, Longitude
 from dawuro.media.schemas import MediaResponse
-from dawuro.paging import Page
+from dawuro.paging import Page, PageQuery
 from dawuro.reports.models import LocationSource, ReportCategory, ReportStatus
 from dawuro.reports.schemas import AccuracyM, Description, Title
 from dawuro.schemas import Schema, Trimmed
@@ -48,6 +48,10 @@ class EditReportRequest(Schema):
         if any(value is not None for value in location_values) and None in (self.lat, self.lng):
             raise ValueError("a location change requires both lat and lng")
         return self
+
+
+class TimelineQuery(PageQuery):
+    sort: Literal["oldest", "newest"] = "oldest"
 
 
 class TimelineEntry(Schema):

@@ -4,30 +4,31 @@ from sqlalchemy import Select, select
 from sqlalchemy.orm import Session, joinedload
 
 from dawuro.activity.models import ReportUpdate
-from dawuro.activity.schemas import TimelineEntry, TimelinePage
+from dawuro.activity.schemas import TimelineEntry, TimelinePage, TimelineQuery
 from dawuro.media.urls import build_media_response
-from dawuro.paging import PageQuery, select_page
+from dawuro.paging import select_page
 from dawuro.reports.models import Report, ReportStatus
 from dawuro.reports.visibility import get_author_name, is_update_visible
 from dawuro.users.models import User
 
+SORT_KEYS = {
+    "oldest": (ReportUpdate.created_at.asc(), ReportUpdate.sequence_number.asc()),
+    "newest": (ReportUpdate.created_at.desc(), ReportUpdate.sequence_number.desc()),
+}
+
 
 def list_entries(
-    session: Session, report: Report, viewer: User | None, paging: PageQuery
+    session: Session, report: Report, viewer: User | None, query: TimelineQuery
 ) -> TimelinePage:
-    statement = select_updates(report, viewer).order_by(
-        ReportUpdate.created_at, ReportUpdate.sequence_number
-    )
-    updates = session.scalars(select_page(statement, ReportUpdate.created_at, paging))
-    return TimelinePage.from_items([build_entry(update, viewer) for update in updates], paging)
+    statement = select_updates(report, viewer).order_by(*SORT_KEYS[query.sort])
+    updates = session.scalars(select_page(statement, ReportUpdate.created_at, query))
+    return TimelinePage.from_items([build_entry(update, viewer) for update in updates], query)
 
 
 def list_latest_entries(session: Session, report: Report, max_count: int) -> list[TimelineEntry]:
     """Return the last `max_count` entries that a guest sees, oldest first."""
     updates = session.scalars(
-        select_updates(report, viewer=None)
-        .order_by(ReportUpdate.created_at.desc(), ReportUpdate.sequence_number.desc())
-        .limit(max_count)
+        select_updates(report, viewer=None).order_by(*SORT_KEYS["newest"]).limit(max_count)
     ).all()
     return [build_entry(update, viewer=None) for update in reversed(updates)]
 

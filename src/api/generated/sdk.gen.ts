@@ -605,7 +605,7 @@ export const listFollowedReports = <ThrowOnError extends boolean = true>(options
 /**
  * List Updates
  *
- * List the report's comments, progress updates and status changes, oldest first.
+ * List the report's comments, progress updates and status changes.
  */
 export const listUpdates = <ThrowOnError extends boolean = true>(options: Options<ListUpdatesData, ThrowOnError>) => (options.client ?? client).get<ListUpdatesResponses, ListUpdatesErrors, ThrowOnError>({
     responseType: 'json',

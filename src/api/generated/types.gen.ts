@@ -3701,6 +3701,10 @@ export type ListUpdatesData = {
          * The first page's `createdBefore`, so that new rows do not shift later pages.
          */
         createdBefore?: string;
+        /**
+         * Sort
+         */
+        sort?: 'oldest' | 'newest';
     };
     url: '/reports/{id}/updates';
 };

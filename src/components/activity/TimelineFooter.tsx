@@ -1,29 +1,20 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../api/errorMessages';
 import { radii, spacing } from '../../config/theme';
 import { useIsOffline } from '../../hooks/device/useIsOffline';
-import Button from '../ui/Button';
+import Card from '../ui/Card';
 import Notice from '../ui/Notice';
-import PagedListFooter from '../ui/PagedListFooter';
+import RetryNotice from '../ui/RetryNotice';
 import Skeleton from '../ui/Skeleton';
 import SkeletonGroup from '../ui/SkeletonGroup';
 
 type Props = { query: UseInfiniteQueryResult<unknown> };
 
+/** The offline, error and loading states of the timeline's newest page. */
 export default function TimelineFooter({ query }: Props) {
   const isOffline = useIsOffline();
-  const skeleton = (
-    <View style={styles.skeleton}>
-      <Skeleton width={36} height={36} radius={radii.pill} />
-      <View style={styles.skeletonLines}>
-        <Skeleton width="40%" />
-        <Skeleton width="80%" />
-      </View>
-    </View>
-  );
 
-  if (isOffline && (!query.data || query.hasNextPage)) {
+  if (isOffline && !query.data) {
     return (
       <Notice
         icon="cloud-off-outline"
@@ -33,25 +24,28 @@ export default function TimelineFooter({ query }: Props) {
   }
   if (query.isLoadingError || query.isRefetchError) {
     return (
-      <Notice
-        title="Could not load the latest activity"
-        message={getErrorMessage(query.error)}
-      >
-        <Button
-          label="Retry"
-          icon="refresh"
-          variant="secondary"
-          size="compact"
-          isBusy={query.isFetching}
-          onPress={query.refetch}
+      <Card variant="muted">
+        <RetryNotice
+          title="Could not load the latest activity"
+          error={query.error}
+          isRetrying={query.isFetching}
+          onRetry={query.refetch}
         />
-      </Notice>
+      </Card>
     );
   }
-  if (!query.data) {
-    return <SkeletonGroup label="Loading activity">{skeleton}</SkeletonGroup>;
+  if (query.data) {
+    return null;
   }
-  return <PagedListFooter query={query} skeleton={skeleton} />;
+  return (
+    <SkeletonGroup label="Loading activity" style={styles.skeleton}>
+      <Skeleton width={36} height={36} radius={radii.pill} />
+      <View style={styles.skeletonLines}>
+        <Skeleton width="40%" />
+        <Skeleton width="80%" />
+      </View>
+    </SkeletonGroup>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -5,6 +5,7 @@ import { formatDateTime } from '../../utils/formatDate';
 import Avatar from '../ui/Avatar';
 import IconTile from '../ui/IconTile';
 import { describeStatusChange } from './describeStatusChange';
+import EarlierActivityRow from './EarlierActivityRow';
 import TimelineRow from './TimelineRow';
 import UnsentUpdateRow from './UnsentUpdateRow';
 import UpdateMenu from './UpdateMenu';
@@ -23,6 +24,9 @@ export default function TimelineItemRow({ item, report, isLast }: Props) {
         isLast={isLast}
       />
     );
+  }
+  if (item.type === 'gap') {
+    return <EarlierActivityRow query={item.query} />;
   }
   if (item.type === 'unsent') {
     return (

@@ -1,6 +1,5 @@
 import { FlatList, StyleSheet } from 'react-native';
 import type { ReportDetail } from '../../api/generated';
-import { loadNextPage } from '../../api/paging';
 import { spacing } from '../../config/theme';
 import { refetchReport } from '../../hooks/activity/reportCache';
 import { useScrollToNewUpdate } from '../../hooks/activity/useScrollToNewUpdate';
@@ -33,8 +32,6 @@ export default function ReportContent({ report }: Props) {
       ListHeaderComponent={<ReportOverview report={report} />}
       ListFooterComponent={<TimelineFooter query={query} />}
       ListFooterComponentStyle={styles.footer}
-      onEndReached={() => loadNextPage(query)}
-      onEndReachedThreshold={0.5}
       // Android's default would detach the map and a playing video.
       removeClippedSubviews={false}
       {...refreshProps}

@@ -4,10 +4,20 @@ import { spacing } from '../../config/theme';
 import Button from './Button';
 import Text from './Text';
 
-type Props = { title: string; error: unknown; onRetry(): void };
+type Props = {
+  title: string;
+  error: unknown;
+  isRetrying?: boolean;
+  onRetry(): void;
+};
 
 /** The error state of one part of a screen. */
-export default function RetryNotice({ title, error, onRetry }: Props) {
+export default function RetryNotice({
+  title,
+  error,
+  isRetrying,
+  onRetry,
+}: Props) {
   return (
     <View aria-live="polite" style={styles.notice}>
       <View style={styles.text}>
@@ -20,6 +30,7 @@ export default function RetryNotice({ title, error, onRetry }: Props) {
         label="Retry"
         variant="secondary"
         size="compact"
+        isBusy={isRetrying}
         onPress={onRetry}
       />
     </View>

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import { navigationRef } from '../../../src/navigation/navigationRef';
 import { enqueueOutboxItem } from '../../../src/services/outbox/outbox';
@@ -11,12 +11,8 @@ import {
   renderReport,
 } from '../../support/activity';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
-import {
-  buildPage,
-  buildReportDetail,
-  buildUser,
-} from '../../support/factories';
-import { renderApp, restartApp } from '../../support/renderApp';
+import { buildReportDetail, buildUser } from '../../support/factories';
+import { restartApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
 const ACTION_LABELS = [
@@ -52,15 +48,6 @@ describe('content', () => {
     expect(screen.getByText('Hidden by moderators')).toBeOnTheScreen();
   });
 
-  it('tells its author that a comment is hidden', async () => {
-    await renderReport(
-      {},
-      { entries: [buildTimelineEntry({ isAuthor: true, hidden: true })] },
-    );
-
-    expect(await screen.findByText(/^Moderators hid this\./)).toBeOnTheScreen();
-  });
-
   it('opens the original of a duplicate', async () => {
     const original = buildReportDetail({
       reportNumber: 12,
@@ -80,21 +67,6 @@ describe('content', () => {
     expect(
       screen.getByText(/^1 more and it is acknowledged/),
     ).toBeOnTheScreen();
-  });
-
-  it('loads the next timeline page at the end of the list', async () => {
-    const report = buildReportDetail();
-    mockRoute(`GET /reports/${report.id}`, report);
-    mockRoute('GET /reports/:id/updates', ({ query }) =>
-      query.get('page') === '2'
-        ? buildPage([buildTimelineEntry({ text: 'Second page' })])
-        : buildPage([buildTimelineEntry({ text: 'First page' })], 2),
-    );
-    await renderApp({ route: 'ReportDetail', params: { reportId: report.id } });
-
-    fireEvent(await screen.findByText('First page'), 'endReached');
-
-    expect(await screen.findByText('Second page')).toBeOnTheScreen();
   });
 
   it('replaces a report that is deleted while it is open', async () => {
@@ -259,22 +231,5 @@ describe('actions', () => {
 
     await screen.findByText('Your report is deleted.');
     expect(getOutboxItems()).toEqual([]);
-  });
-
-  it('deletes the user’s own comment', async () => {
-    const entries = [buildTimelineEntry({ isAuthor: true, text: 'Mine' })];
-    mockRoute('DELETE /updates/:id', () => {
-      entries.pop();
-    });
-    await renderReport({}, { entries });
-
-    await pressButton('Your update, options');
-    await pressButton('Delete');
-    await pressDialogButton('Delete this update?', 'Delete');
-
-    await screen.findByText('Your update is deleted.');
-    await waitFor(() =>
-      expect(screen.queryByText('Mine')).not.toBeOnTheScreen(),
-    );
   });
 });

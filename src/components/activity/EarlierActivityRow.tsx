@@ -1,0 +1,35 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { getErrorMessage } from '../../api/errorMessages';
+import { useIsOffline } from '../../hooks/device/useIsOffline';
+import Button from '../ui/Button';
+import IconTile from '../ui/IconTile';
+import Notice from '../ui/Notice';
+import TimelineRow from './TimelineRow';
+
+type Props = { query: UseInfiniteQueryResult<unknown> };
+
+export default function EarlierActivityRow({ query }: Props) {
+  const isOffline = useIsOffline();
+
+  return (
+    <TimelineRow
+      marker={<IconTile icon="history" shape="circle" />}
+      title="Earlier activity"
+      caption={isOffline ? 'This needs a connection.' : undefined}
+      isLast={false}
+    >
+      {query.isFetchNextPageError && !isOffline && (
+        <Notice tone="danger" message={getErrorMessage(query.error)} />
+      )}
+      <Button
+        label="Show more"
+        aria-label="Show more earlier activity"
+        variant="secondary"
+        size="compact"
+        isDisabled={isOffline}
+        isBusy={query.isFetchingNextPage}
+        onPress={query.fetchNextPage}
+      />
+    </TimelineRow>
+  );
+}

@@ -1,0 +1,73 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  buildTimelineEntry,
+  pressDialogButton,
+  renderReport,
+} from '../../support/activity';
+import { mockRoute } from '../../support/apiServer';
+import { buildPage, buildReportDetail } from '../../support/factories';
+import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
+
+function buildComments(...texts: string[]) {
+  return texts.map(text => buildTimelineEntry({ text }));
+}
+
+function getCommentTexts() {
+  return screen.getAllByText(/^Comment \d$/).map(text => text.props.children);
+}
+
+describe('with several pages', () => {
+  let requests;
+
+  beforeEach(async () => {
+    const report = buildReportDetail();
+    mockRoute(`GET /reports/${report.id}`, report);
+    requests = mockRoute('GET /reports/:id/updates', ({ query }) =>
+      query.get('page') === '2'
+        ? buildPage(buildComments('Comment 1'))
+        : buildPage(buildComments('Comment 3', 'Comment 2'), 2),
+    );
+    await renderApp({ route: 'ReportDetail', params: { reportId: report.id } });
+    await screen.findByText('Comment 3');
+  });
+
+  it('requests the newest entries first', () => {
+    expect(requests[0].query.get('sort')).toBe('newest');
+  });
+
+  it('lists the entries in posting order', () => {
+    expect(getCommentTexts()).toEqual(['Comment 2', 'Comment 3']);
+  });
+
+  it('adds earlier entries above the loaded ones', async () => {
+    await pressButton('Show more earlier activity');
+
+    await screen.findByText('Comment 1');
+    expect(getCommentTexts()).toEqual(['Comment 1', 'Comment 2', 'Comment 3']);
+  });
+});
+
+it('tells its author that a comment is hidden', async () => {
+  await renderReport(
+    {},
+    { entries: [buildTimelineEntry({ isAuthor: true, hidden: true })] },
+  );
+
+  expect(await screen.findByText(/^Moderators hid this\./)).toBeOnTheScreen();
+});
+
+it('deletes the user’s own comment', async () => {
+  const entries = [buildTimelineEntry({ isAuthor: true, text: 'Mine' })];
+  mockRoute('DELETE /updates/:id', () => {
+    entries.pop();
+  });
+  await renderReport({}, { entries });
+
+  await pressButton('Your update, options');
+  await pressButton('Delete');
+  await pressDialogButton('Delete this update?', 'Delete');
+
+  await screen.findByText('Your update is deleted.');
+  await waitFor(() => expect(screen.queryByText('Mine')).not.toBeOnTheScreen());
+});
