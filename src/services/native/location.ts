@@ -93,7 +93,6 @@ export function createLocation(): LocationService {
       }
 
       gpsListeners.add(listener);
-      restartGpsWatch();
       // On Android the watch uses GPS alone, which yields nothing indoors and
       // fails when only approximate location is granted.
       Geolocation.getCurrentPosition(
@@ -101,6 +100,8 @@ export function createLocation(): LocationService {
         error => handleError('network', error),
         NETWORK_OPTIONS,
       );
+      // Last, because on iOS `getCurrentPosition` ends a running watch.
+      restartGpsWatch();
 
       return () => {
         gpsListeners.delete(listener);
