@@ -1,5 +1,4 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { AppState } from 'react-native';
 import { configureApiClient } from '../api/client';
 import { restoreOfflineCache, startOfflineCache } from '../api/offlineCache';
 import { useAlertOfferStore } from '../stores/alertOfferStore';
@@ -10,6 +9,7 @@ import { usePreferencesStore } from '../stores/preferencesStore';
 import { useRecentPlacesStore } from '../stores/recentPlacesStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { useUpdateDraftStore } from '../stores/updateDraftStore';
+import { subscribeToForeground } from './appState';
 import {
   deleteUnreferencedMedia,
   removeSubmittedDrafts,
@@ -31,15 +31,6 @@ const PERSISTED_STORES = [
   useExploreStore,
   useAlertOfferStore,
 ];
-
-function subscribeToForeground(
-  listener: (isForeground: boolean) => void,
-): Unsubscribe {
-  const subscription = AppState.addEventListener('change', status =>
-    listener(status !== 'background'),
-  );
-  return () => subscription.remove();
-}
 
 export function connectServices(services: Services): void {
   setServices(services);

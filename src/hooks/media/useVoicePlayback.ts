@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { subscribeToBackground } from '../../services/appState';
 import { getServices } from '../../services/registry';
 import { useExclusivePlayback } from './useExclusivePlayback';
 
@@ -25,16 +25,17 @@ export function useVoicePlayback(uri: string) {
 
   const claimPlayback = useExclusivePlayback(stopPlayback);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', appStatus => {
-      if (appStatus === 'background' && status === 'playing') {
-        pausePlayback();
-      } else if (appStatus === 'background' && status === 'loading') {
-        stopPlayback();
-      }
-    });
-    return () => subscription.remove();
-  }, [status, pausePlayback, stopPlayback]);
+  useEffect(
+    () =>
+      subscribeToBackground(() => {
+        if (status === 'playing') {
+          pausePlayback();
+        } else if (status === 'loading') {
+          stopPlayback();
+        }
+      }),
+    [status, pausePlayback, stopPlayback],
+  );
 
   async function startPlayback() {
     claimPlayback();

@@ -1,5 +1,5 @@
-import { AppState } from 'react-native';
 import type { LocalMedia } from '../../types/media';
+import { subscribeToBackground } from '../appState';
 import type { RecordingProgress } from '../mediaTypes';
 import { getServices } from '../registry';
 import { MAX_VOICE_NOTE_DURATION_S, MIN_VOICE_NOTE_DURATION_S } from './limits';
@@ -22,11 +22,7 @@ export async function recordVoiceNote(
     requestStop = resolve;
   });
   stopSignal.addEventListener('abort', requestStop);
-  const subscription = AppState.addEventListener('change', status => {
-    if (status === 'background') {
-      requestStop();
-    }
-  });
+  const unsubscribeFromBackground = subscribeToBackground(requestStop);
 
   try {
     await audioRecorder.startRecording(progress => {
@@ -38,7 +34,7 @@ export async function recordVoiceNote(
     });
     await stopRequest;
   } finally {
-    subscription.remove();
+    unsubscribeFromBackground();
   }
 
   // Android rejects a stop that comes right after the start.

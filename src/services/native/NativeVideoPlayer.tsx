@@ -1,5 +1,9 @@
+import { useEffect, useEffectEvent, useState } from 'react';
 import Video from 'react-native-video';
+import { subscribeToBackground } from '../appState';
 import type { VideoPlayerProps } from '../mediaTypes';
+
+type Outcome = 'ended' | 'failed';
 
 export default function NativeVideoPlayer({
   uri,
@@ -8,16 +12,37 @@ export default function NativeVideoPlayer({
   onError,
   style,
 }: VideoPlayerProps) {
+  const [isPaused, setIsPaused] = useState(false);
+  const [isFullScreen, setIsFullScreen] = useState(false);
+  const [outcome, setOutcome] = useState<Outcome>();
+
+  const reportOutcome = useEffectEvent(() =>
+    outcome === 'ended' ? onEnd() : onError(),
+  );
+
+  // The parent then unmounts the player, which would leave full screen open and black.
+  useEffect(() => {
+    if (outcome && !isFullScreen) {
+      reportOutcome();
+    }
+  }, [outcome, isFullScreen]);
+
+  // Android would resume on return, even after a pause from the player's controls.
+  useEffect(() => subscribeToBackground(() => setIsPaused(true)), []);
+
   return (
     <Video
       source={{ uri }}
       controls
+      paused={isPaused}
       resizeMode="contain"
       // The user pressed Play, so sound is expected with the ringer off too.
       ignoreSilentSwitch="ignore"
       onLoad={() => onLoad()}
-      onEnd={onEnd}
-      onError={() => onError()}
+      onEnd={() => setOutcome('ended')}
+      onError={() => setOutcome('failed')}
+      onFullscreenPlayerWillPresent={() => setIsFullScreen(true)}
+      onFullscreenPlayerDidDismiss={() => setIsFullScreen(false)}
       style={style}
     />
   );

@@ -1,0 +1,20 @@
+import { AppState } from 'react-native';
+import type { Unsubscribe } from './types';
+
+/** iOS's `inactive` state, as under a permission dialog, counts as foreground. */
+export function subscribeToForeground(
+  listener: (isForeground: boolean) => void,
+): Unsubscribe {
+  const subscription = AppState.addEventListener('change', status =>
+    listener(status !== 'background'),
+  );
+  return () => subscription.remove();
+}
+
+export function subscribeToBackground(listener: () => void): Unsubscribe {
+  return subscribeToForeground(isForeground => {
+    if (!isForeground) {
+      listener();
+    }
+  });
+}
