@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import type MapView from 'react-native-maps';
 import type { Region } from 'react-native-maps';
@@ -13,11 +14,12 @@ import {
 
 const ANIMATION_DURATION_MS = 350;
 
-/** Returns the camera props of the library's MapView, or null until `size` is known. */
+/** Returns the camera props of the library's MapView, or null while it must not mount. */
 export function useNativeMapCamera(
   { ref, initialCamera, onViewportChange }: MapViewProps,
   size: MapSize | null,
 ) {
+  const isFocused = useIsFocused();
   const mapRef = useRef<MapView>(null);
   const lastRegionRef = useRef<Region | null>(null);
   const [firstCamera] = useState(initialCamera);
@@ -45,7 +47,8 @@ export function useNativeMapCamera(
     }
   }, [durationMs, isReady, pendingTarget, size]);
 
-  if (!size) {
+  // An Android map that is detached before it is ready never draws markers again.
+  if (!size || !(isReady || isFocused)) {
     return null;
   }
 
