@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import { spacing } from '../../config/theme';
 
 type Props = {
@@ -15,8 +18,12 @@ export default function FormScrollView({
   children,
   contentContainerStyle,
 }: Props) {
+  const keyboardHeight = useKeyboardState(state => state.height);
+
   return (
     <KeyboardAwareScrollView
+      // Cancels the inset for the keyboard, which `Screen` already ends above.
+      extraKeyboardSpace={-keyboardHeight}
       bottomOffset={KEYBOARD_BOTTOM_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, contentContainerStyle]}
