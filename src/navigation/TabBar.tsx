@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
+import { usePendingFlagCount } from '../hooks/moderation/usePendingFlagCount';
 import { useOutboxItems } from '../hooks/outbox/useOutboxItems';
 import { createThemedStyles } from '../hooks/theme/createThemedStyles';
 import { useIsCovered } from '../hooks/useOverlayStack';
@@ -16,6 +17,7 @@ export default function TabBar({
   const styles = useStyles();
   const isCovered = useIsCovered();
   const unsentCount = useOutboxItems().length;
+  const pendingFlagCount = usePendingFlagCount();
 
   function getRouteProps(routeName: keyof TabParamList) {
     return {
@@ -46,13 +48,14 @@ export default function TabBar({
         label="My Reports"
         icon="clipboard-text-outline"
         selectedIcon="clipboard-text"
-        unsentCount={unsentCount}
+        badge={{ count: unsentCount, description: 'not sent' }}
         {...getRouteProps('MyReports')}
       />
       <TabButton
         label="Account"
         icon="account-circle-outline"
         selectedIcon="account-circle"
+        badge={{ count: pendingFlagCount, description: 'to moderate' }}
         {...getRouteProps('Account')}
       />
     </View>

@@ -1,9 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Icon, { type IconName } from '../components/ui/Icon';
 import Text from '../components/ui/Text';
 import Touchable from '../components/ui/Touchable';
 import { radii, spacing } from '../config/theme';
 import { createThemedStyles } from '../hooks/theme/createThemedStyles';
+import { formatCompactCount } from '../utils/formatQuantity';
 
 type Props = {
   label: string;
@@ -11,7 +12,8 @@ type Props = {
   selectedIcon?: IconName;
   isSelected?: boolean;
   isPrimary?: boolean;
-  unsentCount?: number;
+  /** Shown unless `count` is 0. Screen readers say it, then `description`. */
+  badge?: { count: number; description: string };
   onPress(): void;
 };
 
@@ -24,16 +26,20 @@ export default function TabButton({
   selectedIcon = icon,
   isSelected = false,
   isPrimary = false,
-  unsentCount = 0,
+  badge,
   onPress,
 }: Props) {
   const styles = useStyles();
+  const hasBadge = badge !== undefined && badge.count > 0;
   const color = isSelected ? 'text' : 'textMuted';
 
   return (
     <Touchable
-      role="tab"
-      aria-label={unsentCount > 0 ? `${label}, ${unsentCount} not sent` : label}
+      // iOS has no trait for a tab, so VoiceOver would announce no role.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
+      aria-label={
+        hasBadge ? `${label}, ${badge.count} ${badge.description}` : label
+      }
       aria-selected={isSelected}
       onPress={() => onPress()}
       style={styles.button}
@@ -44,14 +50,14 @@ export default function TabButton({
           size={24}
           color={isPrimary ? 'onPrimary' : color}
         />
-        {unsentCount > 0 && (
+        {hasBadge && (
           <View style={styles.badge}>
             <Text
               variant="badge"
               color="onInverse"
               maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
             >
-              {unsentCount}
+              {formatCompactCount(badge.count)}
             </Text>
           </View>
         )}

@@ -28,7 +28,7 @@ it('goes back from the linked report to Explore', async () => {
 
   await pressButton('Back');
 
-  expect(await screen.findByRole('tab', { name: 'Explore' })).toBeSelected();
+  expect(await screen.findByLabelText('Explore')).toBeSelected();
 });
 
 it('returns to a linked report that is lower in the stack', async () => {

@@ -73,9 +73,7 @@ it('lists followed reports', async () => {
 it('counts unsent items on the tab', async () => {
   await renderFailedReport();
 
-  expect(
-    screen.getByRole('tab', { name: 'My Reports, 1 not sent' }),
-  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('My Reports, 1 not sent')).toBeOnTheScreen();
 });
 
 it('gives the reason for a refusal', async () => {

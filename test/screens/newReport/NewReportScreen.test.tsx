@@ -127,7 +127,7 @@ describe('details step', () => {
     await screen.findByDisplayValue('Ɛkw');
 
     await restartApp(services);
-    fireEvent.press(await screen.findByRole('tab', { name: 'New Report' }));
+    await pressButton('New Report');
 
     expect(await screen.findByDisplayValue('Ɛkw')).toBeOnTheScreen();
   });
