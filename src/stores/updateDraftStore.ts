@@ -2,7 +2,7 @@ import { createPersistedStore } from './createPersistedStore';
 
 type UpdateDraftState = { textByKey: Record<string, string | undefined> };
 
-/** Unposted update text. Android may end the process while the camera is open. */
+/** Unsent text of updates and edits. Android may end the process in the background. */
 export const useUpdateDraftStore = createPersistedStore<UpdateDraftState>({
   key: 'dawuro.updateDrafts',
   version: 1,

@@ -20,6 +20,11 @@ export async function restartApp(services: FakeServices) {
   await launchApp(services);
 }
 
+export async function openRoute(route: string, params?: object) {
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  await act(async () => navigationRef.navigate(route, params));
+}
+
 /** Starts the app past onboarding, as `user` or a guest, and opens `route`. */
 export async function renderApp({
   user = undefined,
@@ -38,7 +43,7 @@ export async function renderApp({
   await launchApp(services);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   if (route) {
-    await act(async () => navigationRef.navigate(route, params));
+    await openRoute(route, params);
   }
   return services;
 }

@@ -1,12 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import type { EditReportRequest, ReportDetail } from '../../api/generated';
-import { useEditReport } from '../../hooks/activity/useReportMutations';
-import { useReportDetailsForm } from '../../hooks/reports/useReportDetailsForm';
-import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
-import { requireSignIn } from '../../navigation/signInFlow';
-import { showToast } from '../../stores/toastStore';
-import type { ReportDetails, ReportLocation } from '../../types/draft';
+import type { ReportDetail } from '../../api/generated';
+import { useEditReportForm } from '../../hooks/activity/useEditReportForm';
 import FormScrollView from '../form/FormScrollView';
 import ReportDetailsFields from '../newReport/ReportDetailsFields';
 import LocationRow from '../places/LocationRow';
@@ -17,57 +12,13 @@ import FormActionBar from './FormActionBar';
 
 type Props = { report: ReportDetail };
 
-/** Sends only what changed: the server accepts `anonymous` alone at any time. */
-function pickChangedDetails(
-  details: ReportDetails,
-  report: ReportDetail,
-): EditReportRequest {
-  return Object.fromEntries(
-    Object.entries(details).filter(
-      ([name, value]) => value !== report[name as keyof ReportDetails],
-    ),
-  );
-}
-
 export default function EditReportForm({ report }: Props) {
-  const { category, title, description, anonymous } = report;
-  const form = useReportDetailsForm({
-    category,
-    title,
-    description,
-    anonymous,
-  });
-  const [newLocation, setNewLocation] = useState<ReportLocation | null>(null);
+  const form = useEditReportForm(report);
   const [isPickingLocation, setIsPickingLocation] = useState(false);
-  const edit = useEditReport(report.id);
-
-  const location = newLocation ?? {
-    lat: report.lat,
-    lng: report.lng,
-    accuracyM: report.accuracyM,
-    locationSource: report.locationSource ?? 'manual',
-  };
-  const hasChanges = form.formState.isDirty || newLocation !== null;
-  const closeAfterSave = useDiscardConfirmation(hasChanges, {
-    title: 'Discard your changes?',
-    message: 'Your report will stay as it was.',
-  });
 
   function openLocationPicker() {
     Keyboard.dismiss();
     setIsPickingLocation(true);
-  }
-
-  function saveChanges(details: ReportDetails) {
-    edit.mutate(
-      { ...pickChangedDetails(details, report), ...newLocation },
-      {
-        onSuccess: () => {
-          closeAfterSave();
-          showToast('Your changes are saved.');
-        },
-      },
-    );
   }
 
   return (
@@ -75,7 +26,7 @@ export default function EditReportForm({ report }: Props) {
       <FormScrollView>
         <SectionLabel>Location</SectionLabel>
         <LocationRow
-          location={location}
+          location={form.location}
           trailing={
             <TextLink
               label="Change"
@@ -89,18 +40,16 @@ export default function EditReportForm({ report }: Props) {
       </FormScrollView>
       <FormActionBar
         label="Save changes"
-        isDisabled={!hasChanges}
-        isBusy={edit.isPending}
-        onPress={form.handleSubmit(details =>
-          requireSignIn(() => saveChanges(details)),
-        )}
-        error={edit.error}
+        isDisabled={!form.hasChanges}
+        isBusy={form.isSaving}
+        onPress={form.submitChanges}
+        error={form.error}
         offlineMessage="You are offline. Saving changes needs a connection."
       />
       {isPickingLocation && (
         <EditLocationOverlay
-          initialLocation={location}
-          onSelect={setNewLocation}
+          initialLocation={form.location}
+          onSelect={form.changeLocation}
           onClose={() => setIsPickingLocation(false)}
         />
       )}

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { navigationRef } from '../../../src/navigation/navigationRef';
 import { endSession } from '../../../src/stores/sessionStore';
 import {
   buildTimelineEntry,
@@ -8,7 +7,7 @@ import {
 } from '../../support/activity';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { stubPickedPhotos } from '../../support/mediaFiles';
-import { restartApp } from '../../support/renderApp';
+import { openRoute, restartApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
 async function typeComment(text: string) {
@@ -81,10 +80,7 @@ it('restores the text after the process ends', async () => {
   const { report, services } = await renderFormWithText('Still flooded.');
 
   await restartApp(services);
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
-  await act(async () =>
-    navigationRef.navigate('AddUpdate', { reportId: report.id }),
-  );
+  await openRoute('AddUpdate', { reportId: report.id });
 
   expect(await screen.findByDisplayValue('Still flooded.')).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import {
   renderReport,
 } from '../../support/activity';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
+import { openRoute, restartApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
 async function renderEditScreen(fields = {}) {
@@ -86,6 +87,18 @@ it('asks before closing with changes', async () => {
   await pressButton('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('restores the typed text after the process ends', async () => {
+  const { report, services } = await renderReport(EDITABLE_FIELDS);
+  await pressButton('Edit');
+  await typeTitle('Two potholes');
+
+  await restartApp(services);
+  await openRoute('EditReport', { reportId: report.id });
+
+  expect(await screen.findByDisplayValue('Two potholes')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Save changes')).toBeEnabled();
 });
 
 it('hides the author’s name after editing has closed', async () => {

@@ -1,6 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
-import { navigationRef } from '../../../src/navigation/navigationRef';
 import { enqueueOutboxItem } from '../../../src/services/outbox/outbox';
 import { getOutboxItems } from '../../../src/stores/outboxStore';
 import { createFakeServices } from '../../fakes/services';
@@ -12,7 +11,7 @@ import {
 } from '../../support/activity';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { buildReportDetail, buildUser } from '../../support/factories';
-import { restartApp } from '../../support/renderApp';
+import { openRoute, restartApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
 const ACTION_LABELS = [
@@ -97,10 +96,7 @@ describe('content', () => {
     services.connectivity.setOnline(false);
 
     await restartApp(services);
-    await waitFor(() => expect(navigationRef.isReady()).toBe(true));
-    await act(async () =>
-      navigationRef.navigate('ReportDetail', { reportId: report.id }),
-    );
+    await openRoute('ReportDetail', { reportId: report.id });
 
     expect(await screen.findByText(entry.text)).toBeOnTheScreen();
     expect(
