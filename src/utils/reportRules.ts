@@ -1,4 +1,4 @@
-import type { ReportDetail } from '../api/generated';
+import type { ReportDetail, TimelineEntry } from '../api/generated';
 
 export function isUnresolved({ status }: ReportDetail): boolean {
   return status === 'open' || status === 'acknowledged_by_community';
@@ -9,4 +9,9 @@ export function isEditable(
   timeMs: number,
 ): boolean {
   return status !== 'hidden' && timeMs <= Date.parse(editableUntil);
+}
+
+/** False for a status change without a note or a photo. */
+export function hasUserContent({ text, media }: TimelineEntry): boolean {
+  return text !== null || media !== null;
 }

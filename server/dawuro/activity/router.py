@@ -105,5 +105,5 @@ def get_update(session: DatabaseSession, user: CurrentUser, id: UUID) -> Timelin
 
 @router.delete("/updates/{id}", status_code=status.HTTP_204_NO_CONTENT)
 def delete_update(session: DatabaseSession, user: CurrentUser, id: UUID) -> None:
-    """Delete one's own comment or progress update, with its photo."""
+    """Delete one's own update with its photo. A status change loses only its note and photo."""
     updates.delete_update(session, id, user)

@@ -13,6 +13,7 @@ from dawuro.activity.status import require_not_hidden
 from dawuro.errors import ApiError, ErrorCode
 from dawuro.limits.service import RateLimit, consume_limit, lock_user
 from dawuro.media.attachment import attach_update_photo
+from dawuro.media.models import Media
 from dawuro.media.tasks import enqueue_file_removal
 from dawuro.notifications.events import record_report_event
 from dawuro.realtime.publishing import publish_report_changed
@@ -75,7 +76,10 @@ def get_own_update(session: Session, update_id: UUID, user: User) -> ReportUpdat
 def delete_update(session: Session, update_id: UUID, user: User) -> None:
     update = get_own_update(session, update_id, user)
     if update.kind is UpdateKind.STATUS_CHANGE:
-        raise ApiError(ErrorCode.FORBIDDEN, "an update of kind status_change cannot be deleted")
-    session.execute(delete(ReportUpdate).where(ReportUpdate.id == update.id))
+        # The entry stays, because it is part of the report's history.
+        update.text = None
+        session.execute(delete(Media).where(Media.update_id == update.id))
+    else:
+        session.execute(delete(ReportUpdate).where(ReportUpdate.id == update.id))
     enqueue_file_removal(session)
     publish_report_changed(session, update.report_id)

@@ -633,7 +633,7 @@ export const createUpdate = <ThrowOnError extends boolean = true>(options: Optio
 /**
  * Delete Update
  *
- * Delete one's own comment or progress update, with its photo.
+ * Delete one's own update with its photo. A status change loses only its note and photo.
  */
 export const deleteUpdate = <ThrowOnError extends boolean = true>(options: Options<DeleteUpdateData, ThrowOnError>) => (options.client ?? client).delete<DeleteUpdateResponses, DeleteUpdateErrors, ThrowOnError>({
     security: [{ scheme: 'bearer', type: 'http' }],

@@ -5,6 +5,7 @@ import { spacing } from '../../config/theme';
 import { useDeleteUpdate } from '../../hooks/activity/useReportMutations';
 import { useSafetyActions } from '../../hooks/moderation/useSafetyActions';
 import { requestConfirmation } from '../../stores/dialogStore';
+import { hasUserContent } from '../../utils/reportRules';
 import IconButton from '../ui/IconButton';
 import MenuSheet, { type MenuAction } from '../ui/MenuSheet';
 
@@ -21,7 +22,10 @@ export default function UpdateMenu({ entry, report }: Props) {
   async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({
       title: 'Delete this update?',
-      message: 'It will be deleted for everyone. This cannot be undone.',
+      message:
+        entry.kind === 'status_change'
+          ? 'Its note and photo will be deleted for everyone. The report keeps its status.'
+          : 'It will be deleted for everyone. This cannot be undone.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });
@@ -36,7 +40,7 @@ export default function UpdateMenu({ entry, report }: Props) {
     isDestructive: true,
     onPress: confirmDeletion,
   };
-  const isDeletable = entry.isAuthor && entry.kind !== 'status_change';
+  const isDeletable = entry.isAuthor && hasUserContent(entry);
   const actions = isDeletable
     ? [deleteAction, ...safetyActions]
     : safetyActions;

@@ -18,7 +18,7 @@ import { getOutboxItems, removeOutboxItem } from '../../stores/outboxStore';
 import { showErrorToast, showToast } from '../../stores/toastStore';
 import type { LocalMedia } from '../../types/media';
 import { reportKeys } from '../reports/reportKeys';
-import { cacheChangedReport } from './reportCache';
+import { cacheChangedReport, refetchReport } from './reportCache';
 
 type Resolution = {
   text: string;
@@ -104,9 +104,7 @@ export function useDeleteUpdate(reportId: string, updateId: string) {
     mutationFn: () =>
       deleteUpdate({ path: { id: updateId } }).catch(ignoreNotFound),
     onSuccess: async () => {
-      await queryClient.invalidateQueries({
-        queryKey: reportKeys.updates(reportId),
-      });
+      await refetchReport(reportId);
       showToast('Your update is deleted.');
     },
     onError: showErrorToast,

@@ -9,6 +9,7 @@ import { MODERATION_ACTIONS, TARGET_NOUNS } from '../../config/moderation';
 import { requireSignIn } from '../../navigation/signInFlow';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { getAllowedDecisions } from '../../utils/moderation';
+import { hasUserContent } from '../../utils/reportRules';
 import { useBlockAction } from '../blocks/useBlockAction';
 import { useTargetActions } from './useTargetActions';
 
@@ -35,8 +36,7 @@ export function useSafetyActions({
     hidesOpenReport: isByReporter,
   });
 
-  const isBareStatusChange = entry && !entry.text && !entry.media;
-  if (isBareStatusChange) {
+  if (entry && !hasUserContent(entry)) {
     return [];
   }
   const noun = TARGET_NOUNS[target.targetType];
