@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../config/theme';
 import IconButton from '../ui/IconButton';
 
 type Props = { label: string; isDisabled?: boolean; onPress(): void };
@@ -17,5 +16,5 @@ export default function RemoveButton(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  button: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  button: { position: 'absolute', top: 0, right: 0 },
 });

@@ -56,7 +56,6 @@ export default function ZoomGallery({ photos, initialIndex, onClose }: Props) {
           label="Close photo"
           variant="overlay"
           onPress={onClose}
-          style={styles.button}
         />
         <Text variant="caption" color="onMedia" style={styles.hint}>
           Pinch or double-tap to zoom
@@ -93,7 +92,6 @@ export default function ZoomGallery({ photos, initialIndex, onClose }: Props) {
               variant="overlay"
               isDisabled={currentIndex === 0}
               onPress={() => galleryRef.current?.setIndex(currentIndex - 1)}
-              style={styles.button}
             />
             <Text
               accessibilityLiveRegion="polite"
@@ -108,7 +106,6 @@ export default function ZoomGallery({ photos, initialIndex, onClose }: Props) {
               variant="overlay"
               isDisabled={currentIndex === photos.length - 1}
               onPress={() => galleryRef.current?.setIndex(currentIndex + 1)}
-              style={styles.button}
             />
           </>
         )}
@@ -128,6 +125,5 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
   },
-  button: { width: sizes.touchTarget, height: sizes.touchTarget },
   hint: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import {
   ActivityIndicator,
   StyleSheet,
+  View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -16,17 +17,16 @@ type Props = {
   label: string;
   onPress(): void;
   /** `outlined` sits beside a Button, `floating` on a map, `overlay` on media. */
-  variant?: 'plain' | 'muted' | 'primary' | 'outlined' | 'floating' | 'overlay';
+  variant?: 'plain' | 'muted' | 'outlined' | 'floating' | 'overlay';
   isDisabled?: boolean;
   isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
-const OVERLAY_SIZE = 32;
+const SCRIM_SIZE = 36;
 const CONTENT_COLORS = {
   plain: 'text',
   muted: 'text',
-  primary: 'onPrimary',
   outlined: 'text',
   floating: 'text',
   overlay: 'onMedia',
@@ -51,7 +51,6 @@ export default function IconButton({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      hitSlop={isOverlay ? (sizes.touchTarget - OVERLAY_SIZE) / 2 : 0}
       onPress={() => onPress()}
       style={[
         styles.button,
@@ -60,6 +59,7 @@ export default function IconButton({
         style,
       ]}
     >
+      {isOverlay && <View style={styles.scrim} />}
       {isBusy ? (
         <ActivityIndicator color={colors[color]} aria-hidden />
       ) : (
@@ -80,7 +80,6 @@ const useStyles = createThemedStyles(colors =>
     },
     plain: {},
     muted: { backgroundColor: colors.surfaceMuted },
-    primary: { backgroundColor: colors.primary },
     outlined: {
       width: sizes.button,
       height: sizes.button,
@@ -90,9 +89,12 @@ const useStyles = createThemedStyles(colors =>
       backgroundColor: colors.surface,
     },
     floating: { backgroundColor: colors.surface, boxShadow: shadows.floating },
-    overlay: {
-      width: OVERLAY_SIZE,
-      height: OVERLAY_SIZE,
+    overlay: {},
+    scrim: {
+      position: 'absolute',
+      borderRadius: radii.pill,
+      width: SCRIM_SIZE,
+      height: SCRIM_SIZE,
       backgroundColor: colors.mediaScrim,
     },
     disabled: { opacity: opacities.disabled },

@@ -51,10 +51,10 @@ export default function SegmentedControl<Value>({
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
-            hitSlop={{ top: GROUP_PADDING, bottom: GROUP_PADDING }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={styles.segment}
           >
+            {isSelected && <View style={styles.selection} />}
             {hasIcons && option.icon && (
               <Icon name={option.icon} size={16} color={color} />
             )}
@@ -77,22 +77,31 @@ const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     group: {
       flexDirection: 'row',
-      padding: GROUP_PADDING,
+      paddingHorizontal: GROUP_PADDING,
       borderRadius: radii.control + 2,
       backgroundColor: colors.surfaceMuted,
     },
     segment: {
       flexGrow: 1,
       flexShrink: 1,
-      minHeight: sizes.touchTarget - 2 * GROUP_PADDING,
+      minWidth: sizes.touchTarget,
+      minHeight: sizes.touchTarget,
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.xs,
       paddingHorizontal: 6,
-      borderRadius: radii.control,
+      paddingVertical: GROUP_PADDING,
     },
-    selected: { backgroundColor: colors.inverse },
+    selection: {
+      position: 'absolute',
+      top: GROUP_PADDING,
+      right: 0,
+      bottom: GROUP_PADDING,
+      left: 0,
+      borderRadius: radii.control,
+      backgroundColor: colors.inverse,
+    },
     label: { flexShrink: 1 },
   }),
 );
