@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { getErrorMessage } from '../../api/errorMessages';
 import type { PlaceResult } from '../../api/generated';
 import { sizes, spacing } from '../../config/theme';
 import { usePlaceSearch } from '../../hooks/places/usePlaceSearch';
-import Button from '../ui/Button';
 import Notice from '../ui/Notice';
+import RetryNotice from '../ui/RetryNotice';
 import Skeleton from '../ui/Skeleton';
 import SkeletonGroup from '../ui/SkeletonGroup';
 import PlaceRow from './PlaceRow';
@@ -24,14 +23,7 @@ export default function PlaceResults({ text, onSelect }: Props) {
   }
   if (error) {
     return (
-      <Notice tone="danger" message={getErrorMessage(error)}>
-        <Button
-          label="Retry"
-          variant="secondary"
-          size="compact"
-          onPress={refetch}
-        />
-      </Notice>
+      <RetryNotice title="Could not search" error={error} onRetry={refetch} />
     );
   }
   if (!places) {

@@ -23,7 +23,11 @@ function ReportCard({ report, onPress, origin, variant }: Props) {
       aria-label={describeReport(report, relativeTime, origin)}
       onPress={() => onPress(report.id)}
     >
-      <ReportCardContent report={report} origin={origin} />
+      <ReportCardContent
+        report={report}
+        relativeTime={relativeTime}
+        origin={origin}
+      />
     </Card>
   );
 }

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import type { ReportSummary } from '../../api/generated';
 import { resolveApiUrl } from '../../api/urls';
 import { spacing } from '../../config/theme';
-import { useRelativeTime } from '../../hooks/useRelativeTime';
 import type { Coordinates } from '../../types/geo';
 import { describeReportLocation } from '../../utils/describeReport';
 import { formatCompactCount } from '../../utils/formatQuantity';
@@ -14,13 +13,16 @@ import Thumbnail from './Thumbnail';
 
 type Props = {
   report: ReportSummary;
+  relativeTime: string;
   /** The point that the distance is measured from. */
   origin?: Coordinates | null;
 };
 
-export default function ReportCardContent({ report, origin }: Props) {
-  const relativeTime = useRelativeTime(report.createdAt);
-
+export default function ReportCardContent({
+  report,
+  relativeTime,
+  origin,
+}: Props) {
   return (
     <View style={styles.content}>
       <Thumbnail
