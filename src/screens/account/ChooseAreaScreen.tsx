@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../api/errorMessages';
+import { hasErrorCode } from '../../api/errors';
 import type { PlaceResult } from '../../api/generated';
 import PlaceSearch from '../../components/places/PlaceSearch';
 import Notice from '../../components/ui/Notice';
@@ -47,7 +48,11 @@ export default function ChooseAreaScreen({
       {update.error ? (
         <Notice
           tone="danger"
-          message={getErrorMessage(update.error)}
+          message={
+            hasErrorCode(update.error, 'outside_ghana')
+              ? 'Choose an area in Ghana.'
+              : getErrorMessage(update.error)
+          }
           style={styles.notice}
         />
       ) : (
