@@ -118,6 +118,28 @@ test('report with the longest text, without a map', async ({ page }) => {
   );
 });
 
+test('long timeline', async ({ page }) => {
+  const { author, report } = await createPothole();
+  for (let day = 1; day <= 21; day++) {
+    await postUpdate(author, report.id, { text: `Day ${day}: still there.` });
+  }
+  await openReport(page, report.id);
+  await expect(page.getByText('Earlier activity')).toBeVisible();
+  await captureFrom(page, 'reported this', 'timeline-long');
+
+  await page.route('**/updates?*', route => route.abort());
+  await pressButton(page, 'Show more earlier activity');
+  await expect(page.getByText('This needs a connection')).toBeVisible();
+  await captureFrom(page, 'reported this', 'timeline-earlier-error');
+});
+
+test('timeline that does not load', async ({ page }) => {
+  const { report } = await createPothole();
+  await page.route('**/updates?*', route => route.abort());
+  await openReport(page, report.id);
+  await captureFrom(page, 'Could not load the latest', 'timeline-error');
+});
+
 test('owner actions', async ({ page }) => {
   const { author, report } = await createPothole();
   await openReport(page, report.id, { account: author });

@@ -59,19 +59,6 @@ test('queue', async ({ page }) => {
   await captureWithText(page, 'Hidden by Nana Adjei', 'queue-handled');
 });
 
-test('queue, offline', async ({ page }) => {
-  await openApp(page, { account: await signIn('moderator@example.com') });
-  await setAirplaneMode(page, true);
-  await openScreen(page, 'Moderation');
-  await captureWithText(page, 'You are offline', 'queue-offline');
-});
-
-test('queue, refused', async ({ page }) => {
-  await openApp(page, { account: await signIn('ama@example.com') });
-  await openScreen(page, 'Moderation');
-  await captureWithText(page, 'not allowed', 'queue-error');
-});
-
 test('suspensions and action log', async ({ page }) => {
   await openAsModerator(page, 'Suspensions');
   await captureWithText(page, 'Lift suspension', 'suspensions');
@@ -91,6 +78,14 @@ for (const { screen, route, name } of LISTS) {
     await captureScreen(page, `${name}-loading`);
     respond();
     await captureScreen(page, `${name}-empty`);
+  });
+
+  test(`${name}, error and offline`, async ({ page }) => {
+    await page.route(`${getUrls().api}${route}*`, request => request.abort());
+    await openAsModerator(page, screen);
+    await captureWithText(page, 'Could not load this', `${name}-error`);
+    await setAirplaneMode(page, true);
+    await captureWithText(page, 'You are offline', `${name}-offline`);
   });
 }
 

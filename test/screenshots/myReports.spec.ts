@@ -68,3 +68,23 @@ test('a refused report', async ({ page }) => {
   await expect(page.getByText('Could not upload')).toBeVisible();
   await captureScreen(page, 'my-reports-failed');
 });
+
+test('an uploading and a rate-limited report', async ({ page }) => {
+  await openApp(page, { account: await createResident() });
+  await setAirplaneMode(page, true);
+  await draftReport(page, 'Burst pipe at the junction');
+  await pressButton(page, 'Submit');
+  const upload = page.waitForRequest(`${getUrls().api}/media`);
+  const heldUploads = [];
+  await page.route(`${getUrls().api}/media`, route => heldUploads.push(route));
+  await setAirplaneMode(page, false);
+  await upload;
+  await captureScreen(page, 'my-reports-uploading');
+
+  await heldUploads[0].fulfill({
+    status: 429,
+    json: { code: 'report_limit_reached', retryAfterS: 86_000 },
+  });
+  await expect(page.getByText('Next try')).toBeVisible();
+  await captureScreen(page, 'my-reports-rate-limited');
+});

@@ -6,10 +6,13 @@ import {
   createReport,
   createResident,
   draftReport,
+  executeSql,
   expect,
   getUrls,
   openApp,
+  openScreen,
   pressButton,
+  restartApp,
   searchPlace,
   setAirplaneMode,
   setDevice,
@@ -27,6 +30,55 @@ test('onboarding', async ({ page }) => {
   await pressButton(page, 'Next');
   await expect(page.getByLabel('Card 3 of 3')).toBeVisible();
   await captureScreen(page, 'onboarding-3');
+});
+
+test('unreadable drafts at launch', async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() => localStorage.setItem('dawuro.drafts', '{'));
+  await restartApp(page);
+  await expect(page.getByText('Dawuro could not start')).toBeVisible();
+  await captureScreen(page, 'startup-error');
+});
+
+test('without a session', async ({ page }) => {
+  await openApp(page);
+  await openScreen(page, 'NewReport');
+  await captureScreen(page, 'new-report-signed-out');
+});
+
+test('suspended', async ({ page }) => {
+  const account = await createResident();
+  const report = await createReport(account);
+  await executeSql(
+    `UPDATE users SET is_suspended = true WHERE id = '${account.user.id}'`,
+  );
+  await openApp(page, { account });
+  await openScreen(page, 'NewReport');
+  await expect(
+    page.getByRole('heading', { name: 'You cannot post' }),
+  ).toBeVisible();
+  await captureScreen(page, 'new-report-suspended');
+  await openScreen(page, 'AddUpdate', { reportId: report.id });
+  await captureScreen(page, 'add-update-suspended');
+});
+
+test('place search without a result', async ({ page }) => {
+  await openApp(page, { account: await createResident() });
+  await completeMediaStep(page);
+  await captureScreen(page, 'location-empty');
+  await searchPlace(page, 'qqqq');
+  await expect(page.getByText('No place found')).toBeVisible();
+  await captureScreen(page, 'place-search-empty');
+
+  await page.route(`${getUrls().api}/places/**`, route => route.abort());
+  await page.getByRole('searchbox').fill('Tema');
+  await expect(page.getByText('Could not search')).toBeVisible();
+  await captureScreen(page, 'place-search-error');
+
+  await setAirplaneMode(page, true);
+  await page.getByRole('searchbox').fill('Ho');
+  await expect(page.getByText('Search needs a connection')).toBeVisible();
+  await captureScreen(page, 'place-search-offline');
 });
 
 test('location step', async ({ page }) => {

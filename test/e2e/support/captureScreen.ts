@@ -1,6 +1,7 @@
 import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page, test } from '@playwright/test';
+import { sizes } from '../../../src/config/theme';
 
 const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY || 'screenshots';
 // The last entries are the defaults, which the page is left with.
@@ -12,6 +13,9 @@ const COLOR_SCHEMES = ['dark', 'light'] as const;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 // These concern a browser's keyboard focus, which a phone does not have.
 const BROWSER_ONLY_RULES = ['scrollable-region-focusable', 'aria-hidden-focus'];
+// The app's controls. The server's pages use HTML elements without a role.
+const CONTROL_SELECTOR =
+  '#root :is(input, textarea, [role=button], [role=link], [role=tab], [role=radio], [role=checkbox], [role=switch], [role=slider])';
 const IDLE_INTERVAL_MS = 250;
 const LAYOUT_TIMEOUT_MS = 2000;
 const CAPTURE_TIMEOUT_MS = 30_000;
@@ -51,7 +55,29 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
   );
 }
 
-/** Saves `<name>-<scheme>-<width>.png` for each scheme and viewport, and runs axe. */
+function findUndersizedControls(page: Page): Promise<string[]> {
+  return page
+    .locator(CONTROL_SELECTOR)
+    .filter({ visible: true })
+    .evaluateAll(
+      (controls: HTMLElement[], minSize) =>
+        controls
+          .filter(
+            ({ offsetWidth, offsetHeight }) =>
+              Math.min(offsetWidth, offsetHeight) < minSize,
+          )
+          .map(
+            ({ ariaLabel, innerText, offsetWidth, offsetHeight }) =>
+              `${ariaLabel ?? innerText}: ${offsetWidth}x${offsetHeight}`,
+          ),
+      sizes.touchTarget,
+    );
+}
+
+/**
+ * Saves `<name>-<scheme>-<width>.png` for each scheme and viewport, runs axe and
+ * measures the touch targets.
+ */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   test.setTimeout(test.info().timeout + CAPTURE_TIMEOUT_MS);
   for (const colorScheme of COLOR_SCHEMES) {
@@ -61,6 +87,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
       await waitForLayout(page);
       const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+      expect.soft(await findUndersizedControls(page), fileName).toEqual([]);
     }
     const violations = await findAccessibilityViolations(page);
     expect.soft(violations, `axe on ${name}, ${colorScheme}`).toEqual([]);

@@ -45,6 +45,16 @@ describe('Account tab', () => {
     expect(screen.queryByText('Moderation')).toBeNull();
   });
 
+  it('shows a moderator the size of the queue on the tab', async () => {
+    mockRoute('GET /moderation/flags/count', { pendingCount: 3 });
+
+    await renderApp({ user: buildUser({ isModerator: true }) });
+
+    expect(
+      await screen.findByLabelText('Account, 3 to moderate'),
+    ).toBeOnTheScreen();
+  });
+
   it('tells a user who was suspended after sign-in why they cannot post', async () => {
     mockRoute('GET /me', buildUser({ isSuspended: true }));
 
