@@ -18,6 +18,7 @@ from dawuro.main import create_app
 from dawuro.models import Base
 from dawuro.settings import Settings, get_settings
 from dev import databases
+from tests.factories import create_report, create_user
 
 pytest_plugins = ["tests.messaging.fixtures"]
 
@@ -98,3 +99,32 @@ def run_tasks(enqueued_tasks):
             background.celery_app.tasks[task_name](*args)
 
     return run_tasks
+
+
+@pytest.fixture
+def socket(client, monkeypatch):
+    """A guest's WebSocket. Events are not throttled, so that each one arrives at once."""
+    monkeypatch.setattr("dawuro.realtime.hub.REPORT_EVENT_INTERVAL_S", 0)
+    monkeypatch.setattr("dawuro.realtime.hub.NEW_REPORTS_EVENT_INTERVAL_S", 0)
+    with client.websocket_connect("/realtime") as socket:
+        yield socket
+
+
+@pytest.fixture
+def author():
+    return create_user(display_name="Abena Owusu")
+
+
+@pytest.fixture
+def neighbour():
+    return create_user(display_name="Kofi Annor")
+
+
+@pytest.fixture
+def moderator():
+    return create_user(display_name="Nana Adjei", is_moderator=True)
+
+
+@pytest.fixture
+def report(author):
+    return create_report(author)

@@ -6,11 +6,6 @@ from tests.moderation.helpers import build_target_body, list_items
 
 
 @pytest.fixture
-def author():
-    return create_user(display_name="Abena Owusu")
-
-
-@pytest.fixture
 def blocker():
     return create_user()
 

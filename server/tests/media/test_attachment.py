@@ -8,11 +8,6 @@ from tests.helpers import get_error
 REPORT_ID = uuid4()
 
 
-@pytest.fixture
-def author():
-    return create_user()
-
-
 def create_media_ids(uploader, kinds, report_id=REPORT_ID):
     rows = [
         create_media(uploader, report_id, kind=kind, duration_s=None if kind == "photo" else 5)

@@ -6,20 +6,10 @@ import pytest
 from dawuro.activity.models import UpdateKind
 from dawuro.clock import get_current_time
 from dawuro.reports.models import ReportStatus
-from tests.factories import create_auth_headers, create_report, create_update, create_user
+from tests.factories import create_auth_headers, create_update, create_user
 from tests.helpers import get_error, update_row
 from tests.media.files import create_audio, create_photo, create_video
 from tests.media.helpers import add_report_media, post_media, publish_media
-
-
-@pytest.fixture
-def author():
-    return create_user()
-
-
-@pytest.fixture
-def report(author):
-    return create_report(author)
 
 
 @pytest.fixture

@@ -1,3 +1,4 @@
+import re
 from datetime import UTC, datetime
 
 import pytest
@@ -35,6 +36,17 @@ def sender(monkeypatch, settings):
 @pytest.fixture
 def sent_messages(sender):
     return sender.messages
+
+
+@pytest.fixture
+def read_code(run_tasks, sent_messages):
+    """A function that sends the queued messages and returns the code in the last one."""
+
+    def read_code():
+        run_tasks()
+        return re.search(r"\b\d{6}\b", sent_messages[-1].text).group()
+
+    return read_code
 
 
 @pytest.fixture

@@ -1,21 +1,6 @@
 import pytest
 
-from tests.factories import create_report, create_update, create_user
-
-
-@pytest.fixture
-def author():
-    return create_user(display_name="Abena Owusu")
-
-
-@pytest.fixture
-def moderator():
-    return create_user(display_name="Nana Adjei", is_moderator=True)
-
-
-@pytest.fixture
-def report(author):
-    return create_report(author)
+from tests.factories import create_report, create_update
 
 
 @pytest.fixture

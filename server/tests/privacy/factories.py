@@ -6,10 +6,10 @@ from tests.notifications.factories import post_comment
 from tests.verification.helpers import PHONE
 
 
-def create_active_user(client, run_tasks, neighbour):
+def create_active_user(client, run_tasks, moderator):
     """Create a user with a row in every table that refers to users, and with stored files.
 
-    Each text that the user wrote contains "Yaa". `neighbour` is a moderator.
+    Each text that the user wrote contains "Yaa".
     """
     user = create_user(
         display_name="Yaa Asante",
@@ -33,9 +33,9 @@ def create_active_user(client, run_tasks, neighbour):
     own_report = create_report(user, title="Yaa's report", description="Yaa's description")
     add_report_media(client, own_report, user)
     post_media(client, user)
-    post_comment(own_report, neighbour)
+    post_comment(own_report, moderator)
 
-    other_report = create_report(neighbour)
+    other_report = create_report(moderator)
     comment = post_comment(other_report, user, text="Yaa's comment")
     add_report_media(client, other_report, user, update=comment)
     call_api(user, "POST", f"/reports/{other_report.id}/confirm")
@@ -48,7 +48,7 @@ def create_active_user(client, run_tasks, neighbour):
     progress = {"id": str(uuid4()), "kind": "progress", "text": "Yaa's progress update"}
     call_api(user, "POST", f"/reports/{other_report.id}/updates", progress)
     target = {"targetType": "report", "targetId": str(own_report.id)}
-    call_api(neighbour, "POST", "/moderation/suspensions", target)
-    create_block(user, blocked_user_id=neighbour.id)
-    create_block(neighbour, blocked_user_id=user.id)
+    call_api(moderator, "POST", "/moderation/suspensions", target)
+    create_block(user, blocked_user_id=moderator.id)
+    create_block(moderator, blocked_user_id=user.id)
     return user

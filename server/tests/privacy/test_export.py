@@ -56,11 +56,11 @@ def test_export_holds_no_rows_of_other_users(client, active_user):
     assert filled_lists == ["sessions"]
 
 
-def test_export_does_not_identify_other_users(client, active_user, neighbour):
+def test_export_does_not_identify_other_users(client, active_user, moderator):
     export_text = get_export(client, active_user).text
 
-    assert str(neighbour.id) not in export_text
-    assert neighbour.display_name not in export_text
+    assert str(moderator.id) not in export_text
+    assert moderator.display_name not in export_text
 
 
 def test_export_holds_the_note_of_a_moderator_resolution(client):

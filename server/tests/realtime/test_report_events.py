@@ -1,5 +1,6 @@
 from uuid import uuid4
 
+import pytest
 from sqlalchemy import text
 
 from dawuro.database import open_transaction
@@ -8,6 +9,11 @@ from dawuro.realtime.publishing import publish_report_changed, publish_report_cr
 from tests.realtime.sockets import record_events, send_message
 
 REPORT_ID = uuid4()
+
+
+@pytest.fixture(autouse=True)
+def remove_reconnect_delay(monkeypatch):
+    monkeypatch.setattr("dawuro.realtime.listener.RECONNECT_DELAY_S", 0)
 
 
 def test_subscriber_receives_only_the_id_of_a_changed_report(socket):

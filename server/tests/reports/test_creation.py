@@ -12,11 +12,6 @@ from tests.factories import KANESHIE, create_auth_headers, create_media, create_
 from tests.helpers import count_rows, get_error, run_concurrently
 
 
-@pytest.fixture
-def author():
-    return create_user()
-
-
 def prepare_body(author, **overrides):
     """Upload one photo and return the body of the report that publishes it."""
     report_id = overrides.pop("id", uuid4())

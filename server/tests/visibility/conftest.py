@@ -8,11 +8,6 @@ from tests.notifications.factories import create_subscriber, post_comment, post_
 
 
 @pytest.fixture
-def moderator():
-    return create_user(is_moderator=True)
-
-
-@pytest.fixture
 def subscriber():
     return create_subscriber(nearby_radius_km=5, email=True, sms=True)
 
@@ -48,10 +43,3 @@ def report_photo(client, report, reporter):
 @pytest.fixture
 def comment_photo(client, report, comment, commenter):
     return add_report_media(client, report, commenter, update=comment)
-
-
-@pytest.fixture
-def socket(client, monkeypatch):
-    monkeypatch.setattr("dawuro.realtime.hub.REPORT_EVENT_INTERVAL_S", 0)
-    with client.websocket_connect("/realtime") as socket:
-        yield socket

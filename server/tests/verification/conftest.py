@@ -1,3 +1,0 @@
-from tests.verification.fixtures import read_code
-
-__all__ = ["read_code"]
