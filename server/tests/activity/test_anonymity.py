@@ -11,10 +11,11 @@ import pytest
 
 from dawuro.reports.models import Report
 from tests.activity.helpers import patch_report, post_action, post_update
-from tests.factories import KANESHIE, create_auth_headers, create_tokens
+from tests.factories import KANESHIE, create_auth_headers
 from tests.media.helpers import post_media
 from tests.notifications.factories import create_subscriber, get_notifications
-from tests.realtime.sockets import authenticate_socket, record_events
+from tests.realtime.sockets import record_events, register_for_push
+from tests.reports.helpers import build_report_body
 
 REQUIRED_QUERY_VALUES = {
     **KANESHIE,
@@ -25,27 +26,14 @@ REQUIRED_QUERY_VALUES = {
 }
 
 
-def register_for_push(client, socket, user):
-    body = {"token": "device-token", "platform": "android"}
-    client.post("/me/push-token", headers=create_auth_headers(user), json=body).raise_for_status()
-    authenticate_socket(socket, create_tokens(user).access_token)
-
-
 def upload_photo(client, user, report_id):
     return post_media(client, user, reportId=report_id).json()["id"]
 
 
 def publish_report(client, author, anonymous):
-    report_id = str(uuid4())
-    body = {
-        "id": report_id,
-        "mediaIds": [upload_photo(client, author, report_id)],
-        "category": "flooding",
-        "title": "Market road under water",
-        "locationSource": "gps",
-        "anonymous": anonymous,
-        **KANESHIE,
-    }
+    report_id = uuid4()
+    media_ids = [upload_photo(client, author, report_id)]
+    body = build_report_body(report_id, media_ids, anonymous=anonymous)
     response = client.post("/reports", headers=create_auth_headers(author), json=body)
     return response.raise_for_status().json()
 

@@ -4,6 +4,7 @@ from datetime import timedelta
 import pytest
 
 from dawuro.clock import get_current_time
+from tests.auth.helpers import lock_account, sign_in
 from tests.factories import PASSWORD, create_user
 from tests.helpers import get_error, run_concurrently
 
@@ -11,15 +12,6 @@ from tests.helpers import get_error, run_concurrently
 def sign_up(client, **overrides):
     body = {"email": "ama@example.com", "password": PASSWORD, "displayName": "Ama"}
     return client.post("/auth/signup", json=body | overrides)
-
-
-def sign_in(client, email, password=PASSWORD):
-    return client.post("/auth/login", json={"email": email, "password": password})
-
-
-def lock_account(client, user):
-    for _ in range(10):
-        sign_in(client, user.email, "wrong password")
 
 
 def test_sign_up_returns_the_new_account(client):

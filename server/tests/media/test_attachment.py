@@ -2,8 +2,10 @@ from uuid import uuid4
 
 import pytest
 
-from tests.factories import KANESHIE, create_auth_headers, create_media, create_report, create_user
+from tests.activity.helpers import post_update
+from tests.factories import create_auth_headers, create_media, create_user
 from tests.helpers import get_error
+from tests.reports.helpers import build_report_body
 
 REPORT_ID = uuid4()
 
@@ -17,21 +19,8 @@ def create_media_ids(uploader, kinds, report_id=REPORT_ID):
 
 
 def post_report(client, author, media_ids):
-    body = {
-        "id": str(REPORT_ID),
-        "mediaIds": media_ids,
-        "category": "road",
-        "title": "Deep pothole",
-        "locationSource": "manual",
-        **KANESHIE,
-    }
+    body = build_report_body(REPORT_ID, media_ids)
     return client.post("/reports", json=body, headers=create_auth_headers(author))
-
-
-def post_update(client, author, report, media_id):
-    body = {"id": str(uuid4()), "kind": "comment", "text": "Deeper now", "mediaId": str(media_id)}
-    headers = create_auth_headers(author)
-    return client.post(f"/reports/{report.id}/updates", json=body, headers=headers)
 
 
 @pytest.mark.parametrize("kinds", [["photo"] * 4, ["video"], ["audio"]])
@@ -75,16 +64,15 @@ def test_media_uploaded_for_another_report_is_not_found(client, author):
     assert get_error(post_report(client, author, media_ids)) == (422, "media_not_found")
 
 
-def test_update_cannot_have_a_video(client, author):
-    report = create_report(author)
+def test_update_cannot_have_a_video(client, report, author):
     [media_id] = create_media_ids(author, ["video"], report.id)
 
-    assert get_error(post_update(client, author, report, media_id)) == (422, "invalid_media_set")
+    response = post_update(client, report, author, mediaId=media_id)
+
+    assert get_error(response) == (422, "invalid_media_set")
 
 
-def test_update_cannot_take_the_photo_of_its_report(client, author):
-    report = create_report(author)
-
-    response = post_update(client, author, report, report.cover_media_id)
+def test_update_cannot_take_the_photo_of_its_report(client, report, author):
+    response = post_update(client, report, author, mediaId=str(report.cover_media_id))
 
     assert get_error(response) == (422, "invalid_media_set")

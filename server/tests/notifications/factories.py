@@ -15,8 +15,9 @@ from tests.factories import (
     create_user,
 )
 from tests.helpers import insert_row
+from tests.reports.helpers import get_lat_north_of_kaneshie
 
-METRES_PER_DEGREE_OF_LATITUDE = 111_195
+PUSH_TOKEN_BODY = {"token": "device-token", "platform": "android"}
 
 phone_numbers = count(233_241_000_000)
 
@@ -27,7 +28,7 @@ def create_subscriber(distance_m=0, **preferences):
         email_verified=True,
         phone_e164=f"+{next(phone_numbers)}",
         home_area="Kaneshie, Accra",
-        home_lat=KANESHIE["lat"] + distance_m / METRES_PER_DEGREE_OF_LATITUDE,
+        home_lat=get_lat_north_of_kaneshie(distance_m),
         home_lng=KANESHIE["lng"],
     )
     defaults = DEFAULT_PREFERENCES.model_dump(by_alias=False)
@@ -76,3 +77,10 @@ def get_headlines(client, user):
 
 def patch_preferences(client, user, **changes):
     return client.patch("/me/alerts", json=changes, headers=create_auth_headers(user))
+
+
+def register_device(client, user):
+    """Store a push token under a new session of `user`, and return that session's headers."""
+    headers = create_auth_headers(user)
+    client.post("/me/push-token", json=PUSH_TOKEN_BODY, headers=headers).raise_for_status()
+    return headers

@@ -3,9 +3,13 @@ import pytest
 from dawuro.notifications.models import PushToken
 from tests.factories import create_auth_headers, create_report, create_tokens, create_user
 from tests.helpers import count_rows
-from tests.notifications.factories import create_subscriber, get_notifications, post_comment
-
-DEVICE = {"token": "device-token", "platform": "android"}
+from tests.notifications.factories import (
+    PUSH_TOKEN_BODY,
+    create_subscriber,
+    get_notifications,
+    post_comment,
+    register_device,
+)
 
 
 @pytest.fixture
@@ -16,12 +20,6 @@ def pushed_user_ids(monkeypatch):
         lambda session, id_pairs: user_ids.extend(user_id for user_id, _ in id_pairs),
     )
     return user_ids
-
-
-def register_device(client, user):
-    headers = create_auth_headers(user)
-    client.post("/me/push-token", json=DEVICE, headers=headers).raise_for_status()
-    return headers
 
 
 def test_user_with_two_devices_is_pushed_to_once(client, run_tasks, pushed_user_ids):
@@ -48,7 +46,9 @@ def test_push_turned_off_still_lists_the_notification(client, run_tasks, pushed_
 
 def test_deleted_token_gets_no_push(client, run_tasks, pushed_user_ids):
     user = create_user()
-    client.request("DELETE", "/me/push-token", json=DEVICE, headers=register_device(client, user))
+    client.request(
+        "DELETE", "/me/push-token", json=PUSH_TOKEN_BODY, headers=register_device(client, user)
+    )
     post_comment(create_report(user))
 
     run_tasks()
@@ -59,7 +59,7 @@ def test_deleted_token_gets_no_push(client, run_tasks, pushed_user_ids):
 def test_device_keeps_one_token(client):
     headers = register_device(client, create_user())
 
-    client.post("/me/push-token", json=DEVICE | {"token": "new-token"}, headers=headers)
+    client.post("/me/push-token", json=PUSH_TOKEN_BODY | {"token": "new-token"}, headers=headers)
 
     assert count_rows(PushToken) == count_rows(PushToken, PushToken.token == "new-token") == 1
 
@@ -68,7 +68,7 @@ def test_user_cannot_delete_the_token_of_another_user(client):
     register_device(client, create_user())
 
     client.request(
-        "DELETE", "/me/push-token", json=DEVICE, headers=create_auth_headers(create_user())
+        "DELETE", "/me/push-token", json=PUSH_TOKEN_BODY, headers=create_auth_headers(create_user())
     )
 
     assert count_rows(PushToken) == 1
@@ -77,7 +77,7 @@ def test_user_cannot_delete_the_token_of_another_user(client):
 def test_sign_out_removes_the_token(client):
     tokens = create_tokens(create_user())
     headers = {"Authorization": f"Bearer {tokens.access_token}"}
-    client.post("/me/push-token", json=DEVICE, headers=headers).raise_for_status()
+    client.post("/me/push-token", json=PUSH_TOKEN_BODY, headers=headers).raise_for_status()
 
     client.post("/auth/logout", json={"refreshToken": tokens.refresh_token})
 

@@ -9,6 +9,7 @@ from uuid import uuid4
 from tests.factories import KANESHIE, PASSWORD, create_media, create_report, create_tokens
 from tests.media.files import create_photo
 from tests.moderation.helpers import build_target_body
+from tests.notifications.factories import PUSH_TOKEN_BODY
 from tests.permissions.resources import (
     create_comment,
     create_flagged_comment,
@@ -21,6 +22,7 @@ from tests.permissions.resources import (
     create_resolved_report,
     create_suspension,
 )
+from tests.reports.helpers import build_report_body
 
 
 class Outcomes(NamedTuple):
@@ -86,11 +88,9 @@ def build_upload_body(owner):
     return {"id": str(uuid4()), "reportId": str(uuid4()), "kind": "photo", "order": "0"}
 
 
-def build_report_body(owner):
+def prepare_report_body(owner):
     report_id = uuid4()
-    media_ids = [str(create_media(owner, report_id).id)]
-    details = {"category": "road", "title": "Deep pothole", "locationSource": "gps", **KANESHIE}
-    return {"id": str(report_id), "mediaIds": media_ids, **details}
+    return build_report_body(report_id, [str(create_media(owner, report_id).id)])
 
 
 def build_comment_body(owner):
@@ -106,7 +106,6 @@ def build_original_body(owner):
 
 
 FLAG = {"reason": "spam"}
-PUSH_TOKEN = {"token": "device-token", "platform": "android"}
 
 ROUTES = {
     "GET /health": Route(EVERYONE),
@@ -129,8 +128,8 @@ ROUTES = {
     "POST /me/email/verify": Route(SIGNED_IN, body=build_email_body),
     "GET /me/alerts": Route(SIGNED_IN),
     "PATCH /me/alerts": Route(SIGNED_IN, body={"push": False}),
-    "POST /me/push-token": Route(SIGNED_IN, body=PUSH_TOKEN),
-    "DELETE /me/push-token": Route(SIGNED_IN, body=PUSH_TOKEN),
+    "POST /me/push-token": Route(SIGNED_IN, body=PUSH_TOKEN_BODY),
+    "DELETE /me/push-token": Route(SIGNED_IN, body=PUSH_TOKEN_BODY),
     "GET /me/notifications": Route(SIGNED_IN),
     "GET /me/notifications/unread-count": Route(SIGNED_IN),
     "POST /me/notifications/read": Route(SIGNED_IN),
@@ -146,7 +145,7 @@ ROUTES = {
     # The body attaches the owner's upload, which nobody else can publish.
     "POST /reports": Route(
         Outcomes(NO_SESSION, "media_not_found", ALLOWED, SUSPENDED, "media_not_found"),
-        body=build_report_body,
+        body=prepare_report_body,
     ),
     "GET /reports": Route(EVERYONE),
     "GET /reports/map": Route(EVERYONE, query={"bbox": "-1,5,0,6", "zoom": 10}),

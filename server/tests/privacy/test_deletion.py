@@ -3,7 +3,8 @@ from datetime import UTC, datetime
 import pytest
 
 from dawuro.users.models import ContactKind
-from tests.factories import PASSWORD, create_auth_headers, create_report, create_update, create_user
+from tests.auth.helpers import sign_in
+from tests.factories import create_auth_headers, create_report, create_update, create_user
 from tests.helpers import get_error, run_concurrently
 from tests.media.helpers import add_report_media, post_media
 from tests.privacy.helpers import delete_account, resolve_report
@@ -14,7 +15,7 @@ def test_sign_in_fails_as_deleted(client):
     user = create_user()
     delete_account(client, user)
 
-    response = client.post("/auth/login", json={"email": user.email, "password": PASSWORD})
+    response = sign_in(client, user.email)
 
     assert get_error(response) == (403, "account_deleted")
 
@@ -30,7 +31,7 @@ def test_deletion_ends_the_sessions_of_other_phones(client):
 
 def test_refresh_on_another_phone_fails_as_deleted(client):
     user = create_user()
-    tokens = client.post("/auth/login", json={"email": user.email, "password": PASSWORD}).json()
+    tokens = sign_in(client, user.email).json()
     delete_account(client, user)
 
     response = client.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})

@@ -3,6 +3,8 @@ from uuid import uuid4
 
 from dawuro.database import open_transaction
 from dawuro.realtime.publishing import publish_report_changed
+from tests.factories import create_tokens
+from tests.notifications.factories import register_device
 
 
 def receive_until(socket, last_event):
@@ -18,6 +20,11 @@ def send_message(socket, **message):
 
 def authenticate_socket(socket, access_token):
     return send_message(socket, type="authenticate", accessToken=access_token)
+
+
+def register_for_push(client, socket, user):
+    register_device(client, user)
+    authenticate_socket(socket, create_tokens(user).access_token)
 
 
 @contextmanager

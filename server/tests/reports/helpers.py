@@ -1,6 +1,18 @@
 from datetime import timedelta
 
 from dawuro.clock import get_current_time
+from tests.factories import KANESHIE
+
+METRES_PER_DEGREE_OF_LATITUDE = 111_195
+
+
+def build_report_body(report_id, media_ids, **overrides):
+    defaults = {"category": "flooding", "title": "Market road under water", "locationSource": "gps"}
+    return {"id": str(report_id), "mediaIds": media_ids, **defaults, **KANESHIE, **overrides}
+
+
+def get_lat_north_of_kaneshie(distance_m):
+    return KANESHIE["lat"] + distance_m / METRES_PER_DEGREE_OF_LATITUDE
 
 
 def get_titles(response):

@@ -8,22 +8,15 @@ from sqlalchemy import delete
 from dawuro.media.models import Media
 from dawuro.notifications.models import ReportEvent
 from dawuro.reports.models import Report
-from tests.factories import KANESHIE, create_auth_headers, create_media, create_report, create_user
+from tests.factories import create_auth_headers, create_media, create_report, create_user
 from tests.helpers import count_rows, get_error, run_concurrently
+from tests.reports.helpers import build_report_body
 
 
 def prepare_body(author, **overrides):
     """Upload one photo and return the body of the report that publishes it."""
     report_id = overrides.pop("id", uuid4())
-    return {
-        "id": str(report_id),
-        "mediaIds": [str(create_media(author, report_id).id)],
-        "category": "flooding",
-        "title": "Market road under water",
-        "locationSource": "gps",
-        **KANESHIE,
-        **overrides,
-    }
+    return build_report_body(report_id, [str(create_media(author, report_id).id)], **overrides)
 
 
 def post_report(client, author, body=None, **overrides):

@@ -2,13 +2,7 @@ import pytest
 
 from dawuro.reports.models import ReportStatus
 from tests.factories import KANESHIE, create_report
-from tests.reports.helpers import get_past_time, get_titles
-
-METRES_PER_DEGREE = 111_195
-
-
-def offset_lat(distance_m):
-    return KANESHIE["lat"] + distance_m / METRES_PER_DEGREE
+from tests.reports.helpers import get_lat_north_of_kaneshie, get_past_time, get_titles
 
 
 def list_candidate_titles(client):
@@ -19,8 +13,8 @@ def list_candidate_titles(client):
 @pytest.mark.parametrize(
     ("overrides", "expected_count"),
     [
-        ({"lat": offset_lat(99)}, 1),
-        ({"lat": offset_lat(101)}, 0),
+        ({"lat": get_lat_north_of_kaneshie(99)}, 1),
+        ({"lat": get_lat_north_of_kaneshie(101)}, 0),
         ({"created_at": get_past_time(days=13)}, 1),
         ({"created_at": get_past_time(days=14, minutes=1)}, 0),
         ({"category": "road"}, 0),
@@ -38,6 +32,6 @@ def test_candidate_is_near_recent_unresolved_and_of_the_category(client, overrid
 
 def test_three_nearest_candidates_are_returned(client):
     for distance_m in (30, 10, 40, 20):
-        create_report(title=f"{distance_m} m away", lat=offset_lat(distance_m))
+        create_report(title=f"{distance_m} m away", lat=get_lat_north_of_kaneshie(distance_m))
 
     assert list_candidate_titles(client) == ["10 m away", "20 m away", "30 m away"]

@@ -5,6 +5,7 @@ import pytest
 from dawuro.clock import get_current_time
 from tests.factories import KANESHIE, create_auth_headers, create_block, create_report, create_user
 from tests.helpers import get_error
+from tests.reports.helpers import get_past_time
 
 
 def get_statistics(client, headers=None, **params):
@@ -13,15 +14,11 @@ def get_statistics(client, headers=None, **params):
     return response.json()
 
 
-def subtract_days(days):
-    return get_current_time() - timedelta(days=days)
-
-
 def create_resolved_report(created_days_ago, resolved_days_ago):
     return create_report(
         status="resolved",
-        created_at=subtract_days(created_days_ago),
-        resolved_at=subtract_days(resolved_days_ago),
+        created_at=get_past_time(days=created_days_ago),
+        resolved_at=get_past_time(days=resolved_days_ago),
     )
 
 

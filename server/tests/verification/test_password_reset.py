@@ -1,6 +1,7 @@
 import pytest
 
 from dawuro.clock import get_current_time
+from tests.auth.helpers import lock_account, sign_in
 from tests.factories import PASSWORD, create_auth_headers, create_user
 from tests.helpers import get_error, update_row
 from tests.verification.helpers import PHONE, build_wrong_code
@@ -17,10 +18,6 @@ def submit_reset(client, user, code, password=NEW_PASSWORD):
     return client.post("/auth/password/reset", json=body)
 
 
-def sign_in(client, user, password):
-    return client.post("/auth/login", json={"email": user.email, "password": password})
-
-
 @pytest.fixture
 def user():
     return create_user()
@@ -35,8 +32,8 @@ def code(client, user, read_code):
 def test_reset_replaces_the_password(client, user, code):
     submit_reset(client, user, code)
 
-    assert sign_in(client, user, NEW_PASSWORD).status_code == 200
-    assert sign_in(client, user, PASSWORD).status_code == 401
+    assert sign_in(client, user.email, NEW_PASSWORD).status_code == 200
+    assert sign_in(client, user.email, PASSWORD).status_code == 401
 
 
 def test_reset_verifies_the_email(client, user, code):
@@ -58,19 +55,18 @@ def test_reset_starts_a_session(client, user, code):
 
 
 def test_reset_clears_the_failed_password_lock(client, user, code):
-    for _ in range(10):
-        sign_in(client, user, "wrong password")
+    lock_account(client, user)
 
     submit_reset(client, user, code)
 
-    assert sign_in(client, user, NEW_PASSWORD).status_code == 200
+    assert sign_in(client, user.email, NEW_PASSWORD).status_code == 200
 
 
 def test_wrong_code_keeps_the_password(client, user, code):
     response = submit_reset(client, user, build_wrong_code(code))
 
     assert get_error(response) == (400, "invalid_code")
-    assert sign_in(client, user, PASSWORD).status_code == 200
+    assert sign_in(client, user.email, PASSWORD).status_code == 200
 
 
 def test_short_password_does_not_use_up_the_code(client, user, code):

@@ -2,8 +2,7 @@
 
 import pytest
 
-from tests.factories import create_tokens
-from tests.realtime.sockets import authenticate_socket, record_events
+from tests.realtime.sockets import record_events, register_for_push
 from tests.visibility.helpers import REMOVALS
 
 
@@ -20,13 +19,7 @@ def unannounced_content(request, report, reporter, commenter, run_tasks, sent_me
 @pytest.fixture
 def collect_alerts(client, socket, subscriber, run_tasks, sent_messages):
     """A function that runs the worker and returns how it reached the subscriber."""
-    access_token = create_tokens(subscriber).access_token
-    client.post(
-        "/me/push-token",
-        headers={"Authorization": f"Bearer {access_token}"},
-        json={"token": "device-token", "platform": "android"},
-    )
-    authenticate_socket(socket, access_token)
+    register_for_push(client, socket, subscriber)
 
     def collect_alerts():
         with record_events(socket) as events:
