@@ -73,7 +73,7 @@ def test_fifth_confirmer_is_not_alerted_to_acknowledgement(client, run_tasks):
     report = create_report(confirm_count=4)
     follower = create_follower(report)
 
-    post_action(client, report, follower, "confirm")
+    post_action(client, report, follower, "confirm").raise_for_status()
     run_tasks()
 
     assert get_notifications(client, follower) == []

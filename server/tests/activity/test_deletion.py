@@ -64,6 +64,6 @@ def test_deleting_original_restores_its_duplicate(client, report, author):
 def test_deleting_original_leaves_hidden_duplicate_hidden(client, report, author):
     duplicate = create_report(status=ReportStatus.HIDDEN, duplicate_of_id=report.id)
 
-    delete_report(client, report, author)
+    delete_report(client, report, author).raise_for_status()
 
     assert reload_row(duplicate).status is ReportStatus.HIDDEN

@@ -99,7 +99,7 @@ def test_sign_out_leaves_other_devices_signed_in(client):
     user = create_user()
     first_device, second_device = create_tokens(user), create_tokens(user)
 
-    sign_out(client, first_device.refresh_token)
+    sign_out(client, first_device.refresh_token).raise_for_status()
 
     assert call_protected_route(client, second_device.access_token).status_code == 200
 

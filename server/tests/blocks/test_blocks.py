@@ -53,7 +53,7 @@ def test_block_from_anonymous_content_hides_one_report(client, author, blocker, 
 def test_block_does_not_affect_other_viewers(client, author, blocker):
     report = create_report(author)
 
-    block_author(client, report, blocker)
+    block_author(client, report, blocker).raise_for_status()
 
     assert list_report_ids(client, create_user()) == {str(report.id)}
 
@@ -69,7 +69,7 @@ def test_list_does_not_link_anonymous_and_named_blocks_of_one_author(client, aut
 
 
 def test_list_omits_a_deleted_account(client, author, blocker):
-    block_author(client, create_report(author), blocker)
+    block_author(client, create_report(author), blocker).raise_for_status()
 
     client.delete("/me", headers=create_auth_headers(author))
 

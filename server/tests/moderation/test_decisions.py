@@ -71,7 +71,7 @@ def test_moderator_can_hide_content_of_someone_they_blocked(client, target, auth
 @pytest.mark.parametrize("status", ["open", "acknowledged_by_community", "resolved"])
 def test_report_hidden_last_week_is_restored_to_its_status(client, moderator, time_machine, status):
     report = create_report(status=ReportStatus(status))
-    moderate_target(client, report, moderator, "hide")
+    moderate_target(client, report, moderator, "hide").raise_for_status()
     time_machine.move_to(timedelta(days=7))
 
     moderate_target(client, report, moderator, "restore")
@@ -97,7 +97,7 @@ def test_visible_content_cannot_be_restored(client, target, moderator):
 def test_dismissal_leaves_the_report_open(client, report, moderator):
     flag_target(client, report)
 
-    moderate_target(client, report, moderator, "dismiss")
+    moderate_target(client, report, moderator, "dismiss").raise_for_status()
 
     assert reload_row(report).status == "open"
 

@@ -25,7 +25,7 @@ def test_duplicate_links_to_its_original(client, report, original, moderator):
 
 
 def test_duplicate_leaves_the_queue(client, report, original, moderator):
-    flag_target(client, report)
+    flag_target(client, report).raise_for_status()
 
     mark_duplicate(client, report, original, moderator)
 
@@ -106,7 +106,7 @@ def test_two_reports_cannot_become_duplicates_of_each_other(client, report, orig
 
 
 def test_restore_removes_the_link(client, report, original, moderator):
-    mark_duplicate(client, report, original, moderator)
+    mark_duplicate(client, report, original, moderator).raise_for_status()
 
     moderate_target(client, report, moderator, "restore")
 
@@ -116,7 +116,7 @@ def test_restore_removes_the_link(client, report, original, moderator):
 
 def test_deleting_the_original_restores_the_duplicate(client, report, author, moderator):
     duplicate = create_report()
-    mark_duplicate(client, duplicate, report, moderator)
+    mark_duplicate(client, duplicate, report, moderator).raise_for_status()
 
     client.delete(f"/reports/{report.id}", headers=create_auth_headers(author))
 

@@ -40,16 +40,16 @@ def test_concurrent_first_flags_share_one_case(client, target):
 
 def test_repeating_a_dismissed_flag_does_not_queue_it_again(client, report, moderator):
     resident = create_user()
-    flag_target(client, report, resident)
+    flag_target(client, report, resident).raise_for_status()
     moderate_target(client, report, moderator, "dismiss")
 
-    flag_target(client, report, resident)
+    flag_target(client, report, resident).raise_for_status()
 
     assert list_waiting(client, moderator) == []
 
 
 def test_flag_does_not_hide_the_report(client, report):
-    flag_target(client, report)
+    flag_target(client, report).raise_for_status()
 
     assert client.get(f"/reports/{report.id}").status_code == 200
 

@@ -79,10 +79,10 @@ def test_queue_does_not_identify_the_user_who_flagged(client, report, moderator)
     resident = create_user(display_name="Yaw Boakye")
     flag_target(client, report, resident)
 
-    text = str(list_waiting(client, moderator))
+    [item] = list_waiting(client, moderator)
 
-    assert "Yaw Boakye" not in text
-    assert str(resident.id) not in text
+    assert "Yaw Boakye" not in str(item)
+    assert str(resident.id) not in str(item)
 
 
 def test_moderators_own_block_does_not_filter_the_queue(client, target, author, moderator):

@@ -25,7 +25,7 @@ def test_suspension_applies_to_the_targets_author(client, target, author, modera
 
 
 def test_suspension_leaves_the_content_visible(client, report, moderator):
-    suspend_author(client, report, moderator)
+    suspend_author(client, report, moderator).raise_for_status()
 
     assert client.get(f"/reports/{report.id}").status_code == 200
 

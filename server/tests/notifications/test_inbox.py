@@ -107,7 +107,7 @@ def test_marking_all_read_clears_the_unread_count(client, follower):
 
 
 def test_marking_all_read_leaves_other_users_unread(client, author, follower):
-    client.post("/me/notifications/read", headers=create_auth_headers(author))
+    client.post("/me/notifications/read", headers=create_auth_headers(author)).raise_for_status()
 
     assert get_unread_count(client, follower) == 1
 

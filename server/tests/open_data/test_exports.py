@@ -18,7 +18,7 @@ for_each_format = pytest.mark.parametrize("path", [CSV_PATH, GEOJSON_PATH])
 
 
 def get_csv_rows(client, **params):
-    text = client.get(CSV_PATH, params=params).content.decode("utf-8-sig")
+    text = client.get(CSV_PATH, params=params).raise_for_status().content.decode("utf-8-sig")
     return list(csv.DictReader(io.StringIO(text, newline="")))
 
 

@@ -12,7 +12,7 @@ MAX_PAGE_BYTES = 15_000
 
 
 def get_page(client, report):
-    return client.get(f"/r/{report.report_number}")
+    return client.get(f"/r/{report.report_number}").raise_for_status()
 
 
 def test_page_shows_report(client):
@@ -150,7 +150,7 @@ def test_link_with_trailing_punctuation_opens_report(client):
 
 @pytest.mark.parametrize("columns", [{"status": ReportStatus.HIDDEN}, {"is_author_deleted": True}])
 def test_unavailable_report_gets_404_page(client, columns):
-    response = get_page(client, create_report(**columns))
+    response = client.get(f"/r/{create_report(**columns).report_number}")
 
     assert response.status_code == 404
     assert "This report is no longer available" in response.text

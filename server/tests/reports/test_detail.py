@@ -48,7 +48,9 @@ def test_author_name_follows_the_anonymous_flag(client, anonymous, expected):
 def test_author_id_is_never_sent(client):
     report = create_report()
 
-    assert str(report.author_id) not in get_report(client, report, create_user()).text
+    response = get_report(client, report, create_user()).raise_for_status()
+
+    assert str(report.author_id) not in response.text
 
 
 def test_author_sees_how_the_location_was_set(client):
