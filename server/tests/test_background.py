@@ -5,11 +5,17 @@ from dawuro.background import enqueue_after_commit, publish_task
 from dawuro.database import open_transaction
 
 
-def test_task_is_enqueued_once_and_only_after_the_commit(enqueued_tasks):
+def test_task_is_not_enqueued_before_the_commit(enqueued_tasks):
+    with open_transaction() as session:
+        enqueue_after_commit(session, delete_expired_sessions)
+
+        assert not enqueued_tasks
+
+
+def test_task_requested_twice_in_a_transaction_is_enqueued_once(enqueued_tasks):
     with open_transaction() as session:
         enqueue_after_commit(session, delete_expired_sessions)
         enqueue_after_commit(session, delete_expired_sessions)
-        assert not enqueued_tasks
 
     assert list(enqueued_tasks) == [(delete_expired_sessions.name, ())]
 

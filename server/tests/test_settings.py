@@ -18,10 +18,10 @@ def test_required_setting_has_no_default(monkeypatch, name):
 def test_weak_secret_is_refused_without_being_printed(monkeypatch, secret):
     monkeypatch.setenv("JWT_SECRET", secret)
 
-    with pytest.raises(ValidationError, match="JWT_SECRET needs") as refusal:
+    with pytest.raises(ValidationError, match="JWT_SECRET needs") as raised:
         Settings()
 
-    assert secret not in str(refusal.value)
+    assert secret not in str(raised.value)
 
 
 def test_public_base_url_loses_its_trailing_slash(monkeypatch):

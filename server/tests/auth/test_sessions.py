@@ -7,6 +7,8 @@ from dawuro.auth.tasks import delete_expired_sessions
 from tests.factories import create_tokens, create_user
 from tests.helpers import count_rows, get_error
 
+INVALID_REFRESH_TOKEN = (401, "invalid_refresh_token")
+
 
 @pytest.fixture
 def tokens():
@@ -43,7 +45,7 @@ def test_refresh_token_is_not_an_access_token(client, tokens):
 
 
 def test_access_token_is_not_a_refresh_token(client, tokens):
-    assert get_error(refresh_session(client, tokens.access_token)) == (401, "invalid_refresh_token")
+    assert get_error(refresh_session(client, tokens.access_token)) == INVALID_REFRESH_TOKEN
 
 
 def test_refresh_returns_a_working_access_token(client, tokens, time_machine):
@@ -55,28 +57,22 @@ def test_refresh_returns_a_working_access_token(client, tokens, time_machine):
 
 
 def test_refresh_can_be_repeated_while_its_responses_are_lost(client, tokens):
-    assert [refresh_session(client, tokens.refresh_token).status_code for _ in range(3)] == [
-        200
-    ] * 3
+    responses = [refresh_session(client, tokens.refresh_token) for _ in range(3)]
+
+    assert [response.status_code for response in responses] == [200, 200, 200]
 
 
 def test_refresh_token_stops_working_once_its_successor_is_used(client, tokens):
     successor = refresh_session(client, tokens.refresh_token).json()["refreshToken"]
     refresh_session(client, successor)
 
-    assert get_error(refresh_session(client, tokens.refresh_token)) == (
-        401,
-        "invalid_refresh_token",
-    )
+    assert get_error(refresh_session(client, tokens.refresh_token)) == INVALID_REFRESH_TOKEN
 
 
 def test_session_expires_after_60_idle_days(client, tokens, time_machine):
     time_machine.move_to(timedelta(days=60))
 
-    assert get_error(refresh_session(client, tokens.refresh_token)) == (
-        401,
-        "invalid_refresh_token",
-    )
+    assert get_error(refresh_session(client, tokens.refresh_token)) == INVALID_REFRESH_TOKEN
 
 
 def test_refresh_extends_the_session(client, tokens, time_machine):

@@ -65,7 +65,14 @@ def test_list_does_not_link_anonymous_and_named_blocks_of_one_author(client, aut
     blocks = list_items(client, "/me/blocks", blocker)
 
     assert [block["displayName"] for block in blocks] == [None, "Abena Owusu"]
-    assert all(block.keys() == {"id", "displayName", "createdAt"} for block in blocks)
+
+
+def test_listed_block_has_no_user_or_report_id(client, report, blocker):
+    block_author(client, report, blocker)
+
+    [block] = list_items(client, "/me/blocks", blocker)
+
+    assert block.keys() == {"id", "displayName", "createdAt"}
 
 
 def test_list_omits_a_deleted_account(client, author, blocker):

@@ -27,10 +27,10 @@ def test_retry_time_is_when_the_oldest_action_leaves_the_window(time_machine):
     time_machine.shift(timedelta(minutes=40))
     record_action(user)
 
-    with pytest.raises(ApiError) as refusal:
+    with pytest.raises(ApiError) as raised:
         record_action(user)
 
-    assert refusal.value.retry_after_s == 20 * 60
+    assert raised.value.retry_after_s == 20 * 60
 
 
 def test_write_is_refused_if_the_account_was_deleted_after_authentication():

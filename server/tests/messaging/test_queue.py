@@ -40,9 +40,8 @@ def test_message_is_sent_after_commit(run_tasks, sent_messages):
 
     run_tasks()
 
-    assert [(m.channel, m.recipient, m.text) for m in sent_messages] == [
-        ("sms", PHONE, "Code 482913")
-    ]
+    [message] = sent_messages
+    assert (message.channel, message.recipient, message.text) == ("sms", PHONE, "Code 482913")
 
 
 def test_rolled_back_message_is_not_sent(settings, run_beat_after, sent_messages):

@@ -134,7 +134,7 @@ def test_digest_is_not_sent_before_eight(post_nearby_reports, run_beat_after, se
     assert get_digests(sent_messages) == []
 
 
-def test_alerts_before_eight_leave_room_for_the_digest(
+def test_one_message_of_the_daily_limit_is_reserved_for_a_pending_digest(
     post_nearby_reports, run_beat_after, sent_messages
 ):
     create_resident(sms=True)

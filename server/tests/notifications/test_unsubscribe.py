@@ -20,10 +20,13 @@ def get_preferences(client, user):
     return client.get("/me/alerts", headers=create_auth_headers(user)).json()
 
 
-def test_get_asks_and_changes_nothing(client, subscriber, unsubscribe_url):
-    response = client.get(unsubscribe_url)
+def test_get_asks_for_confirmation(client, unsubscribe_url):
+    assert "Stop email alerts?" in client.get(unsubscribe_url).text
 
-    assert "Stop email alerts?" in response.text
+
+def test_get_leaves_email_alerts_on(client, subscriber, unsubscribe_url):
+    client.get(unsubscribe_url).raise_for_status()
+
     assert get_preferences(client, subscriber)["email"] is True
 
 

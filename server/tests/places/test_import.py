@@ -58,7 +58,7 @@ def test_repeated_import_updates_in_place(import_dump):
         build_line("Tumbu", 10.87, -1.97, aliases="Toumou,Tumu"),
     ],
 )
-def test_bundled_place_is_not_doubled(import_dump, line):
+def test_bundled_place_is_not_duplicated(import_dump, line):
     assert import_dump(line).output == "Imported 0 places; skipped 1 that are bundled.\n"
 
 

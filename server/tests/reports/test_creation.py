@@ -103,7 +103,7 @@ def test_suspended_user_cannot_report(client):
     assert get_error(response) == (403, "account_suspended")
 
 
-def test_refused_report_leaves_nothing_behind(client, author):
+def test_refused_report_is_rolled_back(client, author):
     body = prepare_body(author)
     body["mediaIds"].append(str(uuid4()))
 
@@ -135,7 +135,7 @@ def test_one_of_several_users_racing_for_an_id_gets_it(client):
     assert Counter(response.status_code for response in responses) == {201: 1, 409: 3}
 
 
-def test_twenty_simultaneous_reports_let_exactly_ten_through(client, author):
+def test_exactly_ten_of_twenty_simultaneous_reports_are_created(client, author):
     bodies = [prepare_body(author) for _ in range(20)]
 
     responses = run_concurrently(lambda body: post_report(client, author, body), bodies)

@@ -32,14 +32,14 @@ def code(client, read_code):
     return read_code()
 
 
-def submit_wrong_codes(client, code, count):
-    return [submit_sign_in_code(client, build_wrong_code(code)) for _ in range(count)]
+def submit_wrong_codes(client, code, attempt_count):
+    return [submit_sign_in_code(client, build_wrong_code(code)) for _ in range(attempt_count)]
 
 
-def insert_requests(session, client_ip, count):
+def insert_requests(session, client_ip, request_count):
     session.add_all(
         VerificationCode(address_hash=b"", ip_hash=hash_text(client_ip), failure_count=0)
-        for _ in range(count)
+        for _ in range(request_count)
     )
     session.commit()
 
