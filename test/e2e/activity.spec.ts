@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import {
+  type Account,
   callApi,
+  confirmDialog,
   createReport,
   createResident,
   expect,
@@ -8,12 +10,12 @@ import {
   getUrls,
   openApp,
   openScreen,
-  PASSWORD,
   pressButton,
   setAirplaneMode,
+  showList,
   test,
-  type Account,
 } from './support';
+import { submitEmailSignIn } from './support/accountSteps';
 
 async function openReport(page: Page, reportId: string, account?: Account) {
   await openApp(page, { account });
@@ -66,15 +68,12 @@ test('acceptance check 10: a deleted report leaves Explore, and its media no lon
     );
   expect(await fetchMediaStatuses()).toEqual([200, 200]);
   await openApp(page, { account: author });
-  await page.getByRole('radio', { name: 'List' }).click();
+  await showList(page);
   await page.getByText(report.title).click();
 
   await pressButton(page, 'More options');
   await pressButton(page, 'Delete');
-  await page
-    .getByRole('alertdialog')
-    .getByRole('button', { name: 'Delete' })
-    .click();
+  await confirmDialog(page, 'Delete');
 
   await expect(
     page.getByRole('heading', { name: 'No reports here yet' }),
@@ -108,10 +107,7 @@ test('a guest who confirms signs in, and the confirmation is then sent', async (
   await openReport(page, report.id);
 
   await pressButton(page, 'Still an issue');
-  await page.getByRole('radio', { name: 'Email' }).click();
-  await page.getByRole('textbox', { name: 'Email' }).fill(user.email);
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await pressButton(page, 'Sign in');
+  await submitEmailSignIn(page, user.email);
 
   await expect(page.getByText('You confirmed this')).toBeVisible();
   await expect

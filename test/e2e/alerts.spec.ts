@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import {
   type Account,
   callApi,
   createReport,
   createResident,
+  createUpdate,
   executeSql,
   expect,
   generatePhone,
@@ -17,6 +17,11 @@ import {
   waitForMessage,
 } from './support';
 
+const PROGRESS_UPDATE = {
+  kind: 'progress',
+  text: 'The water is going down.',
+} as const;
+
 async function createEmailSubscriber(displayName: string) {
   const account = await createResident({ displayName });
   await executeSql(
@@ -24,14 +29,6 @@ async function createEmailSubscriber(displayName: string) {
   );
   await callApi(account, 'PATCH', '/me/alerts', { email: true });
   return account;
-}
-
-function postUpdate(author: Account, reportId: string) {
-  return callApi(author, 'POST', `/reports/${reportId}/updates`, {
-    id: randomUUID(),
-    kind: 'progress',
-    text: 'The water is going down.',
-  });
 }
 
 /** Opens the app, waits until it can receive pushes, and returns the list that records them. */
@@ -74,12 +71,12 @@ test('acceptance check 8: a follower gets one push and one email, and the author
   const followerPushes = await openAppAndRecordPushes(page, follower);
   const authorPushes = await openAppAndRecordPushes(secondPage, author);
 
-  await postUpdate(author, report.id);
+  await createUpdate(author, report.id, PROGRESS_UPDATE);
 
   await page
     .getByRole('button', { name: /^New alert, Ama O. posted an update/ })
     .click();
-  await expect(page.getByText('The water is going down.')).toBeVisible();
+  await expect(page.getByText(PROGRESS_UPDATE.text)).toBeVisible();
   await waitForMessage(follower.user.email);
   expect(followerPushes).toHaveLength(1);
   expect(await readMessages(follower.user.email)).toMatchObject([
@@ -124,7 +121,7 @@ test('WhatsApp turns on once the phone is verified', async ({ page }) => {
 test('the link in an alert email turns email alerts off', async ({ page }) => {
   const author = await createEmailSubscriber('Ama O.');
   const report = await createReport(author);
-  await postUpdate(await createResident(), report.id);
+  await createUpdate(await createResident(), report.id, PROGRESS_UPDATE);
   const { text } = await waitForMessage(author.user.email);
 
   await page.goto(text.match(/\S+\/unsubscribe\S+/)[0]);

@@ -5,8 +5,7 @@ import {
   expect,
   getUrls,
   openApp,
-  restartApp,
-  setAirplaneMode,
+  showList,
   test,
 } from './support';
 
@@ -14,10 +13,6 @@ const KUMASI = { lat: 6.6885, lng: -1.6244 };
 
 function getCards(page: Page) {
   return page.getByRole('button', { name: /confirmations?$/ });
-}
-
-function showList(page: Page) {
-  return page.getByRole('radio', { name: 'List' }).click();
 }
 
 async function panMap(page: Page) {
@@ -76,22 +71,6 @@ test('each of three reports at one point opens from the map', async ({
     ).toBeVisible();
     await page.getByRole('button', { name: 'Back' }).click();
   }
-});
-
-test('an offline cold start shows the last page', async ({ page }) => {
-  const { title } = await createReport(await createResident());
-  await openApp(page);
-  await showList(page);
-  await page.waitForFunction(
-    text => localStorage.getItem('dawuro.queryCache')?.includes(text),
-    title,
-  );
-
-  await setAirplaneMode(page, true);
-  await restartApp(page);
-
-  await expect(page.getByText('Offline, showing saved results')).toBeVisible();
-  await expect(page.getByText(title)).toBeVisible();
 });
 
 test('a new report waits behind the pill', async ({ page }) => {

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import {
   callApi,
   createReport,
   createResident,
+  createUpdate,
   expect,
   openApp,
   openScreen,
@@ -23,11 +23,7 @@ test('a comment posted during a connection gap appears after reconnecting', asyn
   await openScreen(page, 'ReportDetail', { reportId: report.id });
   await expect(page.getByText('reported this')).toBeVisible();
 
-  await callApi(author, 'POST', `/reports/${report.id}/updates`, {
-    id: randomUUID(),
-    kind: 'comment',
-    text: 'The water is going down.',
-  });
+  await createUpdate(author, report.id, { text: 'The water is going down.' });
   isSocketReachable = true;
 
   await expect(page.getByText('The water is going down.')).toBeVisible();

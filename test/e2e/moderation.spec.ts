@@ -1,10 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import {
   callApi,
+  confirmDialog,
   createModerator,
   createReport,
   createResident,
+  createUpdate,
   expect,
   openApp,
   openScreen,
@@ -14,10 +15,6 @@ import {
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
-}
-
-function confirmDialog(page: Page, name: string) {
-  return page.getByRole('alertdialog').getByRole('button', { name }).click();
 }
 
 test('acceptance check 11: a moderator hides a flagged report, which only its author still sees', async ({
@@ -65,11 +62,7 @@ test('a flag on a comment reaches the queue, and hiding removes the comment live
   ]);
   const report = await createReport(author);
   const text = 'Call the culprit on 024 000 0000.';
-  await callApi(author, 'POST', `/reports/${report.id}/updates`, {
-    id: randomUUID(),
-    kind: 'comment',
-    text,
-  });
+  await createUpdate(author, report.id, { text });
   await openApp(page, { account: neighbour });
   await openScreen(page, 'ReportDetail', { reportId: report.id });
   await getButton(page, /, options$/).click();

@@ -6,12 +6,13 @@ import {
   draftReport,
   expect,
   openApp,
-  PASSWORD,
   pressButton,
   restartApp,
   searchPlace,
+  showList,
   test,
 } from './support';
+import { submitEmailSignIn } from './support/accountSteps';
 
 test('acceptance check 1: a new user accepts the disclaimer and finds no reports', async ({
   page,
@@ -35,10 +36,7 @@ test('acceptance check 2: a guest signs in and returns to step 1', async ({
   await openApp(page);
 
   await pressButton(page, 'Report an issue');
-  await page.getByRole('radio', { name: 'Email' }).click();
-  await page.getByRole('textbox', { name: 'Email address' }).fill(user.email);
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await pressButton(page, 'Sign in');
+  await submitEmailSignIn(page, user.email);
 
   await expect(
     page.getByRole('heading', { name: 'Show the problem' }),
@@ -60,7 +58,7 @@ test('acceptance check 3: a submitted report opens, and is on the map and in the
   await expect(
     page.getByTestId('map').getByRole('button', { name: /Flooding/ }),
   ).toBeVisible();
-  await page.getByRole('radio', { name: 'List' }).click();
+  await showList(page);
   await expect(page.getByRole('button', { name: /Road flood/ })).toBeVisible();
 });
 

@@ -9,6 +9,7 @@ import {
   pressButton,
   restartApp,
   setAirplaneMode,
+  showList,
   test,
 } from './support';
 
@@ -80,7 +81,7 @@ test('a cold start offline shows the last list and an opened report', async ({
   await createReport(await createResident(), { description });
   const reportCard = page.getByRole('button', { name: /Market road/ });
   await openApp(page);
-  await page.getByRole('radio', { name: 'List' }).click();
+  await showList(page);
   await reportCard.click();
   await waitForSavedCache(page, description);
 

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { PASSWORD } from './api';
 import { pressButton } from './newReport';
 
 export function fillField(page: Page, name: string, text: string) {
@@ -13,4 +14,12 @@ export async function openEmailSignIn(page: Page, email: string) {
   await pressButton(page, 'Sign in or sign up');
   await page.getByRole('radio', { name: 'Email' }).click();
   await fillField(page, 'Email address', email);
+}
+
+/** Starts on the Sign in screen. */
+export async function submitEmailSignIn(page: Page, email: string) {
+  await page.getByRole('radio', { name: 'Email' }).click();
+  await fillField(page, 'Email address', email);
+  await fillField(page, 'Password', PASSWORD);
+  await pressButton(page, 'Sign in');
 }

@@ -122,3 +122,15 @@ export async function createReport(
     ...overrides,
   });
 }
+
+export function createUpdate(
+  author: Account,
+  reportId: string,
+  fields: { text: string; kind?: 'comment' | 'progress' },
+) {
+  return callApi(author, 'POST', `/reports/${reportId}/updates`, {
+    id: randomUUID(),
+    kind: 'comment',
+    ...fields,
+  });
+}

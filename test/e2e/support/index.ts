@@ -6,4 +6,5 @@ export { executeSql } from './database';
 export { test } from './fixtures';
 export * from './newReport';
 export * from './sink';
+export * from './steps';
 export { getUrls } from './urls';
