@@ -1,12 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { signOut } from '../../src/services/signOut';
 import { getDraft } from '../../src/stores/draftStore';
 import { getOutboxItems } from '../../src/stores/outboxStore';
 import { getCurrentUser } from '../../src/stores/sessionStore';
 import { createFakeServices } from '../fakes/services';
 import { buildUser, createLocalMedia } from '../support/factories';
+import { stubPickedPhotos } from '../support/mediaFiles';
 import { mockSubmitRoutes } from '../support/outbox';
-import { launchApp, renderApp } from '../support/renderApp';
+import { launchApp, renderApp, restartApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 import storedVersion1 from './storedVersion1.json';
 
 const user = buildUser();
@@ -46,6 +48,22 @@ it('posts a version 1 report that was uploading when the process ended', async (
   expect(reportRequests).toMatchObject([
     { body: { title: 'Burst pipe', mediaIds: ['media-2'] } },
   ]);
+});
+
+it('restores the media step when the process ends while the camera is open', async () => {
+  const services = await renderApp({ user, route: 'NewReport' });
+  stubPickedPhotos(services);
+  await pressButton('Take a photo');
+  await screen.findByRole('button', { name: 'Remove photo 1' });
+  services.mediaPicker.pickPhotos.mockReturnValue(new Promise(() => {}));
+  await pressButton('Take a photo');
+
+  await restartApp(services);
+  fireEvent.press(await screen.findByRole('tab', { name: 'New Report' }));
+
+  expect(
+    await screen.findByRole('button', { name: 'Remove photo 1' }),
+  ).toBeOnTheScreen();
 });
 
 it('deletes only the files that nothing refers to', async () => {

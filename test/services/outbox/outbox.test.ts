@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { HttpResponse } from 'msw';
-import { UPLOAD_STALL_TIMEOUT_MS } from '../../../src/api/upload';
+import { capturePhotos } from '../../../src/services/media/capture';
 import {
   enqueueOutboxItem,
   retryOutboxItem,
@@ -16,6 +16,7 @@ import {
   buildUser,
   createLocalMedia,
 } from '../../support/factories';
+import { stubPickedPhotos } from '../../support/mediaFiles';
 import {
   advanceTime,
   createReportAction,
@@ -43,6 +44,34 @@ async function submitAction(action = createReportAction(services)) {
   await enqueueOutboxItem(action);
   await advanceTime();
 }
+
+function clearCacheDirectory() {
+  for (const uri of services.files.bytesByUri.keys()) {
+    if (uri.startsWith('file:///cache/')) {
+      services.files.bytesByUri.delete(uri);
+    }
+  }
+}
+
+it('posts two queued photos after the OS clears the cache directory', async () => {
+  const media = [];
+  stubPickedPhotos(services, 2);
+  await capturePhotos('gallery', 2, {
+    signal: new AbortController().signal,
+    onProgress: jest.fn(),
+    onCaptured: photos => media.push(...photos),
+  });
+  services.connectivity.setOnline(false);
+  await submitAction(createReportAction(services, { media }));
+
+  clearCacheDirectory();
+  services.connectivity.setOnline(true);
+  await advanceTime();
+
+  expect(reportRequests).toMatchObject([
+    { body: { mediaIds: [media[0].id, media[1].id] } },
+  ]);
+});
 
 describe('a posted report', () => {
   it('leaves the outbox', async () => {
@@ -76,10 +105,10 @@ describe('a posted report', () => {
 
 describe('retries', () => {
   it('waits 30 s, 2 min and 10 min, then fails', async () => {
-    const requestTimes: number[] = [];
+    const requestTimesS: number[] = [];
     const startTime = Date.now();
     mockRoute('POST /reports', () => {
-      requestTimes.push((Date.now() - startTime) / 1000);
+      requestTimesS.push((Date.now() - startTime) / 1000);
       return UNAVAILABLE;
     });
 
@@ -88,7 +117,7 @@ describe('retries', () => {
       await advanceTime(10_000);
     }
 
-    expect(requestTimes).toEqual([0, 30, 150, 750]);
+    expect(requestTimesS).toEqual([0, 30, 150, 750]);
     expect(getOutboxItems()).toMatchObject([{ state: 'failed' }]);
   });
 
@@ -125,7 +154,9 @@ describe('retries', () => {
     mockRoute('POST /media', () => new Promise(() => {}));
 
     await submitAction();
-    await advanceTime(UPLOAD_STALL_TIMEOUT_MS);
+    await advanceTime(29_999);
+    expect(getOutboxItems()).toMatchObject([{ state: 'uploading' }]);
+    await advanceTime(1);
 
     expect(getOutboxItems()).toMatchObject([{ state: 'queued', attempts: 1 }]);
   });
@@ -167,7 +198,7 @@ describe('retries', () => {
     expect(getOutboxItems()).toMatchObject([{ state: 'queued', attempts: 1 }]);
   });
 
-  it('waits out a 429 even after reconnecting', async () => {
+  it('waits for the retryAfterS of a 429 even after reconnecting', async () => {
     const requests = mockRoute(
       'POST /reports',
       buildErrorResponse(429, 'report_limit_reached', { retryAfterS: 3600 }),
@@ -277,7 +308,7 @@ describe('order', () => {
 describe('after the session ends', () => {
   it.each([
     ['sends the item when its user signs in', 'user-1', 1],
-    ['keeps the item back when another user signs in', 'user-2', 0],
+    ['does not send the item when another user signs in', 'user-2', 0],
   ])('%s', async (_, id, expectedRequestCount) => {
     services.connectivity.setOnline(false);
     await submitAction();
