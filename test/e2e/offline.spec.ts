@@ -113,6 +113,9 @@ test('a dead connection leaves the map on its saved pins, with Retry', async ({
   await expect(
     page.getByRole('button', { name: 'Flooding, Open' }),
   ).toBeVisible();
-  await pressButton(page, 'Retry');
-  expect(mapUrls.size).toBe(1);
+  await Promise.all([
+    page.waitForRequest(/\/reports\/map/),
+    pressButton(page, 'Retry'),
+  ]);
+  expect(mapUrls.size, 'the banner must not resize the map').toBe(1);
 });

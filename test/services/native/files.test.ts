@@ -4,6 +4,8 @@ import { storedFiles } from './support/blobUtilMock';
 
 jest.mock('react-native-blob-util', () => require('./support/blobUtilMock'));
 
+beforeEach(() => jest.clearAllMocks());
+
 it('lists no files on a first launch', async () => {
   expect(await files.listFileNames()).toEqual([]);
 });

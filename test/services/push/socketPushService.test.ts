@@ -5,6 +5,7 @@ import { FakeWebSocket } from '../../fakes/webSocket';
 import { buildNotification } from '../../support/alerts';
 import { mockRoute } from '../../support/apiServer';
 import { buildUser } from '../../support/factories';
+import { advanceTime, installFakeClock } from '../../support/outbox';
 import { renderApp } from '../../support/renderApp';
 
 function renderWithSocketPush() {
@@ -25,14 +26,19 @@ it('stores its token on the server', async () => {
   );
 });
 
-it('stores its token on reconnecting if the first request failed', async () => {
-  const requests = mockRoute('POST /me/push-token', Response.error());
+it.each([
+  ['stores its token again after a failed request', Response.error(), 2],
+  ['does not store an accepted token again', undefined, 1],
+])('on reconnecting, %s', async (_, response, expectedRequestCount) => {
+  const requests = mockRoute('POST /me/push-token', response);
   await renderWithSocketPush();
+  installFakeClock();
+  await advanceTime();
 
-  await waitFor(() => {
-    FakeWebSocket.latest.emitEvent({ type: 'resync' });
-    expect(requests.length).toBeGreaterThan(1);
-  });
+  FakeWebSocket.latest.emitEvent({ type: 'resync' });
+  await advanceTime();
+
+  expect(requests).toHaveLength(expectedRequestCount);
 });
 
 it('delivers the notification that the socket announces', async () => {
