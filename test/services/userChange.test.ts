@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { finishSignIn } from '../../src/navigation/signInFlow';
 import { getOutboxItems } from '../../src/stores/outboxStore';
@@ -13,6 +13,7 @@ import {
   buildSession,
   buildUser,
 } from '../support/factories';
+import { fillField } from '../support/fillField';
 import { renderApp } from '../support/renderApp';
 import { pressButton } from '../support/userActions';
 
@@ -27,10 +28,7 @@ async function postAfterSessionEnds(nextUserId: string) {
     route: 'AddUpdate',
     params: { reportId: report.id },
   });
-  fireEvent.changeText(
-    await screen.findByLabelText('Your comment'),
-    'Still flooded',
-  );
+  await fillField('Your comment', 'Still flooded');
   await act(async () => endSession());
   await screen.findByRole('button', { name: 'Post' });
   services.connectivity.setOnline(false);

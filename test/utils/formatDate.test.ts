@@ -8,10 +8,6 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-03-10T09:00:00Z') });
 });
 
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 it.each([
   ['2027-03-10T08:59:01Z', 'Just now'],
   ['2027-03-10T08:35:00Z', '25 min ago'],

@@ -84,10 +84,15 @@ describe('photos', () => {
 });
 
 describe('video', () => {
-  it('shows its size, and mounts no player before it is pressed', () => {
+  it('shows its duration and size', () => {
     renderInScreen(<MediaCarousel media={[VIDEO]} />);
 
     expect(screen.getByText('0:12 · 3.5 MB')).toBeOnTheScreen();
+  });
+
+  it('mounts no player before it is pressed', () => {
+    renderInScreen(<MediaCarousel media={[VIDEO]} />);
+
     expect(screen.queryByTestId('video-player')).toBeNull();
   });
 
