@@ -18,6 +18,15 @@ def test_timeline_is_paged_in_posting_order(client, report, neighbour):
     assert [entry["text"] for page in pages for entry in page["items"]] == texts
 
 
+def test_newest_sort_starts_with_the_last_entry(client, report, neighbour):
+    for text in ("First", "Second"):
+        create_update(report, neighbour, text=text)
+
+    page = client.get(f"/reports/{report.id}/updates?sort=newest").json()
+
+    assert [entry["text"] for entry in page["items"]] == ["Second", "First"]
+
+
 def test_entry_says_who_wrote_it(client, report, author, neighbour):
     create_update(report, author)
     create_update(report, neighbour)

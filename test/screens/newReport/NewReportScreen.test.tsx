@@ -51,6 +51,16 @@ describe('location step', () => {
     },
   );
 
+  it('says so when the phone finds no position', async () => {
+    const services = await renderStep('location', { location: null });
+    services.location.initialFix = null;
+    await pressButton('Use my location');
+
+    act(() => services.location.emitError('unavailable'));
+
+    expect(screen.getByText(/could not find you/)).toBeOnTheScreen();
+  });
+
   it('keeps a placed pin when a later fix arrives', async () => {
     const services = await startLocating(900);
 

@@ -1,4 +1,5 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import NativeVideoPlayer from '../../../src/services/native/NativeVideoPlayer';
 
 jest.mock('react-native-video', () => 'Video');
@@ -22,7 +23,38 @@ it.each([
     <NativeVideoPlayer uri="file:///a.mp4" {...{ [propName]: handler }} />,
   );
 
-  screen.root.props[propName](payload);
+  fireEvent(screen.root, propName, payload);
 
   expect(handler).toHaveBeenCalledWith();
+});
+
+describe('a video that ends in full screen', () => {
+  const onEnd = jest.fn();
+
+  beforeEach(() => {
+    onEnd.mockClear();
+    render(<NativeVideoPlayer uri="file:///a.mp4" onEnd={onEnd} />);
+    fireEvent(screen.root, 'fullscreenPlayerWillPresent');
+    fireEvent(screen.root, 'end');
+  });
+
+  it('is not reported while full screen is open', () => {
+    expect(onEnd).not.toHaveBeenCalled();
+  });
+
+  it('is reported when full screen closes', () => {
+    fireEvent(screen.root, 'fullscreenPlayerDidDismiss');
+
+    expect(onEnd).toHaveBeenCalledTimes(1);
+  });
+});
+
+it('stays paused on return from the background', () => {
+  render(<NativeVideoPlayer uri="file:///a.mp4" />);
+  const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+
+  act(() => emitAppState('background'));
+  act(() => emitAppState('active'));
+
+  expect(screen.root.props.paused).toBe(true);
 });

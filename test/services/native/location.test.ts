@@ -6,7 +6,8 @@ const mockWatches = new Map();
 
 jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
-  getCurrentPosition: jest.fn(),
+  // On iOS, a request stops the running watch.
+  getCurrentPosition: jest.fn(() => mockWatches.clear()),
   watchPosition(onPosition, onError, options) {
     // The library derives an id from the watch count, so ids can collide.
     const id = mockWatches.size + 1000;

@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import MapView, { Circle, Marker } from 'react-native-maps';
 import NativeMapView from '../../../../src/services/native/map/NativeMapView';
 import { setPlatform } from '../support/platform';
 
+jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
 jest.mock('react-native-maps', () => ({
   __esModule: true,
   default: 'MapView',
@@ -32,7 +34,10 @@ const cluster = {
   accessibilityLabel: '18 reports',
 };
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  useIsFocused.mockReturnValue(true);
+});
 
 function renderMap(props = {}) {
   const nativeMap = { animateToRegion: jest.fn() };
@@ -94,6 +99,30 @@ describe('camera', () => {
       latitude: 6.7,
       longitude: -1.6,
     });
+  });
+});
+
+describe('when its screen loses focus', () => {
+  function blurScreen() {
+    useIsFocused.mockReturnValue(false);
+    screen.rerender(<NativeMapView initialCamera={CAMERA} />);
+  }
+
+  it('unmounts a map that is not ready', () => {
+    renderMap();
+
+    blurScreen();
+
+    expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
+  });
+
+  it('keeps a map that is ready', () => {
+    renderMap();
+    emitEvent(MapView, 'mapReady');
+
+    blurScreen();
+
+    expect(screen.UNSAFE_queryByType(MapView)).not.toBeNull();
   });
 });
 
