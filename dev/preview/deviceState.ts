@@ -18,7 +18,6 @@ export type DeviceState = {
   cameraPermission: PermissionState;
   microphonePermission: PermissionState;
   sharedText: string | null;
-  copiedText: string | null;
   hasOpenedSettings: boolean;
 };
 

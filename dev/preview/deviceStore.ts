@@ -15,7 +15,6 @@ const INITIAL_STATE: DeviceState = {
   cameraPermission: 'granted',
   microphonePermission: 'granted',
   sharedText: null,
-  copiedText: null,
   hasOpenedSettings: false,
 };
 

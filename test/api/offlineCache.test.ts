@@ -14,7 +14,7 @@ import {
   buildReportDetail,
   buildReportSummary,
 } from '../support/factories';
-import { advanceTime, installFakeClock } from '../support/outbox';
+import { advanceTime, installFakeClock } from '../support/clock';
 
 const OPTIONS = {
   ...SAVED_QUERY_OPTIONS,

@@ -2,7 +2,7 @@
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 import { createFakeServices } from '../fakes/services';
 import { createLocalMedia } from '../support/factories';
-import { advanceTime, installFakeClock } from '../support/outbox';
+import { advanceTime, installFakeClock } from '../support/clock';
 
 // axios reads this global when it loads, so the API modules are loaded again.
 global.FormData = NativeFormData;

@@ -5,6 +5,7 @@ import {
   captureScreen,
   createReport,
   createResident,
+  createUpdate,
   executeSql,
   expect,
   getUrls,
@@ -15,7 +16,6 @@ import {
   signIn,
   test,
   uploadMedia,
-  type Account,
 } from '../e2e/support';
 
 const POTHOLE = {
@@ -31,11 +31,6 @@ async function createPothole(fields = {}, displayName = 'Akua Darko') {
   const author = await createResident({ displayName });
   const report = await createReport(author, { ...POTHOLE, ...fields });
   return { author, report };
-}
-
-function postUpdate(account: Account, reportId: string, fields: object) {
-  const body = { id: randomUUID(), kind: 'comment', ...fields };
-  return callApi(account, 'POST', `/reports/${reportId}/updates`, body);
 }
 
 async function addReactions(reportId: string, logins: string[]) {
@@ -70,11 +65,11 @@ test('report for a guest', async ({ page }) => {
 test('resolved report and its shared page', async ({ page }) => {
   const { author, report } = await createPothole({ anonymous: true });
   const kofi = await signIn('kofi@example.com');
-  await postUpdate(kofi, report.id, {
+  await createUpdate(kofi, report.id, {
     text: 'A taxi burst its tyre here this morning.',
   });
   await addReactions(report.id, ['kofi', 'efua', 'yaw', 'esi', 'naa']);
-  await postUpdate(await signIn('efua@example.com'), report.id, {
+  await createUpdate(await signIn('efua@example.com'), report.id, {
     kind: 'progress',
     text: 'Workers have brought gravel and a roller.',
   });
@@ -105,7 +100,7 @@ test('report with the longest text, without a map', async ({ page }) => {
   await executeSql(
     `UPDATE reports SET status = 'acknowledged_by_community', confirm_count = 12345, follower_count = 6789 WHERE id = '${report.id}'`,
   );
-  await postUpdate(author, report.id, {
+  await createUpdate(author, report.id, {
     kind: 'progress',
     text: LONGEST_TEXT.slice(0, 500),
   });
@@ -121,7 +116,7 @@ test('report with the longest text, without a map', async ({ page }) => {
 test('long timeline', async ({ page }) => {
   const { author, report } = await createPothole();
   for (let day = 1; day <= 21; day++) {
-    await postUpdate(author, report.id, { text: `Day ${day}: still there.` });
+    await createUpdate(author, report.id, { text: `Day ${day}: still there.` });
   }
   await openReport(page, report.id);
   await expect(page.getByText('Earlier activity')).toBeVisible();

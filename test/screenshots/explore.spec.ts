@@ -7,6 +7,7 @@ import {
   getUrls,
   openApp,
   setAirplaneMode,
+  showList,
   test,
 } from '../e2e/support';
 
@@ -21,10 +22,6 @@ function getButton(page: Page, name: string | RegExp) {
 
 function getCard(page: Page) {
   return getButton(page, /confirmations?$/);
-}
-
-async function showList(page: Page) {
-  await page.getByRole('radio', { name: 'List' }).click();
 }
 
 test('map', async ({ page }) => {

@@ -11,7 +11,7 @@ import {
   setAirplaneMode,
   test,
 } from '../e2e/support';
-import { pressButton } from '../e2e/support/newReport';
+import { pressButton } from '../e2e/support/steps';
 
 const PHOTO_FILE_NAMES = ['road.jpg', 'flooding.jpg', 'water.jpg'];
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { signOut } from '../../src/services/signOut';
 import { getDraft } from '../../src/stores/draftStore';
 import { getOutboxItems } from '../../src/stores/outboxStore';
@@ -59,7 +59,7 @@ it('restores the media step when the process ends while the camera is open', asy
   await pressButton('Take a photo');
 
   await restartApp(services);
-  fireEvent.press(await screen.findByRole('tab', { name: 'New Report' }));
+  await pressButton('New Report');
 
   expect(
     await screen.findByRole('button', { name: 'Remove photo 1' }),

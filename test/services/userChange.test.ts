@@ -13,9 +13,8 @@ import {
   buildSession,
   buildUser,
 } from '../support/factories';
-import { fillField } from '../support/fillField';
 import { renderApp } from '../support/renderApp';
-import { pressButton } from '../support/userActions';
+import { fillField, pressButton } from '../support/userActions';
 
 const user = buildUser();
 

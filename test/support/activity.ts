@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { ReportDetail, TimelineEntry } from '../../src/api/generated';
 import { mockRoute } from './apiServer';
 import { buildPage, buildReportDetail, buildUser } from './factories';
@@ -48,9 +48,4 @@ export async function renderReport(
   });
   await screen.findByText(report.title);
   return { report, services };
-}
-
-export async function pressDialogButton(title: string, label: string) {
-  await screen.findByText(title);
-  fireEvent.press(screen.getAllByLabelText(label).at(-1));
 }

@@ -81,17 +81,3 @@ export async function launchOutbox(services: FakeServices) {
   await restoreDeviceState();
   return startOutbox();
 }
-
-export function installFakeClock() {
-  jest.useFakeTimers({
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  });
-}
-
-/** Advances the fake clock, and lets the requests that are due finish. */
-export async function advanceTime(durationMs = 0) {
-  await jest.advanceTimersByTimeAsync(durationMs);
-  for (let turnIndex = 0; turnIndex < 20; turnIndex++) {
-    await new Promise(setImmediate);
-  }
-}

@@ -10,3 +10,10 @@ global.WebSocket = require('../fakes/webSocket').FakeWebSocket;
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
   findNodeHandle: () => 1,
 }));
+// The persister's 1 s throttle timer would outlive the test file.
+jest.mock('@tanstack/query-async-storage-persister', () => ({
+  createAsyncStoragePersister: options =>
+    jest
+      .requireActual('@tanstack/query-async-storage-persister')
+      .createAsyncStoragePersister({ ...options, throttleTime: 0 }),
+}));

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 export async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
@@ -6,4 +6,13 @@ export async function pressButton(name: string | RegExp) {
   await act(async () => {
     fireEvent.press(button);
   });
+}
+
+export async function pressDialogButton(title: string, label: string) {
+  const dialog = await screen.findByLabelText(title);
+  fireEvent.press(within(dialog).getByLabelText(label));
+}
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 }

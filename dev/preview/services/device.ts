@@ -64,7 +64,6 @@ export const sharing: SharingService = {
   // A download leaves no copy in the app.
   async deleteSharedFiles() {},
   async copyText(text) {
-    deviceStore.setState({ copiedText: text });
     await navigator.clipboard.writeText(text);
   },
 };

@@ -3,7 +3,7 @@ import { navigationRef } from '../../../src/navigation/navigationRef';
 import { signOut } from '../../../src/services/signOut';
 import { buildNotification } from '../../support/alerts';
 import { buildUser } from '../../support/factories';
-import { installFakeClock } from '../../support/outbox';
+import { installFakeClock } from '../../support/clock';
 import { renderApp } from '../../support/renderApp';
 
 function queryBanner() {

@@ -1,8 +1,5 @@
 import type { Page } from '@playwright/test';
-
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from './steps';
 
 export async function completeMediaStep(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'New Report' }).click();

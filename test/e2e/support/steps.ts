@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
 
+export function pressButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
 export function confirmDialog(page: Page, name: string): Promise<void> {
   return page.getByRole('alertdialog').getByRole('button', { name }).click();
 }

@@ -5,11 +5,10 @@ import { getCurrentUser } from '../../../src/stores/sessionStore';
 import { createFakeServices } from '../../fakes/services';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { buildUser } from '../../support/factories';
-import { fillField } from '../../support/fillField';
 import { buildOutboxItem, createReportAction } from '../../support/outbox';
 import { renderApp } from '../../support/renderApp';
 import { writeStoredState } from '../../support/storedState';
-import { pressButton } from '../../support/userActions';
+import { fillField, pressButton } from '../../support/userActions';
 
 const ACCOUNT_TAB = { route: 'Tabs', params: { screen: 'Account' } };
 const user = buildUser();

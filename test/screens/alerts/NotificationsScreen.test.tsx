@@ -16,9 +16,11 @@ function findButton(name: string | RegExp) {
 }
 
 it('groups notifications under Today and Earlier', async () => {
+  // A time ahead of the clock counts as today, also across midnight.
+  const createdAt = '2999-01-01T00:00:00Z';
   await openNotifications([
-    buildNotification({ id: '1' }),
-    buildNotification({ id: '2' }),
+    buildNotification({ id: '1', createdAt }),
+    buildNotification({ id: '2', createdAt }),
     buildNotification({ id: '3', createdAt: '2020-01-01T00:00:00Z' }),
   ]);
 

@@ -8,9 +8,8 @@ import {
   mockRoute,
 } from '../../support/apiServer';
 import { buildSession } from '../../support/factories';
-import { fillField } from '../../support/fillField';
 import { renderApp } from '../../support/renderApp';
-import { pressButton } from '../../support/userActions';
+import { fillField, pressButton } from '../../support/userActions';
 
 async function submitSignIn() {
   fireEvent.press(await screen.findByRole('radio', { name: 'Email' }));

@@ -2,10 +2,9 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { openSignIn } from '../../../src/navigation/signInFlow';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { buildSession } from '../../support/factories';
-import { fillField } from '../../support/fillField';
-import { advanceTime, installFakeClock } from '../../support/outbox';
+import { advanceTime, installFakeClock } from '../../support/clock';
 import { renderApp } from '../../support/renderApp';
-import { pressButton } from '../../support/userActions';
+import { fillField, pressButton } from '../../support/userActions';
 
 const PHONE = '+233241234567';
 const REQUEST_ROUTE = 'POST /auth/phone/request';

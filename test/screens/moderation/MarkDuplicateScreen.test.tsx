@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { pressDialogButton } from '../../support/activity';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import {
   buildPage,
@@ -8,7 +7,7 @@ import {
 } from '../../support/factories';
 import { MODERATOR } from '../../support/moderation';
 import { renderApp } from '../../support/renderApp';
-import { pressButton } from '../../support/userActions';
+import { pressButton, pressDialogButton } from '../../support/userActions';
 
 const duplicate = buildReportDetail({ reportNumber: 2 });
 const original = buildReportSummary({ reportNumber: 1 });

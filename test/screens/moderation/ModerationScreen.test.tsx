@@ -4,7 +4,6 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
-import { pressDialogButton } from '../../support/activity';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import {
   buildMedia,
@@ -13,7 +12,7 @@ import {
 } from '../../support/factories';
 import { buildQueueItem, MODERATOR } from '../../support/moderation';
 import { renderApp } from '../../support/renderApp';
-import { pressButton } from '../../support/userActions';
+import { pressButton, pressDialogButton } from '../../support/userActions';
 
 async function openQueue(item = buildQueueItem()) {
   const requests = mockRoute('GET /moderation/flags', buildPage([item]));

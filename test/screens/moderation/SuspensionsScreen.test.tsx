@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { pressDialogButton } from '../../support/activity';
 import { mockRoute } from '../../support/apiServer';
 import { buildPage } from '../../support/factories';
 import { MODERATOR } from '../../support/moderation';
 import { renderApp } from '../../support/renderApp';
-import { pressButton } from '../../support/userActions';
+import { pressButton, pressDialogButton } from '../../support/userActions';
 
 it('lifts a suspension whose comment was deleted', async () => {
   const suspension = {

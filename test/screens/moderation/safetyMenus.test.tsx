@@ -1,14 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { navigationRef } from '../../../src/navigation/navigationRef';
-import {
-  buildTimelineEntry,
-  pressDialogButton,
-  renderReport,
-} from '../../support/activity';
+import { buildTimelineEntry, renderReport } from '../../support/activity';
 import { mockRoute } from '../../support/apiServer';
 import { buildUser } from '../../support/factories';
 import { MODERATOR } from '../../support/moderation';
-import { pressButton } from '../../support/userActions';
+import { pressButton, pressDialogButton } from '../../support/userActions';
 
 const SAFETY_ACTION_LABEL =
   /^(Flag|Block|Hide|Restore|Suspend|Mark duplicate) /;
@@ -46,13 +42,16 @@ it.each([
     { status: 'hidden' },
     ['Restore report', 'Suspend author'],
   ],
-])('offers the right actions to %s', async (_, user, fields, expected) => {
-  await openReportMenu(user, fields);
+])(
+  'lists only the safety actions that are allowed to %s',
+  async (_, user, fields, expected) => {
+    await openReportMenu(user, fields);
 
-  const labels = screen.queryAllByText(SAFETY_ACTION_LABEL);
+    const labels = screen.queryAllByText(SAFETY_ACTION_LABEL);
 
-  expect(labels.map(label => label.props.children)).toEqual(expected);
-});
+    expect(labels.map(label => label.props.children)).toEqual(expected);
+  },
+);
 
 it('asks a guest to sign in before flagging', async () => {
   await openReportMenu(undefined);

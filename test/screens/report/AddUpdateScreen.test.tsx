@@ -1,23 +1,19 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { endSession } from '../../../src/stores/sessionStore';
-import {
-  buildTimelineEntry,
-  pressDialogButton,
-  renderReport,
-} from '../../support/activity';
+import { buildTimelineEntry, renderReport } from '../../support/activity';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { stubPickedPhotos } from '../../support/mediaFiles';
 import { openRoute, restartApp } from '../../support/renderApp';
-import { pressButton } from '../../support/userActions';
-
-async function typeComment(text: string) {
-  fireEvent.changeText(await screen.findByLabelText('Your comment'), text);
-}
+import {
+  fillField,
+  pressButton,
+  pressDialogButton,
+} from '../../support/userActions';
 
 async function renderFormWithText(text: string) {
   const result = await renderReport();
   await pressButton('Add a comment');
-  await typeComment(text);
+  await fillField('Your comment', text);
   return result;
 }
 

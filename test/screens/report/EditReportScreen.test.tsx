@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
-import {
-  EDITABLE_FIELDS,
-  pressDialogButton,
-  renderReport,
-} from '../../support/activity';
+import { EDITABLE_FIELDS, renderReport } from '../../support/activity';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { openRoute, restartApp } from '../../support/renderApp';
-import { pressButton } from '../../support/userActions';
+import {
+  fillField,
+  pressButton,
+  pressDialogButton,
+} from '../../support/userActions';
 
 async function renderEditScreen(fields = {}) {
   const { report } = await renderReport({ ...EDITABLE_FIELDS, ...fields });
@@ -16,10 +16,6 @@ async function renderEditScreen(fields = {}) {
     ...report,
     ...body,
   }));
-}
-
-async function typeTitle(title: string) {
-  fireEvent.changeText(await screen.findByLabelText('Title'), title);
 }
 
 async function movePin(point) {
@@ -31,7 +27,7 @@ async function movePin(point) {
 it('sends only the changed fields', async () => {
   const requests = await renderEditScreen();
 
-  await typeTitle(' Two potholes ');
+  await fillField('Title', ' Two potholes ');
   await pressButton('Save changes');
 
   await screen.findByText('Two potholes');
@@ -72,7 +68,7 @@ it.each([
     await renderEditScreen();
     mockRoute('PATCH /reports/:id', response);
 
-    await typeTitle('Two potholes');
+    await fillField('Title', 'Two potholes');
     await pressButton('Save changes');
 
     await screen.findByText(expectedMessage);
@@ -83,7 +79,7 @@ it.each([
 it('asks before closing with changes', async () => {
   await renderEditScreen();
 
-  await typeTitle('Two potholes');
+  await fillField('Title', 'Two potholes');
   await pressButton('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
@@ -92,7 +88,7 @@ it('asks before closing with changes', async () => {
 it('restores the typed text after the process ends', async () => {
   const { report, services } = await renderReport(EDITABLE_FIELDS);
   await pressButton('Edit');
-  await typeTitle('Two potholes');
+  await fillField('Title', 'Two potholes');
 
   await restartApp(services);
   await openRoute('EditReport', { reportId: report.id });

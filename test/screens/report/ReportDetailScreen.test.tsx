@@ -4,15 +4,11 @@ import { enqueueOutboxItem } from '../../../src/services/outbox/outbox';
 import { getOutboxItems } from '../../../src/stores/outboxStore';
 import { createFakeServices } from '../../fakes/services';
 import { FakeWebSocket } from '../../fakes/webSocket';
-import {
-  buildTimelineEntry,
-  pressDialogButton,
-  renderReport,
-} from '../../support/activity';
+import { buildTimelineEntry, renderReport } from '../../support/activity';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { buildReportDetail, buildUser } from '../../support/factories';
 import { openRoute, restartApp } from '../../support/renderApp';
-import { pressButton } from '../../support/userActions';
+import { pressButton, pressDialogButton } from '../../support/userActions';
 
 const ACTION_LABELS = [
   'Still an issue',

@@ -1,13 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import {
-  buildTimelineEntry,
-  pressDialogButton,
-  renderReport,
-} from '../../support/activity';
+import { buildTimelineEntry, renderReport } from '../../support/activity';
 import { mockRoute } from '../../support/apiServer';
 import { buildPage, buildReportDetail } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
-import { pressButton } from '../../support/userActions';
+import { pressButton, pressDialogButton } from '../../support/userActions';
 
 function buildComments(...texts: string[]) {
   return texts.map(text => buildTimelineEntry({ text }));

@@ -13,11 +13,10 @@ import {
   buildSession,
   createLocalMedia,
 } from '../../support/factories';
+import { advanceTime, installFakeClock } from '../../support/clock';
 import {
-  advanceTime,
   createReportAction,
   createSignedInServices,
-  installFakeClock,
   launchOutbox,
 } from '../../support/outbox';
 

@@ -17,11 +17,10 @@ import {
   createLocalMedia,
 } from '../../support/factories';
 import { stubPickedPhotos } from '../../support/mediaFiles';
+import { advanceTime, installFakeClock } from '../../support/clock';
 import {
-  advanceTime,
   createReportAction,
   createSignedInServices,
-  installFakeClock,
   launchOutbox,
   mockSubmitRoutes,
 } from '../../support/outbox';

@@ -5,7 +5,7 @@ import { FakeWebSocket } from '../../fakes/webSocket';
 import { buildNotification } from '../../support/alerts';
 import { mockRoute } from '../../support/apiServer';
 import { buildUser } from '../../support/factories';
-import { advanceTime, installFakeClock } from '../../support/outbox';
+import { advanceTime, installFakeClock } from '../../support/clock';
 import { renderApp } from '../../support/renderApp';
 
 function renderWithSocketPush() {

@@ -1,0 +1,16 @@
+/** Enough for a chain of mocked requests to finish. */
+const EVENT_LOOP_TURN_COUNT = 20;
+
+export function installFakeClock() {
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+}
+
+/** Advances the fake clock, and lets the requests that are due finish. */
+export async function advanceTime(durationMs = 0) {
+  await jest.advanceTimersByTimeAsync(durationMs);
+  for (let turnIndex = 0; turnIndex < EVENT_LOOP_TURN_COUNT; turnIndex++) {
+    await new Promise(setImmediate);
+  }
+}
