@@ -130,21 +130,24 @@ test('the duplicate hint follows the existing report instead of posting', async 
   expect((await callApi(account, 'GET', '/me/reports')).items).toEqual([]);
 });
 
-test('a double tap on Review does not submit', async ({ page }) => {
-  await openApp(page, { account: await createResident() });
-  await draftReport(page, 'Road flood');
-  await pressButton(page, 'Edit details');
+test('a double tap on Remove deletes one photo', async ({ page }) => {
+  await openApp(page, {
+    account: await createResident(),
+    allowsDoubleTaps: true,
+  });
+  await openScreen(page, 'NewReport');
+  const removeButtons = page.getByRole('button', { name: 'Remove photo' });
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'From gallery');
+  await (
+    await fileChooser
+  ).setFiles(['dev/illustrations/road.jpg', 'dev/illustrations/drainage.jpg']);
+  await expect(removeButtons).toHaveCount(2);
+  await removeButtons.first().click({ trial: true });
   await page.clock.install();
-  const reviewButton = page.getByRole('button', { name: 'Review' });
-  await reviewButton.click({ trial: true });
   await page.clock.pauseAt(Date.now() + 5000);
 
-  await reviewButton.click();
-  await expect(page.getByText('Check and send')).toBeVisible();
-  await page.mouse.down();
-  await page.mouse.up();
-  await page.clock.resume();
+  await removeButtons.first().dblclick();
 
-  await pressButton(page, 'Edit details');
-  await expect(reviewButton).toBeVisible();
+  await expect(removeButtons).toHaveCount(1);
 });

@@ -24,7 +24,7 @@ export default function ReportActionBar({ actions }: Props) {
   const labelCount = width / fontScale >= minWidth ? 2 : 1;
 
   return (
-    <BottomActionBar contentKey={actions.at(0)?.label}>
+    <BottomActionBar>
       {actions.length > 0 && (
         <View style={styles.row}>
           {actions.map(({ isDestructive, ...action }, index) =>

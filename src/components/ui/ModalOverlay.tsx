@@ -5,6 +5,7 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useOverlayId } from '../../hooks/useOverlayStack';
+import { ignoreDoubleTap } from './ignoreDoubleTap';
 
 type Props = {
   role: 'dialog' | 'alertdialog';
@@ -44,7 +45,7 @@ export default function ModalOverlay({
       <Pressable
         role="button"
         aria-label="Close dialog"
-        onPress={() => onDismiss()}
+        {...ignoreDoubleTap(() => onDismiss())}
         style={[StyleSheet.absoluteFill, styles.backdrop]}
       />
       <KeyboardAvoidingView

@@ -5,6 +5,7 @@ import {
   SECURE_KEY_PREFIX,
 } from '../../../dev/preview/deviceState';
 import type { Account } from './api';
+import { preventDoubleTaps } from './tapPacing';
 import { getUrls } from './urls';
 
 type LaunchOptions = {
@@ -13,6 +14,7 @@ type LaunchOptions = {
   device?: Partial<DeviceState>;
   /** Opens on onboarding. */
   isFirstLaunch?: boolean;
+  allowsDoubleTaps?: boolean;
 };
 
 function buildStorageEntries({
@@ -51,6 +53,7 @@ export async function openApp(
       localStorage.setItem(key, JSON.stringify(value));
     }
   }, buildStorageEntries(options));
+  if (!options.allowsDoubleTaps) await preventDoubleTaps(page);
   await page.goto(getUrls().app);
   await waitForLaunch(page);
 }
