@@ -37,12 +37,12 @@ function findCachedCopies(reportId: string): ReportSummary[] {
   return detail ? [detail, ...rows] : rows;
 }
 
-function patchListRows({ id, status, confirmCount }: ReportDetail): void {
+function patchLists(
+  patchItems: (items: ReportSummary[]) => ReportSummary[],
+): void {
   const patchPage = (page: ReportPage): ReportPage => ({
     ...page,
-    items: page.items.map(item =>
-      item.id === id ? { ...item, status, confirmCount } : item,
-    ),
+    items: patchItems(page.items),
   });
   for (const { queryKey, state } of findListQueries()) {
     queryClient.setQueryData<InfiniteData<ReportPage>>(
@@ -73,7 +73,12 @@ export async function cacheReaction(report: ReportDetail): Promise<void> {
     return cacheChangedReport(report);
   }
   await cacheDetail(report);
-  patchListRows(report);
+  const { id, status, confirmCount } = report;
+  patchLists(items =>
+    items.map(item =>
+      item.id === id ? { ...item, status, confirmCount } : item,
+    ),
+  );
   // Patching clears a list's stale mark, which its next mount needs.
   queryClient.invalidateQueries({
     queryKey: reportKeys.collections,
@@ -89,6 +94,12 @@ export function refetchReport(reportId: string): Promise<void> {
   });
 }
 
+/** Also edits the saved lists that are not shown, so the row cannot return offline. */
+export function removeFromLists(reportId: string): void {
+  patchLists(items => items.filter(item => item.id !== reportId));
+  queryClient.invalidateQueries({ queryKey: reportKeys.collections });
+}
+
 /** Refetches the lists and the map if they contradict `report`; null means that it is gone. */
 export function reconcileLists(
   reportId: string,
@@ -97,8 +108,10 @@ export function reconcileLists(
   const isOutdated = findCachedCopies(reportId).some(copy =>
     LISTED_FIELDS.some(field => copy[field] !== report?.[field]),
   );
-  if (isOutdated) {
+  if (isOutdated && report) {
     queryClient.invalidateQueries({ queryKey: reportKeys.collections });
+  } else if (isOutdated) {
+    removeFromLists(reportId);
   }
   if (!report) {
     queryClient.invalidateQueries({ queryKey: notificationKeys.all });

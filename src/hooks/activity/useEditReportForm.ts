@@ -13,10 +13,13 @@ import { useTextDraft } from './useTextDraft';
 function pickChangedDetails(
   details: Partial<ReportDetails>,
   report: ReportDetail,
+  sentChanges: EditReportRequest = {},
 ): EditReportRequest {
   return Object.fromEntries(
     Object.entries(details).filter(
-      ([name, value]) => value !== report[name as keyof ReportDetails],
+      // The server may have applied a request whose response was lost.
+      ([name, value]) =>
+        name in sentChanges || value !== report[name as keyof ReportDetails],
     ),
   );
 }
@@ -50,8 +53,8 @@ export function useEditReportForm(report: ReportDetail) {
   }
 
   const hasChanges =
-    Object.keys(pickChangedDetails(values, report)).length > 0 ||
-    newLocation !== null;
+    Object.keys(pickChangedDetails(values, report, edit.variables)).length >
+      0 || newLocation !== null;
   const closeAfterSave = useDiscardConfirmation(hasChanges, {
     title: 'Discard your changes?',
     message: 'Your report will stay as it was.',
@@ -60,7 +63,10 @@ export function useEditReportForm(report: ReportDetail) {
 
   function saveChanges(details: ReportDetails) {
     edit.mutate(
-      { ...pickChangedDetails(details, report), ...newLocation },
+      {
+        ...pickChangedDetails(details, report, edit.variables),
+        ...newLocation,
+      },
       {
         onSuccess: () => {
           closeAfterSave();

@@ -18,7 +18,12 @@ import { getOutboxItems, removeOutboxItem } from '../../stores/outboxStore';
 import { showErrorToast, showToast } from '../../stores/toastStore';
 import type { LocalMedia } from '../../types/media';
 import { reportKeys } from '../reports/reportKeys';
-import { cacheChangedReport, refetchReport } from './reportCache';
+import {
+  cacheChangedReport,
+  refetchReport,
+  removeFromLists,
+} from './reportCache';
+import { useStatusChange } from './useStatusChange';
 
 type Resolution = {
   text: string;
@@ -53,15 +58,15 @@ export function useEditReport(id: string) {
 }
 
 export function useResolveReport(id: string) {
+  const sendStatusChange = useStatusChange(id, 'resolved');
   return useMutation({
     mutationFn: async ({ text, photo, signal }: Resolution) => {
       if (photo) {
         await uploadLocalMedia(photo, { reportId: id, order: 0, signal });
       }
-      return resolveReport({
-        path: { id },
-        body: { text, mediaId: photo?.id },
-      });
+      return sendStatusChange(() =>
+        resolveReport({ path: { id }, body: { text, mediaId: photo?.id } }),
+      );
     },
     onSuccess: async ({ data }) => {
       await cacheChangedReport(data);
@@ -71,8 +76,9 @@ export function useResolveReport(id: string) {
 }
 
 export function useReopenReport(id: string) {
+  const sendStatusChange = useStatusChange(id, 'open');
   return useMutation({
-    mutationFn: () => reopenReport({ path: { id } }),
+    mutationFn: () => sendStatusChange(() => reopenReport({ path: { id } })),
     onSuccess: async ({ data }) => {
       await cacheChangedReport(data);
       showToast('Your report is open again.');
@@ -92,7 +98,7 @@ export function useDeleteReport(id: string) {
         navigation.goBack();
       }
       queryClient.removeQueries({ queryKey: reportKeys.report(id) });
-      queryClient.invalidateQueries({ queryKey: reportKeys.collections });
+      removeFromLists(id);
       showToast('Your report is deleted.');
     },
     onError: showErrorToast,

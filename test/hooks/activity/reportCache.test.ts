@@ -1,7 +1,10 @@
 import { InfiniteQueryObserver } from '@tanstack/react-query';
 import { PAGED_QUERY_OPTIONS } from '../../../src/api/paging';
 import { queryClient } from '../../../src/api/queryClient';
-import { cacheReaction } from '../../../src/hooks/activity/reportCache';
+import {
+  cacheReaction,
+  reconcileLists,
+} from '../../../src/hooks/activity/reportCache';
 import { reportKeys } from '../../../src/hooks/reports/reportKeys';
 import { buildPage, buildReportDetail } from '../../support/factories';
 
@@ -51,4 +54,17 @@ it('refetches the Following list after a follow', async () => {
   await cacheReaction({ ...report, isFollowing: true });
 
   expect(queryFn).toHaveBeenCalledTimes(1);
+});
+
+it('removes a report that is gone from a list that is not shown', async () => {
+  const queryKey = reportKeys.list({ sort: 'nearest' });
+  await queryClient.prefetchInfiniteQuery({
+    ...PAGED_QUERY_OPTIONS,
+    queryKey,
+    queryFn: () => buildPage([report]),
+  });
+
+  reconcileLists(report.id, null);
+
+  expect(queryClient.getQueryData(queryKey).pages[0].items).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import { EDITABLE_FIELDS, renderReport } from '../../support/activity';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
@@ -75,6 +75,19 @@ it.each([
     expect(screen.getByDisplayValue('Two potholes')).toBeOnTheScreen();
   },
 );
+
+it('sends a field that is changed back after a lost response', async () => {
+  await renderEditScreen({ anonymous: true });
+  const requests = mockRoute('PATCH /reports/:id', HttpResponse.error());
+  fireEvent.press(await screen.findByText('Hide my name'));
+  await pressButton('Save changes');
+  await screen.findByText(/needs a connection/);
+
+  fireEvent.press(screen.getByText('Hide my name'));
+  await pressButton('Save changes');
+
+  await waitFor(() => expect(requests[1]?.body).toEqual({ anonymous: true }));
+});
 
 it('asks before closing with changes', async () => {
   await renderEditScreen();

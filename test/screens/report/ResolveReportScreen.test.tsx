@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import { renderReport } from '../../support/activity';
-import { mockRoute } from '../../support/apiServer';
+import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { pressButton } from '../../support/userActions';
 
 async function renderFormWithNote(note: string) {
@@ -32,6 +32,24 @@ it('keeps the note when there is no connection', async () => {
 
   await screen.findByText(/needs a connection/);
   expect(screen.getByDisplayValue('Patched.')).toBeOnTheScreen();
+});
+
+it('finishes when a request whose response was lost is repeated', async () => {
+  mockRoute('POST /reports/:id/resolve', HttpResponse.error());
+  const report = await renderFormWithNote('Patched.');
+  await pressButton('Mark resolved');
+  await screen.findByText(/needs a connection/);
+  report.status = 'resolved';
+  mockRoute(
+    'POST /reports/:id/resolve',
+    buildErrorResponse(409, 'invalid_status'),
+  );
+
+  await pressButton('Mark resolved');
+
+  expect(
+    await screen.findByText('Marked resolved. Thank you!'),
+  ).toBeOnTheScreen();
 });
 
 it('asks before closing with a note', async () => {
