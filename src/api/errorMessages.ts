@@ -23,7 +23,8 @@ const MESSAGES: Record<FailureCode, string> = {
   phone_taken: 'Another account already uses this number.',
   invalid_code: 'That code is wrong or has expired.',
   code_locked: 'Too many wrong codes, so retries are locked for 10 minutes.',
-  code_resend_too_soon: 'We have just sent a code. Wait a minute for it.',
+  code_resend_too_soon:
+    'We have just sent a code. If it does not work, ask for a new one in a minute.',
   code_limit_reached: 'Too many codes have been sent. Try again later.',
   channel_unavailable: 'Dawuro cannot send messages this way at the moment.',
   contact_not_verified: 'Verify your number or email first.',

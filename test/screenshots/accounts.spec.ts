@@ -133,9 +133,9 @@ test('data deletion', async ({ page }) => {
 });
 
 test('web pages', async ({ page }) => {
-  for (const path of ['privacy', 'terms', 'delete-account']) {
+  for (const path of ['', 'privacy', 'terms', 'delete-account']) {
     await page.goto(`${getUrls().api}/${path}`);
-    await captureScreen(page, `page-${path}`);
+    await captureScreen(page, `page-${path || 'home'}`);
   }
   const { user } = await createResident();
   await fillField(page, 'Mobile number or email', user.email);

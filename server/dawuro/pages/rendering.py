@@ -4,6 +4,8 @@ from http import HTTPStatus
 from fastapi.responses import HTMLResponse
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
+from dawuro.settings import get_settings
+
 CONTENT_SECURITY_POLICY = (
     "default-src 'none'; img-src 'self' data:; media-src 'self'; style-src 'unsafe-inline'; "
     "form-action 'self'; base-uri 'none'; frame-ancestors 'none'"
@@ -29,5 +31,8 @@ environment = Environment(
 def render_page(
     template_name: str, context: Mapping[str, object], status_code: int = HTTPStatus.OK
 ) -> HTMLResponse:
-    html = environment.get_template(template_name).render(context)
+    settings = get_settings()
+    html = environment.get_template(template_name).render(
+        context, operator_name=settings.operator_name, operator_email=settings.operator_email
+    )
     return HTMLResponse(html, status_code=status_code, headers=PAGE_HEADERS)

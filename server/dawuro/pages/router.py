@@ -8,9 +8,14 @@ from dawuro.pages.rendering import render_page
 router = APIRouter(include_in_schema=False)
 
 
+@router.get("/")
+async def show_home_page() -> HTMLResponse:
+    return render_page("home.html", {})
+
+
 # report_number is a string, so that a mangled link gets the 404 page instead of a JSON error.
 @router.get("/r/{report_number}")
-def get_report_page(session: DatabaseSession, report_number: str) -> HTMLResponse:
+def show_report_page(session: DatabaseSession, report_number: str) -> HTMLResponse:
     report = shared_report.find_public_report(session, report_number)
     if report is None:
         return render_page("report_not_found.html", {}, status.HTTP_404_NOT_FOUND)

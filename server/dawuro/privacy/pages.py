@@ -10,9 +10,8 @@ from dawuro.database import DatabaseSession
 from dawuro.errors import ApiError, ErrorCode
 from dawuro.pages.rendering import render_page
 from dawuro.privacy.deletion import PURGE_DELAY, request_deletion
-from dawuro.settings import get_settings
 from dawuro.users.contacts import parse_contact
-from dawuro.verification.codes import CodeScope, consume_account_code, send_account_code
+from dawuro.verification.codes import CodeScope, get_code_account, send_account_code, verify_code
 from dawuro.verification.dependencies import ClientIp
 from dawuro.verification.messages import CodePurpose
 from dawuro.verification.schemas import normalize_code
@@ -33,6 +32,7 @@ async def show_terms() -> HTMLResponse:
 
 
 @router.get("/delete-account")
+@router.get("/delete-account/confirm")
 async def show_deletion_form() -> HTMLResponse:
     return render_privacy_page("delete_account.html")
 
@@ -57,7 +57,10 @@ def confirm_deletion(
     session: DatabaseSession, contact: FormField = "", code: FormField = ""
 ) -> HTMLResponse:
     try:
-        user = consume_account_code(session, parse_scope(contact), parse_code(code))
+        scope = parse_scope(contact)
+        # The code is not consumed, so that a double tap or a reload gets the same page.
+        verify_code(session, scope, parse_code(code))
+        user = get_code_account(session, scope)
     except ApiError as error:
         session.rollback()
         return render_privacy_page("delete_account_code.html", contact, error)
@@ -84,12 +87,5 @@ def parse_code(code: str) -> str:
 def render_privacy_page(
     template_name: str, contact: str = "", error: ApiError | None = None
 ) -> HTMLResponse:
-    settings = get_settings()
-    context = {
-        "operator_name": settings.operator_name,
-        "operator_email": settings.operator_email,
-        "purge_delay_days": PURGE_DELAY.days,
-        "contact": contact,
-        "error": error,
-    }
+    context = {"purge_delay_days": PURGE_DELAY.days, "contact": contact, "error": error}
     return render_page(template_name, context, error.status_code if error else HTTPStatus.OK)

@@ -51,8 +51,8 @@ def send_account_code(session: Session, scope: CodeScope, client_ip: str) -> Non
         queue_code(session, scope, code)
 
 
-def consume_code(session: Session, scope: CodeScope, code: str) -> None:
-    """Use up `code`, or raise `invalid_code` or `code_locked`.
+def verify_code(session: Session, scope: CodeScope, code: str) -> VerificationCode:
+    """Return the row of `code`, or raise `invalid_code` or `code_locked`.
 
     Call it before any other write, because a wrong code commits the transaction.
     """
@@ -61,9 +61,8 @@ def consume_code(session: Session, scope: CodeScope, code: str) -> None:
     if latest is None or latest.code_hash is None or latest.created_at + CODE_LIFETIME <= now:
         raise ApiError(ErrorCode.INVALID_CODE, "address has no valid code")
     if hmac.compare_digest(latest.code_hash, hash_code(scope, code)):
-        latest.code_hash = None
         latest.failure_count = 0
-        return
+        return latest
 
     latest.failure_count += 1
     if latest.failure_count == MAX_FAILURE_COUNT:
@@ -76,9 +75,13 @@ def consume_code(session: Session, scope: CodeScope, code: str) -> None:
     raise ApiError(ErrorCode.INVALID_CODE, "code is incorrect")
 
 
-def consume_account_code(session: Session, scope: CodeScope, code: str) -> User:
-    """Use up a code from `send_account_code`, and return the account that it controls."""
-    consume_code(session, scope, code)
+def consume_code(session: Session, scope: CodeScope, code: str) -> None:
+    """Call `verify_code`, then invalidate `code`."""
+    verify_code(session, scope, code).code_hash = None
+
+
+def get_code_account(session: Session, scope: CodeScope) -> User:
+    """Return the account that a verified code from `send_account_code` controls."""
     user = find_user_by_sign_in_contact(session, scope.contact)
     if user is None:
         raise ApiError(ErrorCode.INVALID_CODE, "address has no valid code")
@@ -95,7 +98,7 @@ def issue_code(session: Session, scope: CodeScope, client_ip: str) -> str:
     enforce_request_limit(session, is_same_address, MAX_REQUESTS_PER_ADDRESS, ADDRESS_WINDOW)
     is_same_ip = VerificationCode.ip_hash == ip_hash
     enforce_request_limit(session, is_same_ip, MAX_REQUESTS_PER_IP, IP_WINDOW)
-    if latest is not None:
+    if latest is not None and latest.code_hash is not None:
         enforce_resend_interval(latest)
 
     code = str(secrets.randbelow(10**CODE_DIGIT_COUNT)).zfill(CODE_DIGIT_COUNT)

@@ -11,7 +11,7 @@ from dawuro.limits.models import LimitUsage
 from dawuro.users.contacts import find_contact_holder
 from dawuro.users.models import ContactKind, User
 from dawuro.users.service import set_verified_email, set_verified_phone
-from dawuro.verification.codes import CodeScope, consume_account_code, consume_code
+from dawuro.verification.codes import CodeScope, consume_code, get_code_account
 from dawuro.verification.messages import CodePurpose
 from dawuro.verification.schemas import (
     PhoneSessionResponse,
@@ -38,7 +38,8 @@ def sign_in_with_phone(session: Session, request: VerifyPhoneRequest) -> PhoneSe
 
 def reset_password(session: Session, request: ResetPasswordRequest) -> SessionResponse:
     scope = CodeScope(request.contact, CodePurpose.RESET_PASSWORD)
-    user = consume_account_code(session, scope, request.code)
+    consume_code(session, scope, request.code)
+    user = get_code_account(session, scope)
     user.password_hash = hash_password(request.password)
     user.email_verified = True
     session.execute(

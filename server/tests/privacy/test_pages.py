@@ -2,7 +2,7 @@ import pytest
 
 from dawuro.clock import get_current_time
 from tests.factories import create_user
-from tests.helpers import reload_row
+from tests.helpers import reload_row, run_concurrently
 from tests.verification.helpers import PHONE, build_wrong_code, request_sign_in_code
 
 
@@ -18,7 +18,9 @@ def is_deleted(user):
     return reload_row(user).deletion_requested_at is not None
 
 
-@pytest.mark.parametrize("path", ["/privacy", "/terms", "/delete-account"])
+@pytest.mark.parametrize(
+    "path", ["/", "/privacy", "/terms", "/delete-account", "/delete-account/confirm"]
+)
 def test_page_names_the_operator(client, settings, path):
     settings.operator_name = "Kaneshie Residents"
     settings.operator_email = "help@dawuro.example"
@@ -38,6 +40,16 @@ def test_code_deletes_the_account(client, read_code, contact):
 
     assert "Your account has been deleted" in response.text
     assert is_deleted(user)
+
+
+def test_repeated_submission_shows_that_the_account_is_deleted(client, read_code):
+    user = create_user()
+    request_code(client, user.email)
+    code = read_code()
+
+    responses = run_concurrently(lambda code: submit_code(client, user.email, code), [code, code])
+
+    assert ["Your account has been deleted" in item.text for item in responses] == [True, True]
 
 
 def test_wrong_code_keeps_the_account(client, read_code):

@@ -155,6 +155,12 @@ def test_resend_waits_sixty_seconds(client, time_machine):
     assert response.json()["retryAfterS"] == 15
 
 
+def test_used_code_does_not_delay_the_next_one(client, code):
+    submit_sign_in_code(client, code).raise_for_status()
+
+    assert request_sign_in_code(client).status_code == 204
+
+
 def test_parallel_requests_send_one_code(client, run_tasks, sent_messages):
     run_concurrently(lambda phone: request_sign_in_code(client, phone), [PHONE] * 10)
     run_tasks()
