@@ -39,6 +39,6 @@ def get_event_kind(update: ReportUpdate | None) -> EventKind:
         return EventKind.NEW_REPORT
     if update.new_status is None:
         return EventKind(update.kind)
-    if update.previous_status in MODERATED_STATUSES and update.new_status not in MODERATED_STATUSES:
+    if update.previous_status in MODERATED_STATUSES and update.new_status != ReportStatus.HIDDEN:
         return EventKind.RESTORED
     return EVENT_KIND_BY_STATUS[update.new_status]

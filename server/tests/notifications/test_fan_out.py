@@ -187,6 +187,7 @@ def test_hiding_notifies_only_the_author(client, run_tasks):
         ("resolved", "open", "A report you follow was reopened"),
         ("open", "duplicate", "A report you follow was marked as a duplicate"),
         ("hidden", "resolved", "A report you follow was restored"),
+        ("hidden", "duplicate", "A report you follow was restored"),
         ("duplicate", "open", "A report you follow was restored"),
     ],
 )

@@ -18,14 +18,14 @@ export function describeStatusChange(
   if (newStatus === 'hidden') {
     return { title: 'Moderators hid this report', caption: time };
   }
-  if (newStatus === 'duplicate') {
-    return { title: 'Marked as a duplicate', caption: time };
-  }
   if (
     entry.previousStatus === 'hidden' ||
     entry.previousStatus === 'duplicate'
   ) {
     return { title: 'Report restored', caption: time };
+  }
+  if (newStatus === 'duplicate') {
+    return { title: 'Marked as a duplicate', caption: time };
   }
   if (newStatus === 'acknowledged_by_community') {
     const date = formatDate(entry.createdAt);

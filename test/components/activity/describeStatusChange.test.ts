@@ -8,7 +8,8 @@ it.each([
   ['open', 'resolved', false, 'Marked resolved by a moderator'],
   ['resolved', 'open', true, 'Reopened by the reporter'],
   ['open', 'hidden', false, 'Moderators hid this report'],
-  ['hidden', 'duplicate', false, 'Marked as a duplicate'],
+  ['open', 'duplicate', false, 'Marked as a duplicate'],
+  ['hidden', 'duplicate', false, 'Report restored'],
   ['hidden', 'resolved', false, 'Report restored'],
   ['duplicate', 'open', false, 'Report restored'],
 ] as const)(

@@ -28,10 +28,10 @@
 {% macro describe_status_change(entry) -%}
 {% if entry.new_status == "hidden" %}
 Hidden by moderators
-{%- elif entry.new_status == "duplicate" %}
-Marked as a duplicate
 {%- elif entry.previous_status in ("hidden", "duplicate") %}
 Report restored
+{%- elif entry.new_status == "duplicate" %}
+Marked as a duplicate
 {%- elif entry.new_status == "acknowledged_by_community" %}
 Acknowledged by community
 {%- elif entry.new_status == "resolved" %}
