@@ -2,7 +2,10 @@ import { signOut as revokeSession } from '../api/generated';
 import { setDraft } from '../stores/draftStore';
 import { getOutboxItems, removeOutboxItem } from '../stores/outboxStore';
 import { endSession, useSessionStore } from '../stores/sessionStore';
-import { clearUpdateDrafts } from '../stores/updateDraftStore';
+import {
+  listUpdateDraftKeys,
+  setUpdateDraft,
+} from '../stores/updateDraftStore';
 import { deleteUnreferencedMedia } from './deviceCleanup';
 import { getServices } from './registry';
 
@@ -21,7 +24,9 @@ export async function signOut(): Promise<void> {
     body: { refreshToken: session.refreshToken },
     throwOnError: false,
   });
-  clearUpdateDrafts();
+  for (const key of listUpdateDraftKeys(session.user.id)) {
+    setUpdateDraft(key, undefined);
+  }
   await setDraft(session.user.id, undefined);
   await Promise.all(items.map(item => removeOutboxItem(item.localId)));
   await deleteUnreferencedMedia();

@@ -20,6 +20,9 @@ export function setUpdateDraft(key: string, text: string | undefined): void {
   }));
 }
 
-export function clearUpdateDrafts(): void {
-  useUpdateDraftStore.setState({ textByKey: {} });
+/** Each key starts with the id of its user. */
+export function listUpdateDraftKeys(userId: string): string[] {
+  return Object.keys(useUpdateDraftStore.getState().textByKey).filter(
+    key => key.startsWith(`${userId}/`) && getUpdateDraft(key) !== undefined,
+  );
 }

@@ -25,6 +25,8 @@ export function useProfile(): UserResponse | undefined {
       return data;
     },
     enabled: user !== undefined,
+    // A suspension can be lifted at any time.
+    ...(user?.isSuspended && { staleTime: 0 }),
     // Leaving aborts the request, so a late response cannot undo an edit.
     subscribed: useIsFocused(),
   });

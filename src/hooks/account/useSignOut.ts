@@ -2,6 +2,7 @@ import { signOut } from '../../services/signOut';
 import { requestConfirmation } from '../../stores/dialogStore';
 import { getDraft, isDraftEmpty } from '../../stores/draftStore';
 import { showToast } from '../../stores/toastStore';
+import { listUpdateDraftKeys } from '../../stores/updateDraftStore';
 import { formatCount } from '../../utils/formatQuantity';
 import { useOutboxItems } from '../outbox/useOutboxItems';
 
@@ -14,6 +15,7 @@ export function useSignOut() {
     const unsentWork = [
       unsentCount > 0 && formatCount(unsentCount, 'unsent item'),
       draft && !isDraftEmpty(draft) && 'your draft report',
+      listUpdateDraftKeys(userId).length > 0 && 'your unfinished update',
     ]
       .filter(Boolean)
       .join(' and ');

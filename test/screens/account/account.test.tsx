@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { PLACE_SEARCH_LABEL } from '../../../src/components/places/PlaceSearch';
 import { navigationRef } from '../../../src/navigation/navigationRef';
 import { getCurrentUser } from '../../../src/stores/sessionStore';
+import { setUpdateDraft } from '../../../src/stores/updateDraftStore';
 import { createFakeServices } from '../../fakes/services';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { buildUser } from '../../support/factories';
@@ -80,6 +81,15 @@ describe('sign-out', () => {
 
     expect(await screen.findByText(/deletes 1 unsent item/)).toBeOnTheScreen();
     expect(getCurrentUser()).toEqual(user);
+  });
+
+  it('asks first when a comment is unfinished', async () => {
+    await renderApp({ ...ACCOUNT_TAB, user });
+    setUpdateDraft(`${user.id}/AddUpdate/report-1`, 'Still flooded');
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/your unfinished update/)).toBeOnTheScreen();
   });
 });
 
