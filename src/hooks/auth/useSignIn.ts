@@ -4,6 +4,7 @@ import {
   signIn,
   signInWithPhone,
   signUp,
+  type PhoneSessionResponse,
   type ResetPasswordRequest,
   type SessionResponse,
   type SignInRequest,
@@ -13,6 +14,8 @@ import {
 import { finishSignIn } from '../../navigation/signInFlow';
 import { startSession } from '../../stores/sessionStore';
 import { showToast } from '../../stores/toastStore';
+
+export const DEFAULT_DISPLAY_NAME = 'Resident';
 
 function completeSignIn({ data }: { data: SessionResponse }): void {
   startSession(data);
@@ -43,13 +46,21 @@ export function usePasswordReset() {
   });
 }
 
-/** A new user stays in the sign-in flow, to choose a name. */
+/** The response that created the account may have been lost. */
+export function shouldChooseName({
+  isNewUser,
+  user,
+}: PhoneSessionResponse): boolean {
+  return isNewUser || user.displayName === DEFAULT_DISPLAY_NAME;
+}
+
+/** A user without a name stays in the sign-in flow, to choose one. */
 export function usePhoneSignIn() {
   return useMutation({
     mutationFn: (body: VerifyPhoneRequest) => signInWithPhone({ body }),
     onSuccess: ({ data }) => {
       startSession(data);
-      if (!data.isNewUser) {
+      if (!shouldChooseName(data)) {
         finishSignIn();
       }
     },

@@ -5,6 +5,7 @@ import SubmitButton from '../../components/auth/SubmitButton';
 import FormTextField from '../../components/form/FormTextField';
 import TextLink from '../../components/ui/TextLink';
 import { useDisplayNameForm } from '../../hooks/account/useDisplayNameForm';
+import { DEFAULT_DISPLAY_NAME } from '../../hooks/auth/useSignIn';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { finishSignIn } from '../../navigation/signInFlow';
 
@@ -36,7 +37,10 @@ export default function ChooseNameScreen() {
         error={update.error}
         isBusy={update.isPending}
       />
-      <TextLink label="Stay “Resident” for now" onPress={finishSignIn} />
+      <TextLink
+        label={`Stay “${DEFAULT_DISPLAY_NAME}” for now`}
+        onPress={finishSignIn}
+      />
     </AuthLayout>
   );
 }

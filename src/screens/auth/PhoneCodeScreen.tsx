@@ -1,7 +1,7 @@
 import AuthLayout from '../../components/auth/AuthLayout';
 import CodeForm from '../../components/auth/CodeForm';
 import CodeSentMessage from '../../components/auth/CodeSentMessage';
-import { usePhoneSignIn } from '../../hooks/auth/useSignIn';
+import { shouldChooseName, usePhoneSignIn } from '../../hooks/auth/useSignIn';
 import type { ScreenProps } from '../../navigation/types';
 import { formatPhone } from '../../utils/phoneNumber';
 
@@ -17,7 +17,7 @@ export default function PhoneCodeScreen({
       { phone, code },
       {
         onSuccess: ({ data }) => {
-          if (data.isNewUser) {
+          if (shouldChooseName(data)) {
             navigation.replace('ChooseName');
           }
         },

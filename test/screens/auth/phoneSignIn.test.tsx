@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { openSignIn } from '../../../src/navigation/signInFlow';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
-import { buildSession } from '../../support/factories';
+import { buildSession, buildUser } from '../../support/factories';
 import { advanceTime, installFakeClock } from '../../support/clock';
 import { renderApp } from '../../support/renderApp';
 import { fillField, pressButton } from '../../support/userActions';
@@ -86,6 +86,17 @@ describe('the code', () => {
     await fillField('6-digit code', '123456');
 
     await waitFor(() => expect(action).toHaveBeenCalledTimes(1));
+  });
+
+  it('asks a returning user who has the default name to choose one', async () => {
+    const user = buildUser({ displayName: 'Resident' });
+    mockRoute(REQUEST_ROUTE);
+    mockRoute(VERIFY_ROUTE, { ...buildSession({ user }), isNewUser: false });
+    await requestCode();
+
+    await fillField('6-digit code', '123456');
+
+    expect(await screen.findByLabelText('Display name')).toBeOnTheScreen();
   });
 
   it('lets a new user skip choosing a name', async () => {
