@@ -16,11 +16,14 @@ type Props = { cluster: ClusterMarker };
 export default function ClusterPreview({ cluster }: Props) {
   const query = useClusterReports(cluster.bounds);
   const reports = query.data?.pages.flatMap(page => page.items);
+  // The cluster's own count dates from the tap.
+  const reportCount =
+    reports && !query.hasNextPage ? reports.length : cluster.reportCount;
 
   return (
     <View style={styles.preview}>
       <SectionLabel>{`${formatCount(
-        cluster.reportCount,
+        reportCount,
         'report',
       )} here`}</SectionLabel>
       {!reports && <PreviewFallback query={query} />}

@@ -12,7 +12,7 @@ import {
 } from '../../hooks/explore/useMapMarkers';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import type { MapCamera, MapViewProps } from '../../services/mapTypes';
-import { useExploreStore } from '../../stores/exploreStore';
+import { clearPlace, useExploreStore } from '../../stores/exploreStore';
 import IconButton from '../ui/IconButton';
 import SavedResultsBanner from '../ui/SavedResultsBanner';
 import SheetPanel from '../ui/SheetPanel';
@@ -47,7 +47,10 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
   const devicePoint = useDevicePoint();
   const { mapRef, initialCamera, viewport, centerMap, handleViewportChange } =
     useMapCamera(lastCameraRef);
-  const { isLocating, locateDevice } = useLocateOnRequest(centerMap);
+  const { isLocating, locateDevice } = useLocateOnRequest(point => {
+    clearPlace();
+    centerMap(point);
+  });
   const savedReports = useExploreReports().query.data?.pages[0].items;
   const { query, pins, clusters } = useMapMarkers(viewport, savedReports);
   const hasMarkers = pins.length + clusters.length > 0;

@@ -1,20 +1,37 @@
 import { StyleSheet, View } from 'react-native';
+import type { ReportSummary } from '../../api/generated';
 import { spacing } from '../../config/theme';
 import { useDevicePoint } from '../../hooks/device/useDevicePoint';
 import { useOutboxItems } from '../../hooks/outbox/useOutboxItems';
 import { useMyReports } from '../../hooks/reports/useMyReports';
 import { openNewReport } from '../../navigation/signInFlow';
+import type { OutboxItem } from '../../services/outbox/types';
 import OutboxCard from '../outbox/OutboxCard';
 import ReportList from '../reports/ReportList';
 import EmptyState from '../ui/EmptyState';
 import SectionLabel from '../ui/SectionLabel';
 
+/** After a lost response, a posted report is in the outbox until its next attempt. */
+function isAlreadyPosted(
+  { action, state }: OutboxItem,
+  postedReports: ReportSummary[],
+): boolean {
+  return (
+    action.kind === 'report' &&
+    state !== 'failed' &&
+    postedReports.some(({ id }) => id === action.reportId)
+  );
+}
+
 export default function OwnReportList() {
   const query = useMyReports('mine');
-  const unsentItems = useOutboxItems();
+  const postedReports = query.data?.pages[0].items ?? [];
+  const unsentItems = useOutboxItems().filter(
+    item => !isAlreadyPosted(item, postedReports),
+  );
   const devicePoint = useDevicePoint();
   const hasUnsentItems = unsentItems.length > 0;
-  const hasPostedReports = Boolean(query.data?.pages[0].items.length);
+  const hasPostedReports = postedReports.length > 0;
 
   const unsentSection = (
     <View style={styles.section}>

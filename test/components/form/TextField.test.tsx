@@ -1,5 +1,6 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import TextField from '../../../src/components/form/TextField';
+import { pressElement } from '../../support/userActions';
 
 it('counts the trimmed text in code points', () => {
   render(<TextField label="Title" value=" Ɛkwan 🌊 " maxCodePoints={80} />);
@@ -21,7 +22,7 @@ it('hides a password until it is revealed', async () => {
   const input = screen.getByLabelText('Password');
   expect(input).toHaveProp('secureTextEntry', true);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Show password' }));
+  await pressElement(screen.getByRole('button', { name: 'Show password' }));
 
   expect(input).toHaveProp('secureTextEntry', false);
 });

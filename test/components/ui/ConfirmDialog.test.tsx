@@ -1,7 +1,8 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import ConfirmDialog from '../../../src/components/ui/ConfirmDialog';
 import { requestConfirmation } from '../../../src/stores/dialogStore';
+import { pressElement } from '../../support/userActions';
 
 const OPTIONS = {
   title: 'Delete this report?',
@@ -16,7 +17,7 @@ it.each([
   const confirmation = requestConfirmation(OPTIONS);
   render(<ConfirmDialog />);
 
-  await userEvent.press(screen.getByRole('button', { name }));
+  await pressElement(screen.getByRole('button', { name }));
 
   await expect(confirmation).resolves.toBe(expected);
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { selectPlace } from '../../../src/stores/exploreStore';
 import { formatBbox } from '../../../src/utils/bbox';
 import { ACCRA } from '../../../src/utils/geo';
 import { createViewport } from '../../fakes/map';
@@ -81,6 +82,16 @@ it('returns to the device when the locate button is pressed', async () => {
       zoom: 13,
     }),
   );
+});
+
+it('clears a searched place when the locate button is pressed', async () => {
+  await renderEmptyMap({ ...KUMASI, accuracyM: 10 });
+  selectPlace({ areaName: 'Tumu', region: 'Upper West', lat: 10.9, lng: -2 });
+  await screen.findByText('Tumu');
+
+  await pressButton('Show my location');
+
+  await waitFor(() => expect(screen.queryByText('Tumu')).not.toBeOnTheScreen());
 });
 
 it('offers Settings when the location permission is blocked', async () => {

@@ -1,10 +1,11 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../fakes/services';
 import { FakeWebSocket } from '../../fakes/webSocket';
 import { mockRoute } from '../../support/apiServer';
 import { buildPage, buildReportSummary } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
 import { writeStoredState } from '../../support/storedState';
+import { pressElement } from '../../support/userActions';
 
 export const POTHOLE = buildReportSummary({ title: 'Deep pothole' });
 export const GUTTER = buildReportSummary({
@@ -23,7 +24,7 @@ export function mockReports(...reports) {
 }
 
 export async function selectOption(label: string) {
-  await userEvent.press(await screen.findByLabelText(label));
+  await pressElement(await screen.findByLabelText(label));
 }
 
 export function announceNewReports() {

@@ -1,8 +1,8 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { mockRoute } from '../../support/apiServer';
 import { buildReportDetail, buildUser } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
-import { pressButton } from '../../support/userActions';
+import { pressButton, pressElement } from '../../support/userActions';
 
 const report = buildReportDetail();
 
@@ -22,7 +22,7 @@ it('sends a flag that was made offline after reconnecting', async () => {
   const requests = mockRoute(`POST /reports/${report.id}/flag`);
   const { connectivity } = await openFlagScreen();
   act(() => connectivity.setOnline(false));
-  await userEvent.press(screen.getByRole('radio', { name: /^Spam/ }));
+  await pressElement(screen.getByRole('radio', { name: /^Spam/ }));
   await pressButton('Send flag');
   await screen.findByText('Your flag will be sent when you are back online.');
 

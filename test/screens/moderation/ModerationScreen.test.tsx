@@ -1,9 +1,4 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import {
   buildMedia,
@@ -12,7 +7,11 @@ import {
 } from '../../support/factories';
 import { buildQueueItem, MODERATOR } from '../../support/moderation';
 import { renderApp } from '../../support/renderApp';
-import { pressButton, pressDialogButton } from '../../support/userActions';
+import {
+  pressButton,
+  pressDialogButton,
+  pressElement,
+} from '../../support/userActions';
 
 async function openQueue(item = buildQueueItem()) {
   const requests = mockRoute('GET /moderation/flags', buildPage([item]));
@@ -105,7 +104,7 @@ it('suspends an author by the target', async () => {
 
 it('searches Handled for the number in pasted text', async () => {
   const requests = await openQueue();
-  await userEvent.press(screen.getByRole('radio', { name: 'Handled' }));
+  await pressElement(screen.getByRole('radio', { name: 'Handled' }));
 
   fireEvent.changeText(screen.getByRole('searchbox'), ' Report #4821');
 

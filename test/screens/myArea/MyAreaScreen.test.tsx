@@ -1,9 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { API_BASE_URL, mockRoute } from '../../support/apiServer';
 import { buildReportSummary, buildUser } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
 import { renderExplore } from '../explore/renderExplore';
+import { pressElement } from '../../support/userActions';
 
 const STATISTICS = {
   reportCount: 128,
@@ -41,9 +42,9 @@ async function renderHomeArea(overrides = {}) {
 it('requests the chosen period and radius around the home area', async () => {
   const { requests } = await renderHomeArea();
 
-  await userEvent.press(screen.getByLabelText('7 days'));
-  await userEvent.press(screen.getByLabelText('Within 5 km'));
-  await userEvent.press(await screen.findByText('1 km'));
+  await pressElement(screen.getByLabelText('7 days'));
+  await pressElement(screen.getByLabelText('Within 5 km'));
+  await pressElement(await screen.findByText('1 km'));
 
   await waitFor(() =>
     expect(String(requests.at(-1).query)).toBe(
@@ -57,7 +58,7 @@ it('opens on the place that Explore shows', async () => {
     place: { areaName: 'Kumasi', region: 'Ashanti', lat: 6.69, lng: -1.62 },
   });
 
-  await userEvent.press(screen.getByLabelText('Area figures'));
+  await pressElement(screen.getByLabelText('Area figures'));
 
   expect(
     await screen.findByRole('heading', { name: 'Kumasi' }),
@@ -81,7 +82,7 @@ it('describes the chart to screen readers', async () => {
 it('shares the figures as text', async () => {
   const { sharing } = await renderHomeArea();
 
-  await userEvent.press(screen.getByLabelText('Share'));
+  await pressElement(screen.getByLabelText('Share'));
 
   expect(sharing.shareText.mock.calls[0][0].split('\n')).toEqual([
     'Kaneshie, Accra (within 5 km), last 90 days:',
@@ -102,7 +103,7 @@ it.each([
     jest.mocked(Linking.openURL).mockResolvedValue(undefined);
     await renderHomeArea();
 
-    await userEvent.press(screen.getByText(`Download ${label}`));
+    await pressElement(screen.getByText(`Download ${label}`));
 
     expect(Linking.openURL).toHaveBeenLastCalledWith(
       `${API_BASE_URL}/reports/export.${extension}?lat=5.57&lng=-0.24&radiusKm=5&days=90`,

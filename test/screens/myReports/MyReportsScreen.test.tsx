@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
+import { enqueueOutboxItem } from '../../../src/services/outbox/outbox';
 import { createFakeServices } from '../../fakes/services';
 import { mockRoute } from '../../support/apiServer';
 import {
@@ -74,6 +75,23 @@ it('counts unsent items on the tab', async () => {
   await renderFailedReport();
 
   expect(screen.getByLabelText('My Reports, 1 not sent')).toBeOnTheScreen();
+});
+
+it('lists a report once while its lost response keeps it in the outbox', async () => {
+  const services = await renderSegment('following');
+  const action = createReportAction(services);
+  mockSubmitRoutes();
+  mockRoute('POST /reports', HttpResponse.error());
+  mockRoute(
+    'GET /me/reports',
+    buildPage([buildReportSummary({ id: action.reportId })]),
+  );
+  await enqueueOutboxItem(action);
+
+  fireEvent.press(screen.getByText('Mine'));
+
+  await screen.findByRole('button', { name: /Deep pothole/ });
+  expect(screen.queryByText('Not sent yet')).toBeNull();
 });
 
 it('gives the reason for a refusal', async () => {
