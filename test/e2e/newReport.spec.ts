@@ -6,6 +6,7 @@ import {
   draftReport,
   expect,
   openApp,
+  openScreen,
   pressButton,
   restartApp,
   searchPlace,

@@ -57,7 +57,7 @@ test('a lost response and two restarts leave one report and one alert', async ({
   });
 
   await pressButton(page, 'Submit');
-  await expect(page.getByText('Waiting to upload')).toBeVisible();
+  await expect(page.getByRole('tab', { name: '1 not sent' })).toBeVisible();
   await Promise.all([
     page.waitForEvent('requestfailed', request => request.url() === reportsUrl),
     restartApp(page),
