@@ -29,17 +29,17 @@ export function formatCompactCount(count: number): string {
   return `${tenths < 100 ? tenths / 10 : Math.floor(tenths / 10)}${suffix}`;
 }
 
-/** "15 m", "400 m", "2.1 km" or "198 km". */
+/** "15 m", "400 m", "2.1 km" or "198 km", with a no-break space. */
 export function formatDistance(distanceM: number): string {
   const stepM = distanceM < 100 ? 1 : 10;
   const roundedM = Math.round(distanceM / stepM) * stepM;
   if (roundedM < 1000) {
-    return `${roundedM} m`;
+    return `${roundedM}\u00a0m`;
   }
   const distanceKm = distanceM / 1000;
   return `${formatNumber(
     distanceKm < 10 ? distanceKm : Math.round(distanceKm),
-  )} km`;
+  )}\u00a0km`;
 }
 
 /** "280 KB" or "1.4 MB". */

@@ -27,11 +27,11 @@ it.each([
 });
 
 it.each([
-  [14.6, '15 m'],
-  [404, '400 m'],
-  [996, '1 km'],
-  [2140, '2.1 km'],
-  [198_400, '198 km'],
+  [14.6, '15\u00a0m'],
+  [404, '400\u00a0m'],
+  [996, '1\u00a0km'],
+  [2140, '2.1\u00a0km'],
+  [198_400, '198\u00a0km'],
 ])('formats %d metres as "%s"', (distanceM, expected) => {
   expect(formatDistance(distanceM)).toBe(expected);
 });

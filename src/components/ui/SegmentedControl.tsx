@@ -52,7 +52,7 @@ export default function SegmentedControl<Value>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, options.length === 2 && styles.half]}
           >
             {isSelected && <View style={styles.selection} />}
             {hasIcons && option.icon && (
@@ -93,6 +93,8 @@ const useStyles = createThemedStyles(colors =>
       paddingHorizontal: 6,
       paddingVertical: GROUP_PADDING,
     },
+    // Three or more labels need widths in proportion to their lengths.
+    half: { flexBasis: 0 },
     selection: {
       position: 'absolute',
       top: GROUP_PADDING,
