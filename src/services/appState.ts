@@ -18,3 +18,15 @@ export function subscribeToBackground(listener: () => void): Unsubscribe {
     }
   });
 }
+
+export async function waitForForeground(): Promise<void> {
+  if (AppState.currentState === 'background') {
+    // The next change can only be to the foreground.
+    await new Promise<void>(resolve => {
+      const unsubscribe = subscribeToForeground(() => {
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+}

@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import type { LocalMedia } from '../../types/media';
+import { subscribeToBackground, waitForForeground } from '../appState';
 import type { CompressorService, PickedAsset } from '../mediaTypes';
 import { getServices } from '../registry';
 import { stripJpegMetadata } from './jpegMetadata';
@@ -46,13 +47,13 @@ export async function prepareVideo(
   asset: PickedAsset,
   options: CompressionOptions,
 ): Promise<LocalMedia> {
-  const { compressor, files } = getServices();
+  const { files } = getServices();
   const id = createUuid();
   const fileName = `${id}.mp4`;
   const temporaryUris = [asset.uri];
   try {
     checkVideoDuration(asset.durationS);
-    const compressedUri = await compressor.compressVideo(asset.uri, options);
+    const compressedUri = await compressInForeground(asset.uri, options);
     temporaryUris.push(compressedUri);
     const bytes = await files.getSizeBytes(compressedUri);
     checkSize('video', bytes, MAX_VIDEO_BYTES);
@@ -98,6 +99,28 @@ export async function prepareVoiceNote(
   } catch (error) {
     await deleteFiles([uri]);
     throw error;
+  }
+}
+
+/** iOS ends an export in the background, so that one is repeated on return. */
+async function compressInForeground(
+  uri: string,
+  options: CompressionOptions,
+): Promise<string> {
+  let wasInterrupted = false;
+  const unsubscribe = subscribeToBackground(() => {
+    wasInterrupted = true;
+  });
+  try {
+    return await getServices().compressor.compressVideo(uri, options);
+  } catch (error) {
+    if (!wasInterrupted || options.signal.aborted) {
+      throw error;
+    }
+    await waitForForeground();
+    return compressInForeground(uri, options);
+  } finally {
+    unsubscribe();
   }
 }
 

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import {
   capturePhotos,
   captureVideo,
@@ -148,4 +149,16 @@ describe('video limits', () => {
 
     expect(capturedMedia).toMatchObject([{ posterFileName: null }]);
   });
+});
+
+it('repeats a compression that failed in the background', async () => {
+  services.compressor.compressVideo.mockImplementationOnce(async () => {
+    const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+    emitAppState('background');
+    throw new Error('export interrupted');
+  });
+
+  await captureVideo('camera', buildOptions());
+
+  expect(capturedMedia).toMatchObject([{ kind: 'video' }]);
 });
