@@ -5,6 +5,8 @@ import { useExclusivePlayback } from './useExclusivePlayback';
 
 type PlaybackStatus = 'idle' | 'loading' | 'playing' | 'paused' | 'failed';
 
+const STALL_TIMEOUT_MS = 30_000;
+
 export function useVoicePlayback(uri: string) {
   const { audioPlayer } = getServices();
   const [status, setStatus] = useState<PlaybackStatus>('idle');
@@ -36,6 +38,17 @@ export function useVoicePlayback(uri: string) {
       }),
     [status, pausePlayback, stopPlayback],
   );
+
+  // Android reports no error once playback has started.
+  useEffect(() => {
+    if (status === 'playing') {
+      const timer = setTimeout(() => {
+        pausePlayback();
+        setStatus('failed');
+      }, STALL_TIMEOUT_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [status, positionMs, pausePlayback]);
 
   async function startPlayback() {
     claimPlayback();

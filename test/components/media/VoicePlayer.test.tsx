@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import MediaCarousel from '../../../src/components/media/MediaCarousel';
+import { advanceTime, installFakeClock } from '../../support/clock';
 import { buildMedia } from '../../support/factories';
 import { pressButton } from '../../support/userActions';
 import {
@@ -36,6 +37,16 @@ function seekForward() {
 }
 
 describe('voice player', () => {
+  it('offers Retry after 30 s without progress', async () => {
+    const { listeners } = await renderPlayingVoiceNote();
+    installFakeClock();
+    act(() => listeners.onProgress(7000));
+
+    await act(() => advanceTime(30_000));
+
+    expect(screen.getByLabelText('Retry voice note')).toBeOnTheScreen();
+  });
+
   it('shows the position and the duration', async () => {
     const { listeners } = await renderPlayingVoiceNote();
 
