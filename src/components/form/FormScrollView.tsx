@@ -22,8 +22,10 @@ export default function FormScrollView({
 
   return (
     <KeyboardAwareScrollView
-      // Cancels the inset for the keyboard, which `Screen` already ends above.
+      // Cancels the space for the keyboard, which `Screen` already ends above.
       extraKeyboardSpace={-keyboardHeight}
+      // Unlike an inset, this mode's spacer cannot go negative when the keyboard shrinks.
+      mode="layout"
       bottomOffset={KEYBOARD_BOTTOM_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, contentContainerStyle]}
@@ -34,5 +36,11 @@ export default function FormScrollView({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
+  // The gap before the spacer is the bottom padding.
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    padding: spacing.lg,
+    paddingBottom: 0,
+  },
 });
