@@ -41,7 +41,12 @@ export default function NativeVideoPlayer({
       onLoad={() => onLoad()}
       onEnd={() => setOutcome('ended')}
       onError={() => setOutcome('failed')}
-      onFullscreenPlayerWillPresent={() => setIsFullScreen(true)}
+      onPlaybackStateChanged={({ isPlaying }) => {
+        if (isPlaying) {
+          setOutcome(undefined);
+        }
+      }}
+      onFullscreenPlayerDidPresent={() => setIsFullScreen(true)}
       onFullscreenPlayerDidDismiss={() => setIsFullScreen(false)}
       style={style}
     />

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import {
+  checkMultiple,
   openSettings,
   PERMISSIONS,
   requestMultiple,
@@ -29,12 +30,17 @@ const IOS_PERMISSIONS: Record<PermissionName, Permission[]> = {
   location: [PERMISSIONS.IOS.LOCATION_WHEN_IN_USE],
 };
 
+/** After "Approximate", another request would ask for precise location again. */
+async function hasAnyPermission(required: Permission[]): Promise<boolean> {
+  return Object.values(await checkMultiple(required)).includes('granted');
+}
+
 async function requestPermission(
   name: PermissionName,
 ): Promise<PermissionStatus> {
   const required =
     Platform.OS === 'ios' ? IOS_PERMISSIONS[name] : ANDROID_PERMISSIONS[name];
-  if (required.length === 0) {
+  if (required.length === 0 || (await hasAnyPermission(required))) {
     return 'granted';
   }
   const statuses = Object.values(await requestMultiple(required));

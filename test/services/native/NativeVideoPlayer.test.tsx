@@ -34,11 +34,18 @@ describe('a video that ends in full screen', () => {
   beforeEach(() => {
     onEnd.mockClear();
     render(<NativeVideoPlayer uri="file:///a.mp4" onEnd={onEnd} />);
-    fireEvent(screen.root, 'fullscreenPlayerWillPresent');
+    fireEvent(screen.root, 'fullscreenPlayerDidPresent');
     fireEvent(screen.root, 'end');
   });
 
   it('is not reported while full screen is open', () => {
+    expect(onEnd).not.toHaveBeenCalled();
+  });
+
+  it('is not reported once it plays again', () => {
+    fireEvent(screen.root, 'playbackStateChanged', { isPlaying: true });
+    fireEvent(screen.root, 'fullscreenPlayerDidDismiss');
+
     expect(onEnd).not.toHaveBeenCalled();
   });
 

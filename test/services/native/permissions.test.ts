@@ -1,4 +1,4 @@
-import { requestMultiple } from 'react-native-permissions';
+import { checkMultiple, requestMultiple } from 'react-native-permissions';
 import { permissions } from '../../../src/services/native/permissions';
 import { setPlatform } from './support/platform';
 
@@ -9,7 +9,10 @@ jest.mock('react-native-permissions', () =>
 const FINE = 'android.permission.ACCESS_FINE_LOCATION';
 const COARSE = 'android.permission.ACCESS_COARSE_LOCATION';
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  checkMultiple.mockResolvedValue({});
+});
 
 it.each([
   ['android', 'location', [FINE, COARSE]],
@@ -42,4 +45,12 @@ it.each([
   requestMultiple.mockResolvedValueOnce({ [FINE]: fine, [COARSE]: coarse });
 
   expect(await permissions.requestPermission('location')).toBe(expected);
+});
+
+it('does not ask for precise location once approximate is granted', async () => {
+  setPlatform('android');
+  checkMultiple.mockResolvedValue({ [FINE]: 'denied', [COARSE]: 'granted' });
+
+  expect(await permissions.requestPermission('location')).toBe('granted');
+  expect(requestMultiple).not.toHaveBeenCalled();
 });

@@ -22,6 +22,8 @@ export function useNativeMapCamera(
   const isFocused = useIsFocused();
   const mapRef = useRef<MapView>(null);
   const lastRegionRef = useRef<Region | null>(null);
+  // Android restores its saved camera on return, which undoes a move made meanwhile.
+  const unseenTargetRef = useRef<MapCamera | Bounds | null>(null);
   const [firstCamera] = useState(initialCamera);
   const [isReady, setIsReady] = useState(false);
   // The native map drops a move that is requested before it is ready.
@@ -43,9 +45,10 @@ export function useNativeMapCamera(
           ? convertCameraToRegion(pendingTarget, size)
           : convertBoundsToRegion(pendingTarget);
       mapRef.current?.animateToRegion(region, durationMs);
+      unseenTargetRef.current = isFocused ? null : pendingTarget;
       setPendingTarget(null);
     }
-  }, [durationMs, isReady, pendingTarget, size]);
+  }, [durationMs, isFocused, isReady, pendingTarget, size]);
 
   // An Android map that is detached before it is ready never draws markers again.
   if (!size || !(isReady || isFocused)) {
@@ -68,6 +71,7 @@ export function useNativeMapCamera(
     onRegionChangeComplete: reportViewport,
     onMapReady() {
       setIsReady(true);
+      setPendingTarget(target => target ?? unseenTargetRef.current);
       reportViewport(lastRegionRef.current ?? initialRegion);
     },
   };

@@ -103,9 +103,9 @@ describe('camera', () => {
 });
 
 describe('when its screen loses focus', () => {
-  function blurScreen() {
+  function blurScreen(props = {}) {
     useIsFocused.mockReturnValue(false);
-    screen.rerender(<NativeMapView initialCamera={CAMERA} />);
+    screen.rerender(<NativeMapView initialCamera={CAMERA} {...props} />);
   }
 
   it('unmounts a map that is not ready', () => {
@@ -114,6 +114,18 @@ describe('when its screen loses focus', () => {
     blurScreen();
 
     expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
+  });
+
+  it('repeats a move when Android attaches the map again', () => {
+    const ref = createRef();
+    const { animateToRegion } = renderMap();
+    emitEvent(MapView, 'mapReady');
+    blurScreen({ ref });
+    act(() => ref.current.moveCamera(CAMERA));
+
+    emitEvent(MapView, 'mapReady');
+
+    expect(animateToRegion).toHaveBeenCalledTimes(2);
   });
 
   it('keeps a map that is ready', () => {
