@@ -14,7 +14,8 @@ from dawuro.reports.search import matches_search_text
 from dawuro.schemas import Schema, Trimmed
 
 MAX_DAYS = 90
-MAX_SEARCH_LENGTH = 100
+# Fits the whole text that the app shares for a report.
+MAX_SEARCH_LENGTH = 500
 
 Conditions = list[ColumnElement[bool]]
 

@@ -14,8 +14,7 @@ REPORT_ID = re.compile(r"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}", re.IGNORECA
 BARE_NUMBER = re.compile(r"[0-9]{1,9}")
 # "Report 4821" or "#4821".
 LABELLED_NUMBER = re.compile(r"(?:report\s*#?|#)\s*([0-9]{1,9})", re.IGNORECASE)
-# Either half of the shared text "Report 4821 on Dawuro: https://dawuro.example/r/4821".
-SHARED_NUMBER = re.compile(r"Report ([0-9]{1,9}) on Dawuro|/r/([0-9]{1,9})\b")
+SHARED_LINK = re.compile(r"/r/([0-9]{1,9})\b")
 
 
 def matches_search_text(text: str, *facets: Sequence[str]) -> ColumnElement[bool]:
@@ -26,10 +25,8 @@ def matches_search_text(text: str, *facets: Sequence[str]) -> ColumnElement[bool
     """
     if REPORT_ID.fullmatch(text):
         return Report.id == UUID(text)
-    if match := LABELLED_NUMBER.fullmatch(text):
+    if match := LABELLED_NUMBER.fullmatch(text) or SHARED_LINK.search(text):
         return Report.report_number == int(match[1])
-    if match := SHARED_NUMBER.search(text):
-        return Report.report_number == int(match[1] or match[2])
 
     search_query: ColumnElement[str] = func.build_search_query(text)
     for values in filter(None, facets):

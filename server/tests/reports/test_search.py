@@ -64,7 +64,7 @@ def test_blank_search_is_no_filter(client):
         "Report 4821",
         "report #4821",
         "https://dawuro.example/r/4821",
-        "Open Report 4821 on Dawuro: https://dawuro.example/r/48",
+        "x" * 80 + " Road · Osu, Accra · Open Report 4821 on Dawuro: https://dawuro.example/r/4821",
     ],
 )
 def test_search_finds_a_report_number(client, text):

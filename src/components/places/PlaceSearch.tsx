@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { PlaceResult } from '../../api/generated';
+import { MAX_PLACE_SEARCH_LENGTH } from '../../config/search';
 import { spacing } from '../../config/theme';
-import { MAX_SEARCH_LENGTH } from '../../hooks/places/usePlaceSearch';
 import { addRecentPlace } from '../../stores/recentPlacesStore';
 import SearchField from '../form/SearchField';
 import PlaceResults from './PlaceResults';
@@ -26,7 +26,7 @@ export default function PlaceSearch({ onSelect }: Props) {
         placeholder={PLACE_SEARCH_LABEL}
         value={text}
         onChangeText={setText}
-        maxLength={MAX_SEARCH_LENGTH}
+        maxLength={MAX_PLACE_SEARCH_LENGTH}
         autoFocus
         style={styles.field}
       />

@@ -2,7 +2,7 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 import { listReports } from '../../api/generated';
 import { PAGED_QUERY_OPTIONS } from '../../api/paging';
-import { SEARCH_DEBOUNCE_MS } from '../places/usePlaceSearch';
+import { SEARCH_DEBOUNCE_MS } from '../../config/search';
 import { reportKeys } from '../reports/reportKeys';
 import { useIsOffline } from '../device/useIsOffline';
 import { useExploreParams } from './useExploreParams';

@@ -11,12 +11,10 @@ import ViewToggle from '../../components/explore/ViewToggle';
 import SearchField from '../../components/form/SearchField';
 import Screen from '../../components/ui/Screen';
 import TabHeader from '../../components/ui/TabHeader';
+import { MAX_REPORT_SEARCH_LENGTH } from '../../config/search';
 import { useLocateOnLaunch } from '../../hooks/explore/useLocateOnLaunch';
 import { useReportSearch } from '../../hooks/explore/useReportSearch';
-import {
-  MAX_SEARCH_LENGTH,
-  usePlaceSearch,
-} from '../../hooks/places/usePlaceSearch';
+import { usePlaceSearch } from '../../hooks/places/usePlaceSearch';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import type { MapCamera } from '../../services/mapTypes';
 import { getServices } from '../../services/registry';
@@ -87,7 +85,7 @@ export default function ExploreScreen() {
           placeholder="Search reports or places"
           value={searchText}
           onChangeText={setSearchText}
-          maxLength={MAX_SEARCH_LENGTH}
+          maxLength={MAX_REPORT_SEARCH_LENGTH}
         />
         <FilterBar hasSort={!isMapShown} />
       </TabHeader>

@@ -7,11 +7,11 @@ import ReportCardSkeleton from '../../components/reports/ReportCardSkeleton';
 import QueryFallback from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
-import { spacing } from '../../config/theme';
 import {
-  MAX_SEARCH_LENGTH,
+  MAX_REPORT_SEARCH_LENGTH,
   SEARCH_DEBOUNCE_MS,
-} from '../../hooks/places/usePlaceSearch';
+} from '../../config/search';
+import { spacing } from '../../config/theme';
 import { useReport } from '../../hooks/reports/useReport';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -27,7 +27,7 @@ export default function MarkDuplicateScreen({
       <ScreenHeader title="Mark duplicate of…" leading="close">
         <SearchField
           placeholder="Report number, ID or words"
-          maxLength={MAX_SEARCH_LENGTH}
+          maxLength={MAX_REPORT_SEARCH_LENGTH}
           value={text}
           onChangeText={setText}
         />

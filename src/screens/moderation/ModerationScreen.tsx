@@ -7,7 +7,7 @@ import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import SegmentedControl from '../../components/ui/SegmentedControl';
 import { usePendingFlagCount } from '../../hooks/moderation/usePendingFlagCount';
-import { SEARCH_DEBOUNCE_MS } from '../../hooks/places/usePlaceSearch';
+import { SEARCH_DEBOUNCE_MS } from '../../config/search';
 import type { ScreenProps } from '../../navigation/types';
 
 type Segment = 'waiting' | 'handled';
@@ -23,7 +23,9 @@ export default function ModerationScreen({
   const [searchedDigits] = useDebounce(digits, SEARCH_DEBOUNCE_MS);
 
   function handleSearchChange(text: string) {
-    setDigits(text.replace(/\D/g, '').slice(0, MAX_REPORT_NUMBER_DIGITS));
+    // In a pasted link, the number follows the last slash.
+    const numberText = text.slice(text.lastIndexOf('/') + 1);
+    setDigits(numberText.replace(/\D/g, '').slice(0, MAX_REPORT_NUMBER_DIGITS));
   }
 
   return (

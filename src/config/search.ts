@@ -1,0 +1,4 @@
+export const SEARCH_DEBOUNCE_MS = 300;
+export const MAX_PLACE_SEARCH_LENGTH = 100;
+/** Fits the whole text that sharing a report produces. */
+export const MAX_REPORT_SEARCH_LENGTH = 500;
