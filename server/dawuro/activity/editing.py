@@ -77,9 +77,12 @@ def delete_report(session: Session, report: Report, *, actor: User | None = None
 def restore_duplicates(session: Session, original_id: UUID, *, actor: User | None = None) -> None:
     duplicates = session.scalars(
         select(Report)
-        .where(Report.duplicate_of_id == original_id, Report.status == ReportStatus.DUPLICATE)
+        .where(Report.duplicate_of_id == original_id)
         .order_by(Report.id)
         .with_for_update(key_share=True)
     ).all()
     for duplicate in duplicates:
-        restore_report_status(session, duplicate, actor=actor)
+        # A hidden duplicate stays hidden, and only loses its link.
+        duplicate.duplicate_of_id = None
+        if duplicate.status is ReportStatus.DUPLICATE:
+            restore_report_status(session, duplicate, actor=actor)

@@ -5,7 +5,7 @@ import pytest
 from dawuro.users.models import ContactKind
 from tests.auth.helpers import sign_in
 from tests.factories import create_auth_headers, create_report, create_update, create_user
-from tests.helpers import get_error, run_concurrently
+from tests.helpers import get_error, reload_row, run_concurrently
 from tests.media.helpers import add_report_media, post_media
 from tests.privacy.helpers import delete_account, resolve_report
 from tests.verification.helpers import PHONE
@@ -98,6 +98,14 @@ def test_deletion_restores_the_duplicates_of_its_reports(client):
     delete_account(client, user)
 
     assert client.get(f"/reports/{duplicate.id}").json()["status"] == "open"
+
+
+def test_deletion_unlinks_a_hidden_duplicate(client, report, author):
+    duplicate = create_report(status="hidden", previous_status="open", duplicate_of_id=report.id)
+
+    delete_account(client, author)
+
+    assert reload_row(duplicate).duplicate_of_id is None
 
 
 @pytest.mark.parametrize(
