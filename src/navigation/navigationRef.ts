@@ -7,6 +7,11 @@ import type { RootStackParamList } from './types';
 
 export const navigationRef = createNavigationContainerRef<RootStackParamList>();
 
+export function isScreenOpen(routeName: keyof RootStackParamList): boolean {
+  const routes = navigationRef.current?.getRootState()?.routes ?? [];
+  return routes.some(route => route.name === routeName);
+}
+
 /**
  * Closes the lowest screen named in `routeNames` and every screen above it.
  * Returns false if none is open.

@@ -15,7 +15,8 @@ export function useDisplayNameForm(defaultName: string, onSaved: () => void) {
 
   return {
     control,
-    isDirty: formState.isDirty,
+    // After a failed save, the server may hold either name.
+    hasChanges: formState.isDirty || update.isError,
     update,
     saveName: handleSubmit(values =>
       update.mutate(values, { onSuccess: onSaved }),

@@ -11,8 +11,17 @@ import {
   type UpdateProfileRequest,
   type UserResponse,
 } from '../../api/generated';
+import { queryClient } from '../../api/queryClient';
 import { setCurrentUser, useCurrentUser } from '../../stores/sessionStore';
 import { accountKeys } from './accountKeys';
+
+const PROFILE_MUTATION_OPTIONS = {
+  onSuccess: ({ data }: { data: UserResponse }) => setCurrentUser(data),
+  // The server may have applied a request whose response was lost.
+  onError() {
+    queryClient.invalidateQueries({ queryKey: accountKeys.profile });
+  },
+};
 
 /** Returns the session's user, and refreshes it while the screen has focus. */
 export function useProfile(): UserResponse | undefined {
@@ -36,7 +45,7 @@ export function useProfile(): UserResponse | undefined {
 export function useProfileUpdate() {
   return useMutation({
     mutationFn: (body: UpdateProfileRequest) => updateProfile({ body }),
-    onSuccess: ({ data }) => setCurrentUser(data),
+    ...PROFILE_MUTATION_OPTIONS,
   });
 }
 
@@ -53,7 +62,7 @@ export function useHomeAreaUpdate() {
         body: { homeArea: areaName, homePoint: { lat, lng } },
       });
     },
-    onSuccess: ({ data }) => setCurrentUser(data),
+    ...PROFILE_MUTATION_OPTIONS,
   });
 }
 
@@ -63,6 +72,6 @@ export function useContactVerification(kind: ContactKind) {
       kind === 'phone'
         ? verifyPhone({ body: { phone: address, code } })
         : verifyEmail({ body: { email: address, code } }),
-    onSuccess: ({ data }) => setCurrentUser(data),
+    ...PROFILE_MUTATION_OPTIONS,
   });
 }

@@ -11,6 +11,7 @@ import {
   type SignUpRequest,
   type VerifyPhoneRequest,
 } from '../../api/generated';
+import { isScreenOpen, navigationRef } from '../../navigation/navigationRef';
 import { finishSignIn } from '../../navigation/signInFlow';
 import { startSession } from '../../stores/sessionStore';
 import { showToast } from '../../stores/toastStore';
@@ -47,10 +48,7 @@ export function usePasswordReset() {
 }
 
 /** The response that created the account may have been lost. */
-export function shouldChooseName({
-  isNewUser,
-  user,
-}: PhoneSessionResponse): boolean {
+function shouldChooseName({ isNewUser, user }: PhoneSessionResponse): boolean {
   return isNewUser || user.displayName === DEFAULT_DISPLAY_NAME;
 }
 
@@ -60,7 +58,9 @@ export function usePhoneSignIn() {
     mutationFn: (body: VerifyPhoneRequest) => signInWithPhone({ body }),
     onSuccess: ({ data }) => {
       startSession(data);
-      if (!shouldChooseName(data)) {
+      if (shouldChooseName(data) && isScreenOpen('SignIn')) {
+        navigationRef.navigate('ChooseName');
+      } else {
         finishSignIn();
       }
     },

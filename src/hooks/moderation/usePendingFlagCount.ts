@@ -12,5 +12,5 @@ export function usePendingFlagCount(): number {
     enabled: isModerator,
     staleTime: 0,
   });
-  return data?.pendingCount ?? 0;
+  return isModerator && data ? data.pendingCount : 0;
 }

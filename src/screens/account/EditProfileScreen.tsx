@@ -14,13 +14,15 @@ import { showToast } from '../../stores/toastStore';
 
 export default function EditProfileScreen() {
   const user = useCurrentUser();
-  const { control, isDirty, update, saveName } = useDisplayNameForm(
+  const { control, hasChanges, update, saveName } = useDisplayNameForm(
     user?.displayName ?? '',
     finishEditing,
   );
-  const closeAfterSave = useDiscardConfirmation(isDirty, {
+  const closeAfterSave = useDiscardConfirmation(hasChanges, {
     title: 'Discard your new name?',
-    message: 'It has not been saved.',
+    message: update.isError
+      ? 'It may not have been saved.'
+      : 'It has not been saved.',
   });
 
   function finishEditing() {
@@ -43,8 +45,8 @@ export default function EditProfileScreen() {
       </FormScrollView>
       <BottomActionBar>
         <SubmitButton
-          label={isDirty ? 'Save' : 'Done'}
-          onPress={isDirty ? saveName : closeAfterSave}
+          label={hasChanges ? 'Save' : 'Done'}
+          onPress={hasChanges ? saveName : closeAfterSave}
           error={update.error}
           isBusy={update.isPending}
         />

@@ -7,12 +7,12 @@ import SavedResultsBanner from '../../components/ui/SavedResultsBanner';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import { spacing } from '../../config/theme';
+import { useProfile } from '../../hooks/account/useProfile';
 import { useAlertPreferences } from '../../hooks/alerts/useAlertPreferences';
 import { useServerConfig } from '../../hooks/config/useServerConfig';
-import { useCurrentUser } from '../../stores/sessionStore';
 
 export default function AlertSettingsScreen() {
-  const user = useCurrentUser();
+  const user = useProfile();
   const { query: preferencesQuery, preferences } = useAlertPreferences();
   const configQuery = useServerConfig();
 

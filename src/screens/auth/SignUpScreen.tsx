@@ -29,7 +29,7 @@ const formSchema = object({
 function getEmailErrorMessage(error: Error | null): string | undefined {
   const { code, fieldErrors } = parseApiError(error);
   if (code === 'email_taken') {
-    return getFailureMessage(code);
+    return `${getFailureMessage(code)} If it is yours, go back and sign in.`;
   }
   return fieldErrors?.email ? INVALID_EMAIL_MESSAGE : undefined;
 }

@@ -94,6 +94,21 @@ describe('sign-out', () => {
 });
 
 describe('profile', () => {
+  it('sends the previous name again after a lost response', async () => {
+    const requests = mockRoute('PATCH /me', Response.error());
+    await renderApp({ route: 'EditProfile', user });
+    await fillField('Display name', 'Ama Owusu');
+    await pressButton('Save');
+    await screen.findByText(/needs a connection/);
+
+    await fillField('Display name', user.displayName);
+    await pressButton('Save');
+
+    await waitFor(() =>
+      expect(requests[1]?.body).toEqual({ displayName: user.displayName }),
+    );
+  });
+
   it('saves a new display name', async () => {
     mockRoute('PATCH /me', ({ body }) => buildUser(body));
     await renderApp({ route: 'EditProfile', user });

@@ -99,6 +99,20 @@ describe('the code', () => {
     expect(await screen.findByLabelText('Display name')).toBeOnTheScreen();
   });
 
+  it('asks for a name after the user went back during the request', async () => {
+    let respond;
+    const response = new Promise(resolve => (respond = resolve));
+    mockRoute(REQUEST_ROUTE);
+    mockRoute(VERIFY_ROUTE, () => response);
+    await requestCode();
+    await fillField('6-digit code', '123456');
+    await pressButton('Back');
+
+    respond({ ...buildSession(), isNewUser: true });
+
+    expect(await screen.findByLabelText('Display name')).toBeOnTheScreen();
+  });
+
   it('lets a new user skip choosing a name', async () => {
     mockRoute(REQUEST_ROUTE);
     mockRoute(VERIFY_ROUTE, { ...buildSession(), isNewUser: true });
