@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { UserResponse } from '../../api/generated';
 import { spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
+import { useTextColumnStyle } from '../../hooks/theme/useTextColumnStyle';
 import Avatar from '../ui/Avatar';
 import Button from '../ui/Button';
 import Icon from '../ui/Icon';
@@ -13,6 +14,7 @@ type Props = { user: UserResponse };
 const MAX_HEADING_NAME_LENGTH = 16;
 
 export default function ProfileHeader({ user }: Props) {
+  const textColumnStyle = useTextColumnStyle();
   const styles = useStyles();
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
@@ -22,7 +24,7 @@ export default function ProfileHeader({ user }: Props) {
   return (
     <View style={styles.header}>
       <Avatar name={user.displayName} size="large" />
-      <View style={styles.text}>
+      <View style={textColumnStyle}>
         <Text variant={isNameLong ? 'cardTitle' : 'heading'}>
           {user.displayName}
         </Text>
@@ -49,6 +51,8 @@ const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     header: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'flex-end',
       alignItems: 'center',
       gap: spacing.md,
       paddingHorizontal: spacing.lg,

@@ -14,6 +14,7 @@ import {
 } from '../../config/theme';
 import { useIsOffline } from '../../hooks/device/useIsOffline';
 import { useVoicePlayback } from '../../hooks/media/useVoicePlayback';
+import { useTextColumnStyle } from '../../hooks/theme/useTextColumnStyle';
 import { formatBytes, formatDuration } from '../../utils/formatQuantity';
 import Card from '../ui/Card';
 import Icon from '../ui/Icon';
@@ -34,6 +35,7 @@ const BUTTONS = {
 } as const;
 
 export default function VoicePlayer({ voiceNote, style }: Props) {
+  const textColumnStyle = useTextColumnStyle();
   const isOffline = useIsOffline();
   const { status, positionMs, togglePlayback, seekTo } = useVoicePlayback(
     voiceNote.uri,
@@ -48,7 +50,7 @@ export default function VoicePlayer({ voiceNote, style }: Props) {
     <Card variant="muted" style={[styles.card, style]}>
       <View style={styles.header}>
         <Icon name="microphone-outline" size={18} color="textSecondary" />
-        <Text variant="label" color="textSecondary" style={styles.title}>
+        <Text variant="label" color="textSecondary" style={textColumnStyle}>
           {`Voice note · ${formatBytes(voiceNote.bytes)}`}
         </Text>
         <Text variant="label" style={styles.time}>
@@ -89,8 +91,12 @@ export default function VoicePlayer({ voiceNote, style }: Props) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  title: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   time: { fontVariant: ['tabular-nums'] },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   button: {

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { BlockResponse } from '../../api/generated';
 import { spacing } from '../../config/theme';
 import { useDeleteBlock } from '../../hooks/blocks/useBlocks';
+import { useTextColumnStyle } from '../../hooks/theme/useTextColumnStyle';
 import { formatDate } from '../../utils/formatDate';
 import Avatar from '../ui/Avatar';
 import Button from '../ui/Button';
@@ -11,13 +12,14 @@ import Text from '../ui/Text';
 type Props = { block: BlockResponse };
 
 export default function BlockCard({ block }: Props) {
+  const textColumnStyle = useTextColumnStyle();
   const deleteBlock = useDeleteBlock();
   const name = block.displayName ?? 'Anonymous report';
 
   return (
     <Card style={styles.card}>
       <Avatar name={block.displayName} />
-      <View style={styles.text}>
+      <View style={textColumnStyle}>
         <Text variant="bodyStrong">{name}</Text>
         <Text variant="caption" color="textMuted">
           {`Blocked ${formatDate(block.createdAt)}`}
@@ -37,6 +39,11 @@ export default function BlockCard({ block }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
 });

@@ -82,7 +82,8 @@ const useStyles = createThemedStyles(colors =>
     muted: { backgroundColor: colors.surfaceMuted },
     outlined: {
       width: sizes.button,
-      height: sizes.button,
+      height: 'auto',
+      minHeight: sizes.button,
       borderWidth: 1,
       borderColor: colors.border,
       borderRadius: radii.control,

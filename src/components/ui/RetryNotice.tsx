@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../api/errorMessages';
 import { spacing } from '../../config/theme';
+import { useTextColumnStyle } from '../../hooks/theme/useTextColumnStyle';
 import Button from './Button';
 import Text from './Text';
 
@@ -18,9 +19,11 @@ export default function RetryNotice({
   isRetrying,
   onRetry,
 }: Props) {
+  const textColumnStyle = useTextColumnStyle();
+
   return (
     <View aria-live="polite" style={styles.notice}>
-      <View style={styles.text}>
+      <View style={textColumnStyle}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" color="textSecondary">
           {getErrorMessage(error)}
@@ -38,6 +41,10 @@ export default function RetryNotice({
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useTextColumnStyle } from '../../hooks/theme/useTextColumnStyle';
 import HeaderBar from './HeaderBar';
 import type { IconName } from './Icon';
 import IconButton from './IconButton';
@@ -34,6 +35,7 @@ export default function ScreenHeader({
   children,
   hasBorder,
 }: Props) {
+  const textColumnStyle = useTextColumnStyle();
   const navigation = useNavigation();
 
   return (
@@ -43,7 +45,7 @@ export default function ScreenHeader({
         onPress={onLeadingPress ?? navigation.goBack}
         style={styles.leading}
       />
-      <View style={styles.title}>
+      <View style={textColumnStyle}>
         {title ? (
           <Text role="heading" variant="screenTitle" numberOfLines={2}>
             {title}
@@ -65,6 +67,5 @@ export default function ScreenHeader({
 // The negative margins align the glyphs, not their targets, with the content.
 const styles = StyleSheet.create({
   leading: { marginLeft: -spacing.md },
-  title: { flex: 1 },
   actions: { flexDirection: 'row', marginRight: -spacing.md },
 });

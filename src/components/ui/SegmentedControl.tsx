@@ -5,7 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { radii, sizes, spacing } from '../../config/theme';
+import { MAX_FONT_SCALE, radii, sizes, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import Icon, { type IconName } from './Icon';
 import Text from './Text';
@@ -29,6 +29,7 @@ type Props<Value> = {
 const GROUP_PADDING = 4;
 /** With larger text, the labels need the icons' space. */
 const MAX_FONT_SCALE_FOR_ICONS = 1.2;
+const MAX_FONT_SCALE_FOR_THREE_LABELS = 1.5;
 
 export default function SegmentedControl<Value>({
   label,
@@ -38,6 +39,7 @@ export default function SegmentedControl<Value>({
   style,
 }: Props<Value>) {
   const styles = useStyles();
+  const isPair = options.length === 2;
   const hasIcons = useWindowDimensions().fontScale <= MAX_FONT_SCALE_FOR_ICONS;
 
   return (
@@ -52,7 +54,7 @@ export default function SegmentedControl<Value>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, options.length === 2 && styles.half]}
+            style={[styles.segment, isPair && styles.half]}
           >
             {isSelected && <View style={styles.selection} />}
             {hasIcons && option.icon && (
@@ -62,6 +64,9 @@ export default function SegmentedControl<Value>({
               variant="label"
               color={color}
               align="center"
+              maxFontSizeMultiplier={
+                isPair ? MAX_FONT_SCALE : MAX_FONT_SCALE_FOR_THREE_LABELS
+              }
               style={styles.label}
             >
               {option.label}

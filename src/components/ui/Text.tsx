@@ -13,6 +13,9 @@ type Props = TextProps & {
   align?: 'center' | 'right';
 };
 
+/** Headings stop growing here, where a long word still fits a 320-point screen. */
+const MAX_FONT_SIZE = 40;
+
 export default function Text({
   variant = 'body',
   color = 'text',
@@ -24,7 +27,10 @@ export default function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(
+        MAX_FONT_SCALE,
+        MAX_FONT_SIZE / typography[variant].fontSize,
+      )}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },
