@@ -13,13 +13,15 @@ export const PAGED_QUERY_OPTIONS = {
     nextPage ? { page: nextPage, createdBefore } : undefined,
 };
 
-/** For `onEndReached`. A page that failed waits for the list's Retry button. */
-export function loadNextPage(query: UseInfiniteQueryResult<unknown>): void {
-  if (
-    query.hasNextPage &&
-    !query.isFetchingNextPage &&
-    !query.isFetchNextPageError
-  ) {
-    query.fetchNextPage();
+/** Waits for a running refetch, because cancelling it would leave stale pages. */
+export async function loadNextPage(
+  query: UseInfiniteQueryResult<unknown>,
+): Promise<void> {
+  if (!query.hasNextPage || query.isFetchingNextPage) {
+    return;
   }
+  if (query.fetchStatus !== 'idle') {
+    await query.refetch({ cancelRefetch: false });
+  }
+  await query.fetchNextPage({ cancelRefetch: false });
 }

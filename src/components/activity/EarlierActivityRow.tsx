@@ -1,5 +1,6 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { getErrorMessage } from '../../api/errorMessages';
+import { loadNextPage } from '../../api/paging';
 import { useIsOffline } from '../../hooks/device/useIsOffline';
 import Button from '../ui/Button';
 import IconTile from '../ui/IconTile';
@@ -28,7 +29,7 @@ export default function EarlierActivityRow({ query }: Props) {
         size="compact"
         isDisabled={isOffline}
         isBusy={query.isFetchingNextPage}
-        onPress={query.fetchNextPage}
+        onPress={() => loadNextPage(query)}
       />
     </TimelineRow>
   );

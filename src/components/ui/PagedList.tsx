@@ -77,7 +77,10 @@ export default function PagedList<Item>({
         ListFooterComponent={
           <PagedListFooter query={query} skeleton={skeleton} />
         }
-        onEndReached={() => loadNextPage(query)}
+        // A page that failed waits for the footer's Retry button.
+        onEndReached={
+          query.isFetchNextPageError ? undefined : () => loadNextPage(query)
+        }
         onScroll={handleScroll}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
