@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { onlineManager, useMutation } from '@tanstack/react-query';
 import {
+  getReport,
   listDuplicateCandidates,
   type ReportSummary,
 } from '../../api/generated';
@@ -28,12 +29,23 @@ async function findDuplicate({
   return data?.items[0] ?? null;
 }
 
+/** Resolves false without an answer, so that a follow can wait in the outbox. */
+async function fetchIsRemoved(reportId: string): Promise<boolean> {
+  const { error } = await getReport({
+    path: { id: reportId },
+    timeout: DUPLICATE_SEARCH_TIMEOUT_MS,
+    throwOnError: false,
+  });
+  return error?.code === 'not_found';
+}
+
 function showStorageError(): void {
   showToast('Your phone is out of space. Free some and try again.', 'error');
 }
 
 export function useSubmitReport(userId: string, action: ReportAction) {
   const navigation = useNavigation();
+  const duplicateSearch = useMutation({ mutationFn: findDuplicate });
 
   const submission = useMutation({
     mutationFn: async () => {
@@ -48,14 +60,17 @@ export function useSubmitReport(userId: string, action: ReportAction) {
 
   const following = useMutation({
     mutationFn: async ({ id: reportId, title }: ReportSummary) => {
+      if (await fetchIsRemoved(reportId)) {
+        showToast('That report is no longer available.', 'info');
+        duplicateSearch.reset();
+        return;
+      }
       await enqueueOutboxItem({ kind: 'follow', reportId, reportTitle: title });
       navigation.dispatch(StackActions.replace('ReportDetail', { reportId }));
       await discardDraft(userId);
     },
     onError: showStorageError,
   });
-
-  const duplicateSearch = useMutation({ mutationFn: findDuplicate });
 
   function submitUnlessDuplicate() {
     // A callback given to `mutate` is dropped if the user leaves the step.

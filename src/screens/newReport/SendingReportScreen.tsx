@@ -24,7 +24,11 @@ export default function SendingReportScreen({
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
   const isPosted = user !== undefined && !item;
-  const isDelayed = !user || isOffline || Boolean(item?.lastError);
+  // An expired upload is sent again at once.
+  const isResending =
+    item?.lastError === 'media_not_found' && item.state !== 'failed';
+  const isDelayed =
+    !user || isOffline || (Boolean(item?.lastError) && !isResending);
 
   const showMyReports = useCallback(
     () =>

@@ -195,6 +195,19 @@ describe('review step', () => {
     expect(getDraft(user.id)).toBeUndefined();
   });
 
+  it('keeps the draft if the report to follow has been deleted', async () => {
+    mockRoute('GET /reports/duplicate-candidates', {
+      items: [buildReportSummary()],
+    });
+    await renderStep('review');
+
+    await pressButton('Submit');
+    await pressButton('Follow this report');
+
+    await screen.findByText('That report is no longer available.');
+    expect(getDraft(user.id)).toBeDefined();
+  });
+
   it('opens the existing report from the duplicate hint', async () => {
     const report = buildReportSummary();
     mockRoute('GET /reports/duplicate-candidates', { items: [report] });
