@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MediaKind } from '../../api/generated';
 import { spacing } from '../../config/theme';
@@ -14,6 +14,7 @@ import Notice from '../ui/Notice';
 import SegmentedControl, { type SegmentOption } from '../ui/SegmentedControl';
 import Text from '../ui/Text';
 import MediaErrorNotice from './MediaErrorNotice';
+import { MEDIA_ERROR_TEXT } from './mediaErrorText';
 import PhotoInput from './PhotoInput';
 import VideoInput from './VideoInput';
 import VoiceNoteInput from './VoiceNoteInput';
@@ -66,6 +67,16 @@ export default function MediaPicker({ media, onChange, onBusyChange }: Props) {
   });
   const kind = media[0]?.kind ?? selectedKind;
   const text = TEXT_BY_KIND[kind];
+  const errorTitle =
+    capture.errorCode && MEDIA_ERROR_TEXT[capture.errorCode].title;
+  const hasMedia = media.length > 0;
+
+  // Above a grid of photos, the notice may be scrolled out of view.
+  useEffect(() => {
+    if (errorTitle && hasMedia) {
+      showToast(errorTitle, 'error');
+    }
+  }, [errorTitle, hasMedia]);
 
   async function confirmRemoval(message: string): Promise<boolean> {
     const isConfirmed = await requestConfirmation({
