@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { parseApiError } from '../../api/errors';
 import type { EditReportRequest, ReportDetail } from '../../api/generated';
 import { requireSignIn } from '../../navigation/signInFlow';
 import { showToast } from '../../stores/toastStore';
@@ -9,12 +10,19 @@ import { useDiscardConfirmation } from '../useDiscardConfirmation';
 import { useEditReport } from './useReportMutations';
 import { useTextDraft } from './useTextDraft';
 
+type Changes = {
+  details: Partial<ReportDetails>;
+  location: ReportLocation | null;
+};
+
+const NO_CHANGES_JSON = JSON.stringify({ details: {}, location: null });
+
 /** Sends only what changed: the server accepts `anonymous` alone at any time. */
 function pickChangedDetails(
   details: Partial<ReportDetails>,
   report: ReportDetail,
   sentChanges: EditReportRequest = {},
-): EditReportRequest {
+): Partial<ReportDetails> {
   return Object.fromEntries(
     Object.entries(details).filter(
       // The server may have applied a request whose response was lost.
@@ -25,40 +33,35 @@ function pickChangedDetails(
 }
 
 export function useEditReportForm(report: ReportDetail) {
-  const { saveText: saveTitle, ...titleDraft } = useTextDraft(
-    `${report.id}/title`,
-    report.title,
+  const { restoredText, saveText, deleteDraft } = useTextDraft(
+    report.id,
+    NO_CHANGES_JSON,
   );
-  const { saveText: saveDescription, ...descriptionDraft } = useTextDraft(
-    `${report.id}/description`,
-    report.description,
-  );
+  const restored: Changes = JSON.parse(restoredText);
+  const { category, title, description, anonymous } = report;
   const { control, handleSubmit } = useReportDetailsForm({
-    category: report.category,
-    title: titleDraft.restoredText,
-    description: descriptionDraft.restoredText,
-    anonymous: report.anonymous,
+    category,
+    title,
+    description,
+    anonymous,
+    ...restored.details,
   });
-  const values = useWatch({ control });
-  const { title = '', description = '' } = values;
-  const [newLocation, setNewLocation] = useState<ReportLocation | null>(null);
+  const [newLocation, setNewLocation] = useState(restored.location);
   const edit = useEditReport(report.id);
+  const changesJson = JSON.stringify({
+    details: pickChangedDetails(useWatch({ control }), report, edit.variables),
+    location: newLocation,
+  } satisfies Changes);
+  const hasChanges = changesJson !== NO_CHANGES_JSON;
 
-  useEffect(() => saveTitle(title), [saveTitle, title]);
-  useEffect(() => saveDescription(description), [saveDescription, description]);
+  useEffect(() => saveText(changesJson), [saveText, changesJson]);
 
-  function deleteDrafts() {
-    titleDraft.deleteDraft();
-    descriptionDraft.deleteDraft();
-  }
-
-  const hasChanges =
-    Object.keys(pickChangedDetails(values, report, edit.variables)).length >
-      0 || newLocation !== null;
   const closeAfterSave = useDiscardConfirmation(hasChanges, {
     title: 'Discard your changes?',
-    message: 'Your report will stay as it was.',
-    onDiscard: deleteDrafts,
+    message: parseApiError(edit.error).isTransient
+      ? 'They may have been saved already. Check your report when you are back online.'
+      : 'Your report will stay as it was.',
+    onDiscard: deleteDraft,
   });
 
   function saveChanges(details: ReportDetails) {
@@ -70,7 +73,7 @@ export function useEditReportForm(report: ReportDetail) {
       {
         onSuccess: () => {
           closeAfterSave();
-          deleteDrafts();
+          deleteDraft();
           showToast('Your changes are saved.');
         },
       },
