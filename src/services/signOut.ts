@@ -2,10 +2,7 @@ import { signOut as revokeSession } from '../api/generated';
 import { setDraft } from '../stores/draftStore';
 import { getOutboxItems, removeOutboxItem } from '../stores/outboxStore';
 import { endSession, useSessionStore } from '../stores/sessionStore';
-import {
-  listUpdateDraftKeys,
-  setUpdateDraft,
-} from '../stores/updateDraftStore';
+import { deleteUpdateDrafts } from '../stores/updateDraftStore';
 import { deleteUnreferencedMedia } from './deviceCleanup';
 import { getServices } from './registry';
 
@@ -24,9 +21,7 @@ export async function signOut(): Promise<void> {
     body: { refreshToken: session.refreshToken },
     throwOnError: false,
   });
-  for (const key of listUpdateDraftKeys(session.user.id)) {
-    setUpdateDraft(key, undefined);
-  }
+  deleteUpdateDrafts(session.user.id);
   await setDraft(session.user.id, undefined);
   await Promise.all(items.map(item => removeOutboxItem(item.localId)));
   await deleteUnreferencedMedia();

@@ -20,9 +20,16 @@ export function setUpdateDraft(key: string, text: string | undefined): void {
   }));
 }
 
-/** Each key starts with the id of its user. */
-export function listUpdateDraftKeys(userId: string): string[] {
+/** `ownerId` is a user's or a report's id; each key holds both. */
+export function listUpdateDraftKeys(ownerId: string): string[] {
   return Object.keys(useUpdateDraftStore.getState().textByKey).filter(
-    key => key.startsWith(`${userId}/`) && getUpdateDraft(key) !== undefined,
+    key =>
+      key.split('/').includes(ownerId) && getUpdateDraft(key) !== undefined,
   );
+}
+
+export function deleteUpdateDrafts(ownerId: string): void {
+  for (const key of listUpdateDraftKeys(ownerId)) {
+    setUpdateDraft(key, undefined);
+  }
 }

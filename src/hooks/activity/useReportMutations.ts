@@ -5,8 +5,6 @@ import {
   deleteReport,
   deleteUpdate,
   editReport,
-  reopenReport,
-  resolveReport,
   type EditReportRequest,
 } from '../../api/generated';
 import { queryClient } from '../../api/queryClient';
@@ -14,8 +12,10 @@ import { uploadLocalMedia } from '../../api/upload';
 import { deleteLocalMedia } from '../../services/media/localMedia';
 import { getActionMedia } from '../../services/outbox/actions';
 import { runWithReportLock } from '../../services/outbox/scheduler';
+import type { OutboxAction } from '../../services/outbox/types';
 import { getOutboxItems, removeOutboxItem } from '../../stores/outboxStore';
 import { showErrorToast, showToast } from '../../stores/toastStore';
+import { deleteUpdateDrafts } from '../../stores/updateDraftStore';
 import type { LocalMedia } from '../../types/media';
 import { reportKeys } from '../reports/reportKeys';
 import {
@@ -38,11 +38,15 @@ function ignoreNotFound(error: unknown): void {
   }
 }
 
-/** A report still queued after a lost response would otherwise be posted again. */
-function deleteReportAndUnsentItems(id: string): Promise<void> {
-  return runWithReportLock(id, async () => {
-    await deleteReport({ path: { id } }).catch(ignoreNotFound);
-    const items = getOutboxItems().filter(item => item.action.reportId === id);
+/** Content that is still queued after a lost response would otherwise be posted again. */
+function deleteWithUnsentItems(
+  reportId: string,
+  sendRequest: () => Promise<unknown>,
+  isDeleted: (action: OutboxAction) => boolean,
+): Promise<void> {
+  return runWithReportLock(reportId, async () => {
+    await sendRequest().catch(ignoreNotFound);
+    const items = getOutboxItems().filter(item => isDeleted(item.action));
     for (const { localId, action } of items) {
       await removeOutboxItem(localId);
       await deleteLocalMedia(getActionMedia(action));
@@ -64,9 +68,7 @@ export function useResolveReport(id: string) {
       if (photo) {
         await uploadLocalMedia(photo, { reportId: id, order: 0, signal });
       }
-      return sendStatusChange(() =>
-        resolveReport({ path: { id }, body: { text, mediaId: photo?.id } }),
-      );
+      return sendStatusChange({ text, mediaId: photo?.id });
     },
     onSuccess: async ({ data }) => {
       await cacheChangedReport(data);
@@ -78,7 +80,7 @@ export function useResolveReport(id: string) {
 export function useReopenReport(id: string) {
   const sendStatusChange = useStatusChange(id, 'open');
   return useMutation({
-    mutationFn: () => sendStatusChange(() => reopenReport({ path: { id } })),
+    mutationFn: () => sendStatusChange({}),
     onSuccess: async ({ data }) => {
       await cacheChangedReport(data);
       showToast('Your report is open again.');
@@ -92,13 +94,19 @@ export function useDeleteReport(id: string) {
   const navigation = useNavigation();
 
   return useMutation({
-    mutationFn: () => deleteReportAndUnsentItems(id),
+    mutationFn: () =>
+      deleteWithUnsentItems(
+        id,
+        () => deleteReport({ path: { id } }),
+        action => action.reportId === id,
+      ),
     onSuccess: () => {
       if (navigation.isFocused()) {
         navigation.goBack();
       }
       queryClient.removeQueries({ queryKey: reportKeys.report(id) });
       removeFromLists(id);
+      deleteUpdateDrafts(id);
       showToast('Your report is deleted.');
     },
     onError: showErrorToast,
@@ -108,7 +116,11 @@ export function useDeleteReport(id: string) {
 export function useDeleteUpdate(reportId: string, updateId: string) {
   return useMutation({
     mutationFn: () =>
-      deleteUpdate({ path: { id: updateId } }).catch(ignoreNotFound),
+      deleteWithUnsentItems(
+        reportId,
+        () => deleteUpdate({ path: { id: updateId } }),
+        action => action.kind === 'update' && action.updateId === updateId,
+      ),
     onSuccess: async () => {
       await refetchReport(reportId);
       showToast('Your update is deleted.');

@@ -1,4 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { enqueueOutboxItem } from '../../../src/services/outbox/outbox';
+import { getOutboxItems } from '../../../src/stores/outboxStore';
 import { buildTimelineEntry, renderReport } from '../../support/activity';
 import { mockRoute } from '../../support/apiServer';
 import { buildPage, buildReportDetail } from '../../support/factories';
@@ -11,6 +13,13 @@ function buildComments(...texts: string[]) {
 
 function getCommentTexts() {
   return screen.getAllByText(/^Comment \d$/).map(text => text.props.children);
+}
+
+async function deleteOwnUpdate() {
+  await pressButton('Your update, options');
+  await pressButton('Delete');
+  await pressDialogButton('Delete this update?', 'Delete');
+  await screen.findByText('Your update is deleted.');
 }
 
 describe('with several pages', () => {
@@ -60,10 +69,23 @@ it('deletes the user’s own comment', async () => {
   });
   await renderReport({}, { entries });
 
-  await pressButton('Your update, options');
-  await pressButton('Delete');
-  await pressDialogButton('Delete this update?', 'Delete');
+  await deleteOwnUpdate();
 
-  await screen.findByText('Your update is deleted.');
   await waitFor(() => expect(screen.queryByText('Mine')).not.toBeOnTheScreen());
+});
+
+it('does not post a deleted comment again after a lost response', async () => {
+  const entry = buildTimelineEntry({ isAuthor: true });
+  mockRoute('POST /reports/:id/updates', Response.error());
+  mockRoute('DELETE /updates/:id');
+  const { report } = await renderReport({}, { entries: [entry] });
+  await enqueueOutboxItem({
+    kind: 'update',
+    reportId: report.id,
+    updateId: entry.id,
+  });
+
+  await deleteOwnUpdate();
+
+  expect(getOutboxItems()).toEqual([]);
 });
