@@ -16,6 +16,8 @@ export function useOnNewReports(listener: () => void): void {
   const handledAt = useRef(0);
   const throttledListener = useThrottledCallback(listener, MIN_INTERVAL_MS);
 
+  useEffect(() => throttledListener.cancel, [throttledListener]);
+
   useEffect(() => {
     if (isFocused && announcedAt !== handledAt.current) {
       handledAt.current = announcedAt;
