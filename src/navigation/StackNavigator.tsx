@@ -7,9 +7,9 @@ import VerifyContactScreen from '../screens/account/VerifyContactScreen';
 import AlertSettingsScreen from '../screens/alerts/AlertSettingsScreen';
 import NotificationsScreen from '../screens/alerts/NotificationsScreen';
 import ChooseNameScreen from '../screens/auth/ChooseNameScreen';
-import ForgotPasswordScreen from '../screens/auth/ForgotPasswordScreen';
+import PasswordResetRequestScreen from '../screens/auth/PasswordResetRequestScreen';
 import PhoneCodeScreen from '../screens/auth/PhoneCodeScreen';
-import ResetPasswordScreen from '../screens/auth/ResetPasswordScreen';
+import NewPasswordScreen from '../screens/auth/NewPasswordScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
 import SignUpScreen from '../screens/auth/SignUpScreen';
 import ActionLogScreen from '../screens/moderation/ActionLogScreen';
@@ -59,8 +59,11 @@ export default function StackNavigator() {
         component={ChooseNameScreen}
         options={{ gestureEnabled: false }}
       />
-      <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
-      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      <Stack.Screen
+        name="PasswordResetRequest"
+        component={PasswordResetRequestScreen}
+      />
+      <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="ChooseArea" component={ChooseAreaScreen} />
       <Stack.Screen name="VerifyContact" component={VerifyContactScreen} />

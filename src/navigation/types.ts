@@ -23,8 +23,8 @@ export type RootStackParamList = {
   SignUp: undefined;
   PhoneCode: { phone: string };
   ChooseName: undefined;
-  ForgotPassword: { email: string } | undefined;
-  ResetPassword: { email: string };
+  PasswordResetRequest: { email: string } | undefined;
+  NewPassword: { email: string };
 
   EditProfile: undefined;
   ChooseArea: undefined;

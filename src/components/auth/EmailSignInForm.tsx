@@ -28,7 +28,7 @@ export default function EmailSignInForm({ canResetPassword }: Props) {
   const submitForm = handleSubmit(values => signIn.mutate(values));
 
   function openPasswordReset() {
-    navigation.navigate('ForgotPassword', { email: getValues('email') });
+    navigation.navigate('PasswordResetRequest', { email: getValues('email') });
   }
 
   return (

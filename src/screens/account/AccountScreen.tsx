@@ -4,7 +4,7 @@ import AlertSettingsRow from '../../components/account/AlertSettingsRow';
 import DataExportRow from '../../components/account/DataExportRow';
 import GuestHeader from '../../components/account/GuestHeader';
 import ModerationRow from '../../components/account/ModerationRow';
-import ProfileHeader from '../../components/account/ProfileHeader';
+import ResidentHeader from '../../components/account/ResidentHeader';
 import RowSection from '../../components/account/RowSection';
 import SuspensionNotice from '../../components/account/SuspensionNotice';
 import Button from '../../components/ui/Button';
@@ -25,7 +25,7 @@ export default function AccountScreen() {
       <TabHeader title="Account" />
       {/* The key scrolls back to the top on sign-in and sign-out. */}
       <ScrollView key={user?.id}>
-        {user ? <ProfileHeader user={user} /> : <GuestHeader />}
+        {user ? <ResidentHeader user={user} /> : <GuestHeader />}
         <View style={styles.sections}>
           {user?.isSuspended && <SuspensionNotice />}
           <RowSection label="Community">

@@ -112,7 +112,7 @@ describe('password reset', () => {
       buildErrorResponse(400, 'invalid_code'),
     );
     const params = { email: 'ama@example.com' };
-    await renderApp({ route: 'ResetPassword', params });
+    await renderApp({ route: 'NewPassword', params });
 
     await fillField('6-digit code', '123456');
     await fillField('New password', 'a long password');

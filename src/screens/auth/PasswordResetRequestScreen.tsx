@@ -2,10 +2,10 @@ import AuthLayout from '../../components/auth/AuthLayout';
 import CodeRequestForm from '../../components/auth/CodeRequestForm';
 import type { ScreenProps } from '../../navigation/types';
 
-export default function ForgotPasswordScreen({
+export default function PasswordResetRequestScreen({
   navigation,
   route,
-}: ScreenProps<'ForgotPassword'>) {
+}: ScreenProps<'PasswordResetRequest'>) {
   return (
     <AuthLayout
       icon="lock-reset"
@@ -15,7 +15,7 @@ export default function ForgotPasswordScreen({
       <CodeRequestForm
         purpose="resetPassword"
         defaultAddress={route.params?.email}
-        onSent={email => navigation.navigate('ResetPassword', { email })}
+        onSent={email => navigation.navigate('NewPassword', { email })}
       />
     </AuthLayout>
   );

@@ -13,7 +13,7 @@ type Props = { user: UserResponse };
 
 const MAX_HEADING_NAME_LENGTH = 16;
 
-export default function ProfileHeader({ user }: Props) {
+export default function ResidentHeader({ user }: Props) {
   const textColumnStyle = useTextColumnStyle();
   const styles = useStyles();
   const navigation = useNavigation();

@@ -13,9 +13,9 @@ import type { ScreenProps } from '../../navigation/types';
 
 const formSchema = object({ password: newPasswordSchema });
 
-export default function ResetPasswordScreen({
+export default function NewPasswordScreen({
   route,
-}: ScreenProps<'ResetPassword'>) {
+}: ScreenProps<'NewPassword'>) {
   const { email } = route.params;
   const passwordReset = usePasswordReset();
   const { control, handleSubmit, setFocus } = useForm({
