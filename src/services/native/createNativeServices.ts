@@ -14,6 +14,7 @@ import { mediaPicker } from './mediaPicker';
 import NativeVideoPlayer from './NativeVideoPlayer';
 import { permissions } from './permissions';
 import { secureStorage } from './secureStorage';
+import { serializeWrites } from './serializeWrites';
 import { sharing } from './sharing';
 import { acquireWakeLock } from './wakeLock';
 
@@ -32,8 +33,8 @@ export function createNativeServices(): Services {
     location: createLocation(),
     permissions,
     connectivity: createConnectivity(),
-    storage: AsyncStorage,
-    secureStorage,
+    storage: serializeWrites(AsyncStorage),
+    secureStorage: serializeWrites(secureStorage),
     sharing,
     push: createSocketPushService(),
     acquireWakeLock,
