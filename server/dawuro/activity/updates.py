@@ -15,6 +15,7 @@ from dawuro.limits.service import RateLimit, consume_limit, lock_user
 from dawuro.media.attachment import attach_update_photo
 from dawuro.media.models import Media
 from dawuro.media.tasks import enqueue_file_removal
+from dawuro.moderation.models import ModerationCase
 from dawuro.notifications.events import record_report_event
 from dawuro.realtime.publishing import publish_report_changed
 from dawuro.reports.visibility import get_visible_report, get_visible_update
@@ -76,10 +77,16 @@ def get_own_update(session: Session, update_id: UUID, user: User) -> ReportUpdat
 def delete_update(session: Session, update_id: UUID, user: User) -> None:
     update = get_own_update(session, update_id, user)
     if update.kind is UpdateKind.STATUS_CHANGE:
-        # The entry stays, because it is part of the report's history.
-        update.text = None
-        session.execute(delete(Media).where(Media.update_id == update.id))
+        erase_note_and_photo(session, update)
     else:
         session.execute(delete(ReportUpdate).where(ReportUpdate.id == update.id))
     enqueue_file_removal(session)
     publish_report_changed(session, update.report_id)
+
+
+def erase_note_and_photo(session: Session, update: ReportUpdate) -> None:
+    """Leave the bare status change, which is report history and has nothing to moderate."""
+    update.text = None
+    update.hidden = False
+    session.execute(delete(Media).where(Media.update_id == update.id))
+    session.execute(delete(ModerationCase).where(ModerationCase.update_id == update.id))

@@ -148,3 +148,12 @@ def test_report_hidden_last_week_is_found_by_number(
     items = list_handled(client, moderator, reportNumber=report.report_number)
 
     assert get_target_ids(items) == [str(report.id)]
+
+
+def test_deleted_resolution_note_leaves_the_queue(client, report, author, moderator):
+    note = create_update(report, author, kind="status_change", new_status="resolved")
+    flag_target(client, note).raise_for_status()
+
+    client.delete(f"/updates/{note.id}", headers=create_auth_headers(author))
+
+    assert list_waiting(client, moderator) == []
