@@ -12,6 +12,7 @@ type Props = {
   duplicate: ReportSummary;
   origin: Coordinates;
   isBusy: boolean;
+  isFollowing: boolean;
   onFollow(): void;
   onSubmit(): void;
   onClose(): void;
@@ -21,6 +22,7 @@ export default function DuplicateSheet({
   duplicate,
   origin,
   isBusy,
+  isFollowing,
   onFollow,
   onSubmit,
   onClose,
@@ -40,12 +42,13 @@ export default function DuplicateSheet({
         label="Follow this report"
         icon="bell-plus-outline"
         isDisabled={isBusy}
+        isBusy={isFollowing}
         onPress={onFollow}
       />
       <Button
         label="Mine is different, submit it"
         variant="secondary"
-        isDisabled={isBusy}
+        isDisabled={isBusy || isFollowing}
         onPress={onSubmit}
       />
     </Sheet>

@@ -11,7 +11,7 @@ import type { ReportAction } from '../../services/outbox/types';
 import { setDraft } from '../../stores/draftStore';
 import { showToast } from '../../stores/toastStore';
 
-const DUPLICATE_SEARCH_TIMEOUT_MS = 4000;
+const HINT_REQUEST_TIMEOUT_MS = 4000;
 
 /** Resolves null offline and on any failure: the hint never blocks a report. */
 async function findDuplicate({
@@ -23,7 +23,7 @@ async function findDuplicate({
   }
   const { data } = await listDuplicateCandidates({
     query: { lat: location.lat, lng: location.lng, category: details.category },
-    timeout: DUPLICATE_SEARCH_TIMEOUT_MS,
+    timeout: HINT_REQUEST_TIMEOUT_MS,
     throwOnError: false,
   });
   return data?.items[0] ?? null;
@@ -33,7 +33,7 @@ async function findDuplicate({
 async function fetchIsRemoved(reportId: string): Promise<boolean> {
   const { error } = await getReport({
     path: { id: reportId },
-    timeout: DUPLICATE_SEARCH_TIMEOUT_MS,
+    timeout: HINT_REQUEST_TIMEOUT_MS,
     throwOnError: false,
   });
   return error?.code === 'not_found';
@@ -46,6 +46,7 @@ function showStorageError(): void {
 export function useSubmitReport(userId: string, action: ReportAction) {
   const navigation = useNavigation();
   const duplicateSearch = useMutation({ mutationFn: findDuplicate });
+  const removalCheck = useMutation({ mutationFn: fetchIsRemoved });
 
   const submission = useMutation({
     mutationFn: async () => {
@@ -60,11 +61,6 @@ export function useSubmitReport(userId: string, action: ReportAction) {
 
   const following = useMutation({
     mutationFn: async ({ id: reportId, title }: ReportSummary) => {
-      if (await fetchIsRemoved(reportId)) {
-        showToast('That report is no longer available.', 'info');
-        duplicateSearch.reset();
-        return;
-      }
       await enqueueOutboxItem({ kind: 'follow', reportId, reportTitle: title });
       navigation.dispatch(StackActions.replace('ReportDetail', { reportId }));
       await discardDraft(userId);
@@ -83,13 +79,32 @@ export function useSubmitReport(userId: string, action: ReportAction) {
     });
   }
 
+  function dismissDuplicate() {
+    duplicateSearch.reset();
+    removalCheck.reset();
+  }
+
+  function followDuplicate(duplicate: ReportSummary) {
+    removalCheck.mutate(duplicate.id, {
+      onSuccess: isRemoved => {
+        if (isRemoved) {
+          showToast('That report is no longer available.', 'info');
+          dismissDuplicate();
+        } else if (navigation.isFocused()) {
+          following.mutate(duplicate);
+        }
+      },
+    });
+  }
+
   return {
     duplicate: duplicateSearch.data,
     isBusy:
       duplicateSearch.isPending || submission.isPending || following.isPending,
+    isFollowing: removalCheck.isPending,
     submitUnlessDuplicate,
     submitReport: () => submission.mutate(),
-    followDuplicate: following.mutate,
-    dismissDuplicate: duplicateSearch.reset,
+    followDuplicate,
+    dismissDuplicate,
   };
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { queryClient } from '../../../src/api/queryClient';
 import { navigationRef } from '../../../src/navigation/navigationRef';
 import { getDraft } from '../../../src/stores/draftStore';
 import { createFakeServices } from '../../fakes/services';
@@ -205,6 +206,23 @@ describe('review step', () => {
     await pressButton('Follow this report');
 
     await screen.findByText('That report is no longer available.');
+    expect(getDraft(user.id)).toBeDefined();
+  });
+
+  it('keeps the draft if the hint is closed while Follow is pending', async () => {
+    const report = buildReportSummary();
+    let respond;
+    const response = new Promise(resolve => (respond = resolve));
+    mockRoute(`GET /reports/${report.id}`, () => response);
+    mockRoute('GET /reports/duplicate-candidates', { items: [report] });
+    await renderStep('review');
+    await pressButton('Submit');
+    await pressButton('Follow this report');
+
+    await pressButton('Close dialog');
+    respond(report);
+
+    await waitFor(() => expect(queryClient.isMutating()).toBe(0));
     expect(getDraft(user.id)).toBeDefined();
   });
 
