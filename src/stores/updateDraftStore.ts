@@ -20,16 +20,16 @@ export function setUpdateDraft(key: string, text: string | undefined): void {
   }));
 }
 
-/** `ownerId` is a user's or a report's id; each key holds both. */
-export function listUpdateDraftKeys(ownerId: string): string[] {
+export function listUpdateDraftKeys(userOrReportId: string): string[] {
   return Object.keys(useUpdateDraftStore.getState().textByKey).filter(
     key =>
-      key.split('/').includes(ownerId) && getUpdateDraft(key) !== undefined,
+      key.split('/').includes(userOrReportId) &&
+      getUpdateDraft(key) !== undefined,
   );
 }
 
-export function deleteUpdateDrafts(ownerId: string): void {
-  for (const key of listUpdateDraftKeys(ownerId)) {
+export function deleteUpdateDrafts(userOrReportId: string): void {
+  for (const key of listUpdateDraftKeys(userOrReportId)) {
     setUpdateDraft(key, undefined);
   }
 }

@@ -4,7 +4,7 @@ import { getCurrentUser } from '../../stores/sessionStore';
 import { getUpdateDraft, setUpdateDraft } from '../../stores/updateDraftStore';
 
 /**
- * Stores one field of this screen's form while it differs from `initialText`,
+ * Stores a text of this screen's form while it differs from `initialText`,
  * so that it survives the end of the process.
  */
 export function useTextDraft(draftId: string, initialText: string) {

@@ -23,8 +23,8 @@ export default function ModerationScreen({
   const [searchedDigits] = useDebounce(digits, SEARCH_DEBOUNCE_MS);
 
   function handleSearchChange(text: string) {
-    // In a pasted link, the number follows the last slash.
-    const numberText = text.slice(text.lastIndexOf('/') + 1);
+    // A pasted link can hold other digits too.
+    const numberText = text.match(/\/r\/(\d+)/)?.[1] ?? text;
     setDigits(numberText.replace(/\D/g, '').slice(0, MAX_REPORT_NUMBER_DIGITS));
   }
 
