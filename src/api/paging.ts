@@ -13,15 +13,18 @@ export const PAGED_QUERY_OPTIONS = {
     nextPage ? { page: nextPage, createdBefore } : undefined,
 };
 
-/** Waits for a running refetch, because cancelling it would leave stale pages. */
+/** Completes a running or failed refetch first, so that stale pages never pass as current. */
 export async function loadNextPage(
   query: UseInfiniteQueryResult<unknown>,
 ): Promise<void> {
   if (!query.hasNextPage || query.isFetchingNextPage) {
     return;
   }
-  if (query.fetchStatus !== 'idle') {
-    await query.refetch({ cancelRefetch: false });
+  if (query.fetchStatus !== 'idle' || query.isRefetchError) {
+    const { isError } = await query.refetch({ cancelRefetch: false });
+    if (isError) {
+      return;
+    }
   }
   await query.fetchNextPage({ cancelRefetch: false });
 }

@@ -3,22 +3,38 @@ import { loadNextPage, PAGED_QUERY_OPTIONS } from '../../src/api/paging';
 import { queryClient } from '../../src/api/queryClient';
 import { buildPage } from '../support/factories';
 
-it('finishes a running refetch before it loads the next page', async () => {
-  let version = 'saved';
-  const observer = new InfiniteQueryObserver(queryClient, {
+let observer, queryFn;
+
+beforeEach(async () => {
+  queryFn = jest.fn(async () => buildPage(['current'], 2));
+  queryFn.mockResolvedValueOnce(buildPage(['saved'], 2));
+  observer = new InfiniteQueryObserver(queryClient, {
     ...PAGED_QUERY_OPTIONS,
     queryKey: ['list'],
-    queryFn: async ({ pageParam }) =>
-      buildPage([version], pageParam.page ? null : 2),
+    queryFn,
   });
   await observer.refetch();
-  version = 'current';
-  const unsubscribe = observer.subscribe(() => {});
+  observer.subscribe(() => {});
+});
+afterEach(() => observer.destroy());
+
+function getItems() {
+  return observer.getCurrentResult().data.pages.flatMap(page => page.items);
+}
+
+it('finishes a running refetch before it loads the next page', async () => {
   observer.refetch();
 
   await loadNextPage(observer.getCurrentResult());
 
-  unsubscribe();
-  const { pages } = observer.getCurrentResult().data;
-  expect(pages.flatMap(page => page.items)).toEqual(['current', 'current']);
+  expect(getItems()).toEqual(['current', 'current']);
+});
+
+it('repeats a failed refetch before it loads the next page', async () => {
+  queryFn.mockRejectedValueOnce(new Error('no response'));
+  await observer.refetch();
+
+  await loadNextPage(observer.getCurrentResult());
+
+  expect(getItems()).toEqual(['current', 'current']);
 });
