@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { requestConfirmation } from '../stores/dialogStore';
 import { getCurrentUser } from '../stores/sessionStore';
+import { useCloseScreen } from './useCloseScreen';
 
 type Options = { title: string; message: string; onDiscard?(): void };
 
@@ -14,6 +15,7 @@ export function useDiscardConfirmation(
   { title, message, onDiscard }: Options,
 ): () => void {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const isSavedRef = useRef(false);
   const [ownerId] = useState(() => getCurrentUser()?.id);
 
@@ -38,6 +40,6 @@ export function useDiscardConfirmation(
 
   return function closeAfterSave() {
     isSavedRef.current = true;
-    navigation.goBack();
+    closeScreen();
   };
 }

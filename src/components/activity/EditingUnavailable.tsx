@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { ReportDetail } from '../../api/generated';
 import { useEditReport } from '../../hooks/activity/useReportMutations';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { requestConfirmation } from '../../stores/dialogStore';
 import { showToast } from '../../stores/toastStore';
 import EmptyState from '../ui/EmptyState';
@@ -11,6 +12,7 @@ type Props = { report: ReportDetail };
 
 /** Says why the report cannot be edited, and offers what its author can still do. */
 export default function EditingUnavailable({ report }: Props) {
+  const closeScreen = useCloseScreen();
   const navigation = useNavigation();
   const edit = useEditReport(report.id);
 
@@ -32,7 +34,7 @@ export default function EditingUnavailable({ report }: Props) {
         { anonymous: true },
         {
           onSuccess: () => {
-            navigation.goBack();
+            closeScreen();
             showToast('Your name is hidden on this report.');
           },
         },

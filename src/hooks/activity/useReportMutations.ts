@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { hasErrorCode } from '../../api/errors';
 import {
@@ -18,6 +17,7 @@ import { showErrorToast, showToast } from '../../stores/toastStore';
 import { deleteUpdateDrafts } from '../../stores/updateDraftStore';
 import type { LocalMedia } from '../../types/media';
 import { reportKeys } from '../reports/reportKeys';
+import { useCloseScreen } from '../useCloseScreen';
 import {
   cacheChangedReport,
   refetchReport,
@@ -91,7 +91,7 @@ export function useReopenReport(id: string) {
 
 /** Closes the screen once the report is deleted. */
 export function useDeleteReport(id: string) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
 
   return useMutation({
     mutationFn: () =>
@@ -101,9 +101,7 @@ export function useDeleteReport(id: string) {
         action => action.reportId === id,
       ),
     onSuccess: () => {
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      closeScreen();
       queryClient.removeQueries({ queryKey: reportKeys.report(id) });
       removeFromLists(id);
       deleteUpdateDrafts(id);

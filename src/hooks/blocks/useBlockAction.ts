@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { TargetRequest } from '../../api/generated';
 import type { MenuAction } from '../../components/ui/MenuSheet';
 import { requireSignIn } from '../../navigation/signInFlow';
 import { requestConfirmation } from '../../stores/dialogStore';
+import { useCloseScreen } from '../useCloseScreen';
 import { useBlockAuthor } from './useBlocks';
 
 type Options = {
@@ -18,10 +18,10 @@ export function useBlockAction({
   authorName,
   hidesOpenReport,
 }: Options): MenuAction {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const blockAuthor = useBlockAuthor(() => {
-    if (hidesOpenReport && navigation.isFocused()) {
-      navigation.goBack();
+    if (hidesOpenReport) {
+      closeScreen();
     }
   });
   const label = `Block ${authorName ?? 'this report'}`;

@@ -48,12 +48,21 @@ export function useSubmitReport(userId: string, action: ReportAction) {
   const duplicateSearch = useMutation({ mutationFn: findDuplicate });
   const removalCheck = useMutation({ mutationFn: fetchIsRemoved });
 
+  function replaceScreen(
+    routeName: 'SendingReport' | 'ReportDetail',
+    reportId: string,
+  ) {
+    // Without a target, a screen that was opened meanwhile would be replaced.
+    navigation.dispatch({
+      ...StackActions.replace(routeName, { reportId }),
+      target: navigation.getState()?.key,
+    });
+  }
+
   const submission = useMutation({
     mutationFn: async () => {
       await enqueueOutboxItem(action);
-      navigation.dispatch(
-        StackActions.replace('SendingReport', { reportId: action.reportId }),
-      );
+      replaceScreen('SendingReport', action.reportId);
       await setDraft(userId, undefined);
     },
     onError: showStorageError,
@@ -62,7 +71,7 @@ export function useSubmitReport(userId: string, action: ReportAction) {
   const following = useMutation({
     mutationFn: async ({ id: reportId, title }: ReportSummary) => {
       await enqueueOutboxItem({ kind: 'follow', reportId, reportTitle: title });
-      navigation.dispatch(StackActions.replace('ReportDetail', { reportId }));
+      replaceScreen('ReportDetail', reportId);
       await discardDraft(userId);
     },
     onError: showStorageError,

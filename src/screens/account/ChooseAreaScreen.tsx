@@ -9,12 +9,11 @@ import ScreenHeader from '../../components/ui/ScreenHeader';
 import Text from '../../components/ui/Text';
 import { spacing } from '../../config/theme';
 import { useHomeAreaUpdate } from '../../hooks/account/useProfile';
-import type { ScreenProps } from '../../navigation/types';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { showToast } from '../../stores/toastStore';
 
-export default function ChooseAreaScreen({
-  navigation,
-}: ScreenProps<'ChooseArea'>) {
+export default function ChooseAreaScreen() {
+  const closeScreen = useCloseScreen();
   const update = useHomeAreaUpdate();
 
   function saveArea(place: PlaceResult) {
@@ -24,7 +23,7 @@ export default function ChooseAreaScreen({
     update.mutate(place, {
       onSuccess: () => {
         showToast(`Your area is now ${place.areaName}.`);
-        navigation.goBack();
+        closeScreen();
       },
     });
   }

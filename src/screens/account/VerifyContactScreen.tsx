@@ -6,6 +6,7 @@ import CodeRequestForm from '../../components/auth/CodeRequestForm';
 import CodeSentMessage from '../../components/auth/CodeSentMessage';
 import { useContactVerification } from '../../hooks/account/useProfile';
 import { useBackHandler } from '../../hooks/useBackHandler';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { ScreenProps } from '../../navigation/types';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { showToast } from '../../stores/toastStore';
@@ -33,9 +34,9 @@ const CONTACT_TYPES = {
 } as const;
 
 export default function VerifyContactScreen({
-  navigation,
   route,
 }: ScreenProps<'VerifyContact'>) {
+  const closeScreen = useCloseScreen();
   const { contactType } = route.params;
   const { purpose, noun, formatAddress, ...contactOptions } =
     CONTACT_TYPES[contactType];
@@ -63,7 +64,7 @@ export default function VerifyContactScreen({
       {
         onSuccess: () => {
           showToast(`Your ${noun} is verified.`);
-          navigation.goBack();
+          closeScreen();
         },
       },
     );

@@ -9,16 +9,18 @@ import ScreenHeader from '../../components/ui/ScreenHeader';
 import Text from '../../components/ui/Text';
 import { spacing } from '../../config/theme';
 import { useSendFlag } from '../../hooks/moderation/useSendFlag';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { ScreenProps } from '../../navigation/types';
 
-export default function FlagScreen({ navigation, route }: ScreenProps<'Flag'>) {
+export default function FlagScreen({ route }: ScreenProps<'Flag'>) {
+  const closeScreen = useCloseScreen();
   const { reportId, updateId = null } = route.params;
   const [reason, setReason] = useState<FlagReason>();
   const sendFlag = useSendFlag(reportId, updateId);
 
   function submitFlag() {
     if (reason) {
-      sendFlag.mutate(reason, { onSuccess: () => navigation.goBack() });
+      sendFlag.mutate(reason, { onSuccess: closeScreen });
     }
   }
 

@@ -5,6 +5,7 @@ import { getCurrentUser } from '../../../src/stores/sessionStore';
 import { setUpdateDraft } from '../../../src/stores/updateDraftStore';
 import { createFakeServices } from '../../fakes/services';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
+import { createDeferred } from '../../support/deferred';
 import { buildUser } from '../../support/factories';
 import { buildOutboxItem, createReportAction } from '../../support/outbox';
 import { renderApp } from '../../support/renderApp';
@@ -94,6 +95,21 @@ describe('sign-out', () => {
 });
 
 describe('profile', () => {
+  it('closes only its own screen after a slow save', async () => {
+    const response = createDeferred();
+    mockRoute('PATCH /me', () => response.promise);
+    await renderApp({ route: 'EditProfile', user });
+    await fillField('Display name', 'Ama Owusu');
+    await pressButton('Save');
+    await pressButton(/^Mobile number/);
+
+    response.resolve(user);
+
+    await screen.findByText('Your name has been saved.');
+    const { routes } = navigationRef.getRootState();
+    expect(routes.map(({ name }) => name)).toEqual(['Tabs', 'VerifyContact']);
+  });
+
   it('sends the previous name again after a lost response', async () => {
     const requests = mockRoute('PATCH /me', Response.error());
     await renderApp({ route: 'EditProfile', user });

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { openSignIn } from '../../../src/navigation/signInFlow';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
+import { createDeferred } from '../../support/deferred';
 import { buildSession, buildUser } from '../../support/factories';
 import { advanceTime, installFakeClock } from '../../support/clock';
 import { renderApp } from '../../support/renderApp';
@@ -100,15 +101,14 @@ describe('the code', () => {
   });
 
   it('asks for a name after the user went back during the request', async () => {
-    let respond;
-    const response = new Promise(resolve => (respond = resolve));
+    const response = createDeferred();
     mockRoute(REQUEST_ROUTE);
-    mockRoute(VERIFY_ROUTE, () => response);
+    mockRoute(VERIFY_ROUTE, () => response.promise);
     await requestCode();
     await fillField('6-digit code', '123456');
     await pressButton('Back');
 
-    respond({ ...buildSession(), isNewUser: true });
+    response.resolve({ ...buildSession(), isNewUser: true });
 
     expect(await screen.findByLabelText('Display name')).toBeOnTheScreen();
   });

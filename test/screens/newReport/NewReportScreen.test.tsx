@@ -5,6 +5,7 @@ import { navigationRef } from '../../../src/navigation/navigationRef';
 import { getDraft } from '../../../src/stores/draftStore';
 import { createFakeServices } from '../../fakes/services';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
+import { createDeferred } from '../../support/deferred';
 import { buildReportSummary, buildUser } from '../../support/factories';
 import { createReportAction, mockSubmitRoutes } from '../../support/outbox';
 import { renderApp, restartApp } from '../../support/renderApp';
@@ -211,16 +212,15 @@ describe('review step', () => {
 
   it('keeps the draft if the hint is closed while Follow is pending', async () => {
     const report = buildReportSummary();
-    let respond;
-    const response = new Promise(resolve => (respond = resolve));
-    mockRoute(`GET /reports/${report.id}`, () => response);
+    const response = createDeferred();
+    mockRoute(`GET /reports/${report.id}`, () => response.promise);
     mockRoute('GET /reports/duplicate-candidates', { items: [report] });
     await renderStep('review');
     await pressButton('Submit');
     await pressButton('Follow this report');
 
     await pressButton('Close dialog');
-    respond(report);
+    response.resolve(report);
 
     await waitFor(() => expect(queryClient.isMutating()).toBe(0));
     expect(getDraft(user.id)).toBeDefined();
