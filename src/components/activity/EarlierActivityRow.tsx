@@ -28,7 +28,7 @@ export default function EarlierActivityRow({ query }: Props) {
         variant="secondary"
         size="compact"
         isDisabled={isOffline}
-        isBusy={query.isFetchingNextPage}
+        isBusy={query.isFetching}
         onPress={() => loadNextPage(query)}
       />
     </TimelineRow>

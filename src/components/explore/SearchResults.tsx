@@ -11,6 +11,7 @@ import SectionLabel from '../ui/SectionLabel';
 import ClearFiltersLink from './ClearFiltersLink';
 
 type Props = {
+  searchText: string;
   reportsQuery: PagedQuery<ReportSummary>;
   places?: PlaceResult[];
   onSelectPlace(place: PlaceResult): void;
@@ -19,11 +20,12 @@ type Props = {
 const MAX_PLACE_COUNT = 3;
 
 export default function SearchResults({
+  searchText,
   reportsQuery,
   places = [],
   onSelectPlace,
 }: Props) {
-  const { origin } = useExploreParams();
+  const { origin, params } = useExploreParams();
 
   const placesSection = (
     <View style={styles.header}>
@@ -39,6 +41,7 @@ export default function SearchResults({
 
   return (
     <ReportList
+      scrollResetKey={JSON.stringify([searchText, params])}
       query={reportsQuery}
       origin={origin}
       header={places.length > 0 ? placesSection : null}

@@ -18,6 +18,7 @@ export default function OriginalList({ duplicate, searchText }: Props) {
   return (
     <PagedList
       query={query}
+      scrollResetKey={searchText}
       getItemKey={candidate => candidate.id}
       renderItem={candidate => (
         <OriginalCard

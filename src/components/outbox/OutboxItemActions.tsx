@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useIsOffline } from '../../hooks/device/useIsOffline';
 import { useOutboxItemActions } from '../../hooks/outbox/useOutboxItemActions';
 import { retryOutboxItem } from '../../services/outbox/outbox';
 import type { OutboxItem } from '../../services/outbox/types';
@@ -9,7 +10,13 @@ type Props = { item: OutboxItem };
 
 export default function OutboxItemActions({ item }: Props) {
   const { edit, discard } = useOutboxItemActions(item);
+  const isOffline = useIsOffline();
   const hasFailed = item.state === 'failed';
+  const isBackingOff =
+    item.state === 'queued' &&
+    item.attempts > 0 &&
+    !item.isRateLimited &&
+    !isOffline;
   // An update stays in the outbox while it is edited, so it must not be due.
   const isEditable =
     item.action.kind === 'report' ||
@@ -17,7 +24,7 @@ export default function OutboxItemActions({ item }: Props) {
 
   return (
     <View style={styles.actions}>
-      {hasFailed && (
+      {(hasFailed || isBackingOff) && (
         <Button
           label="Retry"
           icon="refresh"

@@ -12,6 +12,7 @@ type Props = {
   header?: ReactElement | null;
   /** The point that distances are measured from. */
   origin?: Coordinates | null;
+  scrollResetKey?: string;
   onRefresh?(): Promise<unknown>;
 };
 

@@ -3,7 +3,13 @@ import type {
   InfiniteData,
   UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { Fragment, useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  Fragment,
+  useEffect,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { loadNextPage } from '../../api/paging';
 import { spacing } from '../../config/theme';
@@ -26,6 +32,8 @@ type Props<Item> = {
   skeleton: ReactNode;
   /** Scrolls with the rows, and is shown in every state. */
   header?: ReactElement | null;
+  /** The list scrolls to its top when this changes. */
+  scrollResetKey?: string;
   /** Defaults to `query.refetch`. */
   onRefresh?(): Promise<unknown>;
 };
@@ -39,6 +47,7 @@ export default function PagedList<Item>({
   emptyState,
   skeleton,
   header,
+  scrollResetKey,
   onRefresh = query.refetch,
 }: Props<Item>) {
   // A row whose rank changes between two requests can be in both pages.
@@ -52,6 +61,8 @@ export default function PagedList<Item>({
   const { listRef, handleScroll } = useStayAtTop<Item>(
     items.length > 0 ? getItemKey(items[0]) : undefined,
   );
+
+  useEffect(() => listRef.current?.scrollToTop(), [listRef, scrollResetKey]);
 
   const fallback = (
     <QueryFallback

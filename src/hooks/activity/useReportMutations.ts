@@ -38,19 +38,29 @@ function ignoreNotFound(error: unknown): void {
   }
 }
 
-/** Content that is still queued after a lost response would otherwise be posted again. */
-function deleteWithUnsentItems(
-  reportId: string,
-  sendRequest: () => Promise<unknown>,
-  isDeleted: (action: OutboxAction) => boolean,
+async function removeUnsentItems(
+  isMatch: (action: OutboxAction) => boolean,
 ): Promise<void> {
-  return runWithReportLock(reportId, async () => {
-    await sendRequest().catch(ignoreNotFound);
-    const items = getOutboxItems().filter(item => isDeleted(item.action));
-    for (const { localId, action } of items) {
+  for (const { localId, action } of getOutboxItems()) {
+    if (isMatch(action)) {
       await removeOutboxItem(localId);
       await deleteLocalMedia(getActionMedia(action));
     }
+  }
+}
+
+/**
+ * Content that is still queued after a lost response would be posted again. Its
+ * item goes first, because the deletion's response can be lost too.
+ */
+function deletePostedContent(
+  reportId: string,
+  isCreation: (action: OutboxAction) => boolean,
+  sendRequest: () => Promise<unknown>,
+): Promise<void> {
+  return runWithReportLock(reportId, async () => {
+    await removeUnsentItems(isCreation);
+    await sendRequest().catch(ignoreNotFound);
   });
 }
 
@@ -94,12 +104,14 @@ export function useDeleteReport(id: string) {
   const closeScreen = useCloseScreen();
 
   return useMutation({
-    mutationFn: () =>
-      deleteWithUnsentItems(
+    mutationFn: async () => {
+      await deletePostedContent(
         id,
+        action => action.kind === 'report' && action.reportId === id,
         () => deleteReport({ path: { id } }),
-        action => action.reportId === id,
-      ),
+      );
+      await removeUnsentItems(action => action.reportId === id);
+    },
     onSuccess: () => {
       closeScreen();
       queryClient.removeQueries({ queryKey: reportKeys.report(id) });
@@ -114,10 +126,10 @@ export function useDeleteReport(id: string) {
 export function useDeleteUpdate(reportId: string, updateId: string) {
   return useMutation({
     mutationFn: () =>
-      deleteWithUnsentItems(
+      deletePostedContent(
         reportId,
-        () => deleteUpdate({ path: { id: updateId } }),
         action => action.kind === 'update' && action.updateId === updateId,
+        () => deleteUpdate({ path: { id: updateId } }),
       ),
     onSuccess: async () => {
       await refetchReport(reportId);

@@ -1,3 +1,4 @@
+import { parseApiError } from '../../api/errors';
 import ContactRows from '../../components/account/ContactRows';
 import HomeAreaRows from '../../components/account/HomeAreaRows';
 import { DISPLAY_NAME_FIELD_PROPS } from '../../components/auth/fieldProps';
@@ -20,7 +21,7 @@ export default function EditProfileScreen() {
   );
   const closeAfterSave = useDiscardConfirmation(hasChanges, {
     title: 'Discard your new name?',
-    message: update.isError
+    message: parseApiError(update.error).isTransient
       ? 'It may not have been saved.'
       : 'It has not been saved.',
   });

@@ -91,6 +91,7 @@ export default function ExploreScreen() {
       </TabHeader>
       {isSearching && (
         <SearchResults
+          searchText={searchText}
           reportsQuery={reportSearch}
           places={placeSearch.data}
           onSelectPlace={showPlace}

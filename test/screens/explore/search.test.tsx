@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { mockRoute } from '../../support/apiServer';
 import {
   getLastQuery,
   GUTTER,
@@ -55,4 +56,18 @@ it('does not show the previous results for an offline search', async () => {
   typeSearch('pothole');
 
   expect(await screen.findByText('You are offline')).toBeOnTheScreen();
+});
+
+it('drops the previous places when a new search is typed offline', async () => {
+  mockRoute('GET /places/search', { items: [{ areaName: 'Adum, Kumasi' }] });
+  const { connectivity } = await renderExplore();
+  typeSearch('kumasi');
+  await screen.findByText('Adum, Kumasi');
+  connectivity.setOnline(false);
+
+  typeSearch('tamale');
+
+  await waitFor(() =>
+    expect(screen.queryByText('Adum, Kumasi')).not.toBeOnTheScreen(),
+  );
 });
