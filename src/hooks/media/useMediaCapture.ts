@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import {
   capturePhotos,
   captureVideo,
@@ -42,6 +43,15 @@ export function useMediaCapture({
     setProgress({});
     onBusyChange?.(isBusy);
   });
+  const { abortTask } = task;
+  // Other tasks carry on under another screen, because aborting discards their file.
+  const isRecordingUnseen = !useIsFocused() && progress.recording !== undefined;
+
+  useEffect(() => {
+    if (isRecordingUnseen) {
+      abortTask();
+    }
+  }, [isRecordingUnseen, abortTask]);
 
   function replaceMedia(nextMedia: LocalMedia[]) {
     task.clearError();

@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import {
   MediaError,
   type MediaErrorCode,
@@ -8,7 +7,7 @@ import { getServices } from '../../services/registry';
 
 /**
  * Runs one capture task at a time, with the screen on, and keeps its error. Its
- * signal aborts on `abortTask`, when the screen loses focus, and on unmount.
+ * signal aborts on `abortTask` and on unmount.
  */
 export function useMediaTask(onBusyChange?: (isBusy: boolean) => void) {
   const controllerRef = useRef<AbortController | null>(null);
@@ -16,7 +15,7 @@ export function useMediaTask(onBusyChange?: (isBusy: boolean) => void) {
   const [errorCode, setErrorCode] = useState<MediaErrorCode | null>(null);
 
   const abortTask = useCallback(() => controllerRef.current?.abort(), []);
-  useFocusEffect(useCallback(() => abortTask, [abortTask]));
+  useEffect(() => abortTask, [abortTask]);
 
   function setController(controller: AbortController | null) {
     controllerRef.current = controller;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { stubPickedPhotos, stubPickedVideo } from '../../support/mediaFiles';
 import { pressButton } from '../../support/userActions';
-import { selectKind, renderMediaPicker } from './support';
+import { leaveScreen, renderMediaPicker, selectKind } from './support';
 
 function renderWithPendingCompression() {
   const { services, state } = renderMediaPicker();
@@ -82,6 +82,15 @@ describe('video', () => {
     const state = renderWithPendingCompression();
 
     await recordVideo();
+
+    expect(state.isBusy).toBe(true);
+  });
+
+  it('keeps compressing while another screen covers the picker', async () => {
+    const state = renderWithPendingCompression();
+    await recordVideo();
+
+    await leaveScreen();
 
     expect(state.isBusy).toBe(true);
   });
