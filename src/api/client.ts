@@ -1,4 +1,9 @@
-import axios, { type AxiosError, type InternalAxiosRequestConfig } from 'axios';
+import axios, {
+  CanceledError,
+  type AxiosError,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from 'axios';
 import { getCurrentUser, useSessionStore } from '../stores/sessionStore';
 import { hasErrorCode } from './errors';
 import { client } from './generated/client.gen';
@@ -29,6 +34,15 @@ function addAccessToken(
   return request;
 }
 
+/** A late response must not put a signed-out user's data on the phone again. */
+function rejectIfSignedOut(response: AxiosResponse): AxiosResponse {
+  const { userId } = response.config;
+  if (userId && userId !== getCurrentUser()?.id) {
+    throw new CanceledError(`user ${userId} signed out during the request`);
+  }
+  return response;
+}
+
 async function retryWithNewToken(error: AxiosError): Promise<unknown> {
   const request = error.config;
   if (
@@ -49,7 +63,7 @@ async function retryWithNewToken(error: AxiosError): Promise<unknown> {
 }
 
 axiosInstance.interceptors.request.use(addAccessToken);
-axiosInstance.interceptors.response.use(undefined, retryWithNewToken);
+axiosInstance.interceptors.response.use(rejectIfSignedOut, retryWithNewToken);
 
 export function configureApiClient(baseUrl: string): void {
   client.setConfig({ axios: axiosInstance, baseURL: baseUrl });

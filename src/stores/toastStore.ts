@@ -1,3 +1,4 @@
+import { isCancel } from 'axios';
 import { create } from 'zustand';
 import { getErrorMessage } from '../api/errorMessages';
 
@@ -12,7 +13,9 @@ export function showToast(message: string, kind: ToastKind = 'success'): void {
 }
 
 export function showErrorToast(error: unknown): void {
-  showToast(getErrorMessage(error), 'error');
+  if (!isCancel(error)) {
+    showToast(getErrorMessage(error), 'error');
+  }
 }
 
 export function hideToast(): void {

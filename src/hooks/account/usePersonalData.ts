@@ -2,17 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { deleteAccount, exportAccountData } from '../../api/generated';
 import { getServices } from '../../services/registry';
 import { signOut } from '../../services/signOut';
-import { getCurrentUser } from '../../stores/sessionStore';
 import { showErrorToast, showToast } from '../../stores/toastStore';
 
 export function useDataExport() {
   return useMutation({
     mutationFn: async () => {
       const { data } = await exportAccountData();
-      // The user may have signed out during the request.
-      if (data.account.id !== getCurrentUser()?.id) {
-        return;
-      }
       await getServices().sharing.shareFile({
         fileName: 'dawuro-my-data.json',
         mimeType: 'application/json',

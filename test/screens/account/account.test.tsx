@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { queryClient } from '../../../src/api/queryClient';
 import { PLACE_SEARCH_LABEL } from '../../../src/components/places/PlaceSearch';
 import { navigationRef } from '../../../src/navigation/navigationRef';
 import { getCurrentUser } from '../../../src/stores/sessionStore';
@@ -82,6 +83,19 @@ describe('sign-out', () => {
 
     expect(await screen.findByText(/deletes 1 unsent item/)).toBeOnTheScreen();
     expect(getCurrentUser()).toEqual(user);
+  });
+
+  it('does not share an export that arrives afterwards', async () => {
+    const response = createDeferred();
+    mockRoute('GET /me/export', () => response.promise);
+    const { sharing } = await renderApp({ ...ACCOUNT_TAB, user });
+    await pressButton('Download my data');
+    await pressButton('Sign out');
+
+    response.resolve({ account: user });
+
+    await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+    expect(sharing.shareFile).not.toHaveBeenCalled();
   });
 
   it('asks first when a comment is unfinished', async () => {
