@@ -1,5 +1,5 @@
 import { markDuplicate, type ReportSummary } from '../../api/generated';
-import { closeScreens } from '../../navigation/navigationRef';
+import { removeScreens } from '../../navigation/navigationRef';
 import { useModerationAction } from './useModerationAction';
 
 export function useMarkDuplicate(
@@ -18,6 +18,6 @@ export function useMarkDuplicate(
       message: `Report ${report.reportNumber} will leave Explore and link to “${original.title}”. Its author and followers will follow that one.`,
       confirmLabel: 'Mark duplicate',
     },
-    onSuccess: () => closeScreens(['MarkDuplicate']),
+    onSuccess: () => removeScreens(['MarkDuplicate']),
   });
 }

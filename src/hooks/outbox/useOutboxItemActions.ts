@@ -57,10 +57,13 @@ export function useOutboxItemActions(item: OutboxItem) {
           outboxItemId: localId,
         }),
       );
-    } else if (await confirmDraftReplacement(userId)) {
+    } else {
       await runIfUnposted(item, async () => {
-        await moveReportToDraft(item, action);
-        navigation.navigate('NewReport');
+        // Asked last: the user may start a draft while the server is being asked.
+        if (await confirmDraftReplacement(userId)) {
+          await moveReportToDraft(item, action);
+          navigation.navigate('NewReport');
+        }
       });
     }
   }
