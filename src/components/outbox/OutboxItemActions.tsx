@@ -29,6 +29,7 @@ export default function OutboxItemActions({ item }: Props) {
           label="Retry"
           icon="refresh"
           size="compact"
+          isDisabled={edit.isPending || discard.isPending}
           onPress={() => retryOutboxItem(item)}
           style={styles.button}
         />

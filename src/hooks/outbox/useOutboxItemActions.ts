@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { getErrorMessage } from '../../api/errorMessages';
+import { isCancel } from 'axios';
 import { hasErrorCode } from '../../api/errors';
 import { moveReportToDraft } from '../../services/drafts';
 import { hasContent } from '../../services/outbox/actions';
@@ -8,7 +8,7 @@ import { discardOutboxItem, runIfUnposted } from '../../services/outbox/outbox';
 import type { OutboxItem } from '../../services/outbox/types';
 import { requestConfirmation } from '../../stores/dialogStore';
 import { getDraft, isDraftEmpty } from '../../stores/draftStore';
-import { showToast } from '../../stores/toastStore';
+import { showErrorToast, showToast } from '../../stores/toastStore';
 
 async function confirmDraftReplacement(userId: string): Promise<boolean> {
   const draft = getDraft(userId);
@@ -39,33 +39,43 @@ async function confirmDiscard({ action }: OutboxItem): Promise<boolean> {
 }
 
 function showActionError(error: unknown): void {
-  const message = hasErrorCode(error, 'network_error')
-    ? 'This may already be posted. Connect so that Dawuro can check.'
-    : getErrorMessage(error);
-  showToast(message, 'error');
+  if (hasErrorCode(error, 'network_error') && !isCancel(error)) {
+    showToast(
+      'This may already be posted. Connect so that Dawuro can check.',
+      'error',
+    );
+  } else {
+    showErrorToast(error);
+  }
 }
 
 export function useOutboxItemActions(item: OutboxItem) {
   const navigation = useNavigation();
   const { action, localId, userId } = item;
 
-  async function editItem() {
-    if (action.kind !== 'report') {
-      await runIfUnposted(item, () =>
-        navigation.navigate('AddUpdate', {
-          reportId: action.reportId,
-          outboxItemId: localId,
-        }),
-      );
+  async function openEditor() {
+    if (action.kind === 'report') {
+      await moveReportToDraft(item, action);
+      navigation.navigate('NewReport');
     } else {
-      await runIfUnposted(item, async () => {
-        // Asked last: the user may start a draft while the server is being asked.
-        if (await confirmDraftReplacement(userId)) {
-          await moveReportToDraft(item, action);
-          navigation.navigate('NewReport');
-        }
+      navigation.navigate('AddUpdate', {
+        reportId: action.reportId,
+        outboxItemId: localId,
       });
     }
+  }
+
+  async function editItem() {
+    if (action.kind === 'report' && !(await confirmDraftReplacement(userId))) {
+      return;
+    }
+    const draft = getDraft(userId);
+    await runIfUnposted(item, async () => {
+      // The user can leave, or change the draft, during the request to the server.
+      if (navigation.isFocused() && getDraft(userId) === draft) {
+        await openEditor();
+      }
+    });
   }
 
   async function discardItem() {

@@ -75,7 +75,8 @@ export function runIfUnposted(
     }
     if (item.wasSent && hasContent(action) && (await fetchIsPosted(action))) {
       await completeItem(item);
-    } else {
+    } else if (findOutboxItem(localId)) {
+      // Checked again, because signing out during the request removes the item.
       await runTask();
     }
   });

@@ -1,8 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
+import { queryClient } from '../../../src/api/queryClient';
 import { enqueueOutboxItem } from '../../../src/services/outbox/outbox';
+import { getOutboxItems } from '../../../src/stores/outboxStore';
 import { createFakeServices } from '../../fakes/services';
-import { mockRoute } from '../../support/apiServer';
+import { buildErrorResponse, mockRoute } from '../../support/apiServer';
+import { createDeferred } from '../../support/deferred';
 import {
   buildPage,
   buildReportDetail,
@@ -92,6 +95,20 @@ it('lists a report once while its lost response keeps it in the outbox', async (
 
   await screen.findByRole('button', { name: /Deep pothole/ });
   expect(screen.queryByText('Not sent yet')).toBeNull();
+});
+
+it('keeps an item in the outbox if the user leaves while Edit asks the server', async () => {
+  const response = createDeferred();
+  await renderFailedReport({ wasSent: true });
+  const [{ action }] = getOutboxItems();
+  mockRoute(`GET /reports/${action.reportId}`, () => response.promise);
+  await pressButton('Edit');
+  await pressButton('New Report');
+
+  response.resolve(buildErrorResponse(404, 'not_found'));
+
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+  expect(getOutboxItems()).toHaveLength(1);
 });
 
 it('gives the reason for a refusal', async () => {
