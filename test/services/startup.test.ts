@@ -4,7 +4,13 @@ import { getDraft } from '../../src/stores/draftStore';
 import { getOutboxItems } from '../../src/stores/outboxStore';
 import { getCurrentUser } from '../../src/stores/sessionStore';
 import { createFakeServices } from '../fakes/services';
-import { buildUser, createLocalMedia } from '../support/factories';
+import { EDITABLE_FIELDS } from '../support/activity';
+import { mockRoute } from '../support/apiServer';
+import {
+  buildReportDetail,
+  buildUser,
+  createLocalMedia,
+} from '../support/factories';
 import { stubPickedPhotos } from '../support/mediaFiles';
 import { mockSubmitRoutes } from '../support/outbox';
 import { launchApp, renderApp, restartApp } from '../support/renderApp';
@@ -33,6 +39,21 @@ it('opens a version 1 draft', async () => {
   });
 
   expect(screen.getByDisplayValue('Ɛkwan no')).toBeOnTheScreen();
+});
+
+it.each([
+  ['AddUpdate', 'Still flooded'],
+  ['ResolveReport', 'Drained'],
+  ['EditReport', 'Two potholes'],
+])('opens a version 1 draft of %s', async (route, expectedText) => {
+  const report = buildReportDetail({ ...EDITABLE_FIELDS, id: 'report-3' });
+  mockRoute('GET /reports/report-3', report);
+  const services = createServicesWithWork();
+  services.connectivity.setOnline(true);
+
+  await renderApp({ user, route, params: { reportId: report.id }, services });
+
+  expect(await screen.findByDisplayValue(expectedText)).toBeOnTheScreen();
 });
 
 it('posts a version 1 report that was uploading when the process ended', async () => {
