@@ -77,6 +77,7 @@ def get_own_update(session: Session, update_id: UUID, user: User) -> ReportUpdat
 def delete_update(session: Session, update_id: UUID, user: User) -> None:
     update = get_own_update(session, update_id, user)
     if update.kind is UpdateKind.STATUS_CHANGE:
+        get_visible_report(session, update.report_id, user, for_update=True)
         erase_note_and_photo(session, update)
     else:
         session.execute(delete(ReportUpdate).where(ReportUpdate.id == update.id))
@@ -85,7 +86,10 @@ def delete_update(session: Session, update_id: UUID, user: User) -> None:
 
 
 def erase_note_and_photo(session: Session, update: ReportUpdate) -> None:
-    """Leave the bare status change, which is report history and has nothing to moderate."""
+    """Leave the bare status change, which is report history and has nothing to moderate.
+
+    The caller holds the report's row lock.
+    """
     update.text = None
     update.hidden = False
     session.execute(delete(Media).where(Media.update_id == update.id))
