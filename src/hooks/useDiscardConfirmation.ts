@@ -1,10 +1,18 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
+import { parseApiError } from '../api/errors';
 import { requestConfirmation } from '../stores/dialogStore';
 import { getCurrentUser } from '../stores/sessionStore';
 import { useCloseScreen } from './useCloseScreen';
 
-type Options = { title: string; message: string; onDiscard?(): void };
+type Options = {
+  title: string;
+  message: string;
+  /** The request that saves the form. Discarding cannot recall it. */
+  submission?: Pick<UseMutationResult, 'isPending' | 'error'>;
+  onDiscard?(): void;
+};
 
 /**
  * Asks before the screen closes with unsaved changes, whether by its header,
@@ -12,12 +20,14 @@ type Options = { title: string; message: string; onDiscard?(): void };
  */
 export function useDiscardConfirmation(
   hasUnsavedChanges: boolean,
-  { title, message, onDiscard }: Options,
+  { title, message, submission, onDiscard }: Options,
 ): () => void {
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const isSavedRef = useRef(false);
   const [ownerId] = useState(() => getCurrentUser()?.id);
+  const mayBeSaved =
+    submission?.isPending || parseApiError(submission?.error).isTransient;
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     // Another person must not be offered to keep editing this user's text.
@@ -27,7 +37,9 @@ export function useDiscardConfirmation(
     }
     const isConfirmed = await requestConfirmation({
       title,
-      message,
+      message: mayBeSaved
+        ? 'What you sent may still be saved, so check it afterwards.'
+        : message,
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
       isDestructive: true,

@@ -34,6 +34,7 @@ export default function ResolveReportForm({ report }: Props) {
     {
       title: 'Leave without marking resolved?',
       message: 'What you have added here will be lost.',
+      submission: resolution,
       onDiscard: () => {
         uploadController.abort();
         deleteLocalContent();

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { parseApiError } from '../../api/errors';
 import type { EditReportRequest, ReportDetail } from '../../api/generated';
 import { requireSignIn } from '../../navigation/signInFlow';
 import { showToast } from '../../stores/toastStore';
@@ -58,9 +57,8 @@ export function useEditReportForm(report: ReportDetail) {
 
   const closeAfterSave = useDiscardConfirmation(hasChanges, {
     title: 'Discard your changes?',
-    message: parseApiError(edit.error).isTransient
-      ? 'They may have been saved already. Check your report when you are back online.'
-      : 'Your report will stay as it was.',
+    message: 'Your report will stay as it was.',
+    submission: edit,
     onDiscard: deleteDraft,
   });
 

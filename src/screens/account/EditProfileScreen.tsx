@@ -1,4 +1,3 @@
-import { parseApiError } from '../../api/errors';
 import ContactRows from '../../components/account/ContactRows';
 import HomeAreaRows from '../../components/account/HomeAreaRows';
 import { DISPLAY_NAME_FIELD_PROPS } from '../../components/auth/fieldProps';
@@ -21,9 +20,8 @@ export default function EditProfileScreen() {
   );
   const closeAfterSave = useDiscardConfirmation(hasChanges, {
     title: 'Discard your new name?',
-    message: parseApiError(update.error).isTransient
-      ? 'It may not have been saved.'
-      : 'It has not been saved.',
+    message: 'It has not been saved.',
+    submission: update,
   });
 
   function finishEditing() {
