@@ -13,7 +13,7 @@ export const PAGED_QUERY_OPTIONS = {
     nextPage ? { page: nextPage, createdBefore } : undefined,
 };
 
-/** Completes a running or failed refetch first, so that stale pages never pass as current. */
+/** Completes a running or failed refetch first, so that no page is added to stale ones. */
 export async function loadNextPage(
   query: UseInfiniteQueryResult<unknown>,
 ): Promise<void> {

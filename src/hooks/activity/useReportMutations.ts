@@ -49,18 +49,24 @@ async function removeUnsentItems(
   }
 }
 
-/**
- * Content that is still queued after a lost response would be posted again. Its
- * item goes first, because the deletion's response can be lost too.
- */
-function deletePostedContent(
-  reportId: string,
-  isCreation: (action: OutboxAction) => boolean,
-  sendRequest: () => Promise<unknown>,
-): Promise<void> {
+// Content that is still queued after a lost response would be posted again. Its item
+// is removed before the request, because the deletion's response can be lost too.
+function deletePostedReport(id: string): Promise<void> {
+  return runWithReportLock(id, async () => {
+    await removeUnsentItems(
+      action => action.kind === 'report' && action.reportId === id,
+    );
+    await deleteReport({ path: { id } }).catch(ignoreNotFound);
+    await removeUnsentItems(action => action.reportId === id);
+  });
+}
+
+function deletePostedUpdate(reportId: string, id: string): Promise<void> {
   return runWithReportLock(reportId, async () => {
-    await removeUnsentItems(isCreation);
-    await sendRequest().catch(ignoreNotFound);
+    await removeUnsentItems(
+      action => action.kind === 'update' && action.updateId === id,
+    );
+    await deleteUpdate({ path: { id } }).catch(ignoreNotFound);
   });
 }
 
@@ -104,14 +110,7 @@ export function useDeleteReport(id: string) {
   const closeScreen = useCloseScreen();
 
   return useMutation({
-    mutationFn: async () => {
-      await deletePostedContent(
-        id,
-        action => action.kind === 'report' && action.reportId === id,
-        () => deleteReport({ path: { id } }),
-      );
-      await removeUnsentItems(action => action.reportId === id);
-    },
+    mutationFn: () => deletePostedReport(id),
     onSuccess: () => {
       closeScreen();
       queryClient.removeQueries({ queryKey: reportKeys.report(id) });
@@ -125,12 +124,7 @@ export function useDeleteReport(id: string) {
 
 export function useDeleteUpdate(reportId: string, updateId: string) {
   return useMutation({
-    mutationFn: () =>
-      deletePostedContent(
-        reportId,
-        action => action.kind === 'update' && action.updateId === updateId,
-        () => deleteUpdate({ path: { id: updateId } }),
-      ),
+    mutationFn: () => deletePostedUpdate(reportId, updateId),
     onSuccess: async () => {
       await refetchReport(reportId);
       showToast('Your update is deleted.');

@@ -44,14 +44,15 @@ export function useMediaCapture({
     onBusyChange?.(isBusy);
   });
   const { abortTask } = task;
-  // Other tasks carry on under another screen, because aborting discards their file.
-  const isRecordingUnseen = !useIsFocused() && progress.recording !== undefined;
+  // Other tasks continue under another screen, because aborting discards their file.
+  const isRecordingUnfocused =
+    !useIsFocused() && progress.recording !== undefined;
 
   useEffect(() => {
-    if (isRecordingUnseen) {
+    if (isRecordingUnfocused) {
       abortTask();
     }
-  }, [isRecordingUnseen, abortTask]);
+  }, [isRecordingUnfocused, abortTask]);
 
   function replaceMedia(nextMedia: LocalMedia[]) {
     task.clearError();

@@ -1,11 +1,13 @@
 import { markDuplicate, type ReportSummary } from '../../api/generated';
-import { removeScreens } from '../../navigation/navigationRef';
+import { useCloseScreen } from '../useCloseScreen';
 import { useModerationAction } from './useModerationAction';
 
 export function useMarkDuplicate(
   report: ReportSummary,
   original: ReportSummary,
 ) {
+  const closeScreen = useCloseScreen();
+
   return useModerationAction({
     request: () =>
       markDuplicate({
@@ -18,6 +20,6 @@ export function useMarkDuplicate(
       message: `Report ${report.reportNumber} will leave Explore and link to “${original.title}”. Its author and followers will follow that one.`,
       confirmLabel: 'Mark duplicate',
     },
-    onSuccess: () => removeScreens(['MarkDuplicate']),
+    onSuccess: closeScreen,
   });
 }
