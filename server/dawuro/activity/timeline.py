@@ -1,9 +1,9 @@
 """Reads a report's timeline."""
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, or_, select
 from sqlalchemy.orm import Session, joinedload
 
-from dawuro.activity.models import ReportUpdate
+from dawuro.activity.models import ReportUpdate, UpdateKind
 from dawuro.activity.schemas import TimelineEntry, TimelinePage, TimelineQuery
 from dawuro.media.urls import build_media_response
 from dawuro.paging import select_page
@@ -21,23 +21,35 @@ def list_entries(
     session: Session, report: Report, viewer: User | None, query: TimelineQuery
 ) -> TimelinePage:
     statement = select_updates(report, viewer).order_by(*SORT_KEYS[query.sort])
-    updates = session.scalars(select_page(statement, ReportUpdate.created_at, query))
-    return TimelinePage.from_items([build_entry(update, viewer) for update in updates], query)
+    page_statement = select_page(statement, ReportUpdate.created_at, query)
+    return TimelinePage.from_items(load_entries(session, page_statement, viewer), query)
 
 
 def list_latest_entries(session: Session, report: Report, max_count: int) -> list[TimelineEntry]:
     """Return the last `max_count` entries that a guest sees, oldest first."""
-    updates = session.scalars(
-        select_updates(report, viewer=None).order_by(*SORT_KEYS["newest"]).limit(max_count)
-    ).all()
-    return [build_entry(update, viewer=None) for update in reversed(updates)]
+    statement = select_updates(report, viewer=None).order_by(*SORT_KEYS["newest"]).limit(max_count)
+    return load_entries(session, statement, viewer=None)[::-1]
 
 
-def select_updates(report: Report, viewer: User | None) -> Select[tuple[ReportUpdate]]:
+def load_entries(
+    session: Session, statement: Select[tuple[ReportUpdate, bool]], viewer: User | None
+) -> list[TimelineEntry]:
+    return [
+        build_entry(update, viewer) if is_visible else build_bare_entry(update, viewer)
+        for update, is_visible in session.execute(statement)
+    ]
+
+
+def select_updates(report: Report, viewer: User | None) -> Select[tuple[ReportUpdate, bool]]:
+    """Select the visible updates and every status change of a report that `viewer` can open."""
+    is_visible = is_update_visible(viewer)
     return (
-        select(ReportUpdate)
+        select(ReportUpdate, is_visible)
         .join(ReportUpdate.report)
-        .where(ReportUpdate.report_id == report.id, is_update_visible(viewer))
+        .where(
+            ReportUpdate.report_id == report.id,
+            or_(is_visible, ReportUpdate.kind == UpdateKind.STATUS_CHANGE),
+        )
         .options(
             joinedload(ReportUpdate.author).load_only(User.display_name),
             joinedload(ReportUpdate.media),
@@ -61,3 +73,9 @@ def build_entry(update: ReportUpdate, viewer: User | None) -> TimelineEntry:
         hidden=update.hidden,
         created_at=update.created_at,
     )
+
+
+def build_bare_entry(update: ReportUpdate, viewer: User | None) -> TimelineEntry:
+    """Build a status change without its note and photo, which `viewer` must not see."""
+    omitted_fields = {"text": None, "media": None, "hidden": False}
+    return build_entry(update, viewer).model_copy(update=omitted_fields)

@@ -18,6 +18,7 @@ from dawuro.media.tasks import enqueue_file_removal
 from dawuro.moderation.models import ModerationCase
 from dawuro.notifications.events import record_report_event
 from dawuro.realtime.publishing import publish_report_changed
+from dawuro.reports.models import Report
 from dawuro.reports.visibility import get_visible_report, get_visible_update
 from dawuro.users.models import User
 
@@ -77,7 +78,6 @@ def get_own_update(session: Session, update_id: UUID, user: User) -> ReportUpdat
 def delete_update(session: Session, update_id: UUID, user: User) -> None:
     update = get_own_update(session, update_id, user)
     if update.kind is UpdateKind.STATUS_CHANGE:
-        get_visible_report(session, update.report_id, user, for_update=True)
         erase_note_and_photo(session, update)
     else:
         session.execute(delete(ReportUpdate).where(ReportUpdate.id == update.id))
@@ -86,10 +86,8 @@ def delete_update(session: Session, update_id: UUID, user: User) -> None:
 
 
 def erase_note_and_photo(session: Session, update: ReportUpdate) -> None:
-    """Leave the bare status change, which is report history and has nothing to moderate.
-
-    The caller holds the report's row lock.
-    """
+    """Leave the bare status change, which is report history and has nothing to moderate."""
+    session.get(Report, update.report_id, with_for_update={"key_share": True})
     update.text = None
     update.hidden = False
     session.execute(delete(Media).where(Media.update_id == update.id))

@@ -8,10 +8,10 @@ from sqlalchemy.orm import Session
 
 from dawuro.activity.editing import delete_report, restore_duplicates
 from dawuro.activity.models import Confirmation, Follow, ReportUpdate
+from dawuro.activity.updates import erase_note_and_photo
 from dawuro.auth.sessions import end_all_sessions
 from dawuro.clock import get_current_time
 from dawuro.limits.service import lock_user
-from dawuro.media.models import Media
 from dawuro.media.tasks import enqueue_file_removal
 from dawuro.messaging.channels import get_available_channels
 from dawuro.messaging.content import MessageContent
@@ -57,9 +57,9 @@ def hide_content(session: Session, user: User) -> None:
 
 def erase_resolution_notes(session: Session, user: User) -> None:
     """Erase a moderator's notes and photos, which the visibility rule cannot attribute to them."""
-    update_ids = select_resolution_ids(user)
-    session.execute(update(ReportUpdate).where(ReportUpdate.id.in_(update_ids)).values(text=None))
-    session.execute(delete(Media).where(Media.update_id.in_(update_ids)))
+    resolutions = select(ReportUpdate).where(ReportUpdate.id.in_(select_resolution_ids(user)))
+    for resolution in session.scalars(resolutions).all():
+        erase_note_and_photo(session, resolution)
 
 
 def send_confirmation(session: Session, user: User, purge_at: datetime) -> None:

@@ -60,6 +60,15 @@ def test_hidden_comment_is_omitted_for_other_users(client, report, author, neigh
     assert get_timeline(client, report, author) == []
 
 
+def test_hidden_status_change_is_listed_without_its_note_and_photo(client, report, author):
+    update = create_update(report, author, kind="status_change", new_status="resolved", hidden=True)
+    add_report_media(client, report, author, update=update)
+
+    [entry] = get_timeline(client, report)
+
+    assert (entry["newStatus"], entry["text"], entry["media"]) == ("resolved", None, None)
+
+
 def test_author_of_hidden_comment_can_load_its_photo(client, report, neighbour):
     add_report_media(
         client, report, neighbour, update=create_update(report, neighbour, hidden=True)
