@@ -1,14 +1,22 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
 
 /** For use after a request: `goBack` would close a screen that was opened meanwhile. */
 export function useCloseScreen(): () => void {
   const navigation = useNavigation();
+  const { key } = useRoute();
 
   return function closeScreen() {
-    // With a target, the stack pops the route that dispatched the action.
-    navigation.dispatch({
-      ...StackActions.pop(),
-      target: navigation.getState()?.key,
-    });
+    const stack = navigation.getState();
+    if (stack?.routes.some(route => route.key === key)) {
+      navigation.dispatch({
+        ...StackActions.pop(),
+        source: key,
+        target: stack.key,
+      });
+    }
   };
 }

@@ -2,7 +2,10 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { parseApiError } from '../api/errors';
-import { requestConfirmation } from '../stores/dialogStore';
+import {
+  requestConfirmation,
+  resolveConfirmation,
+} from '../stores/dialogStore';
 import { getCurrentUser } from '../stores/sessionStore';
 import { useCloseScreen } from './useCloseScreen';
 
@@ -25,6 +28,7 @@ export function useDiscardConfirmation(
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const isSavedRef = useRef(false);
+  const isAskingRef = useRef(false);
   const [ownerId] = useState(() => getCurrentUser()?.id);
   const mayBeSaved =
     submission?.isPending || parseApiError(submission?.error).isTransient;
@@ -35,6 +39,7 @@ export function useDiscardConfirmation(
       navigation.dispatch(data.action);
       return;
     }
+    isAskingRef.current = true;
     const isConfirmed = await requestConfirmation({
       title,
       message: mayBeSaved
@@ -44,7 +49,8 @@ export function useDiscardConfirmation(
       cancelLabel: 'Keep editing',
       isDestructive: true,
     });
-    if (isConfirmed && !isSavedRef.current) {
+    isAskingRef.current = false;
+    if (isConfirmed) {
       onDiscard?.();
       navigation.dispatch(data.action);
     }
@@ -52,6 +58,9 @@ export function useDiscardConfirmation(
 
   return function closeAfterSave() {
     isSavedRef.current = true;
+    if (isAskingRef.current) {
+      resolveConfirmation(false);
+    }
     closeScreen();
   };
 }
