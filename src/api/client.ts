@@ -34,11 +34,11 @@ function addAccessToken(
   return request;
 }
 
-/** A late response must not put a signed-out user's data on the phone again. */
-function rejectIfSignedOut(response: AxiosResponse): AxiosResponse {
+/** A late response must not store one user's data or session under the next. */
+function rejectIfUserChanged(response: AxiosResponse): AxiosResponse {
   const { userId } = response.config;
-  if (userId && userId !== getCurrentUser()?.id) {
-    throw new CanceledError(`user ${userId} signed out during the request`);
+  if (userId !== getCurrentUser()?.id) {
+    throw new CanceledError(`userId changed from ${userId} during the request`);
   }
   return response;
 }
@@ -63,7 +63,7 @@ async function retryWithNewToken(error: AxiosError): Promise<unknown> {
 }
 
 axiosInstance.interceptors.request.use(addAccessToken);
-axiosInstance.interceptors.response.use(rejectIfSignedOut, retryWithNewToken);
+axiosInstance.interceptors.response.use(rejectIfUserChanged, retryWithNewToken);
 
 export function configureApiClient(baseUrl: string): void {
   client.setConfig({ axios: axiosInstance, baseURL: baseUrl });

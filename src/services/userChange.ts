@@ -1,4 +1,5 @@
 import { clearOfflineCache } from '../api/offlineCache';
+import { queryClient } from '../api/queryClient';
 import { closeScreens, removeScreens } from '../navigation/navigationRef';
 import { cancelPendingAction } from '../navigation/signInFlow';
 import type { RootStackParamList } from '../navigation/types';
@@ -32,6 +33,16 @@ const FORM_ROUTE_NAMES: RouteNames = [
   'SendingReport',
 ];
 
+/** A mutation that waits for an earlier one would be sent as the next user. */
+function removeQueuedMutations(): void {
+  const cache = queryClient.getMutationCache();
+  for (const mutation of cache.getAll()) {
+    if (mutation.state.isPaused) {
+      cache.remove(mutation);
+    }
+  }
+}
+
 /** Keeps one account's data and screens from the next person on the phone. */
 export function startUserChangeCleanup(): Unsubscribe {
   let lastUserId = getCurrentUser()?.id;
@@ -39,6 +50,7 @@ export function startUserChangeCleanup(): Unsubscribe {
   return subscribeToUserChange(() => {
     const userId = getCurrentUser()?.id;
     clearOfflineCache();
+    removeQueuedMutations();
     if (!userId) {
       closeScreens(ACCOUNT_ROUTE_NAMES);
       clearRecentPlaces();

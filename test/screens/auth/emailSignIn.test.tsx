@@ -1,13 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { queryClient } from '../../../src/api/queryClient';
 import { openSignIn } from '../../../src/navigation/signInFlow';
-import { getCurrentUser } from '../../../src/stores/sessionStore';
+import { getCurrentUser, startSession } from '../../../src/stores/sessionStore';
 import {
   API_BASE_URL,
   buildErrorResponse,
   mockRoute,
 } from '../../support/apiServer';
-import { buildSession } from '../../support/factories';
+import { createDeferred } from '../../support/deferred';
+import { buildSession, buildUser } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
 import { fillField, pressButton } from '../../support/userActions';
 
@@ -26,6 +28,20 @@ async function submitSignUp(password = 'a long password') {
 }
 
 describe('sign-in', () => {
+  it('ignores a response that arrives after another user signed in', async () => {
+    const response = createDeferred();
+    const requests = mockRoute('POST /auth/login', () => response.promise);
+    await renderApp({ route: 'SignIn' });
+    await submitSignIn();
+    await waitFor(() => expect(requests).toHaveLength(1));
+    startSession(buildSession({ user: buildUser({ id: 'user-2' }) }));
+
+    response.resolve(buildSession());
+
+    await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+    expect(getCurrentUser().id).toBe('user-2');
+  });
+
   it('resumes the action that needed an account', async () => {
     mockRoute('POST /auth/login', buildSession());
     const action = jest.fn();
