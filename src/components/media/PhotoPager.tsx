@@ -57,7 +57,7 @@ export default function PhotoPager({ photos }: Props) {
           >
             <ProgressivePhoto
               photo={photo}
-              loadState={paging.getLoadState(photo.id)}
+              loadState={paging.getLoadState(photo)}
               resizeMode="cover"
               onError={paging.markFailed}
             />

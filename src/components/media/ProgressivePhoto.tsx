@@ -8,7 +8,7 @@ type Props = {
   photo: DisplayMedia;
   loadState: PhotoLoadState;
   resizeMode: 'cover' | 'contain';
-  onError(photoId: string): void;
+  onError(uri: string): void;
 };
 
 /** Fills its parent with the thumbnail, then with the full-size photo. */
@@ -20,7 +20,10 @@ export default function ProgressivePhoto({
 }: Props) {
   const [isLoaded, setIsLoaded] = useState(false);
   const handleLoad = useCallback(() => setIsLoaded(true), []);
-  const handleError = useCallback(() => onError(photo.id), [onError, photo.id]);
+  const handleError = useCallback(
+    () => onError(photo.uri),
+    [onError, photo.uri],
+  );
 
   if (loadState === 'deferred') {
     return null;

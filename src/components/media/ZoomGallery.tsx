@@ -32,7 +32,7 @@ export default function ZoomGallery({ photos, initialIndex, onClose }: Props) {
   }
 
   function renderPhoto(photo: DisplayMedia) {
-    const loadState = paging.getLoadState(photo.id);
+    const loadState = paging.getLoadState(photo);
     if (loadState === 'deferred') {
       return <View />;
     }

@@ -4,13 +4,16 @@ import { useIsOffline } from '../device/useIsOffline';
 /** A `deferred` photo has not been on screen, so nothing is downloaded. */
 export type PhotoLoadState = 'deferred' | 'requested' | 'failed';
 
+type Photo = { id: string; uri: string };
+
 /** Tracks the current photo of a pager, and which photos may be downloaded. */
-export function usePhotoPaging(photos: { id: string }[], initialIndex = 0) {
+export function usePhotoPaging(photos: Photo[], initialIndex = 0) {
   const isOffline = useIsOffline();
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
-  const currentId = photos[currentIndex].id;
+  const { id: currentId, uri: currentUri } = photos[currentIndex];
   const [visitedIds, setVisitedIds] = useState([currentId]);
-  const [failedIds, setFailedIds] = useState<string[]>([]);
+  // By URI, so that a hidden photo is requested again once it has a signed one.
+  const [failedUris, setFailedUris] = useState<string[]>([]);
 
   if (!visitedIds.includes(currentId)) {
     setVisitedIds([...visitedIds, currentId]);
@@ -18,28 +21,29 @@ export function usePhotoPaging(photos: { id: string }[], initialIndex = 0) {
 
   useEffect(() => {
     if (!isOffline) {
-      setFailedIds([]);
+      setFailedUris([]);
     }
   }, [isOffline]);
 
   const markFailed = useCallback(
-    (photoId: string) => setFailedIds(ids => [...ids, photoId]),
+    (uri: string) => setFailedUris(uris => [...uris, uri]),
     [],
   );
 
-  function getLoadState(photoId: string): PhotoLoadState {
-    if (failedIds.includes(photoId)) {
+  function getLoadState({ id, uri }: Photo): PhotoLoadState {
+    if (failedUris.includes(uri)) {
       return 'failed';
     }
-    return visitedIds.includes(photoId) ? 'requested' : 'deferred';
+    return visitedIds.includes(id) ? 'requested' : 'deferred';
   }
 
   return {
     currentIndex,
     setCurrentIndex,
-    hasCurrentFailed: failedIds.includes(currentId),
+    hasCurrentFailed: failedUris.includes(currentUri),
     getLoadState,
     markFailed,
-    retryCurrent: () => setFailedIds(ids => ids.filter(id => id !== currentId)),
+    retryCurrent: () =>
+      setFailedUris(uris => uris.filter(uri => uri !== currentUri)),
   };
 }
