@@ -19,7 +19,7 @@ export default function EarlierActivityRow({ query }: Props) {
       caption={isOffline ? 'This needs a connection.' : undefined}
       isLast={false}
     >
-      {query.isFetchNextPageError && !isOffline && (
+      {query.isError && !isOffline && (
         <Notice tone="danger" message={getErrorMessage(query.error)} />
       )}
       <Button

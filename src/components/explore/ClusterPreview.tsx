@@ -30,16 +30,14 @@ export default function ClusterPreview({ cluster }: Props) {
       {reports?.map(report => (
         <ReportCard key={report.id} report={report} onPress={openReport} />
       ))}
-      {query.hasNextPage &&
-        !query.isFetching &&
-        !query.isFetchNextPageError && (
-          <Button
-            label="Show more"
-            variant="secondary"
-            size="compact"
-            onPress={query.fetchNextPage}
-          />
-        )}
+      {query.hasNextPage && !query.isFetching && !query.isError && (
+        <Button
+          label="Show more"
+          variant="secondary"
+          size="compact"
+          onPress={query.fetchNextPage}
+        />
+      )}
       <PagedListFooter query={query} skeleton={<ReportCardSkeleton />} />
     </View>
   );

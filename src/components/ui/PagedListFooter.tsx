@@ -1,5 +1,6 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { loadNextPage } from '../../api/paging';
 import RetryNotice from './RetryNotice';
 import SkeletonGroup from './SkeletonGroup';
 
@@ -9,12 +10,13 @@ export default function PagedListFooter({ query, skeleton }: Props) {
   if (query.isFetchingNextPage) {
     return <SkeletonGroup label="Loading more">{skeleton}</SkeletonGroup>;
   }
-  if (query.isFetchNextPageError) {
+  if (query.isError && query.hasNextPage) {
     return (
       <RetryNotice
         title="Could not load more"
         error={query.error}
-        onRetry={query.fetchNextPage}
+        isRetrying={query.isFetching}
+        onRetry={() => loadNextPage(query)}
       />
     );
   }
