@@ -87,7 +87,9 @@ def delete_update(session: Session, update_id: UUID, user: User) -> None:
 
 def erase_note_and_photo(session: Session, update: ReportUpdate) -> None:
     """Leave the bare status change, which is report history and has nothing to moderate."""
+    # Flags and moderators' actions hold the report's row lock while they change `hidden`.
     session.get(Report, update.report_id, with_for_update={"key_share": True})
+    session.refresh(update)
     update.text = None
     update.hidden = False
     session.execute(delete(Media).where(Media.update_id == update.id))

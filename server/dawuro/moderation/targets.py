@@ -52,8 +52,10 @@ def lock_public_target(session: Session, target_type: TargetType, target_id: UUI
     """
     if target_type is TargetType.REPORT:
         return Target(get_visible_report(session, target_id, None, for_update=True))
-    update = get_visible_update(session, target_id, None)
-    return Target(get_visible_report(session, update.report_id, None, for_update=True), update)
+    report_id = get_visible_update(session, target_id, None).report_id
+    report = get_visible_report(session, report_id, None, for_update=True)
+    # Read again after the lock: the update may have been hidden or its note deleted meanwhile.
+    return Target(report, get_visible_update(session, target_id, None))
 
 
 def get_moderation_target(

@@ -52,7 +52,7 @@ def is_content_available() -> ColumnElement[bool]:
 
 
 def is_update_visible(viewer: Viewer) -> ColumnElement[bool]:
-    """Match the timeline entries that `viewer` sees, in a join of `ReportUpdate` and `Report`."""
+    """Match the updates that `viewer` may read, in a join of `ReportUpdate` and `Report`."""
     is_available = and_(is_report_visible(viewer), is_content_available())
     if viewer is None:
         return and_(is_available, ~ReportUpdate.hidden)
@@ -100,6 +100,7 @@ def get_visible_update(session: Session, update_id: UUID, viewer: User | None) -
         select(ReportUpdate)
         .join(ReportUpdate.report)
         .where(ReportUpdate.id == update_id, is_update_visible(viewer))
+        .execution_options(populate_existing=True)
     )
     if update is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"update {update_id} not found")

@@ -2,10 +2,13 @@ from uuid import uuid4
 
 import pytest
 
+from dawuro.activity.models import ReportUpdate, UpdateKind
+from dawuro.activity.updates import erase_note_and_photo
+from dawuro.database import open_transaction
 from dawuro.reports.models import ReportStatus
 from tests.activity.helpers import get_timeline, post_action, post_update
 from tests.factories import create_auth_headers, create_media, create_report, create_update
-from tests.helpers import get_error, run_concurrently
+from tests.helpers import get_error, reload_row, run_concurrently, update_row
 from tests.media.helpers import add_report_media, list_stored_files
 
 
@@ -135,3 +138,16 @@ def test_deleting_status_change_removes_only_its_note_and_photo(client, report, 
 
     [entry] = get_timeline(client, report)
     assert (entry["newStatus"], entry["text"], entry["media"]) == ("resolved", None, None)
+
+
+def test_note_hidden_during_its_deletion_leaves_a_visible_status_change(report, author):
+    status_change = create_update(
+        report, author, kind=UpdateKind.STATUS_CHANGE, new_status=ReportStatus.RESOLVED
+    )
+
+    with open_transaction() as session:
+        stale_update = session.get(ReportUpdate, status_change.id)
+        update_row(status_change, hidden=True)
+        erase_note_and_photo(session, stale_update)
+
+    assert not reload_row(status_change).hidden
