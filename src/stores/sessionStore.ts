@@ -30,10 +30,9 @@ export function endSession(): void {
   useSessionStore.setState({ session: null });
 }
 
-/** Ignores a response that arrives after its user signed out. */
 export function setCurrentUser(user: UserResponse): void {
   const { session } = useSessionStore.getState();
-  if (session?.user.id === user.id) {
+  if (session) {
     useSessionStore.setState({ session: { ...session, user } });
   }
 }

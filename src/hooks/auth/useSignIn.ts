@@ -18,6 +18,15 @@ import { showToast } from '../../stores/toastStore';
 
 export const DEFAULT_DISPLAY_NAME = 'Resident';
 
+let requestController: AbortController | undefined;
+
+/** Aborts the previous request, so that the last details entered sign in. */
+function createRequestSignal(): AbortSignal {
+  requestController?.abort();
+  requestController = new AbortController();
+  return requestController.signal;
+}
+
 function completeSignIn({ data }: { data: SessionResponse }): void {
   startSession(data);
   finishSignIn();
@@ -25,21 +34,24 @@ function completeSignIn({ data }: { data: SessionResponse }): void {
 
 export function useEmailSignIn() {
   return useMutation({
-    mutationFn: (body: SignInRequest) => signIn({ body }),
+    mutationFn: (body: SignInRequest) =>
+      signIn({ body, signal: createRequestSignal() }),
     onSuccess: completeSignIn,
   });
 }
 
 export function useSignUp() {
   return useMutation({
-    mutationFn: (body: SignUpRequest) => signUp({ body }),
+    mutationFn: (body: SignUpRequest) =>
+      signUp({ body, signal: createRequestSignal() }),
     onSuccess: completeSignIn,
   });
 }
 
 export function usePasswordReset() {
   return useMutation({
-    mutationFn: (body: ResetPasswordRequest) => resetPassword({ body }),
+    mutationFn: (body: ResetPasswordRequest) =>
+      resetPassword({ body, signal: createRequestSignal() }),
     onSuccess: response => {
       showToast('Your password has been changed.');
       completeSignIn(response);
@@ -55,7 +67,8 @@ function shouldChooseName({ isNewUser, user }: PhoneSessionResponse): boolean {
 /** A user without a name stays in the sign-in flow, to choose one. */
 export function usePhoneSignIn() {
   return useMutation({
-    mutationFn: (body: VerifyPhoneRequest) => signInWithPhone({ body }),
+    mutationFn: (body: VerifyPhoneRequest) =>
+      signInWithPhone({ body, signal: createRequestSignal() }),
     onSuccess: ({ data }) => {
       startSession(data);
       if (shouldChooseName(data) && isScreenOpen('SignIn')) {

@@ -42,6 +42,25 @@ describe('sign-in', () => {
     expect(getCurrentUser().id).toBe('user-2');
   });
 
+  it('abandons a sign-in when another one is submitted', async () => {
+    const signInResponse = createDeferred();
+    const requests = mockRoute(
+      'POST /auth/login',
+      () => signInResponse.promise,
+    );
+    mockRoute('POST /auth/signup', buildErrorResponse(409, 'email_taken'));
+    await renderApp({ route: 'SignIn' });
+    await submitSignIn();
+    await waitFor(() => expect(requests).toHaveLength(1));
+    await pressButton('Create an account');
+    await submitSignUp();
+
+    signInResponse.resolve(buildSession());
+
+    await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+    expect(getCurrentUser()).toBeUndefined();
+  });
+
   it('resumes the action that needed an account', async () => {
     mockRoute('POST /auth/login', buildSession());
     const action = jest.fn();
