@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { parseApiError } from '../api/errors';
 import {
   requestConfirmation,
@@ -12,7 +12,7 @@ import { useCloseScreen } from './useCloseScreen';
 type Options = {
   title: string;
   message: string;
-  /** The request that saves the form. Discarding cannot recall it. */
+  /** The request that saves the form. Discarding cannot cancel it. */
   submission?: Pick<UseMutationResult, 'isPending' | 'error'>;
   onDiscard?(): void;
 };
@@ -28,10 +28,22 @@ export function useDiscardConfirmation(
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const isSavedRef = useRef(false);
-  const isAskingRef = useRef(false);
+  const isConfirmationOpenRef = useRef(false);
   const [ownerId] = useState(() => getCurrentUser()?.id);
   const mayBeSaved =
     submission?.isPending || parseApiError(submission?.error).isTransient;
+
+  const dismissConfirmation = useCallback(() => {
+    if (isConfirmationOpenRef.current) {
+      resolveConfirmation(false);
+    }
+  }, []);
+
+  // The deferred back action would close a screen that opened above this one.
+  useEffect(
+    () => navigation.addListener('blur', dismissConfirmation),
+    [navigation, dismissConfirmation],
+  );
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     // Another person must not be offered to keep editing this user's text.
@@ -39,17 +51,17 @@ export function useDiscardConfirmation(
       navigation.dispatch(data.action);
       return;
     }
-    isAskingRef.current = true;
+    isConfirmationOpenRef.current = true;
     const isConfirmed = await requestConfirmation({
       title,
       message: mayBeSaved
-        ? 'What you sent may still be saved, so check it afterwards.'
+        ? 'It may have been saved already, so check afterwards. If not, your changes here will be lost.'
         : message,
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
       isDestructive: true,
     });
-    isAskingRef.current = false;
+    isConfirmationOpenRef.current = false;
     if (isConfirmed) {
       onDiscard?.();
       navigation.dispatch(data.action);
@@ -58,9 +70,7 @@ export function useDiscardConfirmation(
 
   return function closeAfterSave() {
     isSavedRef.current = true;
-    if (isAskingRef.current) {
-      resolveConfirmation(false);
-    }
+    dismissConfirmation();
     closeScreen();
   };
 }

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
+import { openSignIn } from '../../../src/navigation/signInFlow';
 import { renderReport } from '../../support/activity';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { fillField, pressButton } from '../../support/userActions';
@@ -62,4 +63,27 @@ it('asks before closing with a note', async () => {
   expect(
     await screen.findByText('Leave without marking resolved?'),
   ).toBeOnTheScreen();
+});
+
+it('warns that the note may be saved or lost after a failed request', async () => {
+  mockRoute('POST /reports/:id/resolve', HttpResponse.error());
+  await renderFormWithNote('Patched.');
+  await pressButton('Mark resolved');
+  await screen.findByText(/needs a connection/);
+
+  await pressButton('Close');
+
+  expect(
+    await screen.findByText(/may have been saved.*will be lost/),
+  ).toBeOnTheScreen();
+});
+
+it('dismisses the confirmation when another screen opens', async () => {
+  await renderFormWithNote('Patched.');
+  await pressButton('Close');
+  await screen.findByText('Leave without marking resolved?');
+
+  await act(async () => openSignIn());
+
+  expect(screen.queryByText('Leave without marking resolved?')).toBeNull();
 });
