@@ -19,7 +19,7 @@ export default function EarlierActivityRow({ query }: Props) {
       caption={isOffline ? 'This needs a connection.' : undefined}
       isLast={false}
     >
-      {query.isError && !isOffline && (
+      {query.isFetchNextPageError && !isOffline && (
         <Notice tone="danger" message={getErrorMessage(query.error)} />
       )}
       <Button

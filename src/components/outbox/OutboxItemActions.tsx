@@ -40,6 +40,7 @@ export default function OutboxItemActions({ item }: Props) {
           variant="secondary"
           size="compact"
           isBusy={edit.isPending}
+          isDisabled={discard.isPending}
           onPress={edit.mutate}
           style={styles.button}
         />
@@ -49,6 +50,7 @@ export default function OutboxItemActions({ item }: Props) {
         variant="secondary"
         size="compact"
         isBusy={discard.isPending}
+        isDisabled={edit.isPending}
         onPress={discard.mutate}
         style={styles.button}
       />
