@@ -4,11 +4,11 @@ from typing import TypeVar
 
 from sqlalchemy import ColumnElement, Select, and_, case, exists, func, or_
 
-from dawuro.activity.models import Follow, ReportUpdate
+from dawuro.activity.models import Follow, ReportUpdate, UpdateKind
 from dawuro.messaging.channels import Channel
 from dawuro.notifications.models import AlertPreferences, ReportEvent
 from dawuro.reports.models import Report
-from dawuro.reports.visibility import is_report_listed, is_update_visible
+from dawuro.reports.visibility import is_report_listed, is_update_available
 from dawuro.users.models import User
 
 METRES_PER_KM = 1000
@@ -24,7 +24,11 @@ def join_event_content(statement: Select[Columns]) -> Select[Columns]:
 def is_event_visible(recipient: User | type[User]) -> ColumnElement[bool]:
     # A moderator can open hidden content but gets no alerts about it.
     is_listed_or_own = or_(is_report_listed(recipient), Report.author_id == recipient.id)
-    is_update_shown = and_(is_update_visible(recipient), ~ReportUpdate.hidden)
+    # Hiding a status change hides only its note and photo.
+    is_update_shown = and_(
+        is_update_available(recipient),
+        or_(~ReportUpdate.hidden, ReportUpdate.kind == UpdateKind.STATUS_CHANGE),
+    )
     return and_(is_listed_or_own, or_(ReportEvent.update_id.is_(None), is_update_shown))
 
 

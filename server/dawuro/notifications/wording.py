@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from dawuro.messaging.content import Card, Link, MessageContent
-from dawuro.notifications.models import EventKind, Notification
+from dawuro.notifications.models import EventKind, Notification, ReportEvent
 from dawuro.notifications.unsubscribe import build_unsubscribe_url
 from dawuro.reports.models import Report
 from dawuro.reports.responses import build_share_url
@@ -52,7 +52,7 @@ def compose_alert(notification: Notification) -> MessageContent:
         card=Card(
             title=report.title, caption=f"Report {report.report_number} · {report.area_name}"
         ),
-        quote=event.update.text if event.update else report.description,
+        quote=get_quote(event),
         paragraphs=[] if report.is_public else [HIDDEN_REPORT_NOTE],
         link=build_report_link(report),
         unsubscribe_url=build_unsubscribe_url(notification.user_id),
@@ -74,6 +74,12 @@ def compose_digest(notifications: Sequence[Notification]) -> MessageContent:
         short_text=f"Dawuro summary: {summary}. Latest: {report.title}",
         link=build_report_link(report),
     )
+
+
+def get_quote(event: ReportEvent) -> str | None:
+    if event.update is None:
+        return event.report.description
+    return None if event.update.hidden else event.update.text
 
 
 def build_report_link(report: Report) -> Link:

@@ -53,9 +53,17 @@ def is_content_available() -> ColumnElement[bool]:
 
 def is_update_visible(viewer: Viewer) -> ColumnElement[bool]:
     """Match the updates that `viewer` may read, in a join of `ReportUpdate` and `Report`."""
+    if viewer is None:
+        return and_(is_update_available(viewer), ~ReportUpdate.hidden)
+    is_privileged = or_(ReportUpdate.author_id == viewer.id, is_moderator(viewer))
+    return and_(is_update_available(viewer), or_(~ReportUpdate.hidden, is_privileged))
+
+
+def is_update_available(viewer: Viewer) -> ColumnElement[bool]:
+    """Apply every condition of `is_update_visible` but the one on `ReportUpdate.hidden`."""
     is_available = and_(is_report_visible(viewer), is_content_available())
     if viewer is None:
-        return and_(is_available, ~ReportUpdate.hidden)
+        return is_available
 
     is_anonymous = and_(Report.anonymous, ReportUpdate.author_id == Report.author_id)
     is_blocked = exists().where(
@@ -63,10 +71,7 @@ def is_update_visible(viewer: Viewer) -> ColumnElement[bool]:
         Block.blocked_user_id == ReportUpdate.author_id,
         ~is_anonymous,
     )
-    is_privileged = or_(ReportUpdate.author_id == viewer.id, is_moderator(viewer))
-    return and_(
-        is_available, ~is_blocked.correlate_except(Block), or_(~ReportUpdate.hidden, is_privileged)
-    )
+    return and_(is_available, ~is_blocked.correlate_except(Block))
 
 
 def is_moderator(viewer: User | type[User]) -> ColumnElement[bool]:

@@ -59,7 +59,7 @@ def post_comment(report, author=None, **overrides):
 def change_status(report, new_status, actor=None):
     with open_transaction() as session:
         report = session.get(Report, report.id)
-        change_report_status(session, report, ReportStatus(new_status), actor=actor)
+        return change_report_status(session, report, ReportStatus(new_status), actor=actor)
 
 
 def record_event(report, actor, update=None):

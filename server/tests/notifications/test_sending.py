@@ -51,6 +51,17 @@ def test_email_about_a_hidden_report_points_to_the_app(run_tasks, sent_messages)
     assert "under My Reports" in sent_messages[0].text
 
 
+@pytest.mark.parametrize("is_hidden", [False, True])
+def test_resolution_alert_quotes_its_note_unless_hidden(run_tasks, sent_messages, is_hidden):
+    resolution = change_status(create_report(create_subscriber(email=True)), "resolved")
+    update_row(resolution, text="Drained.", hidden=is_hidden)
+
+    run_tasks()
+
+    [message] = sent_messages
+    assert ("Drained." in repr(message)) is not is_hidden
+
+
 def test_server_without_gateways_only_lists_the_notification(
     client, settings, run_tasks, sent_messages
 ):
