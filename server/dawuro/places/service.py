@@ -16,6 +16,7 @@ from dawuro.geometry import (
 from dawuro.places.coordinates import parse_coordinates
 from dawuro.places.models import Place, PlaceKind
 from dawuro.places.schemas import PlaceResult
+from dawuro.reports.search import LABELLED_NUMBER
 
 NEIGHBOURHOOD_RADIUS_M = 3000
 SETTLEMENT_RADIUS_M = 5000
@@ -62,7 +63,8 @@ def find_area(session: Session, lat: float, lng: float) -> PlaceResult:
 def search_places(session: Session, text: str) -> list[PlaceResult]:
     if point := parse_coordinates(text):
         return [describe_point(session, point)]
-    if not any(character.isalnum() for character in text):
+    # "Report 62" is similar enough to "Airport" to match it.
+    if LABELLED_NUMBER.fullmatch(text) or not any(character.isalnum() for character in text):
         return []
     places = find_by_prefix(session, text) or find_by_similarity(session, text)
     return [PlaceResult.model_validate(place) for place in places]
