@@ -1,4 +1,5 @@
 import type { PlaceResult } from '../api/generated';
+import { isInsideGhana } from '../utils/geo';
 import { createPersistedStore } from './createPersistedStore';
 
 const MAX_RECENT_PLACE_COUNT = 5;
@@ -12,6 +13,9 @@ export const useRecentPlacesStore = createPersistedStore<{
 });
 
 export function addRecentPlace(place: PlaceResult): void {
+  if (!isInsideGhana(place)) {
+    return;
+  }
   useRecentPlacesStore.setState(({ places }) => ({
     places: [
       place,
