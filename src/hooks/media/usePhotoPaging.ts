@@ -12,8 +12,9 @@ export function usePhotoPaging(photos: Photo[], initialIndex = 0) {
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const { id: currentId, uri: currentUri } = photos[currentIndex];
   const [visitedIds, setVisitedIds] = useState([currentId]);
-  // By URI, so that a hidden photo is requested again once it has a signed one.
   const [failedUris, setFailedUris] = useState<string[]>([]);
+  // Hiding or restoring a report changes its photos' URIs.
+  const urisKey = photos.map(photo => photo.uri).join();
 
   if (!visitedIds.includes(currentId)) {
     setVisitedIds([...visitedIds, currentId]);
@@ -23,7 +24,7 @@ export function usePhotoPaging(photos: Photo[], initialIndex = 0) {
     if (!isOffline) {
       setFailedUris([]);
     }
-  }, [isOffline]);
+  }, [isOffline, urisKey]);
 
   const markFailed = useCallback(
     (uri: string) => setFailedUris(uris => [...uris, uri]),
