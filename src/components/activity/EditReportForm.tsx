@@ -23,7 +23,7 @@ export default function EditReportForm({ report }: Props) {
 
   return (
     <>
-      <FormScrollView>
+      <FormScrollView isLocked={form.isSaving}>
         <SectionLabel>Location</SectionLabel>
         <LocationRow
           location={form.location}

@@ -56,7 +56,7 @@ export default function ResolveReportForm({ report }: Props) {
 
   return (
     <>
-      <FormScrollView>
+      <FormScrollView isLocked={resolution.isPending}>
         <View style={styles.introduction}>
           <Text role="heading" variant="heading">
             Has it been fixed?

@@ -1,5 +1,10 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import {
+  Keyboard,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {
   KeyboardAwareScrollView,
   useKeyboardState,
@@ -8,6 +13,8 @@ import { spacing } from '../../config/theme';
 
 type Props = {
   children: ReactNode;
+  /** Blocks input, which a pending save would lose when it closes the form. */
+  isLocked?: boolean;
   contentContainerStyle?: StyleProp<ViewStyle>;
 };
 
@@ -16,9 +23,16 @@ const KEYBOARD_BOTTOM_OFFSET = 136;
 
 export default function FormScrollView({
   children,
+  isLocked = false,
   contentContainerStyle,
 }: Props) {
   const keyboardHeight = useKeyboardState(state => state.height);
+
+  useEffect(() => {
+    if (isLocked) {
+      Keyboard.dismiss();
+    }
+  }, [isLocked]);
 
   return (
     <KeyboardAwareScrollView
@@ -28,6 +42,7 @@ export default function FormScrollView({
       mode="layout"
       bottomOffset={KEYBOARD_BOTTOM_OFFSET}
       keyboardShouldPersistTaps="handled"
+      style={isLocked && styles.locked}
       contentContainerStyle={[styles.content, contentContainerStyle]}
     >
       {children}
@@ -43,4 +58,5 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     paddingBottom: 0,
   },
+  locked: { pointerEvents: 'none' },
 });

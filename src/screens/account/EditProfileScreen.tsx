@@ -32,7 +32,7 @@ export default function EditProfileScreen() {
   return (
     <Screen background="surface" hasBottomBar>
       <ScreenHeader title="Edit profile" />
-      <FormScrollView>
+      <FormScrollView isLocked={update.isPending}>
         <FormTextField
           control={control}
           name="displayName"
