@@ -154,3 +154,20 @@ test('the shared link of a report resolved with a photo shows Before and After',
   await expect(page.getByRole('link', { name: 'Before' })).toBeVisible();
   await expect(page.getByRole('link', { name: 'After' })).toBeVisible();
 });
+
+test('Edit report takes no input while it saves', async ({ page }) => {
+  const author = await createResident();
+  const report = await createReport(author);
+  await openReport(page, report.id, author);
+  await pressButton(page, 'Edit');
+  const titleField = page.getByLabel('Title');
+  await titleField.fill('Two potholes');
+  await page.route(`${getUrls().api}/reports/${report.id}`, () => {});
+  await Promise.all([
+    page.waitForRequest(request => request.method() === 'PATCH'),
+    pressButton(page, 'Save changes'),
+  ]);
+
+  await expect(titleField).toHaveCSS('pointer-events', 'none');
+  await expect(titleField).not.toBeFocused();
+});

@@ -42,8 +42,12 @@ export default function FormScrollView({
       mode="layout"
       bottomOffset={KEYBOARD_BOTTOM_OFFSET}
       keyboardShouldPersistTaps="handled"
-      style={isLocked && styles.locked}
-      contentContainerStyle={[styles.content, contentContainerStyle]}
+      contentContainerStyle={[
+        styles.content,
+        contentContainerStyle,
+        // Android delivers presses despite `pointerEvents` on the scroll view itself.
+        isLocked && styles.locked,
+      ]}
     >
       {children}
     </KeyboardAwareScrollView>
