@@ -1,3 +1,4 @@
+import { isCancel } from 'axios';
 import type { ComponentProps } from 'react';
 import { getErrorMessage } from '../../api/errorMessages';
 import { useLockout } from '../../hooks/auth/useLockout';
@@ -15,7 +16,7 @@ export default function SubmitButton({ error, ...buttonProps }: Props) {
 
   return (
     <>
-      {error && !hasExpired && (
+      {error && !isCancel(error) && !hasExpired && (
         <Notice tone="danger" message={getErrorMessage(error)} />
       )}
       {isLocked ? (
