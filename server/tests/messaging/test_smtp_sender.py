@@ -25,11 +25,11 @@ class SmtpHandler:
         self.envelopes = []
         self.recipient_reply = "250 OK"
 
-    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
+    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802 (aiosmtpd hook)
         envelope.rcpt_tos.append(address)
         return self.recipient_reply
 
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802
+    async def handle_DATA(self, server, session, envelope):  # noqa: N802 (aiosmtpd hook)
         self.envelopes.append(envelope)
         return "250 OK"
 
