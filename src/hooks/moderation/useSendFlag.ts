@@ -23,7 +23,7 @@ export function useSendFlag(reportId: string, updateId: string | null) {
       showToast(
         isOffline
           ? 'Your flag will be sent when you are back online.'
-          : 'Thank you. A moderator will take a look.',
+          : 'Thank you for flagging this.',
       ),
     onError: showErrorToast,
   });

@@ -37,7 +37,8 @@ export default function FlagScreen({ route }: ScreenProps<'Flag'>) {
             What is wrong with it?
           </Text>
           <Text color="textSecondary">
-            A moderator will take a look. Nobody is told who flagged it.
+            Moderators see only your first flag on a post. Nobody is told who
+            flagged it.
           </Text>
         </View>
         <FlagReasonPicker value={reason} onChange={setReason} />
