@@ -1,3 +1,4 @@
+import { formatTimeSpan } from '../utils/formatQuantity';
 import { parseApiError, type FailureCode } from './errors';
 
 const MESSAGES: Record<FailureCode, string> = {
@@ -25,7 +26,7 @@ const MESSAGES: Record<FailureCode, string> = {
   code_locked: 'Too many wrong codes, so retries are locked for 10 minutes.',
   code_resend_too_soon:
     'We have just sent a code. If it does not work, ask for a new one in a minute.',
-  code_limit_reached: 'Too many codes have been sent. Try again later.',
+  code_limit_reached: 'Too many codes have been sent.',
   channel_unavailable: 'Dawuro cannot send messages this way at the moment.',
   contact_not_verified: 'Verify your number or email first.',
 
@@ -59,5 +60,9 @@ export function getFailureMessage(code: FailureCode): string {
 }
 
 export function getErrorMessage(error: unknown): string {
-  return getFailureMessage(parseApiError(error).code);
+  const { code, retryAfterS } = parseApiError(error);
+  const message = getFailureMessage(code);
+  return code === 'code_limit_reached' && retryAfterS
+    ? `${message} Try again in about ${formatTimeSpan(retryAfterS)}.`
+    : message;
 }

@@ -43,6 +43,21 @@ test('phone sign-in', async ({ page }) => {
   await captureScreen(page, 'choose-name');
 });
 
+test('daily code limit', async ({ page }) => {
+  await page.route(`${getUrls().api}/auth/phone/request`, route =>
+    route.fulfill({
+      status: 429,
+      json: { code: 'code_limit_reached', retryAfterS: 14 * 3600 },
+    }),
+  );
+  await openApp(page);
+  await openScreen(page, 'SignIn');
+  await fillField(page, 'Mobile number', '024 123 4567');
+  await pressButton(page, 'Send code');
+  await expect(page.getByText('I already have a code')).toBeVisible();
+  await captureScreen(page, 'code-limit');
+});
+
 test('phone verification with wrong codes', async ({ page }) => {
   await openApp(page, { account: await createResident() });
   await openScreen(page, 'VerifyContact', { contactType: 'phone' });

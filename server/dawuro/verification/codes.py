@@ -94,12 +94,12 @@ def issue_code(session: Session, scope: CodeScope, client_ip: str) -> str:
     acquire_advisory_lock(session, ip_hash)
     latest = lock_latest_code(session, scope.contact)
 
+    if latest is not None and latest.code_hash is not None:
+        enforce_resend_interval(latest)
     is_same_address = VerificationCode.address_hash == address_hash
     enforce_request_limit(session, is_same_address, MAX_REQUESTS_PER_ADDRESS, ADDRESS_WINDOW)
     is_same_ip = VerificationCode.ip_hash == ip_hash
     enforce_request_limit(session, is_same_ip, MAX_REQUESTS_PER_IP, IP_WINDOW)
-    if latest is not None and latest.code_hash is not None:
-        enforce_resend_interval(latest)
 
     code = str(secrets.randbelow(10**CODE_DIGIT_COUNT)).zfill(CODE_DIGIT_COUNT)
     session.add(

@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 
 from dawuro.clock import get_current_time
@@ -111,6 +113,15 @@ def test_repeated_request_still_shows_the_code_field(client):
     request_code(client, PHONE)
 
     assert 'name="code"' in request_code(client, PHONE).text
+
+
+def test_daily_code_limit_states_the_time_left(client, time_machine):
+    time_machine.move_to(get_current_time(), tick=False)
+    for _ in range(10):
+        request_code(client, PHONE).raise_for_status()
+        time_machine.shift(timedelta(hours=1))
+
+    assert "Try again in 14 hours." in request_code(client, PHONE).text
 
 
 @pytest.mark.parametrize("contact", ["", "024 123", "ama@", "ama\x00@example.com"])

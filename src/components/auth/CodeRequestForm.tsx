@@ -15,6 +15,7 @@ import {
 } from '../../hooks/auth/useCodeRequest';
 import { showToast } from '../../stores/toastStore';
 import FormTextField from '../form/FormTextField';
+import TextLink from '../ui/TextLink';
 import { EMAIL_FIELD_PROPS, PHONE_FIELD_PROPS } from './fieldProps';
 import SubmitButton from './SubmitButton';
 
@@ -58,6 +59,9 @@ export default function CodeRequestForm({
     defaultValues: { address: defaultAddress },
   });
   const isAddressInvalid = hasErrorCode(codeRequest.error, 'validation_failed');
+  const limitedAddress = hasErrorCode(codeRequest.error, 'code_limit_reached')
+    ? codeRequest.variables
+    : undefined;
 
   const requestCode = handleSubmit(({ address }) =>
     codeRequest.mutate(address, {
@@ -80,12 +84,18 @@ export default function CodeRequestForm({
         control={control}
         name="address"
         {...fieldProps}
-        hint={hint}
+        hint={limitedAddress === undefined ? hint : undefined}
         // A lock belongs to one address, so another can be tried at once.
         onChange={codeRequest.isError ? codeRequest.reset : undefined}
         enterKeyHint="send"
         onSubmitEditing={requestCode}
       />
+      {limitedAddress !== undefined && (
+        <TextLink
+          label="I already have a code"
+          onPress={() => onSent(limitedAddress)}
+        />
+      )}
       <SubmitButton
         label="Send code"
         trailingIcon="arrow-right"

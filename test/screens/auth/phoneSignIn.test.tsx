@@ -78,6 +78,26 @@ describe('the number', () => {
   });
 });
 
+describe('the daily limit', () => {
+  beforeEach(async () => {
+    mockRoute(
+      REQUEST_ROUTE,
+      buildErrorResponse(429, 'code_limit_reached', { retryAfterS: 14 * 3600 }),
+    );
+    await requestCode();
+  });
+
+  it('states the time left', async () => {
+    expect(await screen.findByText(/in about 14 hours/)).toBeOnTheScreen();
+  });
+
+  it('still leads to the field for the last code', async () => {
+    await pressButton('I already have a code');
+
+    expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen();
+  });
+});
+
 describe('the code', () => {
   it('signs a returning user in at the last digit', async () => {
     mockRoute(REQUEST_ROUTE);

@@ -9,7 +9,8 @@ Too many wrong codes. Ask for a new one in {{ (error.retry_after_s / 60) | round
 {% elif error.code == "code_resend_too_soon" %}
 A code was requested just now. Wait a minute before you ask for another.
 {% elif error.code == "code_limit_reached" %}
-Too many codes have been sent. Try again later.
+{% set hour_count = (error.retry_after_s / 3600) | round(method="ceil") | int %}
+Too many codes have been sent. Try again in {{ hour_count }} {{ "hour" if hour_count == 1 else "hours" }}.
 {% elif error.code == "channel_unavailable" %}
 We cannot send a code this way at the moment. You can still delete your data in the app, under Account.
 {% endif %}
