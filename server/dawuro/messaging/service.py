@@ -24,8 +24,8 @@ def queue_message(
     """
     require_available_channel(settings, channel)
     is_code = content.code is not None
-    if is_code and channel in PAID_CHANNELS:
-        enforce_daily_code_limit(session, settings.daily_code_limit)
+    if is_code:
+        enforce_daily_code_limit(session, settings, channel)
     session.add(
         OutgoingMessage(
             channel=channel,
@@ -37,7 +37,9 @@ def queue_message(
     enqueue_after_commit(session, send_queued_messages, channel)
 
 
-def enforce_daily_code_limit(session: Session, limit: int) -> None:
+def enforce_daily_code_limit(session: Session, settings: Settings, channel: Channel) -> None:
+    if channel not in PAID_CHANNELS:
+        return
     # Held until the commit, so that concurrent requests cannot both take the last code.
     session.execute(select(func.pg_advisory_xact_lock(func.hashtext("daily_code_limit"))))
     now = get_current_time()
@@ -49,7 +51,7 @@ def enforce_daily_code_limit(session: Session, limit: int) -> None:
             OutgoingMessage.channel.in_(PAID_CHANNELS),
         )
     ).scalar_one()
-    if code_count >= limit:
+    if code_count >= settings.daily_code_limit:
         raise ApiError(
             ErrorCode.CODE_LIMIT_REACHED,
             "the server's DAILY_CODE_LIMIT is reached",

@@ -13,7 +13,7 @@ from dawuro.clock import get_current_time
 from dawuro.errors import ApiError, ErrorCode
 from dawuro.messaging.channels import require_available_channel
 from dawuro.messaging.content import CODE_LIFETIME
-from dawuro.messaging.service import queue_message
+from dawuro.messaging.service import enforce_daily_code_limit, queue_message
 from dawuro.settings import get_settings
 from dawuro.users.contacts import Contact, find_user_by_sign_in_contact, list_contacts
 from dawuro.users.models import User
@@ -49,6 +49,8 @@ def send_account_code(session: Session, scope: CodeScope, client_ip: str) -> Non
     code = issue_code(session, scope, client_ip)
     if find_user_by_sign_in_contact(session, scope.contact):
         queue_code(session, scope, code)
+    else:
+        enforce_daily_code_limit(session, get_settings(), scope.contact.channel)
 
 
 def verify_code(session: Session, scope: CodeScope, code: str) -> VerificationCode:

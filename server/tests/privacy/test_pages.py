@@ -102,6 +102,15 @@ def test_page_does_not_reveal_whether_an_account_exists(client):
     assert unknown_html == known_html.replace("known@", "unknown@")
 
 
+def test_daily_code_limit_does_not_reveal_whether_an_account_exists(client, settings):
+    settings.daily_code_limit = 0
+    create_user(phone_e164=PHONE)
+
+    responses = [request_code(client, phone) for phone in (PHONE, "0551234567")]
+
+    assert [response.status_code for response in responses] == [429, 429]
+
+
 def test_unverified_email_of_an_account_with_a_phone_gets_no_code(client, run_tasks, sent_messages):
     request_code(client, create_user(phone_e164=PHONE).email)
     run_tasks()
@@ -115,7 +124,16 @@ def test_repeated_request_still_shows_the_code_field(client):
     assert 'name="code"' in request_code(client, PHONE).text
 
 
-def test_daily_code_limit_states_the_time_left(client, time_machine):
+def test_request_past_a_limit_still_shows_the_code_field(client, settings):
+    settings.daily_code_limit = 0
+
+    response = request_code(client, PHONE)
+
+    assert response.status_code == 429
+    assert 'name="code"' in response.text
+
+
+def test_address_limit_states_the_time_left(client, time_machine):
     time_machine.move_to(get_current_time(), tick=False)
     for _ in range(10):
         request_code(client, PHONE).raise_for_status()

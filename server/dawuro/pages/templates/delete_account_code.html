@@ -2,7 +2,11 @@
 {% block title %}Enter your code{% endblock %}
 {% block content %}
 <h1>Enter your code</h1>
+{% if error and error.code == "code_limit_reached" %}
+<p>If <strong>{{ contact }}</strong> got a code in the last 10 minutes, you can still use it.</p>
+{% else %}
 <p>If <strong>{{ contact }}</strong> has an account, we sent it a code. It works for 10 minutes.</p>
+{% endif %}
 <form method="post" action="/delete-account/confirm">
 <input type="hidden" name="contact" value="{{ contact }}">
 <label for="code">6-digit code</label>
