@@ -42,7 +42,7 @@ describe('sign-in', () => {
     expect(getCurrentUser().id).toBe('user-2');
   });
 
-  it('abandons a sign-in when another one is submitted', async () => {
+  it('silently abandons a sign-in when another one is submitted', async () => {
     const signInResponse = createDeferred();
     const requests = mockRoute(
       'POST /auth/login',
@@ -59,6 +59,9 @@ describe('sign-in', () => {
 
     await waitFor(() => expect(queryClient.isMutating()).toBe(0));
     expect(getCurrentUser()).toBeUndefined();
+    expect(
+      screen.queryByText(/needs a connection/, { includeHiddenElements: true }),
+    ).toBeNull();
   });
 
   it('resumes the action that needed an account', async () => {
