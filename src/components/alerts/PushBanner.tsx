@@ -10,6 +10,7 @@ import {
   hidePushBanner,
   usePushBannerStore,
 } from '../../stores/pushBannerStore';
+import { useToastStore } from '../../stores/toastStore';
 import Card from '../ui/Card';
 import IconButton from '../ui/IconButton';
 import Text from '../ui/Text';
@@ -25,7 +26,11 @@ function formatLabel({ headline, reportTitle }: NotificationResponse): string {
 export default function PushBanner() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const notification = usePushBannerStore(state => state.notification);
+  // The banner waits for a toast, which has the same position.
+  const hasToast = useToastStore(state => state.toast !== null);
+  const notification = usePushBannerStore(state =>
+    hasToast ? null : state.notification,
+  );
   const openNotification = useOpenNotification();
 
   useEffect(() => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { navigationRef } from '../../../src/navigation/navigationRef';
 import { signOut } from '../../../src/services/signOut';
+import { showToast } from '../../../src/stores/toastStore';
 import { buildNotification } from '../../support/alerts';
 import { buildUser } from '../../support/factories';
 import { installFakeClock } from '../../support/clock';
@@ -36,6 +37,14 @@ it('disappears after 8 seconds', () => {
   act(() => jest.advanceTimersByTime(8000));
 
   expect(queryBanner()).toBeNull();
+});
+
+it('waits while a toast shows', () => {
+  act(() => showToast('Saved.'));
+  expect(queryBanner()).toBeNull();
+
+  act(() => jest.advanceTimersByTime(3000));
+  expect(queryBanner()).toBeOnTheScreen();
 });
 
 it('disappears at sign-out', async () => {
