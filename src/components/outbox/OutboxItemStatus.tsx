@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { getFailureMessage } from '../../api/errorMessages';
 import { spacing, type Tone } from '../../config/theme';
 import { useIsOffline } from '../../hooks/device/useIsOffline';
+import { useOutboxItems } from '../../hooks/outbox/useOutboxItems';
 import type { OutboxItem } from '../../services/outbox/types';
 import { formatDateTime } from '../../utils/formatDate';
 import Icon, { type IconName } from '../ui/Icon';
@@ -26,7 +27,11 @@ const STATES: Record<
   },
 };
 
-function explainState(item: OutboxItem, isOffline: boolean): string {
+function explainState(
+  item: OutboxItem,
+  isOffline: boolean,
+  isBlocked: boolean,
+): string {
   const { state, lastError } = item;
   const reason =
     lastError && lastError !== 'network_error'
@@ -38,6 +43,9 @@ function explainState(item: OutboxItem, isOffline: boolean): string {
   if (isOffline && !item.isRateLimited) {
     return 'Sends when you are back online.';
   }
+  if (state === 'queued' && isBlocked) {
+    return 'Sends after what is already waiting for this report.';
+  }
   if (state === 'queued' && item.nextAttemptAt > 0) {
     return `${reason}Next try: ${formatDateTime(
       new Date(item.nextAttemptAt).toISOString(),
@@ -48,6 +56,10 @@ function explainState(item: OutboxItem, isOffline: boolean): string {
 
 export default function OutboxItemStatus({ item }: Props) {
   const isOffline = useIsOffline();
+  const nextItem = useOutboxItems(item.action.reportId).find(
+    ({ state }) => state !== 'failed',
+  );
+  const isBlocked = nextItem?.localId !== item.localId;
   const { label, icon, tone } = STATES[item.state];
 
   return (
@@ -59,7 +71,7 @@ export default function OutboxItemStatus({ item }: Props) {
         </Text>
       </View>
       <Text variant="caption" color="textMuted">
-        {explainState(item, isOffline)}
+        {explainState(item, isOffline, isBlocked)}
       </Text>
     </View>
   );

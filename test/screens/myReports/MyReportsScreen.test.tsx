@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import { queryClient } from '../../../src/api/queryClient';
 import { enqueueOutboxItem } from '../../../src/services/outbox/outbox';
@@ -109,6 +109,28 @@ it('keeps an item in the outbox if the user leaves while Edit asks the server', 
 
   await waitFor(() => expect(queryClient.isMutating()).toBe(0));
   expect(getOutboxItems()).toHaveLength(1);
+});
+
+it('says that an item waits for an earlier one', async () => {
+  const report = { reportId: 'report-1', reportTitle: 'Burst pipe' };
+  mockRoute(
+    'POST /reports/:id/flag',
+    buildErrorResponse(429, 'flag_limit_reached', { retryAfterS: 3600 }),
+  );
+  await renderSegment();
+
+  await act(async () => {
+    await enqueueOutboxItem({
+      ...report,
+      kind: 'flag',
+      updateId: null,
+      reason: 'spam',
+    });
+    await enqueueOutboxItem({ ...report, kind: 'confirm' });
+  });
+
+  await screen.findByText(/Next try/);
+  expect(screen.getByText(/^Sends after/)).toBeOnTheScreen();
 });
 
 it('gives the reason for a refusal', async () => {
