@@ -17,7 +17,7 @@ import { useExploreStore } from '../../stores/exploreStore';
 import type { Bounds } from '../../types/geo';
 import { formatBbox } from '../../utils/bbox';
 import { formatCompactCount, formatCount } from '../../utils/formatQuantity';
-import { mergeOverlappingClusters } from '../../utils/mergeClusters';
+import { mergeOverlappingMarkers } from '../../utils/mergeMarkers';
 import { useIsOffline } from '../device/useIsOffline';
 import { reportKeys } from '../reports/reportKeys';
 import { useOnNewReports } from './useOnNewReports';
@@ -70,8 +70,7 @@ export function useMapMarkers(
     queryFn: params
       ? async ({ signal }) => {
           const { data } = await getReportMap({ query: params, signal });
-          const clusters = mergeOverlappingClusters(data.clusters, params.zoom);
-          return { pins: data.pins, clusters };
+          return mergeOverlappingMarkers(data, params.zoom);
         }
       : skipToken,
     placeholderData: isOffline ? undefined : keepPreviousData,
