@@ -49,8 +49,9 @@ export default function ContactChannelRow({
     }
   }
 
+  // The zero-width space lets a long email address wrap before its domain.
   const contactStatus = isVerified
-    ? `${verifiedContact} · verified`
+    ? `${verifiedContact.replace('@', '\u200b@')} · verified`
     : VERIFICATION_PROMPTS[contactType];
 
   return (
