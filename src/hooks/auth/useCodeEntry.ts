@@ -3,7 +3,11 @@ import { useEffect, useState } from 'react';
 import { hasErrorCode } from '../../api/errors';
 import { showToast } from '../../stores/toastStore';
 import { useCountdown } from '../useCountdown';
-import { useCodeRequest, type CodePurpose } from './useCodeRequest';
+import {
+  hasReachedCodeLimit,
+  useCodeRequest,
+  type CodePurpose,
+} from './useCodeRequest';
 import { useLockout } from './useLockout';
 
 export const CODE_DIGIT_COUNT = 6;
@@ -28,7 +32,10 @@ export function useCodeEntry({
   onComplete,
 }: CodeEntryOptions) {
   const [code, setCode] = useState('');
-  const [sentAtMs, setSentAtMs] = useState(Date.now);
+  // At the limit no code was sent, and a countdown would promise one.
+  const [sentAtMs, setSentAtMs] = useState(() =>
+    hasReachedCodeLimit() ? 0 : Date.now(),
+  );
   const codeRequest = useCodeRequest(purpose);
   const error = codeRequest.error ?? submission.error;
   const isCodeInvalid = hasErrorCode(error, 'invalid_code');

@@ -91,6 +91,12 @@ describe('the daily limit', () => {
     expect(await screen.findByText(/in about 14 hours/)).toBeOnTheScreen();
   });
 
+  it('starts no resend countdown', async () => {
+    await pressButton('I already have a code');
+
+    expect(await screen.findByText('Send a new code')).toBeOnTheScreen();
+  });
+
   it('still leads to the field for the last code', async () => {
     await pressButton('I already have a code');
 
