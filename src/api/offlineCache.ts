@@ -62,10 +62,20 @@ function serializeNewestQueries(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
+/** The library's `maxAge` applies to the whole cache, which each save renews. */
+function deserializeRecentQueries(json: string): PersistedClient {
+  const client: PersistedClient = JSON.parse(json);
+  const queries = client.clientState.queries.filter(
+    ({ state }) => Date.now() - state.dataUpdatedAt <= MAX_CACHE_AGE_MS,
+  );
+  return { ...client, clientState: { mutations: [], queries } };
+}
+
 const persister = createAsyncStoragePersister({
   key: 'dawuro.queryCache',
   storage: selectStorage('storage'),
   serialize: serializeNewestQueries,
+  deserialize: deserializeRecentQueries,
 });
 
 export function restoreOfflineCache(): Promise<void> {

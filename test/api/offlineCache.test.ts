@@ -72,6 +72,16 @@ it('replaces a saved page with an empty result', async () => {
   expect((await readAfterRestart()).pages[0].items).toEqual([]);
 });
 
+it('drops a response after 30 days, even if the cache was saved since', async () => {
+  await fetchDetail(report);
+
+  queryClient.setQueryData(OPTIONS.queryKey, report, {
+    updatedAt: Date.now() - 31 * 24 * 3_600_000,
+  });
+
+  expect(await readAfterRestart()).toBeUndefined();
+});
+
 it('keeps a report whose refetch failed', async () => {
   await fetchDetail(report);
 
