@@ -7,8 +7,12 @@ import { notificationKeys } from './notificationKeys';
 export function useNotifications() {
   return useInfiniteQuery({
     queryKey: notificationKeys.list,
-    queryFn: async ({ pageParam, signal }) =>
-      (await listNotifications({ query: pageParam, signal })).data,
+    queryFn: async ({ client, pageParam, signal }) => {
+      const { data } = await listNotifications({ query: pageParam, signal });
+      // No event announces that a notification's content was hidden or deleted.
+      client.invalidateQueries({ queryKey: notificationKeys.unreadCount });
+      return data;
+    },
     ...PAGED_QUERY_OPTIONS,
     ...SAVED_QUERY_OPTIONS,
   });

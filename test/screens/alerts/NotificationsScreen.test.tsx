@@ -4,7 +4,7 @@ import { buildNotification } from '../../support/alerts';
 import { mockRoute } from '../../support/apiServer';
 import { buildPage, buildUser } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
-import { pressButton } from '../../support/userActions';
+import { pressButton, pressElement } from '../../support/userActions';
 
 function openNotifications(notifications) {
   mockRoute('GET /me/notifications', buildPage(notifications));
@@ -98,4 +98,18 @@ describe('the bell', () => {
 
     expect(navigationRef.getCurrentRoute().name).toBe('SignIn');
   });
+});
+
+it('refreshes the unread count when the list loads', async () => {
+  const count = { unreadCount: 1 };
+  mockRoute('GET /me/notifications/unread-count', count);
+  mockRoute('GET /me/notifications', buildPage([]));
+  await renderApp({ user: buildUser() });
+  const bell = await findButton(/1 unread/);
+  count.unreadCount = 0;
+
+  await pressElement(bell);
+
+  await screen.findByText('No notifications yet');
+  await waitFor(() => expect(screen.queryByText('Mark all read')).toBeNull());
 });
