@@ -1,12 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import type { FlatList, ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { TimelineItem } from './useTimeline';
 
 /** Returns a ref for the list, which scrolls to an update that the user posts. */
 export function useScrollToNewUpdate(items: TimelineItem[]) {
   const listRef = useRef<FlatList<TimelineItem>>(null);
   const isFocused = useIsFocused();
+  const isMotionReduced = useReducedMotion();
   const unsentCount = items.filter(item => item.type === 'unsent').length;
   const previousUnsentCountRef = useRef(unsentCount);
   const hasNewUpdateRef = useRef(false);
@@ -22,9 +24,9 @@ export function useScrollToNewUpdate(items: TimelineItem[]) {
       const scrollView = listRef.current?.getNativeScrollRef() as
         | ScrollView
         | undefined;
-      scrollView?.scrollToEnd();
+      scrollView?.scrollToEnd({ animated: !isMotionReduced });
     }
-  }, [isFocused, unsentCount]);
+  }, [isFocused, isMotionReduced, unsentCount]);
 
   return listRef;
 }
