@@ -5,13 +5,14 @@ import { useEditReport } from '../../hooks/activity/useReportMutations';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { requestConfirmation } from '../../stores/dialogStore';
 import { showToast } from '../../stores/toastStore';
+import SuspendedState from '../account/SuspendedState';
 import EmptyState from '../ui/EmptyState';
 import FormActionBar from './FormActionBar';
 
-type Props = { report: ReportDetail };
+type Props = { report: ReportDetail; isSuspended: boolean };
 
 /** Says why the report cannot be edited, and offers what its author can still do. */
-export default function EditingUnavailable({ report }: Props) {
+export default function EditingUnavailable({ report, isSuspended }: Props) {
   const closeScreen = useCloseScreen();
   const navigation = useNavigation();
   const edit = useEditReport(report.id);
@@ -45,13 +46,15 @@ export default function EditingUnavailable({ report }: Props) {
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
-        {report.status === 'hidden' ? (
+        {isSuspended && <SuspendedState />}
+        {!isSuspended && report.status === 'hidden' && (
           <EmptyState
             icon="eye-off-outline"
             title="A hidden report cannot be edited"
             message="It stays as the moderators saw it."
           />
-        ) : (
+        )}
+        {!isSuspended && report.status !== 'hidden' && (
           <EmptyState
             icon="lock-clock"
             title="Editing has closed"

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { parseApiError } from '../../api/errors';
 import type { EditReportRequest, ReportDetail } from '../../api/generated';
 import { requireSignIn } from '../../navigation/signInFlow';
 import { showToast } from '../../stores/toastStore';
@@ -20,13 +21,13 @@ const NO_CHANGES_JSON = JSON.stringify({ details: {}, location: null });
 function pickChangedDetails(
   details: Partial<ReportDetails>,
   report: ReportDetail,
-  sentChanges: EditReportRequest = {},
+  unconfirmedChanges: EditReportRequest,
 ): Partial<ReportDetails> {
   return Object.fromEntries(
     Object.entries(details).filter(
-      // The server may have applied a request whose response was lost.
       ([name, value]) =>
-        name in sentChanges || value !== report[name as keyof ReportDetails],
+        name in unconfirmedChanges ||
+        value !== report[name as keyof ReportDetails],
     ),
   );
 }
@@ -46,9 +47,16 @@ export function useEditReportForm(report: ReportDetail) {
     ...restored.details,
   });
   const [newLocation, setNewLocation] = useState(restored.location);
+  // The server may have applied a request whose response was lost.
+  const [unconfirmedChanges, setUnconfirmedChanges] =
+    useState<EditReportRequest>({});
   const edit = useEditReport(report.id);
   const changesJson = JSON.stringify({
-    details: pickChangedDetails(useWatch({ control }), report, edit.variables),
+    details: pickChangedDetails(
+      useWatch({ control }),
+      report,
+      unconfirmedChanges,
+    ),
     location: newLocation,
   } satisfies Changes);
   const hasChanges = changesJson !== NO_CHANGES_JSON;
@@ -65,7 +73,7 @@ export function useEditReportForm(report: ReportDetail) {
   function saveChanges(details: ReportDetails) {
     edit.mutate(
       {
-        ...pickChangedDetails(details, report, edit.variables),
+        ...pickChangedDetails(details, report, unconfirmedChanges),
         ...newLocation,
       },
       {
@@ -73,6 +81,11 @@ export function useEditReportForm(report: ReportDetail) {
           closeAfterSave();
           deleteDraft();
           showToast('Your changes are saved.');
+        },
+        onError: (error, changes) => {
+          if (parseApiError(error).isTransient) {
+            setUnconfirmedChanges(changes);
+          }
         },
       },
     );

@@ -4,12 +4,14 @@ import EditReportForm from '../../components/activity/EditReportForm';
 import ReportFormLoader from '../../components/activity/ReportFormLoader';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
+import { useProfile } from '../../hooks/account/useProfile';
 import type { ScreenProps } from '../../navigation/types';
 import { isEditable } from '../../utils/reportRules';
 
 export default function EditReportScreen({ route }: ScreenProps<'EditReport'>) {
   // The form stays if the edit window closes while the user types.
   const [openedAtMs] = useState(Date.now);
+  const isSuspended = useProfile()?.isSuspended ?? false;
 
   return (
     <Screen background="surface" hasBottomBar>
@@ -17,10 +19,10 @@ export default function EditReportScreen({ route }: ScreenProps<'EditReport'>) {
       <ReportFormLoader
         reportId={route.params.reportId}
         renderForm={report =>
-          isEditable(report, openedAtMs) ? (
+          isEditable(report, openedAtMs) && !isSuspended ? (
             <EditReportForm report={report} />
           ) : (
-            <EditingUnavailable report={report} />
+            <EditingUnavailable report={report} isSuspended={isSuspended} />
           )
         }
       />

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import { EDITABLE_FIELDS, renderReport } from '../../support/activity';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
+import { buildUser } from '../../support/factories';
 import { openRoute, restartApp } from '../../support/renderApp';
 import {
   fillField,
@@ -123,4 +124,32 @@ it('hides the author’s name after editing has closed', async () => {
 
   await screen.findByText('Your name is hidden on this report.');
   expect(requests[0].body).toEqual({ anonymous: true });
+});
+
+it('omits a field that is changed back after a refusal', async () => {
+  await renderEditScreen({ title: 'One pothole' });
+  const requests = mockRoute(
+    'PATCH /reports/:id',
+    buildErrorResponse(403, 'edit_window_closed'),
+  );
+  await fillField('Title', 'Two potholes');
+  await pressElement(screen.getByRole('switch'));
+  await pressButton('Save changes');
+  await screen.findByText(/for 24 hours only/);
+
+  await fillField('Title', 'One pothole');
+  await pressButton('Save changes');
+
+  await waitFor(() => expect(requests[1]?.body).toEqual({ anonymous: true }));
+});
+
+it('offers a suspended author only to hide their name', async () => {
+  await renderReport(EDITABLE_FIELDS, {
+    user: buildUser({ isSuspended: true }),
+  });
+
+  await pressButton('Edit');
+
+  await screen.findByRole('button', { name: 'Hide my name' });
+  expect(screen.queryByLabelText('Title')).toBeNull();
 });
