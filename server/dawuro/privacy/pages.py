@@ -46,8 +46,8 @@ def request_deletion_code(
     except ApiError as error:
         session.rollback()
         # After a reload or a double tap, the code that was already sent needs its field.
-        has_code = error.code in (ErrorCode.CODE_RESEND_TOO_SOON, ErrorCode.CODE_LIMIT_REACHED)
-        template_name = "delete_account_code.html" if has_code else "delete_account.html"
+        may_have_code = error.code in (ErrorCode.CODE_RESEND_TOO_SOON, ErrorCode.CODE_LIMIT_REACHED)
+        template_name = "delete_account_code.html" if may_have_code else "delete_account.html"
         return render_privacy_page(template_name, contact, error)
     return render_privacy_page("delete_account_code.html", contact)
 
