@@ -24,7 +24,6 @@ export type MapViewport = MapCamera & { bounds: Bounds };
 
 export type MapHandle = {
   moveCamera(camera: MapCamera): void;
-  fitBounds(bounds: Bounds): void;
 };
 
 export type MapViewProps = {

@@ -59,7 +59,7 @@ test('each of three reports at one point opens from the map', async ({
     await page
       .getByRole('button', { name: '3 reports' })
       .dispatchEvent('click');
-    await expect(page.getByText('3 reports here')).toBeVisible({
+    await expect(page.getByText('3 reports around here')).toBeVisible({
       timeout: 500,
     });
   }).toPass();

@@ -19,7 +19,7 @@ export function createViewport(camera: MapCamera) {
  * `fireEvent(screen.getByTestId('map'), 'mapPress', point)`.
  */
 export function createFakeMap() {
-  const mapHandle = { moveCamera: jest.fn(), fitBounds: jest.fn() };
+  const mapHandle = { moveCamera: jest.fn() };
 
   function MapView({ ref, pins = [], clusters = [], ...props }: MapViewProps) {
     useImperativeHandle(ref, () => mapHandle);

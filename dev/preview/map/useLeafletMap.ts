@@ -1,4 +1,4 @@
-import { latLngBounds, Map as LeafletMap } from 'leaflet';
+import { Map as LeafletMap } from 'leaflet';
 import {
   useEffect,
   useEffectEvent,
@@ -14,7 +14,6 @@ import { DARK_PALETTE, LIGHT_PALETTE } from './palette';
 
 const MIN_ZOOM = 5;
 const MAX_ZOOM = 20;
-const FIT_PADDING_PX = 48;
 
 function getViewport(map: LeafletMap): MapViewport {
   const bounds = map.getBounds();
@@ -86,11 +85,6 @@ export function useLeafletMap(props: MapViewProps) {
   useImperativeHandle(props.ref, () => ({
     moveCamera: ({ center, zoom }) =>
       mapRef.current?.setView(center, zoom, { animate: false }),
-    fitBounds: ({ west, south, east, north }) =>
-      mapRef.current?.fitBounds(latLngBounds([south, west], [north, east]), {
-        padding: [FIT_PADDING_PX, FIT_PADDING_PX],
-        animate: false,
-      }),
   }));
 
   return { containerRef, map };

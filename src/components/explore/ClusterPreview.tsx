@@ -16,7 +16,7 @@ type Props = { cluster: ClusterMarker };
 export default function ClusterPreview({ cluster }: Props) {
   const query = useClusterReports(cluster.bounds);
   const reports = query.data?.pages.flatMap(page => page.items);
-  // The cluster's own count dates from the tap.
+  // The cluster's own count dates from the tap, and its bounds can hold other markers.
   const reportCount =
     reports && !query.hasNextPage ? reports.length : cluster.reportCount;
 
@@ -25,7 +25,7 @@ export default function ClusterPreview({ cluster }: Props) {
       <SectionLabel>{`${formatCount(
         reportCount,
         'report',
-      )} here`}</SectionLabel>
+      )} around here`}</SectionLabel>
       {!reports && <PreviewFallback query={query} />}
       {reports?.map(report => (
         <ReportCard key={report.id} report={report} onPress={openReport} />

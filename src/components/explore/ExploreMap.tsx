@@ -13,6 +13,7 @@ import {
 import { useBackHandler } from '../../hooks/useBackHandler';
 import type { MapCamera, MapViewProps } from '../../services/mapTypes';
 import { clearPlace, useExploreStore } from '../../stores/exploreStore';
+import { getClusterCamera } from '../../utils/clusterCamera';
 import IconButton from '../ui/IconButton';
 import SavedResultsBanner from '../ui/SavedResultsBanner';
 import SheetPanel from '../ui/SheetPanel';
@@ -27,19 +28,8 @@ type Props = {
 
 type Selection = { pinId?: string; cluster?: ClusterMarker };
 
-/** About 50 m. Zooming in would not separate the reports of a smaller cluster. */
-const MIN_EXPANDABLE_DEGREES = 0.00045;
-const MAX_EXPANDABLE_ZOOM = 17;
 /** The sheet's handle and bottom padding. */
 const SHEET_FRAME_HEIGHT = 36;
-
-function canExpandCluster({ bounds }: ClusterMarker, zoom: number): boolean {
-  const spanDegrees = Math.max(
-    bounds.east - bounds.west,
-    bounds.north - bounds.south,
-  );
-  return spanDegrees > MIN_EXPANDABLE_DEGREES && zoom < MAX_EXPANDABLE_ZOOM;
-}
 
 export default function ExploreMap({ MapView, lastCameraRef }: Props) {
   const [selection, setSelection] = useState<Selection | null>(null);
@@ -68,9 +58,10 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
     if (!cluster || !viewport) {
       return;
     }
-    if (canExpandCluster(cluster, viewport.zoom)) {
+    const camera = getClusterCamera(cluster.bounds, viewport);
+    if (camera) {
       clearSelection();
-      mapRef.current?.fitBounds(cluster.bounds);
+      mapRef.current?.moveCamera(camera);
     } else {
       setSelection({ cluster });
     }

@@ -1,15 +1,10 @@
 import type { LatLng, Region } from 'react-native-maps';
-import type { Bounds, Coordinates } from '../../../types/geo';
+import type { Coordinates } from '../../../types/geo';
 import { DEGREES_PER_POINT_AT_ZOOM_0 } from '../../../utils/geo';
 import type { MapCamera, MapViewport } from '../../mapTypes';
 
 /** In points. */
 export type MapSize = { width: number; height: number };
-
-/** Keeps the pins at the edge of fitted bounds on the screen. */
-const BOUNDS_PADDING_FACTOR = 1.4;
-/** About 110 m, so that the bounds of a single point have a finite zoom. */
-const MIN_SPAN_DEGREES = 0.001;
 
 export function convertToLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };
@@ -30,19 +25,6 @@ export function convertCameraToRegion(
     ...convertToLatLng(camera.center),
     latitudeDelta: size.height * degreesPerPoint * mercatorScale,
     longitudeDelta: size.width * degreesPerPoint,
-  };
-}
-
-function padSpan(degrees: number): number {
-  return Math.max(degrees * BOUNDS_PADDING_FACTOR, MIN_SPAN_DEGREES);
-}
-
-export function convertBoundsToRegion(bounds: Bounds): Region {
-  return {
-    latitude: (bounds.south + bounds.north) / 2,
-    longitude: (bounds.west + bounds.east) / 2,
-    latitudeDelta: padSpan(bounds.north - bounds.south),
-    longitudeDelta: padSpan(bounds.east - bounds.west),
   };
 }
 

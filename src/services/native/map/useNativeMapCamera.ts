@@ -3,10 +3,8 @@ import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import type MapView from 'react-native-maps';
 import type { Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { Bounds } from '../../../types/geo';
 import type { MapCamera, MapViewProps } from '../../mapTypes';
 import {
-  convertBoundsToRegion,
   convertCameraToRegion,
   convertRegionToViewport,
   type MapSize,
@@ -23,27 +21,18 @@ export function useNativeMapCamera(
   const mapRef = useRef<MapView>(null);
   const lastRegionRef = useRef<Region | null>(null);
   // Android restores its saved camera on return, which undoes a move made meanwhile.
-  const unseenTargetRef = useRef<MapCamera | Bounds | null>(null);
+  const unseenTargetRef = useRef<MapCamera | null>(null);
   const [firstCamera] = useState(initialCamera);
   const [isReady, setIsReady] = useState(false);
   // The native map drops a move that is requested before it is ready.
-  const [pendingTarget, setPendingTarget] = useState<MapCamera | Bounds | null>(
-    null,
-  );
+  const [pendingTarget, setPendingTarget] = useState<MapCamera | null>(null);
   const durationMs = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
 
-  useImperativeHandle(
-    ref,
-    () => ({ moveCamera: setPendingTarget, fitBounds: setPendingTarget }),
-    [],
-  );
+  useImperativeHandle(ref, () => ({ moveCamera: setPendingTarget }), []);
 
   useEffect(() => {
     if (isReady && size && pendingTarget) {
-      const region =
-        'zoom' in pendingTarget
-          ? convertCameraToRegion(pendingTarget, size)
-          : convertBoundsToRegion(pendingTarget);
+      const region = convertCameraToRegion(pendingTarget, size);
       mapRef.current?.animateToRegion(region, durationMs);
       unseenTargetRef.current = isFocused ? null : pendingTarget;
       setPendingTarget(null);
