@@ -49,7 +49,7 @@ export function useEditReportForm(report: ReportDetail) {
   const [newLocation, setNewLocation] = useState(restored.location);
   // The server may have applied a request whose response was lost.
   const [unconfirmedChanges, setUnconfirmedChanges] =
-    useState<EditReportRequest>({});
+    useState<EditReportRequest>(restored.details);
   const edit = useEditReport(report.id);
   const changesJson = JSON.stringify({
     details: pickChangedDetails(
@@ -85,6 +85,11 @@ export function useEditReportForm(report: ReportDetail) {
         onError: (error, changes) => {
           if (parseApiError(error).isTransient) {
             setUnconfirmedChanges(changes);
+          } else {
+            // Resending a refused field would also block hiding the name.
+            setUnconfirmedChanges(
+              'anonymous' in changes ? { anonymous: changes.anonymous } : {},
+            );
           }
         },
       },

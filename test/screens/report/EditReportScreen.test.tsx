@@ -113,6 +113,24 @@ it('restores the changes after the process ends', async () => {
   expect(screen.getByRole('switch')).toBeChecked();
 });
 
+it('restores a field that was changed back after a lost response', async () => {
+  const { report, services } = await renderReport({
+    ...EDITABLE_FIELDS,
+    anonymous: true,
+  });
+  mockRoute('PATCH /reports/:id', HttpResponse.error());
+  await pressButton('Edit');
+  await pressElement(screen.getByRole('switch'));
+  await pressButton('Save changes');
+  await screen.findByText(/needs a connection/);
+  await pressElement(screen.getByRole('switch'));
+
+  await restartApp(services);
+  await openRoute('EditReport', { reportId: report.id });
+
+  expect(await screen.findByLabelText('Save changes')).toBeEnabled();
+});
+
 it('hides the author’s name after editing has closed', async () => {
   const requests = await renderEditScreen({
     editableUntil: '2020-01-01T00:00:00Z',
@@ -128,11 +146,14 @@ it('hides the author’s name after editing has closed', async () => {
 
 it('omits a field that is changed back after a refusal', async () => {
   await renderEditScreen({ title: 'One pothole' });
+  mockRoute('PATCH /reports/:id', HttpResponse.error());
+  await fillField('Title', 'Two potholes');
+  await pressButton('Save changes');
+  await screen.findByText(/needs a connection/);
   const requests = mockRoute(
     'PATCH /reports/:id',
     buildErrorResponse(403, 'edit_window_closed'),
   );
-  await fillField('Title', 'Two potholes');
   await pressElement(screen.getByRole('switch'));
   await pressButton('Save changes');
   await screen.findByText(/for 24 hours only/);
