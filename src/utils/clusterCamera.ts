@@ -4,7 +4,7 @@ import type { Bounds } from '../types/geo';
 /** About 50 m. Zooming in would not separate the reports of a smaller cluster. */
 const MIN_EXPANDABLE_DEGREES = 0.00045;
 const MAX_EXPANDABLE_ZOOM = 17;
-const STREET_ZOOM = 18;
+const MAX_TARGET_ZOOM = 18;
 /** Keeps the pins at the edge of the cluster on the screen. */
 const PADDING_FACTOR = 1.3;
 
@@ -31,6 +31,6 @@ export function getClusterCamera(
   );
   return {
     center: { lat: (south + north) / 2, lng: (west + east) / 2 },
-    zoom: Math.min(zoom + zoomIncrement, STREET_ZOOM),
+    zoom: Math.min(zoom + zoomIncrement, MAX_TARGET_ZOOM),
   };
 }
