@@ -60,6 +60,10 @@ test('suspended', async ({ page }) => {
   await captureScreen(page, 'new-report-suspended');
   await openScreen(page, 'AddUpdate', { reportId: report.id });
   await captureScreen(page, 'add-update-suspended');
+  await openScreen(page, 'EditReport', { reportId: report.id });
+  await captureScreen(page, 'edit-report-suspended');
+  await openScreen(page, 'ResolveReport', { reportId: report.id });
+  await captureScreen(page, 'resolve-suspended');
 });
 
 test('place search without a result', async ({ page }) => {

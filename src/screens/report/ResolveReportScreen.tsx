@@ -1,19 +1,27 @@
+import SuspendedState from '../../components/account/SuspendedState';
 import ReportFormLoader from '../../components/activity/ReportFormLoader';
 import ResolveReportForm from '../../components/activity/ResolveReportForm';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
+import { useProfile } from '../../hooks/account/useProfile';
 import type { ScreenProps } from '../../navigation/types';
 
 export default function ResolveReportScreen({
   route,
 }: ScreenProps<'ResolveReport'>) {
+  const user = useProfile();
+
   return (
     <Screen background="surface" hasBottomBar>
       <ScreenHeader title="Mark resolved" leading="close" />
-      <ReportFormLoader
-        reportId={route.params.reportId}
-        renderForm={report => <ResolveReportForm report={report} />}
-      />
+      {user?.isSuspended ? (
+        <SuspendedState />
+      ) : (
+        <ReportFormLoader
+          reportId={route.params.reportId}
+          renderForm={report => <ResolveReportForm report={report} />}
+        />
+      )}
     </Screen>
   );
 }
