@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { parseApiError } from '../../api/errors';
+import { parseApiError, type FailureCode } from '../../api/errors';
 import type { EditReportRequest, ReportDetail } from '../../api/generated';
 import { requireSignIn } from '../../navigation/signInFlow';
 import { showToast } from '../../stores/toastStore';
@@ -16,6 +16,12 @@ type Changes = {
 };
 
 const NO_CHANGES_JSON = JSON.stringify({ details: {}, location: null });
+/** After these refusals, the server accepts only `anonymous`. */
+const NOT_EDITABLE_CODES: FailureCode[] = [
+  'edit_window_closed',
+  'account_suspended',
+  'invalid_status',
+];
 
 /** Sends only what changed: the server accepts `anonymous` alone at any time. */
 function pickChangedDetails(
@@ -47,7 +53,7 @@ export function useEditReportForm(report: ReportDetail) {
     ...restored.details,
   });
   const [newLocation, setNewLocation] = useState(restored.location);
-  // The server may have applied a request whose response was lost.
+  // The server may have applied a request whose response was lost, also before a restart.
   const [unconfirmedChanges, setUnconfirmedChanges] =
     useState<EditReportRequest>(restored.details);
   const edit = useEditReport(report.id);
@@ -83,10 +89,10 @@ export function useEditReportForm(report: ReportDetail) {
           showToast('Your changes are saved.');
         },
         onError: (error, changes) => {
-          if (parseApiError(error).isTransient) {
+          const { code, isTransient } = parseApiError(error);
+          if (isTransient) {
             setUnconfirmedChanges(changes);
-          } else {
-            // Resending a refused field would also block hiding the name.
+          } else if (NOT_EDITABLE_CODES.includes(code)) {
             setUnconfirmedChanges(
               'anonymous' in changes ? { anonymous: changes.anonymous } : {},
             );

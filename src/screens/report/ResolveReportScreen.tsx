@@ -12,7 +12,7 @@ export default function ResolveReportScreen({
   const user = useProfile();
 
   return (
-    <Screen background="surface" hasBottomBar>
+    <Screen background="surface" hasBottomBar={!user?.isSuspended}>
       <ScreenHeader title="Mark resolved" leading="close" />
       {user?.isSuspended ? (
         <SuspendedState />

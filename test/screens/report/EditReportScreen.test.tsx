@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
+import { getFailureMessage } from '../../../src/api/errorMessages';
 import { EDITABLE_FIELDS, renderReport } from '../../support/activity';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { buildUser } from '../../support/factories';
@@ -144,7 +145,10 @@ it('hides the author’s name after editing has closed', async () => {
   expect(requests[0].body).toEqual({ anonymous: true });
 });
 
-it('omits a field that is changed back after a refusal', async () => {
+it.each([
+  ['omits', 'edit_window_closed', { anonymous: true }],
+  ['resends', 'validation_failed', { title: 'One pothole', anonymous: true }],
+])('%s an unconfirmed field after %s', async (_, code, expectedBody) => {
   await renderEditScreen({ title: 'One pothole' });
   mockRoute('PATCH /reports/:id', HttpResponse.error());
   await fillField('Title', 'Two potholes');
@@ -152,16 +156,16 @@ it('omits a field that is changed back after a refusal', async () => {
   await screen.findByText(/needs a connection/);
   const requests = mockRoute(
     'PATCH /reports/:id',
-    buildErrorResponse(403, 'edit_window_closed'),
+    buildErrorResponse(400, code),
   );
   await pressElement(screen.getByRole('switch'));
   await pressButton('Save changes');
-  await screen.findByText(/for 24 hours only/);
+  await screen.findByText(getFailureMessage(code));
 
   await fillField('Title', 'One pothole');
   await pressButton('Save changes');
 
-  await waitFor(() => expect(requests[1]?.body).toEqual({ anonymous: true }));
+  await waitFor(() => expect(requests[1]?.body).toEqual(expectedBody));
 });
 
 it('offers a suspended author only to hide their name', async () => {

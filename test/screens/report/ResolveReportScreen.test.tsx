@@ -3,6 +3,7 @@ import { HttpResponse } from 'msw';
 import { openSignIn } from '../../../src/navigation/signInFlow';
 import { renderReport } from '../../support/activity';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
+import { buildUser } from '../../support/factories';
 import { fillField, pressButton } from '../../support/userActions';
 
 async function renderFormWithNote(note: string) {
@@ -86,4 +87,16 @@ it('dismisses the confirmation when another screen opens', async () => {
   await act(async () => openSignIn());
 
   expect(screen.queryByText('Leave without marking resolved?')).toBeNull();
+});
+
+it('shows a suspended author no form', async () => {
+  await renderReport(
+    { isAuthor: true },
+    { user: buildUser({ isSuspended: true }) },
+  );
+
+  await pressButton('Mark resolved');
+
+  await screen.findByText('You cannot post');
+  expect(screen.queryByLabelText('Note')).toBeNull();
 });
