@@ -71,7 +71,7 @@ export function useEditReportForm(report: ReportDetail) {
 
   const closeAfterSave = useDiscardConfirmation(hasChanges, {
     title: 'Discard your changes?',
-    message: 'Your report will stay as it was.',
+    message: 'Anything that has not been saved will be lost.',
     submission: edit,
     onDiscard: deleteDraft,
   });
