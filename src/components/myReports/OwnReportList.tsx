@@ -31,7 +31,7 @@ export default function OwnReportList() {
   );
   const devicePoint = useDevicePoint();
   const hasUnsentItems = unsentItems.length > 0;
-  const hasPostedReports = postedReports.length > 0;
+  const hasPostedSection = !query.data || postedReports.length > 0;
 
   const unsentSection = (
     <View style={styles.section}>
@@ -39,7 +39,7 @@ export default function OwnReportList() {
       {unsentItems.map(item => (
         <OutboxCard key={item.localId} item={item} />
       ))}
-      {hasPostedReports && (
+      {hasPostedSection && (
         <SectionLabel style={styles.postedLabel}>Posted</SectionLabel>
       )}
     </View>

@@ -21,7 +21,7 @@ export default function QueryFallback({ query, skeleton }: Props) {
       <EmptyState
         icon="cloud-off-outline"
         title="You are offline"
-        message="This is not saved on your phone yet. It will load when you are back online."
+        message="This will load when you are back online."
       />
     );
   }
