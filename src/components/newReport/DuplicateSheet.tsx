@@ -37,7 +37,7 @@ export default function DuplicateSheet({
         This was reported {distance} from your pin. If you follow it, your draft
         is discarded.
       </Text>
-      <ReportCard report={duplicate} origin={origin} onPress={openReport} />
+      <ReportCard report={duplicate} onPress={openReport} />
       <Button
         label="Follow this report"
         icon="bell-plus-outline"
