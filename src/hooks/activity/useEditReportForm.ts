@@ -16,14 +16,14 @@ type Changes = {
 };
 
 const NO_CHANGES_JSON = JSON.stringify({ details: {}, location: null });
-/** After these refusals, the server accepts only `anonymous`. */
+/** After these refusals, the server accepts only `anonymous: true`. */
 const NOT_EDITABLE_CODES: FailureCode[] = [
   'edit_window_closed',
   'account_suspended',
   'invalid_status',
 ];
 
-/** Sends only what changed: the server accepts `anonymous` alone at any time. */
+/** Sends only what changed: the server accepts `anonymous: true` alone at any time. */
 function pickChangedDetails(
   details: Partial<ReportDetails>,
   report: ReportDetail,
