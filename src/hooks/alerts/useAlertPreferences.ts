@@ -20,7 +20,12 @@ export const alertPreferencesQuery = queryOptions({
 /** `preferences` includes the changes that are still being saved. */
 export function useAlertPreferences() {
   const isSignedIn = useCurrentUser() !== undefined;
-  const query = useQuery({ ...alertPreferencesQuery, enabled: isSignedIn });
+  const query = useQuery({
+    ...alertPreferencesQuery,
+    enabled: isSignedIn,
+    // An email's unsubscribe link changes them outside the app.
+    staleTime: 0,
+  });
   const pendingChanges = useMutationState({
     filters: { mutationKey: alertKeys.preferences, status: 'pending' },
     select: mutation => mutation.state.variables,
