@@ -47,6 +47,7 @@ export async function restoreDeviceState(): Promise<boolean> {
   await Promise.all(PERSISTED_STORES.map(store => store.persist.rehydrate()));
   if (
     !useDraftStore.persist.hasHydrated() ||
+    !useUpdateDraftStore.persist.hasHydrated() ||
     !useOutboxStore.persist.hasHydrated()
   ) {
     return false;

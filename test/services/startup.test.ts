@@ -124,6 +124,22 @@ it('changes nothing while storage is unreadable', async () => {
   expect(await services.files.listFileNames()).toHaveLength(2);
 });
 
+it.each(['dawuro.drafts', 'dawuro.updateDrafts', 'dawuro.outbox'])(
+  'does not start while %s is unreadable',
+  async unreadableKey => {
+    const services = createFakeServices();
+    services.storage.getItem.mockImplementation(key =>
+      key === unreadableKey
+        ? Promise.reject(new Error('I/O error'))
+        : Promise.resolve(null),
+    );
+
+    await launchApp(services);
+
+    expect(screen.getByText('Dawuro could not start')).toBeOnTheScreen();
+  },
+);
+
 it('keeps the user signed in at an offline launch', async () => {
   await renderApp({ user, services: createServicesWithWork() });
 
