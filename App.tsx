@@ -6,10 +6,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './src/api/queryClient';
 import PushBanner from './src/components/alerts/PushBanner';
 import ConfirmDialog from './src/components/ui/ConfirmDialog';
-import Toast from './src/components/ui/Toast';
+import ToastHost from './src/components/ui/ToastHost';
 import { useTheme } from './src/hooks/theme/useTheme';
 import { useStartup } from './src/hooks/useStartup';
-import RootNavigator from './src/navigation/RootNavigator';
+import NavigationRoot from './src/navigation/NavigationRoot';
 import StartupErrorScreen from './src/screens/onboarding/StartupErrorScreen';
 import type { Services } from './src/services/types';
 
@@ -25,13 +25,13 @@ export default function App({ services }: Props) {
         <KeyboardProvider>
           <QueryClientProvider client={queryClient}>
             <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-            {status === 'ready' && <RootNavigator />}
+            {status === 'ready' && <NavigationRoot />}
             {status === 'failed' && (
               <StartupErrorScreen onRetry={retryStartup} />
             )}
             <PushBanner />
             <ConfirmDialog />
-            <Toast />
+            <ToastHost />
           </QueryClientProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -7,7 +7,7 @@ import {
   PIN_SIZE,
 } from '../../src/assets/pins/sizes';
 import type { IconName } from '../../src/components/ui/Icon';
-import { CATEGORIES } from '../../src/config/categories';
+import { CATEGORY_METADATA } from '../../src/config/categories';
 import { fixedColors } from '../../src/config/theme';
 import { renderSvg, writePalettePng } from './png';
 
@@ -90,7 +90,7 @@ async function renderMarkers(): Promise<Record<string, Sharp>> {
     ),
   };
   for (const [status, colors] of Object.entries(STATUS_COLORS)) {
-    for (const [category, { icon }] of Object.entries(CATEGORIES)) {
+    for (const [category, { icon }] of Object.entries(CATEGORY_METADATA)) {
       const name = `${status}_${category}`;
       images[name] = await renderCategoryPin(colors, icon, PIN_SIZE);
       images[`${name}_selected`] = await renderCategoryPin(

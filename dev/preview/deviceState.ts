@@ -1,5 +1,5 @@
 import type { StoreApi } from 'zustand';
-import type { navigationRef } from '../../src/navigation/navigationRef';
+import type { rootNavigation } from '../../src/navigation/rootNavigation';
 import type { LocationFix, PermissionStatus } from '../../src/services/types';
 
 /** `undetermined` is not granted yet, and the next request grants it. */
@@ -31,6 +31,6 @@ export const SECURE_KEY_PREFIX = 'secure.';
 declare global {
   interface Window {
     previewDevice: StoreApi<DeviceState>;
-    previewNavigation: typeof navigationRef;
+    previewNavigation: typeof rootNavigation;
   }
 }

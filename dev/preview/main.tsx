@@ -1,7 +1,7 @@
 import './setUpRenderer';
 import { AppRegistry } from 'react-native';
 import App from '../../App';
-import { navigationRef } from '../../src/navigation/navigationRef';
+import { rootNavigation } from '../../src/navigation/rootNavigation';
 import { deviceStore } from './deviceStore';
 import { startLiveReload } from './liveReload';
 import { createPreviewServices } from './services/createPreviewServices';
@@ -18,6 +18,6 @@ async function main(): Promise<void> {
 }
 
 window.previewDevice = deviceStore;
-window.previewNavigation = navigationRef;
+window.previewNavigation = rootNavigation;
 if (__DEV__) startLiveReload();
 main();

@@ -1,7 +1,7 @@
 import type { ReportCategory } from '../api/generated';
 import type { IconName } from '../components/ui/Icon';
 
-export const CATEGORIES: Record<
+export const CATEGORY_METADATA: Record<
   ReportCategory,
   { label: string; icon: IconName }
 > = {
@@ -16,4 +16,6 @@ export const CATEGORIES: Record<
 };
 
 /** Every category, in display order. */
-export const CATEGORY_VALUES = Object.keys(CATEGORIES) as ReportCategory[];
+export const CATEGORY_VALUES = Object.keys(
+  CATEGORY_METADATA,
+) as ReportCategory[];

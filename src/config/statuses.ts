@@ -10,7 +10,7 @@ type StatusMetadata = {
   tone: Tone;
 };
 
-export const STATUSES: Record<ReportStatus, StatusMetadata> = {
+export const STATUS_METADATA: Record<ReportStatus, StatusMetadata> = {
   open: {
     label: 'Open',
     shortLabel: 'Open',

@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import { formatRelativeTime } from '../utils/formatDate';
+import { formatRelativeTime } from '../utils/ghanaTime';
 
 const UPDATE_INTERVAL_MS = 60_000;
 

@@ -1,12 +1,12 @@
 import { getCurrentUser } from '../stores/sessionStore';
-import { closeScreens, navigationRef } from './navigationRef';
+import { closeScreens, rootNavigation } from './rootNavigation';
 
 let pendingAction: (() => void) | undefined;
 
 /** Opens sign-in. `action` runs if the user completes it. */
 export function openSignIn(action?: () => void): void {
   pendingAction = action;
-  navigationRef.navigate('SignIn');
+  rootNavigation.navigate('SignIn');
 }
 
 /** Runs `action` now for a signed-in user, and after sign-in for a guest. */
@@ -32,5 +32,5 @@ export function finishSignIn(): void {
 }
 
 export function openNewReport(): void {
-  requireSignIn(() => navigationRef.navigate('NewReport'));
+  requireSignIn(() => rootNavigation.navigate('NewReport'));
 }

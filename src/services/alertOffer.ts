@@ -5,7 +5,7 @@ import {
 } from '../config/alertChannels';
 import { alertPreferencesQuery } from '../hooks/alerts/useAlertPreferences';
 import { serverConfigQuery } from '../hooks/config/useServerConfig';
-import { navigationRef } from '../navigation/navigationRef';
+import { rootNavigation } from '../navigation/rootNavigation';
 import { hasSeenAlertOffer, recordAlertOffer } from '../stores/alertOfferStore';
 import { requestConfirmation, useDialogStore } from '../stores/dialogStore';
 import { getCurrentUser } from '../stores/sessionStore';
@@ -52,6 +52,6 @@ export async function offerAlertChannels(): Promise<void> {
     cancelLabel: 'Not now',
   });
   if (isAccepted) {
-    navigationRef.navigate('AlertSettings');
+    rootNavigation.navigate('AlertSettings');
   }
 }

@@ -1,6 +1,6 @@
 import { clearOfflineCache } from '../api/offlineCache';
 import { queryClient } from '../api/queryClient';
-import { closeScreens, removeScreens } from '../navigation/navigationRef';
+import { closeScreens, removeScreens } from '../navigation/rootNavigation';
 import { cancelPendingAction } from '../navigation/signInFlow';
 import type { RootStackParamList } from '../navigation/types';
 import { clearPlace } from '../stores/exploreStore';

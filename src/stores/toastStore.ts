@@ -4,12 +4,14 @@ import { getErrorMessage } from '../api/errorMessages';
 
 export type ToastKind = 'success' | 'error' | 'info';
 
-type ToastState = { toast: { message: string; kind: ToastKind } | null };
+type ActiveToastState = { toast: { message: string; kind: ToastKind } | null };
 
-export const useToastStore = create<ToastState>(() => ({ toast: null }));
+export const useActiveToastStore = create<ActiveToastState>(() => ({
+  toast: null,
+}));
 
 export function showToast(message: string, kind: ToastKind = 'success'): void {
-  useToastStore.setState({ toast: { message, kind } });
+  useActiveToastStore.setState({ toast: { message, kind } });
 }
 
 export function showErrorToast(error: unknown): void {
@@ -19,5 +21,5 @@ export function showErrorToast(error: unknown): void {
 }
 
 export function hideToast(): void {
-  useToastStore.setState({ toast: null });
+  useActiveToastStore.setState({ toast: null });
 }

@@ -1,6 +1,6 @@
 import type { ReportSummary } from '../api/generated';
-import { CATEGORIES } from '../config/categories';
-import { STATUSES } from '../config/statuses';
+import { CATEGORY_METADATA } from '../config/categories';
+import { STATUS_METADATA } from '../config/statuses';
 import type { Coordinates } from '../types/geo';
 import { formatCount, formatDistance } from './formatQuantity';
 import { measureDistanceM } from './geo';
@@ -23,8 +23,8 @@ export function describeReport(
 ): string {
   return [
     report.title,
-    CATEGORIES[report.category].label,
-    STATUSES[report.status].label,
+    CATEGORY_METADATA[report.category].label,
+    STATUS_METADATA[report.status].label,
     describeReportLocation(report, origin),
     relativeTime,
     formatCount(report.confirmCount, 'confirmation'),

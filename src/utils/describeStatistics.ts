@@ -1,5 +1,5 @@
 import type { StatisticsResponse } from '../api/generated';
-import { CATEGORIES } from '../config/categories';
+import { CATEGORY_METADATA } from '../config/categories';
 import { formatCount, formatNumber, formatTimeSpan } from './formatQuantity';
 
 const MAX_SHARED_CATEGORY_COUNT = 3;
@@ -17,7 +17,7 @@ export function describeStatistics(
     .slice(0, MAX_SHARED_CATEGORY_COUNT)
     .map(
       item =>
-        `${CATEGORIES[item.category].label} (${formatNumber(
+        `${CATEGORY_METADATA[item.category].label} (${formatNumber(
           item.reportCount,
         )})`,
     );

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import { checkHealth } from '../../src/api/generated';
-import { navigationRef } from '../../src/navigation/navigationRef';
+import { rootNavigation } from '../../src/navigation/rootNavigation';
 import { getCurrentUser, startSession } from '../../src/stores/sessionStore';
 import { buildErrorResponse, mockRoute } from '../support/apiServer';
 import {
@@ -83,7 +83,7 @@ it('returns to sign-in when the refresh token is refused', async () => {
   await sendRequest();
 
   expect(getCurrentUser()).toBeUndefined();
-  expect(navigationRef.getCurrentRoute()?.name).toBe('SignIn');
+  expect(rootNavigation.getCurrentRoute()?.name).toBe('SignIn');
 });
 
 it('erases the files of an account that was deleted elsewhere', async () => {

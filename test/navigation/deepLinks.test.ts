@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { navigationRef } from '../../src/navigation/navigationRef';
+import { rootNavigation } from '../../src/navigation/rootNavigation';
 import { createFakeServices } from '../fakes/services';
 import { mockRoute } from '../support/apiServer';
 import { buildReportDetail } from '../support/factories';
@@ -32,12 +32,12 @@ it('goes back from the linked report to Explore', async () => {
 });
 
 it('returns to a linked report that is lower in the stack', async () => {
-  await act(async () => navigationRef.navigate('About'));
+  await act(async () => rootNavigation.navigate('About'));
   const [, handleUrl] = jest.mocked(Linking.addEventListener).mock.lastCall;
 
   await act(async () => handleUrl({ url: `dawuro://reports/${report.id}` }));
 
-  const routeNames = navigationRef
+  const routeNames = rootNavigation
     .getRootState()
     .routes.map(({ name }) => name);
   expect(routeNames).toEqual(['Tabs', 'ReportDetail']);

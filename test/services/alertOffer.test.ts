@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { navigationRef } from '../../src/navigation/navigationRef';
+import { rootNavigation } from '../../src/navigation/rootNavigation';
 import { offerAlertChannels } from '../../src/services/alertOffer';
 import { mockAlertSettings } from '../support/alerts';
 import { mockRoute } from '../support/apiServer';
@@ -21,7 +21,7 @@ it('opens Alert settings when accepted', async () => {
 
   await answerOffer('Choose alerts');
 
-  expect(navigationRef.getCurrentRoute().name).toBe('AlertSettings');
+  expect(rootNavigation.getCurrentRoute().name).toBe('AlertSettings');
 });
 
 it('names only the channels that the server can send on', async () => {

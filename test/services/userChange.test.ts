@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { navigationRef } from '../../src/navigation/navigationRef';
+import { rootNavigation } from '../../src/navigation/rootNavigation';
 import { finishSignIn } from '../../src/navigation/signInFlow';
 import { getOutboxItems } from '../../src/stores/outboxStore';
 import {
@@ -52,7 +52,7 @@ it('closes the form without posting when a different user signs in', async () =>
   await postAfterSessionEnds('user-2');
 
   expect(getOutboxItems()).toEqual([]);
-  expect(navigationRef.getCurrentRoute()?.name).toBe('Explore');
+  expect(rootNavigation.getCurrentRoute()?.name).toBe('Explore');
 });
 
 it('closes account screens when the session ends', async () => {
@@ -60,7 +60,7 @@ it('closes account screens when the session ends', async () => {
 
   await act(async () => endSession());
 
-  expect(navigationRef.getCurrentRoute()?.name).toBe('Explore');
+  expect(rootNavigation.getCurrentRoute()?.name).toBe('Explore');
 });
 
 it('forgets recent places when the session ends', async () => {

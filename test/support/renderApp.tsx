@@ -1,7 +1,7 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import App from '../../App';
 import { queryClient } from '../../src/api/queryClient';
-import { navigationRef } from '../../src/navigation/navigationRef';
+import { rootNavigation } from '../../src/navigation/rootNavigation';
 import { createFakeServices, type FakeServices } from '../fakes/services';
 import { buildSession } from './factories';
 import { writeStoredState } from './storedState';
@@ -21,8 +21,8 @@ export async function restartApp(services: FakeServices) {
 }
 
 export async function openRoute(route: string, params?: object) {
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
-  await act(async () => navigationRef.navigate(route, params));
+  await waitFor(() => expect(rootNavigation.isReady()).toBe(true));
+  await act(async () => rootNavigation.navigate(route, params));
 }
 
 /** Starts the app past onboarding, as `user` or a guest, and opens `route`. */
@@ -41,7 +41,7 @@ export async function renderApp({
     });
   }
   await launchApp(services);
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  await waitFor(() => expect(rootNavigation.isReady()).toBe(true));
   if (route) {
     await openRoute(route, params);
   }

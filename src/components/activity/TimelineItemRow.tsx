@@ -1,7 +1,7 @@
 import type { ReportDetail } from '../../api/generated';
-import { STATUSES } from '../../config/statuses';
+import { STATUS_METADATA } from '../../config/statuses';
 import type { TimelineItem } from '../../hooks/activity/useTimeline';
-import { formatDateTime } from '../../utils/formatDate';
+import { formatTimestamp } from '../../utils/ghanaTime';
 import Avatar from '../ui/Avatar';
 import IconTile from '../ui/IconTile';
 import { describeStatusChange } from './describeStatusChange';
@@ -20,7 +20,7 @@ export default function TimelineItemRow({ item, report, isLast }: Props) {
       <TimelineRow
         marker={<Avatar name={report.anonymous ? null : report.authorName} />}
         title={`${report.authorName} reported this`}
-        caption={formatDateTime(report.createdAt)}
+        caption={formatTimestamp(report.createdAt)}
         isLast={isLast}
       />
     );
@@ -43,7 +43,7 @@ export default function TimelineItemRow({ item, report, isLast }: Props) {
     return <UpdateRow entry={entry} report={report} isLast={isLast} />;
   }
   const isAfterPhoto = entry.media?.id === report.resolutionPhoto?.id;
-  const { icon, tone } = STATUSES[entry.newStatus];
+  const { icon, tone } = STATUS_METADATA[entry.newStatus];
   return (
     <TimelineRow
       marker={<IconTile icon={icon} tone={tone} shape="circle" />}

@@ -1,5 +1,5 @@
 import type { ReportDetail, TimelineEntry } from '../../api/generated';
-import { formatDateTime } from '../../utils/formatDate';
+import { formatTimestamp } from '../../utils/ghanaTime';
 import Avatar from '../ui/Avatar';
 import Badge from '../ui/Badge';
 import TimelineRow from './TimelineRow';
@@ -22,7 +22,7 @@ export default function UpdateRow({ entry, report, isLast }: Props) {
           {entry.kind === 'progress' && <Badge label="Progress" />}
         </>
       }
-      caption={formatDateTime(entry.createdAt)}
+      caption={formatTimestamp(entry.createdAt)}
       text={entry.text}
       menuButton={<UpdateMenu entry={entry} report={report} />}
       isHidden={entry.hidden}

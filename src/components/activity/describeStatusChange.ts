@@ -5,7 +5,7 @@ import type {
   TimelineEntry,
 } from '../../api/generated';
 import { ACKNOWLEDGEMENT_CONFIRM_COUNT } from '../../config/activity';
-import { formatDate, formatDateTime } from '../../utils/formatDate';
+import { formatCalendarDate, formatTimestamp } from '../../utils/ghanaTime';
 import { formatTimeSpan } from '../../utils/formatQuantity';
 
 export function describeStatusChange(
@@ -13,7 +13,7 @@ export function describeStatusChange(
   entry: TimelineEntry,
   report: ReportDetail,
 ): { title: string; caption: string } {
-  const time = formatDateTime(entry.createdAt);
+  const time = formatTimestamp(entry.createdAt);
 
   if (newStatus === 'hidden') {
     return { title: 'Moderators hid this report', caption: time };
@@ -28,7 +28,7 @@ export function describeStatusChange(
     return { title: 'Marked as a duplicate', caption: time };
   }
   if (newStatus === 'acknowledged_by_community') {
-    const date = formatDate(entry.createdAt);
+    const date = formatCalendarDate(entry.createdAt);
     return {
       title: 'Acknowledged by community',
       caption: `${date} · ${ACKNOWLEDGEMENT_CONFIRM_COUNT}+ neighbours confirmed`,

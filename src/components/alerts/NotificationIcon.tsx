@@ -1,5 +1,5 @@
 import type { EventKind } from '../../api/generated';
-import { STATUSES } from '../../config/statuses';
+import { STATUS_METADATA } from '../../config/statuses';
 import type { Tone } from '../../config/theme';
 import type { IconName } from '../ui/Icon';
 import IconTile from '../ui/IconTile';
@@ -10,11 +10,11 @@ const ICONS: Record<EventKind, { icon: IconName; tone: Tone }> = {
   new_report: { icon: 'map-marker-radius', tone: 'info' },
   comment: { icon: 'comment-outline', tone: 'neutral' },
   progress: { icon: 'progress-wrench', tone: 'info' },
-  acknowledged: STATUSES.acknowledged_by_community,
+  acknowledged: STATUS_METADATA.acknowledged_by_community,
   resolved: { icon: 'check-bold', tone: 'success' },
   reopened: { icon: 'refresh', tone: 'info' },
-  hidden: STATUSES.hidden,
-  duplicate: STATUSES.duplicate,
+  hidden: STATUS_METADATA.hidden,
+  duplicate: STATUS_METADATA.duplicate,
   restored: { icon: 'eye-outline', tone: 'success' },
 };
 

@@ -10,7 +10,7 @@ import {
   hidePushBanner,
   usePushBannerStore,
 } from '../../stores/pushBannerStore';
-import { useToastStore } from '../../stores/toastStore';
+import { useActiveToastStore } from '../../stores/toastStore';
 import Card from '../ui/Card';
 import IconButton from '../ui/IconButton';
 import Text from '../ui/Text';
@@ -27,7 +27,7 @@ export default function PushBanner() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // The banner waits for a toast, which has the same position.
-  const hasToast = useToastStore(state => state.toast !== null);
+  const hasToast = useActiveToastStore(state => state.toast !== null);
   const notification = usePushBannerStore(state =>
     hasToast ? null : state.notification,
   );

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { CATEGORIES } from '../../config/categories';
-import { STATUSES } from '../../config/statuses';
+import { CATEGORY_METADATA } from '../../config/categories';
+import { STATUS_METADATA } from '../../config/statuses';
 import { spacing } from '../../config/theme';
 import {
   clearPlace,
@@ -48,7 +48,7 @@ export default function FilterBar({ hasSort }: Props) {
       {filters.category.map(category => (
         <RemovableChip
           key={category}
-          label={CATEGORIES[category].label}
+          label={CATEGORY_METADATA[category].label}
           onRemove={() =>
             setFilters({
               ...filters,
@@ -60,7 +60,7 @@ export default function FilterBar({ hasSort }: Props) {
       {filters.status.map(status => (
         <RemovableChip
           key={status}
-          label={STATUSES[status].label}
+          label={STATUS_METADATA[status].label}
           onRemove={() => setFilters({ ...filters, status: [] })}
         />
       ))}

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ReportCategory, ReportStatus } from '../../api/generated';
-import { CATEGORIES, CATEGORY_VALUES } from '../../config/categories';
+import { CATEGORY_METADATA, CATEGORY_VALUES } from '../../config/categories';
 import { PERIOD_OPTIONS } from '../../config/periods';
-import { STATUSES } from '../../config/statuses';
+import { STATUS_METADATA } from '../../config/statuses';
 import { spacing } from '../../config/theme';
 import { NO_FILTERS, type ExploreFilters } from '../../stores/exploreStore';
 import Button from '../ui/Button';
@@ -64,7 +64,7 @@ export default function FilterSheet({ filters, onApply, onClose }: Props) {
           <Chip
             key={category}
             role="checkbox"
-            {...CATEGORIES[category]}
+            {...CATEGORY_METADATA[category]}
             isSelected={draft.category.includes(category)}
             onPress={() => toggleCategory(category)}
           />
@@ -82,7 +82,7 @@ export default function FilterSheet({ filters, onApply, onClose }: Props) {
           <Chip
             key={status}
             role="radio"
-            label={STATUSES[status].label}
+            label={STATUS_METADATA[status].label}
             isSelected={draft.status.includes(status)}
             onPress={() => setDraft({ ...draft, status: [status] })}
           />

@@ -3,7 +3,7 @@ import type { BlockResponse } from '../../api/generated';
 import { spacing } from '../../config/theme';
 import { useDeleteBlock } from '../../hooks/blocks/useBlocks';
 import { useTextColumnStyle } from '../../hooks/theme/useTextColumnStyle';
-import { formatDate } from '../../utils/formatDate';
+import { formatCalendarDate } from '../../utils/ghanaTime';
 import Avatar from '../ui/Avatar';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
@@ -22,7 +22,7 @@ export default function BlockCard({ block }: Props) {
       <View style={textColumnStyle}>
         <Text variant="bodyStrong">{name}</Text>
         <Text variant="caption" color="textMuted">
-          {`Blocked ${formatDate(block.createdAt)}`}
+          {`Blocked ${formatCalendarDate(block.createdAt)}`}
         </Text>
       </View>
       <Button

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { QueueItem } from '../../api/generated';
 import { FLAG_REASONS, MODERATION_ACTIONS } from '../../config/moderation';
 import { spacing } from '../../config/theme';
-import { formatRelativeTime } from '../../utils/formatDate';
+import { formatRelativeTime } from '../../utils/ghanaTime';
 import { describeAction } from '../../utils/moderation';
 import Badge from '../ui/Badge';
 import Icon from '../ui/Icon';

@@ -4,7 +4,7 @@ import type { QueueItem } from '../../api/generated';
 import { MODERATION_ACTIONS } from '../../config/moderation';
 import { sizes, spacing } from '../../config/theme';
 import { useTargetActions } from '../../hooks/moderation/useTargetActions';
-import { formatRelativeTime } from '../../utils/formatDate';
+import { formatRelativeTime } from '../../utils/ghanaTime';
 import MediaCarousel from '../media/MediaCarousel';
 import Button from '../ui/Button';
 import Icon from '../ui/Icon';

@@ -8,7 +8,7 @@ import type {
 import { MODERATION_ACTIONS, TARGET_NOUNS } from '../../config/moderation';
 import { spacing } from '../../config/theme';
 import { openReport } from '../../navigation/openReport';
-import { formatDateTime } from '../../utils/formatDate';
+import { formatTimestamp } from '../../utils/ghanaTime';
 import Card from '../ui/Card';
 import Icon from '../ui/Icon';
 import IconTile from '../ui/IconTile';
@@ -45,7 +45,7 @@ export default function RecordCard({ record, kind, title, children }: Props) {
             {reportId ? text : `This ${TARGET_NOUNS[targetType]} was deleted.`}
           </Text>
           <Text variant="caption" color="textMuted">
-            {formatDateTime(createdAt)}
+            {formatTimestamp(createdAt)}
           </Text>
         </View>
         {reportId !== null && <Icon name="chevron-right" color="textMuted" />}

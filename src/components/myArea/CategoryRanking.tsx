@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { CategoryCount } from '../../api/generated';
-import { CATEGORIES } from '../../config/categories';
+import { CATEGORY_METADATA } from '../../config/categories';
 import { MAX_FONT_SCALE, radii, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import { formatCompactCount, formatCount } from '../../utils/formatQuantity';
@@ -27,7 +27,7 @@ export default function CategoryRanking({ categories }: Props) {
       {categories
         .slice(0, MAX_CATEGORY_COUNT)
         .map(({ category, reportCount }) => {
-          const { icon, label } = CATEGORIES[category];
+          const { icon, label } = CATEGORY_METADATA[category];
           const percent = (reportCount / categories[0].reportCount) * 100;
           return (
             <View

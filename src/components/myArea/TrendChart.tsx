@@ -4,7 +4,7 @@ import Svg, { Rect } from 'react-native-svg';
 import type { TimeBucket } from '../../api/generated';
 import { fixedColors, spacing } from '../../config/theme';
 import { useTheme } from '../../hooks/theme/useTheme';
-import { formatDayAndMonth } from '../../utils/formatDate';
+import { formatDayAndMonth } from '../../utils/ghanaTime';
 import { formatNumber } from '../../utils/formatQuantity';
 import Card from '../ui/Card';
 import Divider from '../ui/Divider';

@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReportCategory } from '../../api/generated';
-import { CATEGORIES, CATEGORY_VALUES } from '../../config/categories';
+import { CATEGORY_METADATA, CATEGORY_VALUES } from '../../config/categories';
 import { radii, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import Icon from '../ui/Icon';
@@ -26,7 +26,7 @@ export default function CategoryGrid({ value, onChange }: Props) {
   return (
     <View role="radiogroup" aria-label="Category" style={styles.grid}>
       {CATEGORY_VALUES.map(category => {
-        const { label, icon } = CATEGORIES[category];
+        const { label, icon } = CATEGORY_METADATA[category];
         const isSelected = category === value;
         const color = isSelected ? 'onPrimary' : 'text';
         return (

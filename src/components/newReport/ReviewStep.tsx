@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { CATEGORIES } from '../../config/categories';
+import { CATEGORY_METADATA } from '../../config/categories';
 import { spacing } from '../../config/theme';
 import { useIsOffline } from '../../hooks/device/useIsOffline';
 import { useSubmitReport } from '../../hooks/newReport/useSubmitReport';
@@ -38,7 +38,7 @@ function describeMedia(media: LocalMedia[]): string {
 
 export default function ReviewStep({ userId, action, onEdit }: Props) {
   const { media, location, details } = action;
-  const category = CATEGORIES[details.category];
+  const category = CATEGORY_METADATA[details.category];
   const isOffline = useIsOffline();
   const { duplicate, isBusy, ...submission } = useSubmitReport(userId, action);
 

@@ -4,7 +4,7 @@ import { spacing, type Tone } from '../../config/theme';
 import { useIsOffline } from '../../hooks/device/useIsOffline';
 import { useOutboxItems } from '../../hooks/outbox/useOutboxItems';
 import type { OutboxItem } from '../../services/outbox/types';
-import { formatDateTime } from '../../utils/formatDate';
+import { formatTimestamp } from '../../utils/ghanaTime';
 import Icon, { type IconName } from '../ui/Icon';
 import Text from '../ui/Text';
 
@@ -47,7 +47,7 @@ function explainState(
     return 'Sends after what is already waiting for this report.';
   }
   if (state === 'queued' && item.nextAttemptAt > 0) {
-    return `${reason}Next try: ${formatDateTime(
+    return `${reason}Next try: ${formatTimestamp(
       new Date(item.nextAttemptAt).toISOString(),
     )}`;
   }

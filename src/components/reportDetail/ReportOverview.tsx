@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReportDetail } from '../../api/generated';
 import { spacing } from '../../config/theme';
-import { formatDateTime } from '../../utils/formatDate';
+import { formatTimestamp } from '../../utils/ghanaTime';
 import MediaCarousel from '../media/MediaCarousel';
 import CategoryLabel from '../reports/CategoryLabel';
-import StatusBadge from '../reports/StatusBadge';
+import ReportStatusBadge from '../reports/ReportStatusBadge';
 import Avatar from '../ui/Avatar';
 import SectionLabel from '../ui/SectionLabel';
 import Text from '../ui/Text';
@@ -23,7 +23,7 @@ export default function ReportOverview({ report }: Props) {
       <MediaCarousel media={report.media} />
       <View style={styles.body}>
         <View style={styles.tags}>
-          <StatusBadge status={report.status} />
+          <ReportStatusBadge status={report.status} />
           <CategoryLabel category={report.category} />
         </View>
         <Text role="heading" variant="heading">
@@ -34,7 +34,7 @@ export default function ReportOverview({ report }: Props) {
           <View style={styles.authorText}>
             <Text variant="label">{report.authorName}</Text>
             <Text variant="caption" color="textMuted">
-              {formatDateTime(report.createdAt)}
+              {formatTimestamp(report.createdAt)}
             </Text>
           </View>
         </View>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReportCategory } from '../../api/generated';
-import { CATEGORIES } from '../../config/categories';
+import { CATEGORY_METADATA } from '../../config/categories';
 import { spacing } from '../../config/theme';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
@@ -8,7 +8,7 @@ import Text from '../ui/Text';
 type Props = { category: ReportCategory };
 
 export default function CategoryLabel({ category }: Props) {
-  const { label, icon } = CATEGORIES[category];
+  const { label, icon } = CATEGORY_METADATA[category];
 
   return (
     <View style={styles.category}>

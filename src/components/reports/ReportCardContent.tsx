@@ -8,7 +8,7 @@ import { formatCompactCount } from '../../utils/formatQuantity';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 import CategoryLabel from './CategoryLabel';
-import StatusBadge from './StatusBadge';
+import ReportStatusBadge from './ReportStatusBadge';
 import Thumbnail from './Thumbnail';
 
 type Props = {
@@ -45,7 +45,7 @@ export default function ReportCardContent({
           {describeReportLocation(report, origin)}
         </Text>
         <View style={styles.row}>
-          <StatusBadge status={report.status} isShort />
+          <ReportStatusBadge status={report.status} isShort />
           <View style={styles.confirmations}>
             <Icon
               name="hand-back-right-outline"

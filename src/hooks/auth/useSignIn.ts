@@ -11,7 +11,7 @@ import {
   type SignUpRequest,
   type VerifyPhoneRequest,
 } from '../../api/generated';
-import { isScreenOpen, navigationRef } from '../../navigation/navigationRef';
+import { isScreenOpen, rootNavigation } from '../../navigation/rootNavigation';
 import { finishSignIn } from '../../navigation/signInFlow';
 import { startSession } from '../../stores/sessionStore';
 import { showToast } from '../../stores/toastStore';
@@ -72,7 +72,7 @@ export function usePhoneSignIn() {
     onSuccess: ({ data }) => {
       startSession(data);
       if (shouldChooseName(data) && isScreenOpen('SignIn')) {
-        navigationRef.navigate('ChooseName');
+        rootNavigation.navigate('ChooseName');
       } else {
         finishSignIn();
       }

@@ -10,8 +10,8 @@ import {
   type ReportCluster,
   type ReportPin,
 } from '../../api/generated';
-import { CATEGORIES } from '../../config/categories';
-import { STATUSES } from '../../config/statuses';
+import { CATEGORY_METADATA } from '../../config/categories';
+import { STATUS_METADATA } from '../../config/statuses';
 import type { MapCluster, MapPin, MapViewport } from '../../services/mapTypes';
 import { useExploreStore } from '../../stores/exploreStore';
 import type { Bounds } from '../../types/geo';
@@ -28,7 +28,7 @@ export type ClusterMarker = MapCluster & {
 };
 
 function buildPinMarker({ id, lat, lng, category, status }: ReportPin): MapPin {
-  const accessibilityLabel = `${CATEGORIES[category].label}, ${STATUSES[status].label}`;
+  const accessibilityLabel = `${CATEGORY_METADATA[category].label}, ${STATUS_METADATA[status].label}`;
   return { id, lat, lng, category, status, accessibilityLabel };
 }
 

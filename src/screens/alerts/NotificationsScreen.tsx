@@ -15,13 +15,13 @@ import { useOpenNotification } from '../../hooks/notifications/useOpenNotificati
 import { useUnreadCount } from '../../hooks/notifications/useUnreadCount';
 import type { ScreenProps } from '../../navigation/types';
 import { showErrorToast } from '../../stores/toastStore';
-import { countCalendarDaysSince } from '../../utils/formatDate';
+import { countCalendarDaysSince } from '../../utils/ghanaTime';
 
 function getNotificationKey({ id }: NotificationResponse): string {
   return id;
 }
 
-function getSectionTitle({ createdAt }: NotificationResponse): string {
+function getDayHeading({ createdAt }: NotificationResponse): string {
   return countCalendarDaysSince(createdAt) > 0 ? 'Earlier' : 'Today';
 }
 
@@ -45,9 +45,9 @@ export default function NotificationsScreen({
     index: number,
     items: NotificationResponse[],
   ) {
-    const sectionTitle = getSectionTitle(item);
+    const sectionTitle = getDayHeading(item);
     const startsSection =
-      index === 0 || getSectionTitle(items[index - 1]) !== sectionTitle;
+      index === 0 || getDayHeading(items[index - 1]) !== sectionTitle;
     return (
       <>
         {startsSection && (

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { navigationRef } from '../../../src/navigation/navigationRef';
+import { rootNavigation } from '../../../src/navigation/rootNavigation';
 import { signOut } from '../../../src/services/signOut';
 import { showToast } from '../../../src/stores/toastStore';
 import { buildNotification } from '../../support/alerts';
@@ -22,7 +22,7 @@ beforeEach(async () => {
 it('opens its report', () => {
   fireEvent.press(queryBanner());
 
-  expect(navigationRef.getCurrentRoute().params).toEqual({
+  expect(rootNavigation.getCurrentRoute().params).toEqual({
     reportId: 'report-1',
   });
 });

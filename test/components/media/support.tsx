@@ -8,7 +8,7 @@ import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import MediaPicker from '../../../src/components/media/MediaPicker';
 import ConfirmDialog from '../../../src/components/ui/ConfirmDialog';
-import { navigationRef } from '../../../src/navigation/navigationRef';
+import { rootNavigation } from '../../../src/navigation/rootNavigation';
 import { setServices } from '../../../src/services/registry';
 import type { LocalMedia } from '../../../src/types/media';
 import { createFakeServices } from '../../fakes/services';
@@ -25,7 +25,7 @@ export function renderInScreen(
   jest.mocked(AppState.addEventListener).mockClear();
   render(
     <GestureHandlerRootView>
-      <NavigationContainer ref={navigationRef}>
+      <NavigationContainer ref={rootNavigation}>
         <PortalProvider>
           <Stack.Navigator>
             <Stack.Screen name="Tabs">{() => children}</Stack.Screen>
@@ -70,7 +70,7 @@ export async function selectKind(name: string) {
 }
 
 export async function leaveScreen() {
-  await act(async () => navigationRef.navigate('About'));
+  await act(async () => rootNavigation.navigate('About'));
 }
 
 export async function setOnline(isOnline: boolean) {

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '../../../src/api/queryClient';
 import { PLACE_SEARCH_LABEL } from '../../../src/components/places/PlaceSearch';
-import { navigationRef } from '../../../src/navigation/navigationRef';
+import { rootNavigation } from '../../../src/navigation/rootNavigation';
 import { getCurrentUser } from '../../../src/stores/sessionStore';
 import { setUpdateDraft } from '../../../src/stores/updateDraftStore';
 import { createFakeServices } from '../../fakes/services';
@@ -27,7 +27,7 @@ function createServicesWithUnsentReport() {
 
 function waitForScreenToClose() {
   return waitFor(() =>
-    expect(navigationRef.getRootState().routes).toHaveLength(1),
+    expect(rootNavigation.getRootState().routes).toHaveLength(1),
   );
 }
 
@@ -120,7 +120,7 @@ describe('profile', () => {
     response.resolve(user);
 
     await screen.findByText('Your name has been saved.');
-    const { routes } = navigationRef.getRootState();
+    const { routes } = rootNavigation.getRootState();
     expect(routes.map(({ name }) => name)).toEqual(['Tabs', 'VerifyContact']);
   });
 

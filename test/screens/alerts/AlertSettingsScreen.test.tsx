@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { navigationRef } from '../../../src/navigation/navigationRef';
+import { rootNavigation } from '../../../src/navigation/rootNavigation';
 import { setCurrentUser } from '../../../src/stores/sessionStore';
 import { mockAlertSettings } from '../../support/alerts';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
@@ -67,7 +67,7 @@ it('turns a channel on after its contact is verified', async () => {
   await screen.findByRole('heading', { name: 'Verify your number' });
 
   act(() => setCurrentUser(buildUser(VERIFIED_PHONE)));
-  act(() => navigationRef.goBack());
+  act(() => rootNavigation.goBack());
 
   await expectSavedChanges(requests, [{ whatsapp: true }]);
 });
@@ -76,11 +76,11 @@ it('leaves a channel off when its verification was abandoned', async () => {
   const requests = mockAlertSettings();
   await openSettings();
   fireEvent.press(await findSwitch(/^WhatsApp/));
-  act(() => navigationRef.goBack());
+  act(() => rootNavigation.goBack());
 
   fireEvent.press(await findSwitch(/^SMS/));
   act(() => setCurrentUser(buildUser(VERIFIED_PHONE)));
-  act(() => navigationRef.goBack());
+  act(() => rootNavigation.goBack());
 
   await expectSavedChanges(requests, [{ sms: true }]);
 });
@@ -99,7 +99,7 @@ it('asks for an area when nearby alerts are turned on without one', async () => 
 
   fireEvent.press(await findSwitch(/^New reports near my area/));
 
-  expect(navigationRef.getCurrentRoute().name).toBe('ChooseArea');
+  expect(rootNavigation.getCurrentRoute().name).toBe('ChooseArea');
 });
 
 it('says that the area is missing when a radius is set without one', async () => {

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { navigationRef } from '../../../src/navigation/navigationRef';
+import { rootNavigation } from '../../../src/navigation/rootNavigation';
 import { buildNotification } from '../../support/alerts';
 import { mockRoute } from '../../support/apiServer';
 import { buildPage, buildUser } from '../../support/factories';
@@ -39,7 +39,7 @@ it('opens the report of a row', async () => {
 
   await pressButton(/Kofi A. commented/);
 
-  expect(navigationRef.getCurrentRoute()).toMatchObject({
+  expect(rootNavigation.getCurrentRoute()).toMatchObject({
     name: 'ReportDetail',
     params: { reportId: 'report-1' },
   });
@@ -79,7 +79,7 @@ it('leads from the empty state to Alert settings', async () => {
 
   await pressButton('Choose alerts');
 
-  expect(navigationRef.getCurrentRoute().name).toBe('AlertSettings');
+  expect(rootNavigation.getCurrentRoute().name).toBe('AlertSettings');
 });
 
 describe('the bell', () => {
@@ -96,7 +96,7 @@ describe('the bell', () => {
 
     await pressButton('Notifications');
 
-    expect(navigationRef.getCurrentRoute().name).toBe('SignIn');
+    expect(rootNavigation.getCurrentRoute().name).toBe('SignIn');
   });
 });
 

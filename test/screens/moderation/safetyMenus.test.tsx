@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { navigationRef } from '../../../src/navigation/navigationRef';
+import { rootNavigation } from '../../../src/navigation/rootNavigation';
 import { buildTimelineEntry, renderReport } from '../../support/activity';
 import { mockRoute } from '../../support/apiServer';
 import { buildUser } from '../../support/factories';
@@ -58,7 +58,7 @@ it('asks a guest to sign in before flagging', async () => {
 
   await pressButton(/^Flag report/);
 
-  expect(navigationRef.getCurrentRoute().name).toBe('SignIn');
+  expect(rootNavigation.getCurrentRoute().name).toBe('SignIn');
 });
 
 it.each([
@@ -73,5 +73,5 @@ it.each([
   await pressDialogButton('Block Efua M.?', 'Block');
 
   await screen.findByText(/^Blocked\./);
-  expect(navigationRef.getCurrentRoute().name).toBe(expectedRouteName);
+  expect(rootNavigation.getCurrentRoute().name).toBe(expectedRouteName);
 });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { queryClient } from '../../../src/api/queryClient';
-import { navigationRef } from '../../../src/navigation/navigationRef';
+import { rootNavigation } from '../../../src/navigation/rootNavigation';
 import { getDraft } from '../../../src/stores/draftStore';
 import { createFakeServices } from '../../fakes/services';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
@@ -234,7 +234,7 @@ describe('review step', () => {
     await pressButton('Submit');
     await pressButton(/Deep pothole/);
 
-    expect(navigationRef.getCurrentRoute()?.params).toEqual({
+    expect(rootNavigation.getCurrentRoute()?.params).toEqual({
       reportId: report.id,
     });
   });

@@ -7,7 +7,7 @@ import {
 } from '../../../src/services/outbox/outbox';
 import { getOutboxItems } from '../../../src/stores/outboxStore';
 import { endSession, startSession } from '../../../src/stores/sessionStore';
-import { useToastStore } from '../../../src/stores/toastStore';
+import { useActiveToastStore } from '../../../src/stores/toastStore';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import {
   buildMedia,
@@ -96,7 +96,7 @@ describe('a posted report', () => {
   it('is announced to the user', async () => {
     await submitAction();
 
-    expect(useToastStore.getState().toast?.message).toBe(
+    expect(useActiveToastStore.getState().toast?.message).toBe(
       'Your report is posted.',
     );
   });
@@ -251,7 +251,7 @@ describe('refusals', () => {
     await submitAction({ kind: 'confirm', ...REPORT });
 
     expect(getOutboxItems()).toEqual([]);
-    expect(useToastStore.getState().toast?.message).toBe(
+    expect(useActiveToastStore.getState().toast?.message).toBe(
       'You cannot confirm your own report.',
     );
   });
@@ -265,7 +265,7 @@ describe('refusals', () => {
     await submitAction({ kind: 'confirm', ...REPORT });
 
     expect(getOutboxItems()).toEqual([]);
-    expect(useToastStore.getState().toast).toBeNull();
+    expect(useActiveToastStore.getState().toast).toBeNull();
   });
 
   it('rejects an action that cannot be stored', async () => {

@@ -5,10 +5,10 @@ import OnboardingScreen from '../screens/onboarding/OnboardingScreen';
 import { getServices } from '../services/registry';
 import { usePreferencesStore } from '../stores/preferencesStore';
 import { buildLinkingOptions } from './linking';
-import { navigationRef } from './navigationRef';
+import { rootNavigation } from './rootNavigation';
 import StackNavigator from './StackNavigator';
 
-export default function RootNavigator() {
+export default function NavigationRoot() {
   const { colors, isDark } = useTheme();
   const hasAcceptedDisclaimer = usePreferencesStore(
     state => state.disclaimerAcceptedAt !== null,
@@ -20,7 +20,7 @@ export default function RootNavigator() {
   }
   return (
     <NavigationContainer
-      ref={navigationRef}
+      ref={rootNavigation}
       linking={buildLinkingOptions(getServices().deepLinkPrefixes)}
       theme={{
         ...DefaultTheme,

@@ -1,12 +1,12 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import Toast from '../../../src/components/ui/Toast';
+import ToastHost from '../../../src/components/ui/ToastHost';
 import { showToast } from '../../../src/stores/toastStore';
 
 beforeEach(() => {
   jest.useFakeTimers();
   showToast('Saved');
-  render(<Toast />);
+  render(<ToastHost />);
 });
 
 it('is announced to screen readers', () => {

@@ -27,7 +27,7 @@ export function formatDayAndMonth(timestamp: string): string {
 }
 
 /** "2 Jan", or "2 Jan 2024" outside the current year. */
-export function formatDate(timestamp: string): string {
+export function formatCalendarDate(timestamp: string): string {
   const year = new Date(timestamp).getUTCFullYear();
   return year === new Date().getUTCFullYear()
     ? formatDayAndMonth(timestamp)
@@ -35,10 +35,10 @@ export function formatDate(timestamp: string): string {
 }
 
 /** "Today, 07:32 GMT" or "2 Jan, 07:32 GMT". */
-export function formatDateTime(timestamp: string): string {
+export function formatTimestamp(timestamp: string): string {
   const day =
     ['Today', 'Yesterday'][countCalendarDaysSince(timestamp)] ??
-    formatDate(timestamp);
+    formatCalendarDate(timestamp);
   const time = new Date(timestamp).toISOString().slice(11, 16);
   return `${day}, ${time} GMT`;
 }
@@ -61,5 +61,5 @@ export function formatRelativeTime(timestamp: string): string {
   }
   return dayCount <= MAX_RELATIVE_DAYS
     ? `${dayCount} days ago`
-    : formatDate(timestamp);
+    : formatCalendarDate(timestamp);
 }

@@ -1,8 +1,8 @@
 import {
-  formatDate,
-  formatDateTime,
+  formatCalendarDate,
+  formatTimestamp,
   formatRelativeTime,
-} from '../../src/utils/formatDate';
+} from '../../src/utils/ghanaTime';
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-03-10T09:00:00Z') });
@@ -29,9 +29,9 @@ it.each([
   ['2027-03-10T01:30:00+02:00', 'Yesterday, 23:30 GMT'],
   ['2027-01-02T00:05:00.123456Z', '2 Jan, 00:05 GMT'],
 ])('formats %s in Ghana time as "%s"', (timestamp, expected) => {
-  expect(formatDateTime(timestamp)).toBe(expected);
+  expect(formatTimestamp(timestamp)).toBe(expected);
 });
 
 it('adds the year to a date outside the current year', () => {
-  expect(formatDate('2026-12-31T23:59:00Z')).toBe('31 Dec 2026');
+  expect(formatCalendarDate('2026-12-31T23:59:00Z')).toBe('31 Dec 2026');
 });

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, type Tone } from '../../config/theme';
 import {
   hideToast,
-  useToastStore,
+  useActiveToastStore,
   type ToastKind,
 } from '../../stores/toastStore';
 import Card from './Card';
@@ -22,9 +22,9 @@ const TOAST_KINDS: Record<
   error: { icon: 'alert-circle-outline', tone: 'danger', durationMs: 6000 },
 };
 
-export default function Toast() {
+export default function ToastHost() {
   const insets = useSafeAreaInsets();
-  const toast = useToastStore(state => state.toast);
+  const toast = useActiveToastStore(state => state.toast);
 
   useEffect(() => {
     if (!toast) {

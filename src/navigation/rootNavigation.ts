@@ -5,10 +5,11 @@ import {
 } from '@react-navigation/native';
 import type { RootStackParamList } from './types';
 
-export const navigationRef = createNavigationContainerRef<RootStackParamList>();
+export const rootNavigation =
+  createNavigationContainerRef<RootStackParamList>();
 
 export function isScreenOpen(routeName: keyof RootStackParamList): boolean {
-  const routes = navigationRef.current?.getRootState()?.routes ?? [];
+  const routes = rootNavigation.current?.getRootState()?.routes ?? [];
   return routes.some(route => route.name === routeName);
 }
 
@@ -19,14 +20,14 @@ export function isScreenOpen(routeName: keyof RootStackParamList): boolean {
 export function closeScreens(
   routeNames: (keyof RootStackParamList)[],
 ): boolean {
-  const routes = navigationRef.current?.getRootState()?.routes ?? [];
+  const routes = rootNavigation.current?.getRootState()?.routes ?? [];
   const index = routes.findIndex(route =>
     routeNames.some(name => name === route.name),
   );
   if (index === -1) {
     return false;
   }
-  navigationRef.dispatch(StackActions.pop(routes.length - index));
+  rootNavigation.dispatch(StackActions.pop(routes.length - index));
   return true;
 }
 
@@ -34,14 +35,14 @@ export function closeScreens(
 export function removeScreens(
   routeNames: (keyof RootStackParamList)[],
 ): boolean {
-  const state = navigationRef.current?.getRootState();
+  const state = rootNavigation.current?.getRootState();
   const routes = state?.routes.filter(
     route => !routeNames.some(name => name === route.name),
   );
   if (!state || !routes || routes.length === state.routes.length) {
     return false;
   }
-  navigationRef.dispatch(
+  rootNavigation.dispatch(
     CommonActions.reset({ ...state, routes, index: routes.length - 1 }),
   );
   return true;
