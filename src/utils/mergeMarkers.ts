@@ -3,13 +3,11 @@ import type {
   ReportMapResponse,
   ReportPin,
 } from '../api/generated';
-import { PIN_SIZE } from '../assets/pins/sizes';
+import { CLUSTER_SIZE, PIN_SIZE } from '../assets/pins/sizes';
 import type { Coordinates } from '../types/geo';
 import { getBoundsAround } from './bbox';
 import { DEGREES_PER_POINT_AT_ZOOM_0 } from './geo';
 
-/** A cluster marker's diameter, in points. */
-const MARKER_SIZE = 48;
 /** Keeps a pin inside a `bbox` whose edges are rounded. */
 const PIN_MARGIN_DEGREES = 0.000001;
 
@@ -54,7 +52,7 @@ export function mergeOverlappingMarkers(
   zoom: number,
 ): ReportMapResponse {
   const degreesPerPoint = DEGREES_PER_POINT_AT_ZOOM_0 / 2 ** zoom;
-  const markerDegrees = MARKER_SIZE * degreesPerPoint;
+  const markerDegrees = CLUSTER_SIZE * degreesPerPoint;
   const largestFirst = [...markers.clusters].sort(
     (a, b) => b.reportCount - a.reportCount,
   );

@@ -1,9 +1,17 @@
+import { CLUSTER_SIZE } from '../../src/assets/pins/sizes';
+import { DEGREES_PER_POINT_AT_ZOOM_0 } from '../../src/utils/geo';
 import { mergeOverlappingMarkers } from '../../src/utils/mergeMarkers';
 
 const CLUSTERS = [
   { lat: 5.6, lng: -0.2, reportCount: 4, bbox: [-0.21, 5.59, -0.2, 5.6] },
   { lat: 5.602, lng: -0.2, reportCount: 10, bbox: [-0.21, 5.6, -0.2, 5.61] },
 ];
+
+/** Returns a copy of `marker` that is `offsetPoints` further east at zoom 13. */
+function offsetMarker(marker, offsetPoints: number) {
+  const degreesPerPoint = DEGREES_PER_POINT_AT_ZOOM_0 / 2 ** 13;
+  return { ...marker, lng: marker.lng + offsetPoints * degreesPerPoint };
+}
 
 it('adds an overlapped cluster to the larger one', () => {
   expect(
@@ -18,6 +26,20 @@ it('keeps them apart at a zoom where they do not overlap', () => {
     mergeOverlappingMarkers({ pins: [], clusters: CLUSTERS }, 16).clusters,
   ).toHaveLength(2);
 });
+
+it.each([
+  [CLUSTER_SIZE - 1, 1],
+  [CLUSTER_SIZE + 1, 2],
+])(
+  'draws two clusters %d points apart as %d',
+  (offsetPoints, expectedCount) => {
+    const clusters = [CLUSTERS[0], offsetMarker(CLUSTERS[0], offsetPoints)];
+
+    expect(
+      mergeOverlappingMarkers({ pins: [], clusters }, 13).clusters,
+    ).toHaveLength(expectedCount);
+  },
+);
 
 it('adds a pin to the cluster whose count it covers', () => {
   const pin = { lat: 5.598, lng: -0.202 };

@@ -6,6 +6,7 @@ import {
   DRAGGABLE_PIN_IMAGE,
   getPinImage,
 } from '../../../src/assets/pins';
+import { CLUSTER_SIZE } from '../../../src/assets/pins/sizes';
 import type { MapViewProps } from '../../../src/services/mapTypes';
 import MapMarker from './MapMarker';
 
@@ -62,7 +63,12 @@ export default function MapOverlays({
           label={cluster.accessibilityLabel}
           onPress={() => onClusterPress?.(cluster.id)}
         >
-          <div className="map-cluster">{cluster.label}</div>
+          <div
+            className="map-cluster"
+            style={{ width: CLUSTER_SIZE, height: CLUSTER_SIZE }}
+          >
+            {cluster.label}
+          </div>
         </MapMarker>
       ))}
       {pins.map(pin => (

@@ -27,12 +27,14 @@
 }
 
 .map-cluster {
-  width: 42px;
+  display: grid;
+  place-items: center;
+  box-sizing: border-box;
+  border: 6px solid light-dark(#0f172a33, #f1f5f933);
   border-radius: 50%;
-  background: light-dark(#0f172a, #f1f5f9);
-  box-shadow: 0 0 0 6px light-dark(#0f172a33, #f1f5f933);
+  background: light-dark(#0f172a, #f1f5f9) padding-box;
   color: light-dark(#ffffff, #0f172a);
-  font: 14px/42px Inter-Bold;
+  font: 14px Inter-Bold;
 }
 
 .map-accuracy-circle {

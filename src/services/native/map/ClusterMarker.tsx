@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Marker } from 'react-native-maps';
+import { CLUSTER_SIZE } from '../../../assets/pins/sizes';
 import { fixedColors, radii, typography } from '../../../config/theme';
 import type { MapCluster } from '../../mapTypes';
 import { convertToLatLng } from './regions';
@@ -46,8 +47,8 @@ export default function ClusterMarker({ cluster, onPress }: Props) {
 
 const styles = StyleSheet.create({
   halo: {
-    width: 56,
-    height: 56,
+    width: CLUSTER_SIZE,
+    height: CLUSTER_SIZE,
     padding: 5,
     borderRadius: radii.pill,
     backgroundColor: fixedColors.onPrimary + HALO_ALPHA,
