@@ -1,16 +1,17 @@
-"""Turns every exception into an `ErrorResponse`."""
+"""Turns every exception into an `ErrorResponse`, or into a page for a browser's 404."""
 
 import errno
 import logging
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
-from fastapi.responses import JSONResponse
+from fastapi.responses import JSONResponse, Response
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from dawuro.errors import ApiError, ErrorCode, ErrorResponse
+from dawuro.pages.rendering import render_page
 
 logger = logging.getLogger(__name__)
 
@@ -40,7 +41,9 @@ def get_field_name(location: tuple[str | int, ...]) -> str:
 
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
-    async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
+    async def handle_api_error(request: Request, error: ApiError) -> Response:
+        if error.code == ErrorCode.NOT_FOUND and "text/html" in request.headers.get("Accept", ""):
+            return render_page("not_found.html", {}, error.status_code)
         return build_error_response(error)
 
     @app.exception_handler(RequestValidationError)
@@ -55,13 +58,13 @@ def add_error_handlers(app: FastAPI) -> None:
         )
 
     @app.exception_handler(HTTPException)
-    async def handle_framework_error(request: Request, error: HTTPException) -> JSONResponse:
+    async def handle_framework_error(request: Request, error: HTTPException) -> Response:
         # FastAPI wraps the error of a multipart body that it cannot spool to disk.
         if isinstance(error.__cause__, OSError):
             return await handle_full_disk(request, error.__cause__)
         # The framework's only other error is a body that it cannot parse.
         code = CODE_BY_FRAMEWORK_STATUS.get(error.status_code, ErrorCode.VALIDATION_FAILED)
-        response = build_error_response(ApiError(code, error.detail))
+        response = await handle_api_error(request, ApiError(code, error.detail))
         response.headers.update(error.headers or {})
         return response
 

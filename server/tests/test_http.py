@@ -3,6 +3,7 @@
 import errno
 import json
 from unittest.mock import Mock
+from uuid import UUID
 
 import pytest
 from fastapi.testclient import TestClient
@@ -29,8 +30,17 @@ def test_health_check_answers_204(client, method):
     assert client.request(method, "/health").status_code == 204
 
 
-def test_unknown_path_has_an_error_code(client):
-    assert get_error(client.get("/unknown")) == (404, "not_found")
+@pytest.mark.parametrize("accept", ["*/*", "application/json, text/plain, */*"])
+def test_unknown_path_has_an_error_code(client, accept):
+    assert get_error(client.get("/unknown", headers={"Accept": accept})) == (404, "not_found")
+
+
+@pytest.mark.parametrize("path", ["/unknown", "/r/", "/r/12/34", f"/reports/{UUID(int=0)}"])
+def test_browser_gets_a_404_page_for_an_unknown_path(client, path):
+    response = client.get(path, headers={"Accept": "text/html,application/xhtml+xml,*/*;q=0.8"})
+
+    assert response.status_code == 404
+    assert "<h1>We cannot find this page</h1>" in response.text
 
 
 def test_unsupported_method_has_an_error_code(client):

@@ -1,27 +1,9 @@
-{% extends "base.html" %}
+{% extends "not_found.html" %}
 
 {% block title %}Report not available{% endblock %}
 
-{% block styles %}
-main {
-  display: grid;
-  place-content: center;
-  justify-items: center;
-  text-align: center;
-}
-main svg {
-  width: 96px;
-  padding: 24px;
-  border-radius: 50%;
-  background: var(--primary-soft);
-  color: var(--text);
-}
-{% endblock %}
-
-{% block content %}
-<svg aria-hidden="true" viewBox="0 0 24 24" fill="none" stroke="currentColor" stroke-width="2" stroke-linecap="round"><path d="M12 22c-3-4-7-8-7-13a7 7 0 0 1 14 0c0 5-4 9-7 13zM10 7l4 4M14 7l-4 4" stroke-linejoin="round"/></svg>
+{% block message %}
 <h1>This report is no longer available</h1>
 <p>It may have been deleted or hidden, or the link may be incomplete.</p>
 <p class="caption">Is it yours? A hidden report is still in the app, under My Reports.</p>
-<a class="button" href="dawuro://">Open Dawuro</a>
 {% endblock %}
