@@ -1,5 +1,6 @@
 """Runs the production sender against an SMTP server on loopback."""
 
+import re
 import socket
 from email import message_from_bytes, policy
 from uuid import uuid4
@@ -16,6 +17,7 @@ from dawuro.messaging.senders.factory import create_sender
 from dawuro.settings import get_settings
 
 UNSUBSCRIBE_URL = f"https://dawuro.example/unsubscribe?token={'t' * 200}"
+LONG_TWI_SUBJECT = " ".join(["Ɛkwan no asɛe wɔ Ɔdɔ"] * 5)
 
 
 class SmtpHandler:
@@ -93,6 +95,20 @@ def test_subject_stays_one_line_of_text(smtp_server, subject, expected):
     send_email(subject)
 
     assert smtp_server.parse_email()["Subject"] == expected
+
+
+@pytest.mark.parametrize("subject", [LONG_TWI_SUBJECT, "🌊" * 120], ids=["twi", "longest"])
+def test_encoded_words_have_at_most_75_characters(smtp_server, subject):
+    send_email(subject)
+
+    encoded_words = re.findall(rb"=\?utf-8\?\S+", smtp_server.envelopes[0].original_content)
+    assert max(map(len, encoded_words)) <= 75
+
+
+def test_folded_subject_keeps_its_spaces(smtp_server):
+    send_email(LONG_TWI_SUBJECT)
+
+    assert smtp_server.parse_email()["Subject"] == LONG_TWI_SUBJECT
 
 
 def test_address_with_ghanaian_letters_is_delivered(smtp_server):

@@ -1,6 +1,7 @@
 import asyncio
 from dataclasses import dataclass
 from email import policy
+from email.header import Header
 from email.message import EmailMessage
 from email.utils import format_datetime, formataddr, parseaddr
 
@@ -15,6 +16,8 @@ DEFAULT_SENDER_NAME = "Dawuro"
 MIN_PERMANENT_REPLY_CODE = 500
 # RFC 5322's limit. Folding at the default of 78 turns the unsubscribe URL into encoded words.
 MAX_HEADER_LINE_LENGTH = 998
+# RFC 2047's limit, which keeps each encoded word within 75 characters.
+MAX_SUBJECT_LINE_LENGTH = 76
 
 
 @dataclass(frozen=True)
@@ -38,7 +41,7 @@ class SmtpSender:
         wire_policy = policy.SMTP.clone(max_line_length=MAX_HEADER_LINE_LENGTH, utf8=needs_utf8)
         password = self.settings.smtp_password
         await aiosmtplib.send(
-            email.as_bytes(policy=wire_policy),
+            encode_subject_header(message.subject or "") + email.as_bytes(policy=wire_policy),
             sender=sender_address,
             recipients=[message.recipient],
             mail_options=["SMTPUTF8"] if needs_utf8 else [],
@@ -53,11 +56,10 @@ class SmtpSender:
 
 
 def build_email(message: Message, sender_name: str, sender_address: str) -> EmailMessage:
+    """Build the body and every header but Subject."""
     email = EmailMessage()
     email["From"] = formataddr((sender_name, sender_address))
     email["To"] = message.recipient
-    # The header parser decodes "=?charset?...?=", with which a title could add a line break.
-    email["Subject"] = (message.subject or "").replace("=?", "= ?")
     email["Date"] = format_datetime(get_current_time())
     email["Message-ID"] = f"<{message.id}@{sender_address.rpartition('@')[2]}>"
     email["Auto-Submitted"] = "auto-generated"
@@ -67,6 +69,14 @@ def build_email(message: Message, sender_name: str, sender_address: str) -> Emai
     email.set_content(message.text, cte="quoted-printable")
     email.add_alternative(message.html, subtype="html", cte="quoted-printable")
     return email
+
+
+def encode_subject_header(subject: str) -> bytes:
+    """Fold with `Header`, because `EmailMessage` loses spaces between folded encoded words."""
+    # A mail client decodes "=?charset?...?=", with which a title could add a line break.
+    header = Header(subject.replace("=?", "= ?"), header_name="Subject")
+    value = header.encode(maxlinelen=MAX_SUBJECT_LINE_LENGTH, linesep="\r\n")
+    return f"Subject: {value}\r\n".encode("ascii")
 
 
 def build_reply_error(reply_code: int) -> SendError:
