@@ -14,6 +14,16 @@ export function getBoundsAround(
   };
 }
 
+/** Returns the smallest bounds that contain all of `boundsList`. */
+export function mergeBounds(boundsList: Bounds[]): Bounds {
+  return {
+    west: Math.min(...boundsList.map(({ west }) => west)),
+    south: Math.min(...boundsList.map(({ south }) => south)),
+    east: Math.max(...boundsList.map(({ east }) => east)),
+    north: Math.max(...boundsList.map(({ north }) => north)),
+  };
+}
+
 /** Formats the API's `bbox` parameter. */
 export function formatBbox({ west, south, east, north }: Bounds): string {
   return [west, south, east, north]

@@ -4,42 +4,43 @@ import type {
   ReportPin,
 } from '../api/generated';
 import { CLUSTER_SIZE, PIN_SIZE } from '../assets/pins/sizes';
-import type { Coordinates } from '../types/geo';
+import type { Bounds, Coordinates } from '../types/geo';
 import { getBoundsAround } from './bbox';
 import { DEGREES_PER_POINT_AT_ZOOM_0 } from './geo';
+
+export type MergedCluster = Coordinates & {
+  reportCount: number;
+  /** One for each merged marker. A box around them all would hold other reports too. */
+  memberBounds: Bounds[];
+};
 
 /** Keeps a pin inside a `bbox` whose edges are rounded. */
 const PIN_MARGIN_DEGREES = 0.000001;
 
-function addCluster(
-  target: ReportCluster,
-  { reportCount, bbox }: ReportCluster,
-): void {
-  const [west, south, east, north] = target.bbox;
-  target.reportCount += reportCount;
-  target.bbox = [
-    Math.min(west, bbox[0]),
-    Math.min(south, bbox[1]),
-    Math.max(east, bbox[2]),
-    Math.max(north, bbox[3]),
-  ];
+function convertCluster({ bbox, ...cluster }: ReportCluster): MergedCluster {
+  const [west, south, east, north] = bbox;
+  return { ...cluster, memberBounds: [{ west, south, east, north }] };
 }
 
-function convertToCluster(pin: ReportPin): ReportCluster {
-  const { west, south, east, north } = getBoundsAround(pin, PIN_MARGIN_DEGREES);
+function convertPin(pin: ReportPin): MergedCluster {
   return {
     lat: pin.lat,
     lng: pin.lng,
     reportCount: 1,
-    bbox: [west, south, east, north],
+    memberBounds: [getBoundsAround(pin, PIN_MARGIN_DEGREES)],
   };
 }
 
+function addCluster(target: MergedCluster, source: MergedCluster): void {
+  target.reportCount += source.reportCount;
+  target.memberBounds.push(...source.memberBounds);
+}
+
 function findClusterNear(
-  clusters: ReportCluster[],
+  clusters: MergedCluster[],
   point: Coordinates,
   radiusDegrees: number,
-): ReportCluster | undefined {
+): MergedCluster | undefined {
   return clusters.find(
     ({ lat, lng }) =>
       Math.hypot(lat - point.lat, lng - point.lng) < radiusDegrees,
@@ -50,20 +51,20 @@ function findClusterNear(
 export function mergeOverlappingMarkers(
   markers: ReportMapResponse,
   zoom: number,
-): ReportMapResponse {
+): { pins: ReportPin[]; clusters: MergedCluster[] } {
   const degreesPerPoint = DEGREES_PER_POINT_AT_ZOOM_0 / 2 ** zoom;
   const markerDegrees = CLUSTER_SIZE * degreesPerPoint;
-  const largestFirst = [...markers.clusters].sort(
-    (a, b) => b.reportCount - a.reportCount,
-  );
+  const largestFirst = markers.clusters
+    .map(convertCluster)
+    .sort((a, b) => b.reportCount - a.reportCount);
 
-  const clusters: ReportCluster[] = [];
+  const clusters: MergedCluster[] = [];
   for (const cluster of largestFirst) {
     const target = findClusterNear(clusters, cluster, markerDegrees);
     if (target) {
       addCluster(target, cluster);
     } else {
-      clusters.push({ ...cluster });
+      clusters.push(cluster);
     }
   }
 
@@ -78,7 +79,7 @@ export function mergeOverlappingMarkers(
       pinRadiusDegrees * Math.SQRT2,
     );
     if (target) {
-      addCluster(target, convertToCluster(pin));
+      addCluster(target, convertPin(pin));
     } else {
       pins.push(pin);
     }

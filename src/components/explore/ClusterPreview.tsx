@@ -14,9 +14,9 @@ import PreviewFallback from './PreviewFallback';
 type Props = { cluster: ClusterMarker };
 
 export default function ClusterPreview({ cluster }: Props) {
-  const query = useClusterReports(cluster.bounds);
-  const reports = query.data?.pages.flatMap(page => page.items);
-  // The cluster's own count dates from the tap, and its bounds can hold other markers.
+  const query = useClusterReports(cluster);
+  const reports = query.data;
+  // The cluster's own count dates from the tap, and ignores the user's blocks.
   const reportCount =
     reports && !query.hasNextPage ? reports.length : cluster.reportCount;
 

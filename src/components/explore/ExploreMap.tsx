@@ -13,6 +13,7 @@ import {
 import { useBackHandler } from '../../hooks/useBackHandler';
 import type { MapCamera, MapViewProps } from '../../services/mapTypes';
 import { clearPlace, useExploreStore } from '../../stores/exploreStore';
+import { mergeBounds } from '../../utils/bbox';
 import { getClusterCamera } from '../../utils/clusterCamera';
 import IconButton from '../ui/IconButton';
 import SavedResultsBanner from '../ui/SavedResultsBanner';
@@ -58,7 +59,10 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
     if (!cluster || !viewport) {
       return;
     }
-    const camera = getClusterCamera(cluster.bounds, viewport);
+    const camera = getClusterCamera(
+      mergeBounds(cluster.memberBounds),
+      viewport,
+    );
     if (camera) {
       clearSelection();
       mapRef.current?.moveCamera(camera);

@@ -1,19 +1,57 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { listReports } from '../../api/generated';
-import { useExploreStore } from '../../stores/exploreStore';
-import type { Bounds } from '../../types/geo';
-import { formatBbox } from '../../utils/bbox';
+import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import {
+  listReports,
+  type ListReportsData,
+  type ReportSummary,
+} from '../../api/generated';
 import { PAGED_QUERY_OPTIONS } from '../../api/paging';
+import { useExploreStore } from '../../stores/exploreStore';
+import { formatBbox } from '../../utils/bbox';
+import type { MergedCluster } from '../../utils/mergeMarkers';
 import { reportKeys } from '../reports/reportKeys';
 
-export function useClusterReports(bounds: Bounds) {
+type ListQuery = ListReportsData['query'];
+
+/** Holds one page of the list for each member of a cluster. */
+type ClusterPage = { items: ReportSummary[]; nextQueries: ListQuery[] };
+
+async function fetchClusterPage(
+  queries: ListQuery[],
+  signal: AbortSignal,
+): Promise<ClusterPage> {
+  const responses = await Promise.all(
+    queries.map(query => listReports({ query, signal })),
+  );
+  return {
+    items: responses.flatMap(({ data }) => data.items),
+    nextQueries: responses.flatMap(({ data }, index) => {
+      const nextPage = PAGED_QUERY_OPTIONS.getNextPageParam(data);
+      return nextPage ? [{ ...queries[index], ...nextPage }] : [];
+    }),
+  };
+}
+
+/** Bounds are rounded outward, so two members can list a report on their shared edge. */
+function getUniqueReports({
+  pages,
+}: InfiniteData<ClusterPage>): ReportSummary[] {
+  const reports = pages.flatMap(page => page.items);
+  return [...new Map(reports.map(report => [report.id, report])).values()];
+}
+
+export function useClusterReports(cluster: MergedCluster) {
   const filters = useExploreStore(state => state.filters);
-  const params = { ...filters, bbox: formatBbox(bounds) };
+  const queries: ListQuery[] = cluster.memberBounds.map(bounds => ({
+    ...filters,
+    bbox: formatBbox(bounds),
+  }));
 
   return useInfiniteQuery({
-    queryKey: reportKeys.list(params),
-    queryFn: async ({ pageParam, signal }) =>
-      (await listReports({ query: { ...params, ...pageParam }, signal })).data,
-    ...PAGED_QUERY_OPTIONS,
+    queryKey: reportKeys.list(queries),
+    queryFn: ({ pageParam, signal }) => fetchClusterPage(pageParam, signal),
+    initialPageParam: queries,
+    getNextPageParam: ({ nextQueries }) =>
+      nextQueries.length > 0 ? nextQueries : undefined,
+    select: getUniqueReports,
   });
 }

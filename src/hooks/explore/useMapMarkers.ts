@@ -5,48 +5,34 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import {
-  getReportMap,
-  type ReportCluster,
-  type ReportPin,
-} from '../../api/generated';
+import { getReportMap, type ReportPin } from '../../api/generated';
 import { CATEGORY_METADATA } from '../../config/categories';
 import { STATUS_METADATA } from '../../config/statuses';
 import type { MapCluster, MapPin, MapViewport } from '../../services/mapTypes';
 import { useExploreStore } from '../../stores/exploreStore';
-import type { Bounds } from '../../types/geo';
 import { formatBbox } from '../../utils/bbox';
 import { formatCompactCount, formatCount } from '../../utils/formatQuantity';
-import { mergeOverlappingMarkers } from '../../utils/mergeMarkers';
+import {
+  mergeOverlappingMarkers,
+  type MergedCluster,
+} from '../../utils/mergeMarkers';
 import { useIsOffline } from '../device/useIsOffline';
 import { reportKeys } from '../reports/reportKeys';
 import { useOnNewReports } from './useOnNewReports';
 
-export type ClusterMarker = MapCluster & {
-  reportCount: number;
-  bounds: Bounds;
-};
+export type ClusterMarker = MapCluster & MergedCluster;
 
 function buildPinMarker({ id, lat, lng, category, status }: ReportPin): MapPin {
   const accessibilityLabel = `${CATEGORY_METADATA[category].label}, ${STATUS_METADATA[status].label}`;
   return { id, lat, lng, category, status, accessibilityLabel };
 }
 
-function buildClusterMarker({
-  lat,
-  lng,
-  reportCount,
-  bbox,
-}: ReportCluster): ClusterMarker {
-  const [west, south, east, north] = bbox;
+function buildClusterMarker(cluster: MergedCluster): ClusterMarker {
   return {
-    id: bbox.join(),
-    lat,
-    lng,
-    reportCount,
-    bounds: { west, south, east, north },
-    label: formatCompactCount(reportCount),
-    accessibilityLabel: formatCount(reportCount, 'report'),
+    ...cluster,
+    id: formatBbox(cluster.memberBounds[0]),
+    label: formatCompactCount(cluster.reportCount),
+    accessibilityLabel: formatCount(cluster.reportCount, 'report'),
   };
 }
 

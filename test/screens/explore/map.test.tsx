@@ -5,7 +5,11 @@ import { ACCRA } from '../../../src/utils/geo';
 import { createViewport } from '../../fakes/map';
 import { createFakeServices } from '../../fakes/services';
 import { mockRoute } from '../../support/apiServer';
-import { buildReportDetail } from '../../support/factories';
+import {
+  buildPage,
+  buildReportDetail,
+  buildReportSummary,
+} from '../../support/factories';
 import { pressButton } from '../../support/userActions';
 import {
   announceNewReports,
@@ -20,6 +24,29 @@ const LONDON_FIX = { lat: 51.5, lng: 0, accuracyM: 10 };
 
 function mockMarkers(markers = {}) {
   return mockRoute('GET /reports/map', { pins: [], clusters: [], ...markers });
+}
+
+/** Lists those of `reports` that are inside the request's `bbox`. */
+function mockReportsByBbox(reports, pageSize = 20) {
+  mockRoute('GET /reports', ({ query }) => {
+    const [west, south, east, north] =
+      query.get('bbox')?.split(',').map(Number) ?? [];
+    const page = Number(query.get('page') ?? 1);
+    const matches = reports.filter(
+      ({ lat, lng }) =>
+        lng >= west && lat >= south && lng <= east && lat <= north,
+    );
+    return {
+      ...buildPage(matches.slice((page - 1) * pageSize, page * pageSize)),
+      nextPage: matches.length > page * pageSize ? page + 1 : null,
+    };
+  });
+}
+
+function buildReportsAt(point, count: number, title = 'Burst pipe') {
+  return Array.from({ length: count }, () =>
+    buildReportSummary({ lat: point.lat, lng: point.lng, title }),
+  );
 }
 
 async function renderEmptyMap(initialFix, permission = 'granted') {
@@ -145,6 +172,67 @@ it('zooms to a pressed cluster', async () => {
   expect(mapHandle.moveCamera).toHaveBeenLastCalledWith({
     center: { lat: expect.closeTo(5.58), lng: expect.closeTo(-0.21) },
     zoom: 14,
+  });
+});
+
+describe('a merged cluster', () => {
+  // Two tiles that touch at a corner.
+  const clusters = [
+    {
+      lat: 5.57999,
+      lng: -0.21001,
+      reportCount: 3,
+      bbox: [-0.2102, 5.5798, -0.21, 5.58],
+    },
+    {
+      lat: 5.58001,
+      lng: -0.20999,
+      reportCount: 2,
+      bbox: [-0.21, 5.58, -0.2098, 5.5802],
+    },
+  ];
+  const reports = clusters.flatMap(cluster =>
+    buildReportsAt(cluster, cluster.reportCount),
+  );
+
+  beforeEach(() => {
+    mockMarkers({ clusters });
+  });
+
+  it('lists no report of a neighbouring tile', async () => {
+    mockReportsByBbox([
+      ...reports,
+      ...buildReportsAt({ lat: 5.5801, lng: -0.2101 }, 1),
+    ]);
+    await renderExplore();
+
+    await pressButton('5 reports');
+
+    expect(await screen.findAllByText('Burst pipe')).toHaveLength(5);
+  });
+
+  it('lists a report on the edge of two tiles once', async () => {
+    mockReportsByBbox([
+      ...reports.slice(1),
+      ...buildReportsAt({ lat: 5.58, lng: -0.21 }, 1),
+    ]);
+    await renderExplore();
+
+    await pressButton('5 reports');
+
+    expect(await screen.findAllByText('Burst pipe')).toHaveLength(5);
+  });
+
+  it('loads the next page of the tile that has one', async () => {
+    mockReportsByBbox(reports, 2);
+    await renderExplore();
+    await pressButton('5 reports');
+
+    await pressButton('Show more');
+
+    await waitFor(() =>
+      expect(screen.getAllByText('Burst pipe')).toHaveLength(5),
+    );
   });
 });
 
