@@ -22,12 +22,12 @@ function convertCluster({ bbox, ...cluster }: ReportCluster): MergedCluster {
   return { ...cluster, memberBounds: [{ west, south, east, north }] };
 }
 
-function convertPin(pin: ReportPin): MergedCluster {
+function convertPins(pins: ReportPin[]): MergedCluster {
   return {
-    lat: pin.lat,
-    lng: pin.lng,
-    reportCount: 1,
-    memberBounds: [getBoundsAround(pin, PIN_MARGIN_DEGREES)],
+    lat: pins[0].lat,
+    lng: pins[0].lng,
+    reportCount: pins.length,
+    memberBounds: pins.map(pin => getBoundsAround(pin, PIN_MARGIN_DEGREES)),
   };
 }
 
@@ -36,31 +36,50 @@ function addCluster(target: MergedCluster, source: MergedCluster): void {
   target.memberBounds.push(...source.memberBounds);
 }
 
-function findClusterNear(
-  clusters: MergedCluster[],
-  point: Coordinates,
+function isNear(
+  a: Coordinates,
+  b: Coordinates,
   radiusDegrees: number,
-): MergedCluster | undefined {
-  return clusters.find(
-    ({ lat, lng }) =>
-      Math.hypot(lat - point.lat, lng - point.lng) < radiusDegrees,
-  );
+): boolean {
+  return Math.hypot(a.lat - b.lat, a.lng - b.lng) < radiusDegrees;
 }
 
-/** The server groups by tile, so a marker of an adjacent tile can cover a cluster. */
+/** Every pin of a group is within `radiusDegrees` of its first. */
+function groupPins(pins: ReportPin[], radiusDegrees: number): ReportPin[][] {
+  // The server's order can change between pans, and the groups must not.
+  const northFirst = [...pins].sort((a, b) => b.lat - a.lat);
+  const groups: ReportPin[][] = [];
+  for (const pin of northFirst) {
+    const group = groups.find(([first]) => isNear(first, pin, radiusDegrees));
+    if (group) {
+      group.push(pin);
+    } else {
+      groups.push([pin]);
+    }
+  }
+  return groups;
+}
+
+/** The server groups by tile, so the markers of adjacent tiles can cover each other. */
 export function mergeOverlappingMarkers(
   markers: ReportMapResponse,
   zoom: number,
 ): { pins: ReportPin[]; clusters: MergedCluster[] } {
   const degreesPerPoint = DEGREES_PER_POINT_AT_ZOOM_0 / 2 ** zoom;
-  const markerDegrees = CLUSTER_SIZE * degreesPerPoint;
-  const largestFirst = markers.clusters
-    .map(convertCluster)
-    .sort((a, b) => b.reportCount - a.reportCount);
+  const clusterDegrees = CLUSTER_SIZE * degreesPerPoint;
+  const pinDegrees = PIN_SIZE * degreesPerPoint;
+  const pinGroups = groupPins(markers.pins, pinDegrees);
+  const singlePins = pinGroups.filter(group => group.length === 1).flat();
+  const largestFirst = [
+    ...markers.clusters.map(convertCluster),
+    ...pinGroups.filter(group => group.length > 1).map(convertPins),
+  ].sort((a, b) => b.reportCount - a.reportCount);
 
   const clusters: MergedCluster[] = [];
   for (const cluster of largestFirst) {
-    const target = findClusterNear(clusters, cluster, markerDegrees);
+    const target = clusters.find(other =>
+      isNear(other, cluster, clusterDegrees),
+    );
     if (target) {
       addCluster(target, cluster);
     } else {
@@ -69,17 +88,14 @@ export function mergeOverlappingMarkers(
   }
 
   const pins: ReportPin[] = [];
-  const pinRadiusDegrees = (PIN_SIZE / 2) * degreesPerPoint;
-  for (const pin of markers.pins) {
+  for (const pin of singlePins) {
     // A pin's square image stands on its point, and takes taps up to its corners.
-    const imageCenter = { lat: pin.lat + pinRadiusDegrees, lng: pin.lng };
-    const target = findClusterNear(
-      clusters,
-      imageCenter,
-      pinRadiusDegrees * Math.SQRT2,
+    const imageCenter = { lat: pin.lat + pinDegrees / 2, lng: pin.lng };
+    const target = clusters.find(cluster =>
+      isNear(cluster, imageCenter, (pinDegrees / 2) * Math.SQRT2),
     );
     if (target) {
-      addCluster(target, convertPin(pin));
+      addCluster(target, convertPins([pin]));
     } else {
       pins.push(pin);
     }

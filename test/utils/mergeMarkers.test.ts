@@ -1,5 +1,5 @@
-import { CLUSTER_SIZE } from '../../src/assets/pins/sizes';
-import { DEGREES_PER_POINT_AT_ZOOM_0 } from '../../src/utils/geo';
+import { CLUSTER_SIZE, PIN_SIZE } from '../../src/assets/pins/sizes';
+import { ACCRA, DEGREES_PER_POINT_AT_ZOOM_0 } from '../../src/utils/geo';
 import { mergeOverlappingMarkers } from '../../src/utils/mergeMarkers';
 
 const CLUSTERS = [
@@ -59,4 +59,21 @@ it('keeps a pin that stands above a cluster', () => {
   };
 
   expect(mergeOverlappingMarkers(markers, 13).pins).toEqual(markers.pins);
+});
+
+it('draws two overlapping pins as a cluster', () => {
+  const pins = [ACCRA, offsetMarker(ACCRA, PIN_SIZE - 1)];
+
+  expect(mergeOverlappingMarkers({ pins, clusters: [] }, 13)).toMatchObject({
+    pins: [],
+    clusters: [{ reportCount: 2 }],
+  });
+});
+
+it('keeps two pins that stand side by side', () => {
+  const pins = [ACCRA, offsetMarker(ACCRA, PIN_SIZE + 1)];
+
+  expect(mergeOverlappingMarkers({ pins, clusters: [] }, 13).pins).toEqual(
+    pins,
+  );
 });
