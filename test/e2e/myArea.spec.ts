@@ -27,7 +27,7 @@ test.beforeEach(async ({ page }) => {
 
   await openApp(page);
   await page.getByRole('button', { name: 'Area figures' }).click();
-  await page.getByRole('button', { name: 'Choose a place' }).click();
+  await page.getByRole('button', { name: 'Change place' }).click();
   await page.getByRole('dialog').getByRole('searchbox').fill('kaneshie');
   await page.getByRole('button', { name: /^Kaneshie, Accra/ }).click();
 });

@@ -32,8 +32,8 @@ test('offline', async ({ page }) => {
   await captureScreen(page, 'my-area-offline');
 });
 
-test('guest, then an empty area', async ({ page }) => {
-  await openApp(page);
+test('guest without a position, then an empty area', async ({ page }) => {
+  await openApp(page, { device: { locationPermission: 'denied' } });
   await openScreen(page, 'MyArea');
   await captureScreen(page, 'my-area-guest');
 

@@ -6,22 +6,35 @@ import PlaceSearchOverlay from '../../components/places/PlaceSearchOverlay';
 import EmptyState from '../../components/ui/EmptyState';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
+import { useDevicePlace } from '../../hooks/places/useDevicePlace';
 import { useSuggestedPlaces } from '../../hooks/places/useSuggestedPlaces';
 import type { ScreenProps } from '../../navigation/types';
 import { useExploreStore } from '../../stores/exploreStore';
+import { showToast } from '../../stores/toastStore';
+import { isInsideGhana } from '../../utils/geo';
 
 export default function MyAreaScreen({ route }: ScreenProps<'MyArea'>) {
   const [homeOrRecentPlace] = useSuggestedPlaces();
   const explorePlace = useExploreStore(state =>
     route.params?.isFromExplore ? state.place : null,
   );
-  const [place, setPlace] = useState<PlaceResult | undefined>(
+  const [chosenPlace, setChosenPlace] = useState<PlaceResult | undefined>(
     explorePlace ?? homeOrRecentPlace,
   );
+  const devicePlace = useDevicePlace(!chosenPlace);
+  const place = chosenPlace ?? devicePlace;
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
   function openSearch() {
     setIsSearchOpen(true);
+  }
+
+  function choosePlace(nextPlace: PlaceResult) {
+    if (isInsideGhana(nextPlace)) {
+      setChosenPlace(nextPlace);
+    } else {
+      showToast('Choose an area in Ghana.', 'error');
+    }
   }
 
   return (
@@ -47,7 +60,7 @@ export default function MyAreaScreen({ route }: ScreenProps<'MyArea'>) {
       )}
       {isSearchOpen && (
         <PlaceSearchOverlay
-          onSelect={setPlace}
+          onSelect={choosePlace}
           onClose={() => setIsSearchOpen(false)}
         />
       )}

@@ -4,7 +4,11 @@ import { API_BASE_URL, mockRoute } from '../../support/apiServer';
 import { buildReportSummary, buildUser } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
 import { renderExplore } from '../explore/renderExplore';
-import { pressElement } from '../../support/userActions';
+import {
+  fillField,
+  pressButton,
+  pressElement,
+} from '../../support/userActions';
 
 const STATISTICS = {
   reportCount: 128,
@@ -63,6 +67,33 @@ it('opens on the place that Explore shows', async () => {
   expect(
     await screen.findByRole('heading', { name: 'Kumasi' }),
   ).toBeOnTheScreen();
+});
+
+it('opens on the area around the device when no place was chosen', async () => {
+  mockRoute('GET /places/reverse', {
+    areaName: 'Mataheko, Accra',
+    region: 'Greater Accra',
+  });
+
+  await renderApp({ route: 'MyArea' });
+
+  expect(
+    await screen.findByRole('heading', { name: 'Mataheko, Accra' }),
+  ).toBeOnTheScreen();
+});
+
+it('refuses a place outside Ghana', async () => {
+  mockRoute('GET /places/search', {
+    items: [{ areaName: '51.5, 0', region: '', lat: 51.5, lng: 0 }],
+  });
+  const { requests } = await renderHomeArea();
+  await pressButton('Change place');
+  await fillField('Search a town or neighbourhood', '51.5, 0');
+
+  await pressButton(/^51.5, 0/);
+
+  expect(screen.getByText('Choose an area in Ghana.')).toBeOnTheScreen();
+  expect(requests).toHaveLength(1);
 });
 
 it('omits the time to resolve when nothing is resolved', async () => {
