@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { MenuAction } from '../../components/ui/MenuSheet';
 import { requestConfirmation } from '../../stores/dialogStore';
+import { showErrorToast } from '../../stores/toastStore';
+import { useHideName } from './useHideName';
 import { useDeleteReport, useReopenReport } from './useReportMutations';
 
 export type ReportMenuAction = MenuAction & { isBusy?: boolean };
@@ -9,6 +11,7 @@ export function useOwnerActions(reportId: string) {
   const navigation = useNavigation();
   const reopening = useReopenReport(reportId);
   const deletion = useDeleteReport(reportId);
+  const nameHiding = useHideName(reportId, { onError: showErrorToast });
 
   async function confirmReopening() {
     const isConfirmed = await requestConfirmation({
@@ -40,6 +43,12 @@ export function useOwnerActions(reportId: string) {
       label: 'Edit',
       icon: 'pencil-outline',
       onPress: () => navigation.navigate('EditReport', { reportId }),
+    },
+    hideName: {
+      label: 'Hide my name',
+      icon: 'incognito',
+      isBusy: nameHiding.isPending,
+      onPress: nameHiding.confirmHidingName,
     },
     resolve: {
       label: 'Mark resolved',

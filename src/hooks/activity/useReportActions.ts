@@ -33,8 +33,11 @@ export function useReportActions(report: ReportDetail) {
   }
 
   function listMenuActions(): ReportMenuAction[] {
+    if (isHidden && report.isAuthor) {
+      return report.anonymous ? [owner.delete] : [owner.hideName, owner.delete];
+    }
     if (isHidden) {
-      return report.isAuthor ? [owner.edit, owner.delete] : [];
+      return [];
     }
     if (report.isAuthor) {
       return [

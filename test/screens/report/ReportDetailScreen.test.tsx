@@ -118,6 +118,18 @@ describe('actions', () => {
     },
   );
 
+  it('lets the author of a hidden report hide their name', async () => {
+    const requests = mockRoute('PATCH /reports/:id', buildReportDetail());
+    await renderReport({ isAuthor: true, status: 'hidden' });
+
+    await pressButton('More options');
+    await pressButton('Hide my name');
+    await pressDialogButton('Hide your name?', 'Hide my name');
+
+    await screen.findByText('Your name is hidden on this report.');
+    expect(requests).toMatchObject([{ body: { anonymous: true } }]);
+  });
+
   it('offers a moderator Mark resolved', async () => {
     await renderReport({}, { user: buildUser({ isModerator: true }) });
 
