@@ -20,11 +20,11 @@ export type RootStackParamList = {
   EditReport: { reportId: string };
 
   SignIn: undefined;
-  SignUp: undefined;
-  PhoneCode: { phone: string };
+  SignUp: { email: string } | undefined;
+  PhoneCode: { phone: string; isEarlierCode?: boolean };
   ChooseName: undefined;
   PasswordResetRequest: { email: string } | undefined;
-  NewPassword: { email: string };
+  NewPassword: { email: string; isEarlierCode?: boolean };
 
   EditProfile: undefined;
   ChooseArea: undefined;

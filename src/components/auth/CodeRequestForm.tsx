@@ -23,8 +23,11 @@ type Props = {
   purpose: CodePurpose;
   defaultAddress?: string;
   hint?: string;
-  /** Receives the trimmed email address, or the phone number in E.164 form. */
-  onSent(address: string): void;
+  /**
+   * `address` is the trimmed email address, or the phone number in E.164 form.
+   * `isEarlierCode` is true if the daily limit refused a new code.
+   */
+  onSent(address: string, isEarlierCode: boolean): void;
 };
 
 const PHONE_FORM = {
@@ -65,14 +68,14 @@ export default function CodeRequestForm({
 
   const requestCode = handleSubmit(({ address }) =>
     codeRequest.mutate(address, {
-      onSuccess: () => onSent(address),
+      onSuccess: () => onSent(address, false),
       onError: error => {
         if (hasErrorCode(error, 'validation_failed')) {
           setError('address', { message: invalidMessage });
         } else if (hasErrorCode(error, 'code_resend_too_soon')) {
           // A lost response or a step back: the earlier code needs its field.
           showToast(getErrorMessage(error), 'info');
-          onSent(address);
+          onSent(address, false);
         }
       },
     }),
@@ -93,7 +96,7 @@ export default function CodeRequestForm({
       {limitedAddress !== undefined && (
         <TextLink
           label="I already have a code"
-          onPress={() => onSent(limitedAddress)}
+          onPress={() => onSent(limitedAddress, true)}
         />
       )}
       <SubmitButton

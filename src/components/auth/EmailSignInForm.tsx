@@ -27,6 +27,10 @@ export default function EmailSignInForm({ canResetPassword }: Props) {
   });
   const submitForm = handleSubmit(values => signIn.mutate(values));
 
+  function openSignUp() {
+    navigation.navigate('SignUp', { email: getValues('email') });
+  }
+
   function openPasswordReset() {
     navigation.navigate('PasswordResetRequest', { email: getValues('email') });
   }
@@ -60,10 +64,7 @@ export default function EmailSignInForm({ canResetPassword }: Props) {
         isBusy={signIn.isPending}
       />
       <View style={styles.links}>
-        <TextLink
-          label="Create an account"
-          onPress={() => navigation.navigate('SignUp')}
-        />
+        <TextLink label="Create an account" onPress={openSignUp} />
         {canResetPassword && (
           <TextLink label="Forgot password?" onPress={openPasswordReset} />
         )}

@@ -3,11 +3,7 @@ import { useEffect, useState } from 'react';
 import { hasErrorCode } from '../../api/errors';
 import { showToast } from '../../stores/toastStore';
 import { useCountdown } from '../useCountdown';
-import {
-  hasReachedCodeLimit,
-  useCodeRequest,
-  type CodePurpose,
-} from './useCodeRequest';
+import { useCodeRequest, type CodePurpose } from './useCodeRequest';
 import { useLockout } from './useLockout';
 
 export const CODE_DIGIT_COUNT = 6;
@@ -17,6 +13,8 @@ export type CodeEntryOptions = {
   purpose: CodePurpose;
   /** The phone number or email address that the code was sent to. */
   address: string;
+  /** True if the daily limit refused a new code. A countdown would promise one. */
+  isEarlierCode?: boolean;
   /** The mutation that `onSubmit` starts. */
   submission: Pick<UseMutationResult, 'error' | 'isPending' | 'reset'>;
   onSubmit(code: string): void;
@@ -27,14 +25,14 @@ export type CodeEntryOptions = {
 export function useCodeEntry({
   purpose,
   address,
+  isEarlierCode = false,
   submission,
   onSubmit,
   onComplete,
 }: CodeEntryOptions) {
   const [code, setCode] = useState('');
-  // At the limit no code was sent, and a countdown would promise one.
   const [sentAtMs, setSentAtMs] = useState(() =>
-    hasReachedCodeLimit() ? 0 : Date.now(),
+    isEarlierCode ? 0 : Date.now(),
   );
   const codeRequest = useCodeRequest(purpose);
   const error = codeRequest.error ?? submission.error;

@@ -45,6 +45,7 @@ export default function VerifyContactScreen({
   const isReplacing = user?.[contactOptions.verifiedField] ?? false;
   const [address, setAddress] = useState(isReplacing ? '' : currentAddress);
   const [isCodeSent, setIsCodeSent] = useState(false);
+  const [isEarlierCode, setIsEarlierCode] = useState(false);
   const verification = useContactVerification(contactType);
   useBackHandler(useIsFocused() && isCodeSent, showAddressStep);
 
@@ -53,8 +54,9 @@ export default function VerifyContactScreen({
     setIsCodeSent(false);
   }
 
-  function showCodeStep(sentAddress: string) {
+  function showCodeStep(sentAddress: string, isEarlier: boolean) {
     setAddress(sentAddress);
+    setIsEarlierCode(isEarlier);
     setIsCodeSent(true);
   }
 
@@ -101,6 +103,7 @@ export default function VerifyContactScreen({
       <CodeForm
         purpose={purpose}
         address={address}
+        isEarlierCode={isEarlierCode}
         submitLabel="Verify"
         submission={verification}
         onSubmit={submitCode}

@@ -16,7 +16,7 @@ const formSchema = object({ password: newPasswordSchema });
 export default function NewPasswordScreen({
   route,
 }: ScreenProps<'NewPassword'>) {
-  const { email } = route.params;
+  const { email, isEarlierCode } = route.params;
   const passwordReset = usePasswordReset();
   const { control, handleSubmit, setFocus } = useForm({
     resolver: yupResolver(formSchema),
@@ -46,6 +46,7 @@ export default function NewPasswordScreen({
       <CodeForm
         purpose="resetPassword"
         address={email}
+        isEarlierCode={isEarlierCode}
         submitLabel="Save and sign in"
         submission={passwordReset}
         onSubmit={submitForm}

@@ -15,7 +15,9 @@ export default function PasswordResetRequestScreen({
       <CodeRequestForm
         purpose="resetPassword"
         defaultAddress={route.params?.email}
-        onSent={email => navigation.navigate('NewPassword', { email })}
+        onSent={(email, isEarlierCode) =>
+          navigation.navigate('NewPassword', { email, isEarlierCode })
+        }
       />
     </AuthLayout>
   );

@@ -6,7 +6,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { formatPhone } from '../../utils/phoneNumber';
 
 export default function PhoneCodeScreen({ route }: ScreenProps<'PhoneCode'>) {
-  const { phone } = route.params;
+  const { phone, isEarlierCode } = route.params;
   const signIn = usePhoneSignIn();
 
   return (
@@ -18,6 +18,7 @@ export default function PhoneCodeScreen({ route }: ScreenProps<'PhoneCode'>) {
       <CodeForm
         purpose="signIn"
         address={phone}
+        isEarlierCode={isEarlierCode}
         submitLabel="Continue"
         submission={signIn}
         onSubmit={code => signIn.mutate({ phone, code })}

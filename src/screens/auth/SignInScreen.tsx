@@ -50,7 +50,9 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         <CodeRequestForm
           purpose="signIn"
           hint="We will text you a 6-digit code. New here? The same code creates your account."
-          onSent={phone => navigation.navigate('PhoneCode', { phone })}
+          onSent={(phone, isEarlierCode) =>
+            navigation.navigate('PhoneCode', { phone, isEarlierCode })
+          }
         />
       ) : (
         <EmailSignInForm canResetPassword={canSendEmail} />

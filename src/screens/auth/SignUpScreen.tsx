@@ -19,6 +19,7 @@ import {
   newPasswordSchema,
 } from '../../hooks/auth/fieldSchemas';
 import { useSignUp } from '../../hooks/auth/useSignIn';
+import type { ScreenProps } from '../../navigation/types';
 
 const formSchema = object({
   displayName: displayNameSchema,
@@ -34,11 +35,15 @@ function getEmailErrorMessage(error: Error | null): string | undefined {
   return fieldErrors?.email ? INVALID_EMAIL_MESSAGE : undefined;
 }
 
-export default function SignUpScreen() {
+export default function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
   const signUp = useSignUp();
   const { control, handleSubmit, setError, setFocus } = useForm({
     resolver: yupResolver(formSchema),
-    defaultValues: { displayName: '', email: '', password: '' },
+    defaultValues: {
+      displayName: '',
+      email: route.params?.email ?? '',
+      password: '',
+    },
   });
 
   const submitForm = handleSubmit(values =>

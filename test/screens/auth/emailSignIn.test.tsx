@@ -98,6 +98,19 @@ describe('sign-in', () => {
 });
 
 describe('sign-up', () => {
+  it('starts with the email that was typed for sign-in', async () => {
+    await renderApp({ route: 'SignIn' });
+    fireEvent.press(await screen.findByRole('radio', { name: 'Email' }));
+    await fillField('Email address', 'ama@example.com');
+
+    await pressButton('Create an account');
+
+    await screen.findByLabelText('Display name');
+    expect(screen.getByLabelText('Email address')).toHaveDisplayValue(
+      'ama@example.com',
+    );
+  });
+
   it('trims the name and email, but not the password', async () => {
     const requests = mockRoute('POST /auth/signup', buildSession());
     await renderApp({ route: 'SignUp' });
