@@ -49,6 +49,8 @@ export default function Button({
 }: Props) {
   const { colors } = useTheme();
   const { fill, border, content } = PALETTES[isDisabled ? 'disabled' : variant];
+  // Without an icon to replace, the spinner covers the label, so the width stays.
+  const isLabelCovered = isBusy && !icon && !trailingIcon;
 
   return (
     <Touchable
@@ -63,13 +65,19 @@ export default function Button({
         style,
       ]}
     >
-      {isBusy && <ActivityIndicator color={colors[content]} aria-hidden />}
+      {isBusy && (
+        <ActivityIndicator
+          color={colors[content]}
+          aria-hidden
+          style={isLabelCovered && StyleSheet.absoluteFill}
+        />
+      )}
       {icon && !isBusy && <Icon name={icon} color={content} />}
       <Text
         variant={size === 'regular' ? 'button' : 'bodyStrong'}
         color={content}
         align="center"
-        style={styles.label}
+        style={[styles.label, isLabelCovered && styles.coveredLabel]}
       >
         {label}
       </Text>
@@ -92,4 +100,5 @@ const styles = StyleSheet.create({
   regular: { minHeight: sizes.button },
   compact: { minHeight: sizes.touchTarget },
   label: { flexShrink: 1 },
+  coveredLabel: { opacity: 0 },
 });
