@@ -23,6 +23,16 @@ const ACTIONS: Record<
   flag: { label: 'Flag on', icon: 'flag-outline' },
 };
 
+function describeAction(action: OutboxAction): string {
+  if (action.kind === 'report') {
+    return action.details.title;
+  }
+  if (action.kind === 'flag' && action.updateId) {
+    return `Flag on a comment under “${action.reportTitle}”`;
+  }
+  return `${ACTIONS[action.kind].label} “${action.reportTitle}”`;
+}
+
 export default function OutboxCard({ item }: Props) {
   const { action } = item;
 
@@ -36,9 +46,7 @@ export default function OutboxCard({ item }: Props) {
         )}
         <View style={styles.text}>
           <Text variant="cardTitle" numberOfLines={2}>
-            {action.kind === 'report'
-              ? action.details.title
-              : `${ACTIONS[action.kind].label} “${action.reportTitle}”`}
+            {describeAction(action)}
           </Text>
           <OutboxItemStatus item={item} />
         </View>

@@ -3,6 +3,7 @@ import { getFailureMessage } from '../../api/errorMessages';
 import { spacing, type Tone } from '../../config/theme';
 import { useIsOffline } from '../../hooks/device/useIsOffline';
 import { useOutboxItems } from '../../hooks/outbox/useOutboxItems';
+import { isFirstInQueue } from '../../services/outbox/scheduler';
 import type { OutboxItem } from '../../services/outbox/types';
 import { formatTimestamp } from '../../utils/ghanaTime';
 import Icon, { type IconName } from '../ui/Icon';
@@ -56,10 +57,7 @@ function explainState(
 
 export default function OutboxItemStatus({ item }: Props) {
   const isOffline = useIsOffline();
-  const nextItem = useOutboxItems(item.action.reportId).find(
-    ({ state }) => state !== 'failed',
-  );
-  const isBlocked = nextItem?.localId !== item.localId;
+  const isBlocked = !isFirstInQueue(item, useOutboxItems(item.action.reportId));
   const { label, icon, tone } = STATES[item.state];
 
   return (

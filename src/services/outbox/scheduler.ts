@@ -37,20 +37,21 @@ export async function runWithReportLock<Result>(
   }
 }
 
-/** Returns the oldest unfailed item of each report that is not locked. */
+/** True for the oldest unfailed item of its report, which is sent first. */
+export function isFirstInQueue(item: OutboxItem, items: OutboxItem[]): boolean {
+  const firstItem = items.find(
+    ({ action, state }) =>
+      action.reportId === item.action.reportId && state !== 'failed',
+  );
+  return firstItem?.localId === item.localId;
+}
+
 function getNextItems(): OutboxItem[] {
-  const itemsByReportId = new Map<string, OutboxItem>();
-  for (const item of getOutboxItems()) {
-    const { reportId } = item.action;
-    if (
-      item.state !== 'failed' &&
-      !itemsByReportId.has(reportId) &&
-      !locksByReportId.has(reportId)
-    ) {
-      itemsByReportId.set(reportId, item);
-    }
-  }
-  return [...itemsByReportId.values()];
+  const items = getOutboxItems();
+  return items.filter(
+    item =>
+      isFirstInQueue(item, items) && !locksByReportId.has(item.action.reportId),
+  );
 }
 
 /** Starts every item that is due, and sets a timer for the next one. */

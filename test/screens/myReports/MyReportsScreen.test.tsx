@@ -111,6 +111,51 @@ it('keeps an item in the outbox if the user leaves while Edit asks the server', 
   expect(getOutboxItems()).toHaveLength(1);
 });
 
+it('disables Discard while Edit asks the server', async () => {
+  mockRoute('GET /reports/:id', () => createDeferred().promise);
+  await renderFailedReport({ wasSent: true });
+
+  await pressButton('Edit');
+
+  await waitFor(() => expect(screen.getByLabelText('Discard')).toBeDisabled());
+});
+
+it.each([
+  [[], 0],
+  [[buildReportSummary()], 1],
+])(
+  'labels the posted section only if it has reports (%#)',
+  async (reports, expectedLabelCount) => {
+    mockRoute('GET /me/reports', buildPage(reports));
+
+    await renderFailedReport();
+
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    await waitFor(() =>
+      expect(screen.queryAllByText('Posted')).toHaveLength(expectedLabelCount),
+    );
+  },
+);
+
+it('says that an unsent flag is on a comment', async () => {
+  const services = await renderSegment();
+  services.connectivity.setOnline(false);
+
+  await act(() =>
+    enqueueOutboxItem({
+      kind: 'flag',
+      reportId: 'report-1',
+      reportTitle: 'Burst pipe',
+      updateId: 'update-1',
+      reason: 'spam',
+    }),
+  );
+
+  expect(
+    screen.getByText('Flag on a comment under “Burst pipe”'),
+  ).toBeOnTheScreen();
+});
+
 it('says that an item waits for an earlier one', async () => {
   const report = { reportId: 'report-1', reportTitle: 'Burst pipe' };
   mockRoute(

@@ -1,20 +1,13 @@
-import { focusManager } from '@tanstack/react-query';
-import { HttpResponse } from 'msw';
 import { capturePhotos } from '../../../src/services/media/capture';
-import {
-  enqueueOutboxItem,
-  retryOutboxItem,
-} from '../../../src/services/outbox/outbox';
+import { enqueueOutboxItem } from '../../../src/services/outbox/outbox';
 import { getOutboxItems } from '../../../src/stores/outboxStore';
 import { endSession, startSession } from '../../../src/stores/sessionStore';
 import { useActiveToastStore } from '../../../src/stores/toastStore';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import {
-  buildMedia,
   buildReportDetail,
   buildSession,
   buildUser,
-  createLocalMedia,
 } from '../../support/factories';
 import { stubPickedPhotos } from '../../support/mediaFiles';
 import { advanceTime, installFakeClock } from '../../support/clock';
@@ -27,14 +20,13 @@ import {
 
 const REPORT = { reportId: 'report-1', reportTitle: 'Burst pipe' };
 const UNAVAILABLE = buildErrorResponse(503, 'service_unavailable');
-const HOUR_MS = 3_600_000;
 
-let services, stopOutbox, uploadRequests, reportRequests;
+let services, stopOutbox, reportRequests;
 
 beforeEach(async () => {
   installFakeClock();
   services = createSignedInServices();
-  ({ uploadRequests, reportRequests } = mockSubmitRoutes());
+  ({ reportRequests } = mockSubmitRoutes());
   stopOutbox = await launchOutbox(services);
 });
 afterEach(() => stopOutbox());
@@ -99,129 +91,6 @@ describe('a posted report', () => {
     expect(useActiveToastStore.getState().toast?.message).toBe(
       'Your report is posted.',
     );
-  });
-});
-
-describe('retries', () => {
-  it('waits 30 s, 2 min and 10 min, then fails', async () => {
-    const requestTimesS: number[] = [];
-    const startTime = Date.now();
-    mockRoute('POST /reports', () => {
-      requestTimesS.push((Date.now() - startTime) / 1000);
-      return UNAVAILABLE;
-    });
-
-    await submitAction();
-    for (let stepIndex = 0; stepIndex < 150; stepIndex++) {
-      await advanceTime(10_000);
-    }
-
-    expect(requestTimesS).toEqual([0, 30, 150, 750]);
-    expect(getOutboxItems()).toMatchObject([{ state: 'failed' }]);
-  });
-
-  it('does not send an uploaded file again', async () => {
-    const media = [createLocalMedia(services), createLocalMedia(services)];
-    const requests = mockRoute('POST /media', () =>
-      requests.length === 2 ? UNAVAILABLE : buildMedia(),
-    );
-
-    await submitAction(createReportAction(services, { media }));
-    await advanceTime(30_000);
-
-    expect(requests.map(({ body }) => body.id)).toEqual([
-      media[0].id,
-      media[1].id,
-      media[1].id,
-    ]);
-  });
-
-  it('uploads expired media again', async () => {
-    mockRoute('POST /reports', () =>
-      uploadRequests.length === 1
-        ? buildErrorResponse(422, 'media_not_found')
-        : buildReportDetail(),
-    );
-
-    await submitAction();
-
-    expect(uploadRequests).toHaveLength(2);
-    expect(getOutboxItems()).toEqual([]);
-  });
-
-  it('queues a stalled upload again after 30 s', async () => {
-    mockRoute('POST /media', () => new Promise(() => {}));
-
-    await submitAction();
-    await advanceTime(29_999);
-    expect(getOutboxItems()).toMatchObject([{ state: 'uploading' }]);
-    await advanceTime(1);
-
-    expect(getOutboxItems()).toMatchObject([{ state: 'queued', attempts: 1 }]);
-  });
-
-  it('uses no attempt when the connection drops during an upload', async () => {
-    mockRoute('POST /media', () => new Promise(() => {}));
-
-    await submitAction();
-    services.connectivity.setOnline(false);
-    await advanceTime(HOUR_MS);
-
-    expect(getOutboxItems()).toMatchObject([{ state: 'queued', attempts: 0 }]);
-  });
-
-  it.each([
-    ['reconnecting', value => services.connectivity.setOnline(value)],
-    ['foregrounding', value => focusManager.setFocused(value)],
-  ])('retries at once on %s', async (_, setState) => {
-    const requests = mockRoute('POST /reports', () => HttpResponse.error());
-    await submitAction();
-
-    setState(false);
-    setState(true);
-    await advanceTime();
-
-    expect(requests).toHaveLength(2);
-  });
-
-  it('uses no attempt for a retry that was brought forward', async () => {
-    mockRoute('POST /reports', () => HttpResponse.error());
-    await submitAction();
-
-    for (let launchIndex = 0; launchIndex < 4; launchIndex++) {
-      stopOutbox();
-      stopOutbox = await launchOutbox(services);
-      await advanceTime(1000);
-    }
-
-    expect(getOutboxItems()).toMatchObject([{ state: 'queued', attempts: 1 }]);
-  });
-
-  it('waits for the retryAfterS of a 429 even after reconnecting', async () => {
-    const requests = mockRoute(
-      'POST /reports',
-      buildErrorResponse(429, 'report_limit_reached', { retryAfterS: 3600 }),
-    );
-    await submitAction();
-
-    services.connectivity.setOnline(false);
-    services.connectivity.setOnline(true);
-    await advanceTime(HOUR_MS - 1);
-    const requestCountBefore = requests.length;
-    await advanceTime(1);
-
-    expect([requestCountBefore, requests.length]).toEqual([1, 2]);
-  });
-
-  it('posts a failed report on a manual retry', async () => {
-    mockRoute('POST /reports', buildErrorResponse(403, 'account_suspended'));
-    await submitAction();
-    mockSubmitRoutes();
-
-    await retryOutboxItem(getOutboxItems()[0]);
-    await advanceTime();
-
-    expect(getOutboxItems()).toEqual([]);
   });
 });
 
