@@ -9,8 +9,10 @@ export function useNotifications() {
     queryKey: notificationKeys.list,
     queryFn: async ({ client, pageParam, signal }) => {
       const { data } = await listNotifications({ query: pageParam, signal });
-      // No event announces that a notification's content was hidden or deleted.
-      client.invalidateQueries({ queryKey: notificationKeys.unreadCount });
+      if (pageParam.page === undefined) {
+        // No event announces that a notification's content was hidden or deleted.
+        client.invalidateQueries({ queryKey: notificationKeys.unreadCount });
+      }
       return data;
     },
     ...PAGED_QUERY_OPTIONS,
