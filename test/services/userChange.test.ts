@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { queryClient } from '../../src/api/queryClient';
 import { rootNavigation } from '../../src/navigation/rootNavigation';
 import { finishSignIn } from '../../src/navigation/signInFlow';
 import { getOutboxItems } from '../../src/stores/outboxStore';
@@ -7,7 +8,9 @@ import {
   useRecentPlacesStore,
 } from '../../src/stores/recentPlacesStore';
 import { endSession, startSession } from '../../src/stores/sessionStore';
+import { mockAlertSettings } from '../support/alerts';
 import { mockRoute } from '../support/apiServer';
+import { createDeferred } from '../support/deferred';
 import {
   buildReportDetail,
   buildSession,
@@ -75,4 +78,25 @@ it('forgets recent places when the session ends', async () => {
   await act(async () => endSession());
 
   expect(useRecentPlacesStore.getState().places).toEqual([]);
+});
+
+it('does not send a queued change of settings as the next user', async () => {
+  const response = createDeferred();
+  mockAlertSettings();
+  const requests = mockRoute('PATCH /me/alerts', () => response.promise);
+  await renderApp({ user, route: 'AlertSettings' });
+  fireEvent.press(await screen.findByRole('switch', { name: /^Push/ }));
+  fireEvent.press(
+    screen.getByRole('switch', { name: /^Updates on my reports/ }),
+  );
+  await waitFor(() => expect(requests).toHaveLength(1));
+
+  await act(async () => endSession());
+  await act(async () =>
+    startSession(buildSession({ user: buildUser({ id: 'user-2' }) })),
+  );
+  response.resolve(Response.error());
+
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+  expect(requests).toHaveLength(1);
 });

@@ -4,7 +4,7 @@ import { setCurrentUser } from '../../../src/stores/sessionStore';
 import { mockAlertSettings } from '../../support/alerts';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { buildUser } from '../../support/factories';
-import { renderApp } from '../../support/renderApp';
+import { openRoute, renderApp } from '../../support/renderApp';
 
 const VERIFIED_PHONE = { phoneE164: '+233241234567', phoneVerified: true };
 
@@ -120,6 +120,33 @@ it('says that a channel is missing when none can send', async () => {
 
   expect(
     await screen.findByText(/Turn on a way to reach you/),
+  ).toBeOnTheScreen();
+});
+
+it('shows a change that was made outside the app when it is reopened', async () => {
+  mockAlertSettings({ onMine: true });
+  await openSettings();
+  await findSwitch(/^Updates on my reports/);
+  await act(async () => rootNavigation.goBack());
+  mockAlertSettings({ onMine: false });
+
+  await openRoute('AlertSettings');
+
+  expect(
+    await screen.findByRole('switch', {
+      name: /^Updates on my reports/,
+      checked: false,
+    }),
+  ).toBeOnTheScreen();
+});
+
+it('lets a long email address wrap before its @', async () => {
+  mockAlertSettings();
+
+  await openSettings({ email: 'ama@example.com', emailVerified: true });
+
+  expect(
+    await screen.findByText('ama\u200b@example.com · verified'),
   ).toBeOnTheScreen();
 });
 
