@@ -14,13 +14,14 @@ export function getBoundsAround(
   };
 }
 
-/** Returns the smallest bounds that contain all of `boundsList`. */
-export function mergeBounds(boundsList: Bounds[]): Bounds {
+export function getBoundsOfPoints(points: Coordinates[]): Bounds {
+  const lats = points.map(({ lat }) => lat);
+  const lngs = points.map(({ lng }) => lng);
   return {
-    west: Math.min(...boundsList.map(({ west }) => west)),
-    south: Math.min(...boundsList.map(({ south }) => south)),
-    east: Math.max(...boundsList.map(({ east }) => east)),
-    north: Math.max(...boundsList.map(({ north }) => north)),
+    west: Math.min(...lngs),
+    south: Math.min(...lats),
+    east: Math.max(...lngs),
+    north: Math.max(...lats),
   };
 }
 

@@ -1,22 +1,23 @@
 import type { MapCamera, MapViewport } from '../services/mapTypes';
-import type { Bounds } from '../types/geo';
+import type { Coordinates } from '../types/geo';
+import { getBoundsOfPoints } from './bbox';
 
 /** About 50 m. Zooming in would not separate the reports of a smaller cluster. */
 const MIN_EXPANDABLE_DEGREES = 0.00045;
-const MAX_EXPANDABLE_ZOOM = 17;
 const MAX_TARGET_ZOOM = 18;
 /** Keeps the pins at the edge of the cluster on the screen. */
 const PADDING_FACTOR = 1.3;
 
-/** Returns the camera that expands a cluster, or null if zooming would not. */
+/** Returns the camera that separates a cluster's `points`, or null if zooming would not. */
 export function getClusterCamera(
-  { west, south, east, north }: Bounds,
+  points: Coordinates[],
   viewport: MapViewport,
 ): MapCamera | null {
+  const { west, south, east, north } = getBoundsOfPoints(points);
   const zoom = Math.round(viewport.zoom);
   if (
     Math.max(east - west, north - south) <= MIN_EXPANDABLE_DEGREES ||
-    zoom >= MAX_EXPANDABLE_ZOOM
+    zoom >= MAX_TARGET_ZOOM
   ) {
     return null;
   }

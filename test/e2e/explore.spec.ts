@@ -54,15 +54,7 @@ test('each of three reports at one point opens from the map', async ({
   );
   await openApp(page);
 
-  // Each press zooms in, until zooming cannot separate the reports.
-  await expect(async () => {
-    await page
-      .getByRole('button', { name: '3 reports' })
-      .dispatchEvent('click');
-    await expect(page.getByText('3 reports around here')).toBeVisible({
-      timeout: 500,
-    });
-  }).toPass();
+  await page.getByRole('button', { name: '3 reports' }).click();
 
   for (const { title, reportNumber } of reports) {
     await page.getByRole('button', { name: title }).click();

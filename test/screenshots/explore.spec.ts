@@ -33,6 +33,14 @@ test('map', async ({ page }) => {
   await captureScreen(page, 'explore-map');
 });
 
+test('opening a cluster', async ({ page }) => {
+  await openApp(page);
+  await page.route(/\/reports\?.*bbox=/, () => {});
+  await getButton(page, /^\d+ reports$/).dispatchEvent('click');
+  await expect(page.getByText('Loading reports')).toBeVisible();
+  await captureScreen(page, 'explore-cluster-loading');
+});
+
 test('list, filters and sort', async ({ page }) => {
   await openApp(page);
   await showList(page);
@@ -136,9 +144,7 @@ test('new reports, then several at one point', async ({ page }) => {
   await captureScreen(page, 'explore-new-reports');
 
   await page.getByRole('radio', { name: 'Map' }).click();
-  await expect(async () => {
-    await getButton(page, '3 reports').click();
-    await expect(getCard(page)).toBeVisible({ timeout: 1000 });
-  }).toPass();
+  await getButton(page, '3 reports').click();
+  await expect(getCard(page)).toBeVisible();
   await captureScreen(page, 'explore-cluster');
 });

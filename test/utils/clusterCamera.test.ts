@@ -1,20 +1,31 @@
-import { getBoundsAround } from '../../src/utils/bbox';
 import { getClusterCamera } from '../../src/utils/clusterCamera';
 import { ACCRA } from '../../src/utils/geo';
 import { createViewport } from '../fakes/map';
 
 const viewport = createViewport({ center: ACCRA, zoom: 12 });
 
-it('zooms in on a cluster that already fills the view', () => {
-  expect(getClusterCamera(viewport.bounds, viewport).zoom).toBe(13);
-});
+function buildPointsApart(distanceDegrees: number) {
+  return [ACCRA, { ...ACCRA, lng: ACCRA.lng + distanceDegrees }];
+}
 
-it('stops at street level', () => {
-  expect(getClusterCamera(getBoundsAround(ACCRA, 0.0003), viewport).zoom).toBe(
-    18,
+it('zooms in on a cluster that already fills the view', () => {
+  const { west, east } = viewport.bounds;
+
+  expect(getClusterCamera(buildPointsApart(east - west), viewport).zoom).toBe(
+    13,
   );
 });
 
+it('stops at street level', () => {
+  expect(getClusterCamera(buildPointsApart(0.0006), viewport).zoom).toBe(18);
+});
+
+it('does not expand a cluster at street level', () => {
+  const streetViewport = createViewport({ center: ACCRA, zoom: 18 });
+
+  expect(getClusterCamera(buildPointsApart(0.0006), streetViewport)).toBeNull();
+});
+
 it('does not expand the reports of one point', () => {
-  expect(getClusterCamera(getBoundsAround(ACCRA, 0), viewport)).toBeNull();
+  expect(getClusterCamera(buildPointsApart(0), viewport)).toBeNull();
 });

@@ -1,8 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ComponentType, type RefObject } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ComponentType,
+  type RefObject,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useDevicePoint } from '../../hooks/device/useDevicePoint';
+import { useLoadClusterReports } from '../../hooks/explore/useClusterReports';
 import { useExploreReports } from '../../hooks/explore/useExploreReports';
 import { useLocateOnRequest } from '../../hooks/explore/useLocateOnRequest';
 import { useMapCamera } from '../../hooks/explore/useMapCamera';
@@ -13,7 +20,6 @@ import {
 import { useBackHandler } from '../../hooks/useBackHandler';
 import type { MapCamera, MapViewProps } from '../../services/mapTypes';
 import { clearPlace, useExploreStore } from '../../stores/exploreStore';
-import { mergeBounds } from '../../utils/bbox';
 import { getClusterCamera } from '../../utils/clusterCamera';
 import IconButton from '../ui/IconButton';
 import SavedResultsBanner from '../ui/SavedResultsBanner';
@@ -45,30 +51,43 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
   const savedReports = useExploreReports().query.data?.pages[0].items;
   const { query, pins, clusters } = useMapMarkers(viewport, savedReports);
   const hasMarkers = pins.length + clusters.length > 0;
+  const clusterLoad = useLoadClusterReports();
   useBackHandler(useIsFocused() && selection !== null, clearSelection);
 
   // New filters may exclude the selection.
-  useEffect(() => useExploreStore.subscribe(() => setSelection(null)), []);
+  const handleControlsChange = useEffectEvent(clearSelection);
+  useEffect(() => useExploreStore.subscribe(() => handleControlsChange()), []);
 
   function clearSelection() {
+    // Drops the callback of a cluster that is still loading.
+    clusterLoad.reset();
     setSelection(null);
   }
 
+  function selectPin(pinId: string) {
+    clusterLoad.reset();
+    setSelection({ pinId });
+  }
+
+  // A cluster's bounds are whole tiles, so only its reports show how far apart they are.
   function openCluster(clusterId: string) {
     const cluster = clusters.find(({ id }) => id === clusterId);
     if (!cluster || !viewport) {
       return;
     }
-    const camera = getClusterCamera(
-      mergeBounds(cluster.memberBounds),
-      viewport,
-    );
-    if (camera) {
-      clearSelection();
-      mapRef.current?.moveCamera(camera);
-    } else {
-      setSelection({ cluster });
-    }
+    setSelection(null);
+    clusterLoad.mutate(cluster, {
+      onSettled(reports) {
+        // The cluster's own point stands in for the reports of later pages.
+        const camera =
+          reports && getClusterCamera([cluster, ...reports], viewport);
+        if (camera) {
+          mapRef.current?.moveCamera(camera);
+        } else {
+          setSelection({ cluster });
+        }
+      },
+    });
   }
 
   return (
@@ -82,7 +101,7 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
         devicePoint={devicePoint}
         onViewportChange={handleViewportChange}
         onMapPress={clearSelection}
-        onPinPress={pinId => setSelection({ pinId })}
+        onPinPress={selectPin}
         onClusterPress={openCluster}
         style={styles.fill}
       />
@@ -110,7 +129,13 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
           onPress={locateDevice}
           style={styles.locateButton}
         />
-        {!selection && <MapStatus query={query} hasMarkers={hasMarkers} />}
+        {!selection && (
+          <MapStatus
+            query={query}
+            hasMarkers={hasMarkers}
+            isOpeningCluster={clusterLoad.isPending}
+          />
+        )}
       </View>
       {selection && (
         <SheetPanel onClose={clearSelection}>

@@ -9,10 +9,18 @@ import Card from '../ui/Card';
 import RetryNotice from '../ui/RetryNotice';
 import Text from '../ui/Text';
 
-type Props = { query: UseQueryResult<unknown>; hasMarkers: boolean };
+type Props = {
+  query: UseQueryResult<unknown>;
+  hasMarkers: boolean;
+  isOpeningCluster: boolean;
+};
 
 /** The map's offline, error, loading and empty states, drawn over it. */
-export default function MapStatus({ query, hasMarkers }: Props) {
+export default function MapStatus({
+  query,
+  hasMarkers,
+  isOpeningCluster,
+}: Props) {
   const { colors } = useTheme();
   const isOffline = useIsOffline();
 
@@ -27,7 +35,7 @@ export default function MapStatus({ query, hasMarkers }: Props) {
       </Card>
     );
   }
-  if (hasMarkers) {
+  if (hasMarkers && !isOpeningCluster) {
     return null;
   }
   if (isOffline) {
@@ -42,7 +50,7 @@ export default function MapStatus({ query, hasMarkers }: Props) {
       </Card>
     );
   }
-  if (query.isPending || query.isPlaceholderData) {
+  if (query.isPending || query.isPlaceholderData || isOpeningCluster) {
     return (
       <Card variant="floating" style={styles.loading}>
         <ActivityIndicator color={colors.text} aria-hidden />

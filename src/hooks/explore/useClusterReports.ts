@@ -1,11 +1,20 @@
-import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
 import {
   listReports,
   type ListReportsData,
   type ReportSummary,
 } from '../../api/generated';
 import { PAGED_QUERY_OPTIONS } from '../../api/paging';
-import { useExploreStore } from '../../stores/exploreStore';
+import {
+  useExploreStore,
+  type ExploreFilters,
+} from '../../stores/exploreStore';
 import { formatBbox } from '../../utils/bbox';
 import type { MergedCluster } from '../../utils/mergeMarkers';
 import { reportKeys } from '../reports/reportKeys';
@@ -39,19 +48,40 @@ function getUniqueReports({
   return [...new Map(reports.map(report => [report.id, report])).values()];
 }
 
-export function useClusterReports(cluster: MergedCluster) {
-  const filters = useExploreStore(state => state.filters);
+function buildClusterQueryOptions(
+  cluster: MergedCluster,
+  filters: ExploreFilters,
+) {
   const queries: ListQuery[] = cluster.memberBounds.map(bounds => ({
     ...filters,
     bbox: formatBbox(bounds),
   }));
 
-  return useInfiniteQuery({
+  return infiniteQueryOptions({
     queryKey: reportKeys.list(queries),
     queryFn: ({ pageParam, signal }) => fetchClusterPage(pageParam, signal),
     initialPageParam: queries,
     getNextPageParam: ({ nextQueries }) =>
       nextQueries.length > 0 ? nextQueries : undefined,
     select: getUniqueReports,
+  });
+}
+
+export function useClusterReports(cluster: MergedCluster) {
+  const filters = useExploreStore(state => state.filters);
+  return useInfiniteQuery(buildClusterQueryOptions(cluster, filters));
+}
+
+/** Loads the first page of `useClusterReports` on demand. It fails at once offline. */
+export function useLoadClusterReports() {
+  const filters = useExploreStore(state => state.filters);
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (cluster: MergedCluster) =>
+      queryClient.infiniteQuery({
+        ...buildClusterQueryOptions(cluster, filters),
+        networkMode: 'always',
+        retry: false,
+      }),
   });
 }

@@ -1,10 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { queryClient } from '../../../src/api/queryClient';
 import { selectPlace } from '../../../src/stores/exploreStore';
 import { formatBbox } from '../../../src/utils/bbox';
 import { ACCRA } from '../../../src/utils/geo';
 import { createViewport } from '../../fakes/map';
 import { createFakeServices } from '../../fakes/services';
-import { mockRoute } from '../../support/apiServer';
+import { buildErrorResponse, mockRoute } from '../../support/apiServer';
+import { createDeferred } from '../../support/deferred';
 import {
   buildPage,
   buildReportDetail,
@@ -161,17 +163,85 @@ it('adds the pin of an announced report', async () => {
   expect(await screen.findByLabelText('Road, Open')).toBeOnTheScreen();
 });
 
-it('zooms to a pressed cluster', async () => {
-  mockMarkers({
-    clusters: [{ ...ACCRA, reportCount: 18, bbox: [-0.22, 5.57, -0.2, 5.59] }],
+describe('a pressed cluster', () => {
+  // Its bbox is a whole tile, 2 km wide.
+  const cluster = { ...ACCRA, reportCount: 2, bbox: [-0.22, 5.57, -0.2, 5.59] };
+
+  beforeEach(() => {
+    mockMarkers({ clusters: [cluster], pins: [{ ...POTHOLE, lat: 5.62 }] });
   });
-  const { mapHandle } = await renderExplore();
 
-  await pressButton('18 reports');
+  it('lists reports that are at one point', async () => {
+    mockReportsByBbox(buildReportsAt(ACCRA, 2));
+    await renderExplore();
 
-  expect(mapHandle.moveCamera).toHaveBeenLastCalledWith({
-    center: { lat: expect.closeTo(5.58), lng: expect.closeTo(-0.21) },
-    zoom: 14,
+    await pressButton('2 reports');
+
+    expect(await screen.findAllByText('Burst pipe')).toHaveLength(2);
+  });
+
+  it('zooms far enough to separate reports that are 100 m apart', async () => {
+    mockReportsByBbox([
+      buildReportSummary({ ...ACCRA, lat: 5.5795 }),
+      buildReportSummary({ ...ACCRA, lat: 5.5805 }),
+    ]);
+    const { mapHandle } = await renderExplore();
+
+    await pressButton('2 reports');
+
+    await waitFor(() =>
+      expect(mapHandle.moveCamera).toHaveBeenLastCalledWith({
+        center: { lat: expect.closeTo(5.58), lng: expect.closeTo(-0.21) },
+        zoom: 18,
+      }),
+    );
+  });
+
+  it('shows that its reports are loading', async () => {
+    mockRoute('GET /reports', () => new Promise(() => {}));
+    await renderExplore();
+
+    await pressButton('2 reports');
+
+    expect(await screen.findByText('Loading reports')).toBeOnTheScreen();
+  });
+
+  it('does not replace a pin that was pressed while it loaded', async () => {
+    const response = createDeferred();
+    mockRoute('GET /reports', () => response.promise);
+    mockRoute(`GET /reports/${POTHOLE.id}`, buildReportDetail(POTHOLE));
+    await renderExplore();
+    await pressButton('2 reports');
+    await pressButton('Road, Open');
+
+    response.resolve(buildPage(buildReportsAt(ACCRA, 2)));
+    await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+
+    expect(await screen.findByText(POTHOLE.title)).toBeOnTheScreen();
+  });
+
+  it('offers Retry when its reports fail to load', async () => {
+    mockRoute('GET /reports', buildErrorResponse(400, 'internal_error'));
+    await renderExplore();
+
+    await pressButton('2 reports');
+
+    expect(await screen.findByText('Could not load this')).toBeOnTheScreen();
+  });
+
+  it('says that it needs a connection, on a second press too', async () => {
+    mockRoute('GET /reports', Response.error());
+    const { connectivity } = await renderExplore();
+    await screen.findByLabelText('2 reports');
+    act(() => connectivity.setOnline(false));
+    await pressButton('2 reports');
+    await screen.findByText('2 reports around here');
+
+    await pressButton('2 reports');
+
+    expect(
+      await screen.findByText('This will load when you are back online.'),
+    ).toBeOnTheScreen();
   });
 });
 
