@@ -6,14 +6,14 @@ import { fixedColors, radii, typography } from '../../../config/theme';
 import type { MapCluster } from '../../mapTypes';
 import { convertToLatLng } from './regions';
 
-type Props = { cluster: MapCluster; onPress(): void };
+type Props = { cluster: MapCluster; title?: string; onPress(): void };
 
 /** Android redraws a tracked marker's bitmap, so tracking ends after its layout. */
 const TRACKING_DURATION_MS = 500;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const HALO_ALPHA = '33';
 
-export default function ClusterMarker({ cluster, onPress }: Props) {
+export default function ClusterMarker({ cluster, title, onPress }: Props) {
   const [isTracking, setIsTracking] = useState(true);
 
   useEffect(() => {
@@ -24,17 +24,12 @@ export default function ClusterMarker({ cluster, onPress }: Props) {
   return (
     <Marker
       coordinate={convertToLatLng(cluster)}
+      title={title}
       anchor={CENTER_ANCHOR}
       tracksViewChanges={isTracking}
       onPress={onPress}
     >
-      <View
-        accessible
-        role="button"
-        aria-label={cluster.accessibilityLabel}
-        collapsable={false}
-        style={styles.halo}
-      >
+      <View collapsable={false} style={styles.halo}>
         <View style={styles.circle}>
           <Text allowFontScaling={false} style={styles.count}>
             {cluster.label}

@@ -6,11 +6,10 @@ import { convertToLatLng } from './regions';
 
 type Props = Pick<
   MapMarkerProps,
-  'draggable' | 'onDragEnd' | 'onPress' | 'zIndex'
+  'draggable' | 'onDragEnd' | 'onPress' | 'title' | 'zIndex'
 > & {
   point: Coordinates;
   image: PinImage;
-  label: string;
   /** Puts the image's centre on `point`, instead of its bottom edge. */
   isCentered?: boolean;
 };
@@ -18,7 +17,6 @@ type Props = Pick<
 export default function ImageMarker({
   point,
   image: { source, width, height },
-  label,
   isCentered = false,
   ...markerProps
 }: Props) {
@@ -32,7 +30,6 @@ export default function ImageMarker({
         coordinate={coordinate}
         image={source}
         anchor={{ x: 0.5, y: isCentered ? 0.5 : 1 }}
-        accessibilityLabel={label}
       />
     );
   }
@@ -45,7 +42,7 @@ export default function ImageMarker({
       coordinate={coordinate}
       centerOffset={{ x: 0, y: isCentered ? 0 : -height / 2 }}
     >
-      <Image source={source} style={{ width, height }} alt={label} />
+      <Image source={source} style={{ width, height }} />
     </Marker>
   );
 }

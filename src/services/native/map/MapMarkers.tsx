@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { Circle } from 'react-native-maps';
 import {
   DEVICE_POINT_IMAGE,
@@ -9,6 +10,7 @@ import type { MapViewProps } from '../../mapTypes';
 import ClusterMarker from './ClusterMarker';
 import ImageMarker from './ImageMarker';
 import { convertToCoordinates, convertToLatLng } from './regions';
+import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 
 const Z_INDEX = { devicePoint: 0, pin: 1, activePin: 2 };
 const ACCURACY_FILL_ALPHA = '1F';
@@ -24,13 +26,22 @@ export default function MapMarkers({
   onClusterPress,
   onPinDragEnd,
 }: MapViewProps) {
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+
+  // The library gives a marker's `title` to the native map, and not its accessibility
+  // props. A title also opens a callout on a press, so only screen readers get one.
+  function getTitle(label: string) {
+    return isScreenReaderEnabled ? label : undefined;
+  }
+
   return (
-    <>
+    // iOS keeps an empty callout when a title is removed, so that needs new markers.
+    <Fragment key={String(isScreenReaderEnabled)}>
       {devicePoint && (
         <ImageMarker
           point={devicePoint}
           image={DEVICE_POINT_IMAGE}
-          label="Your location"
+          title={getTitle('Your location')}
           isCentered
           zIndex={Z_INDEX.devicePoint}
         />
@@ -40,6 +51,7 @@ export default function MapMarkers({
           // Android draws a cluster once, so a new label needs a new marker.
           key={`${cluster.id}:${cluster.label}`}
           cluster={cluster}
+          title={getTitle(cluster.accessibilityLabel)}
           onPress={() => onClusterPress?.(cluster.id)}
         />
       ))}
@@ -51,7 +63,7 @@ export default function MapMarkers({
             key={`${pin.id}:${isSelected}`}
             point={pin}
             image={getPinImage(pin, isSelected)}
-            label={pin.accessibilityLabel}
+            title={getTitle(pin.accessibilityLabel)}
             zIndex={isSelected ? Z_INDEX.activePin : Z_INDEX.pin}
             onPress={() => onPinPress?.(pin.id)}
           />
@@ -69,7 +81,7 @@ export default function MapMarkers({
         <ImageMarker
           point={draggablePin}
           image={DRAGGABLE_PIN_IMAGE}
-          label="Report location"
+          title={getTitle('Report location')}
           zIndex={Z_INDEX.activePin}
           draggable
           onDragEnd={({ nativeEvent }) =>
@@ -77,6 +89,6 @@ export default function MapMarkers({
           }
         />
       )}
-    </>
+    </Fragment>
   );
 }

@@ -1,6 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { createRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
 import NativeMapView from '../../../../src/services/native/map/NativeMapView';
 import { setPlatform } from '../support/platform';
@@ -206,14 +213,13 @@ describe('markers', () => {
     },
   );
 
-  it('on iOS draws a pin as a labelled child image', () => {
+  it('on iOS draws a pin as a child image', () => {
     setPlatform('ios');
 
     renderMap({ pins: [pin] });
 
     expect(getProps(Marker).children.props).toMatchObject({
       source: { uri: 'open_flooding' },
-      alt: 'Flooding, open',
     });
   });
 
@@ -229,5 +235,33 @@ describe('markers', () => {
     act(() => jest.runOnlyPendingTimers());
 
     expect(getProps(Marker).tracksViewChanges).toBe(false);
+  });
+});
+
+describe('spoken labels', () => {
+  it.each([
+    ['Flooding, open', { pins: [pin] }],
+    ['18 reports', { clusters: [cluster] }],
+  ])('gives a screen reader the title "%s"', async (expectedTitle, props) => {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
+
+    renderMap(props);
+
+    await waitFor(() => expect(getProps(Marker).title).toBe(expectedTitle));
+  });
+
+  it('sets no title without a screen reader, so that no callout opens', () => {
+    renderMap({ pins: [pin] });
+
+    expect(getProps(Marker).title).toBeUndefined();
+  });
+
+  it('sets the title when a screen reader is turned on', () => {
+    renderMap({ pins: [pin] });
+    const [, emitChange] = AccessibilityInfo.addEventListener.mock.lastCall;
+
+    act(() => emitChange(true));
+
+    expect(getProps(Marker).title).toBe('Flooding, open');
   });
 });
