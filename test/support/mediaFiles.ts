@@ -29,6 +29,29 @@ export function buildMp4Box(type: string, ...children: Bytes[]): Uint8Array {
   return box;
 }
 
+/** Has a video track, then an audio track whose sample entry is `audioEntryType`. */
+export function buildMp4WithAudio(audioEntryType: string): Uint8Array {
+  return buildMp4Box(
+    'moov',
+    buildTrack('vmhd', 'avc1'),
+    buildTrack('smhd', audioEntryType),
+  );
+}
+
+function buildTrack(headerType: string, entryType: string): Uint8Array {
+  const stsd = buildMp4Box(
+    'stsd',
+    [0, 0, 0, 0, 0, 0, 0, 1],
+    buildMp4Box(entryType),
+  );
+  const minf = buildMp4Box(
+    'minf',
+    buildMp4Box(headerType),
+    buildMp4Box('stbl', stsd),
+  );
+  return buildMp4Box('trak', buildMp4Box('mdia', minf));
+}
+
 export const EXIF_SEGMENT = buildJpegSegment(0xe1, `Exif\0\0${GPS_TEXT}`);
 
 const MP4_WITH_GPS = joinBytes(
@@ -63,11 +86,20 @@ export function stubPickedPhotos(services: FakeServices, count = 1) {
 /** The picker returns a video, which keeps its GPS when compressed. */
 export function stubPickedVideo(
   services: FakeServices,
-  { durationS = 12, compressedBytes = MP4_WITH_GPS } = {},
+  {
+    durationS = 12,
+    pickedBytes = MP4_WITH_GPS,
+    compressedBytes = MP4_WITH_GPS,
+  } = {},
 ) {
   services.mediaPicker.pickVideo.mockImplementation(async () => ({
     status: 'picked',
-    assets: [{ uri: createTemporaryFile(services, 'picked.mp4'), durationS }],
+    assets: [
+      {
+        uri: createTemporaryFile(services, 'picked.mp4', pickedBytes),
+        durationS,
+      },
+    ],
   }));
   services.compressor.compressVideo.mockImplementation(async () =>
     createTemporaryFile(services, 'compressed.mp4', compressedBytes),

@@ -69,6 +69,11 @@ export const MEDIA_ERROR_TEXT: Record<MediaErrorCode, MediaErrorText> = {
     title: 'This video is too long',
     message: `A video can be up to ${MAX_VIDEO_DURATION_S} seconds. Trim it in your gallery, or record a new one.`,
   },
+  video_unsupported: {
+    title: 'This kind of video cannot be added',
+    message:
+      'It would not play on other phones. Choose another one, or record a new one.',
+  },
   video_failed: {
     title: 'The video could not be added',
     message: 'Try another one, and check that your phone has free space.',

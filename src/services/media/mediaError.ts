@@ -10,6 +10,7 @@ export type MediaErrorCode =
   | 'photo_failed'
   | 'video_too_large'
   | 'video_too_long'
+  | 'video_unsupported'
   | 'video_failed'
   | 'recording_too_short'
   | 'recording_failed';

@@ -1,17 +1,9 @@
 import { getServices } from '../registry';
+import { createFreeBox, readBoxes, type Box } from './mp4Boxes';
 
 const CONTAINER_BOX_TYPES = ['moov', 'trak'];
 /** `uuid` boxes hold XMP and vendor data. */
 const METADATA_BOX_TYPES = ['udta', 'meta', 'uuid'];
-
-const HEADER_BYTES = 8;
-const LARGE_HEADER_BYTES = 16;
-const TYPE_OFFSET = 4;
-/** Reserved values of a box's 32-bit size field. */
-const SIZE_EXTENDS_TO_END = 0;
-const SIZE_IS_64_BIT = 1;
-
-type Box = { type: string; start: number; payloadStart: number; end: number };
 
 /**
  * Copies the MP4 at `uri` to `fileName`, replacing each metadata box with a
@@ -53,55 +45,4 @@ async function findMetadataBoxes(uri: string, boxes: Box[]): Promise<Box[]> {
     }
   }
   return metadataBoxes;
-}
-
-async function readBoxes(
-  uri: string,
-  start: number,
-  end: number,
-): Promise<Box[]> {
-  const boxes: Box[] = [];
-  let offset = start;
-  while (offset + HEADER_BYTES <= end) {
-    const box = await readBox(uri, offset, end);
-    boxes.push(box);
-    offset = box.end;
-  }
-  return boxes;
-}
-
-async function readBox(
-  uri: string,
-  start: number,
-  parentEnd: number,
-): Promise<Box> {
-  const headerEnd = Math.min(start + LARGE_HEADER_BYTES, parentEnd);
-  const header = await getServices().files.readRange(uri, start, headerEnd);
-  const view = new DataView(header.buffer, header.byteOffset, header.length);
-  const type = String.fromCharCode(
-    ...header.subarray(TYPE_OFFSET, HEADER_BYTES),
-  );
-
-  let size = view.getUint32(0);
-  let headerSize = HEADER_BYTES;
-  if (size === SIZE_EXTENDS_TO_END) {
-    size = parentEnd - start;
-  } else if (size === SIZE_IS_64_BIT) {
-    size = Number(view.getBigUint64(HEADER_BYTES));
-    headerSize = LARGE_HEADER_BYTES;
-  }
-  if (size < headerSize || start + size > parentEnd) {
-    throw new Error(`box at offset ${start} has invalid size ${size}`);
-  }
-  return { type, start, payloadStart: start + headerSize, end: start + size };
-}
-
-function createFreeBox(size: number): Uint8Array {
-  const box = new Uint8Array(size);
-  new DataView(box.buffer).setUint32(0, size);
-  box.set(
-    Array.from('free', character => character.charCodeAt(0)),
-    TYPE_OFFSET,
-  );
-  return box;
 }

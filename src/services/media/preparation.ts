@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import type { LocalMedia } from '../../types/media';
 import { subscribeToBackground, waitForForeground } from '../appState';
@@ -12,6 +13,7 @@ import {
 } from './limits';
 import { deleteFiles } from './localMedia';
 import { MediaError } from './mediaError';
+import { checkAudioCodec } from './mp4Audio';
 import { copyMp4WithoutMetadata } from './mp4Metadata';
 
 type CompressionOptions = Parameters<CompressorService['compressVideo']>[1];
@@ -53,6 +55,10 @@ export async function prepareVideo(
   const temporaryUris = [asset.uri];
   try {
     checkVideoDuration(asset.durationS);
+    // Android's compressor copies audio as it is, and labels every codec as AAC.
+    if (Platform.OS === 'android') {
+      await checkAudioCodec(asset.uri);
+    }
     const compressedUri = await compressInForeground(asset.uri, options);
     temporaryUris.push(compressedUri);
     const bytes = await files.getSizeBytes(compressedUri);

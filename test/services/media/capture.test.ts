@@ -13,10 +13,14 @@ import type { LocalMedia } from '../../../src/types/media';
 import { createFakeServices, type FakeServices } from '../../fakes/services';
 import {
   buildJpeg,
+  buildMp4Box,
+  buildMp4WithAudio,
   GPS_TEXT,
+  joinBytes,
   stubPickedPhotos,
   stubPickedVideo,
 } from '../../support/mediaFiles';
+import { setPlatform } from '../native/support/platform';
 
 let services: FakeServices;
 let capturedMedia: LocalMedia[];
@@ -148,6 +152,57 @@ describe('video limits', () => {
     await captureVideo('gallery', buildOptions());
 
     expect(capturedMedia).toMatchObject([{ posterFileName: null }]);
+  });
+});
+
+describe('video formats', () => {
+  const WEBM_HEADER = Uint8Array.of(
+    0x1a,
+    0x45,
+    0xdf,
+    0xa3,
+    0x9f,
+    0x42,
+    0x86,
+    0x81,
+  );
+
+  it.each([
+    ['AMR audio', buildMp4WithAudio('samr')],
+    ['Opus audio', buildMp4WithAudio('Opus')],
+    ['a WebM container', WEBM_HEADER],
+  ])('on Android refuses a video with %s', async (_, pickedBytes) => {
+    setPlatform('android');
+    stubPickedVideo(services, { pickedBytes });
+
+    await expect(captureVideo('gallery', buildOptions())).rejects.toMatchObject(
+      { code: 'video_unsupported' },
+    );
+  });
+
+  it.each([
+    ['AAC audio', buildMp4WithAudio('mp4a')],
+    ['no audio', buildMp4Box('moov', buildMp4Box('trak'))],
+    [
+      'a vendor trailer',
+      joinBytes(buildMp4WithAudio('mp4a'), 'not an MP4 box'),
+    ],
+  ])('on Android accepts a video with %s', async (_, pickedBytes) => {
+    setPlatform('android');
+    stubPickedVideo(services, { pickedBytes });
+
+    await captureVideo('gallery', buildOptions());
+
+    expect(capturedMedia).toMatchObject([{ kind: 'video' }]);
+  });
+
+  it('on iOS leaves Opus audio to the compressor, which re-encodes it', async () => {
+    setPlatform('ios');
+    stubPickedVideo(services, { pickedBytes: buildMp4WithAudio('Opus') });
+
+    await captureVideo('gallery', buildOptions());
+
+    expect(capturedMedia).toMatchObject([{ kind: 'video' }]);
   });
 });
 
