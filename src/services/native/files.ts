@@ -37,8 +37,13 @@ async function getSize(path: string): Promise<number> {
 }
 
 async function deletePath(path: string): Promise<void> {
-  if (await fs.exists(path)) {
+  try {
     await fs.unlink(path);
+  } catch (error) {
+    // Android rejects for a missing file too, with the same error.
+    if (await fs.exists(path)) {
+      throw error;
+    }
   }
 }
 

@@ -65,6 +65,15 @@ it('reads a range that excludes its end', async () => {
   );
 });
 
+it('makes no existence check when it reads a range', async () => {
+  storedFiles.set('/cache/clip.mp4', Buffer.of(0, 1));
+  jest.spyOn(BlobUtil.fs, 'exists');
+
+  await files.readRange('file:///cache/clip.mp4', 0, 1);
+
+  expect(BlobUtil.fs.exists).not.toHaveBeenCalled();
+});
+
 it('deletes the temporary slice when an append fails', async () => {
   storedFiles.set('/cache/clip.mp4', Buffer.of(0, 1));
   jest
@@ -91,6 +100,15 @@ it('resolves the deletion of a missing file', async () => {
   await expect(
     files.deleteFile('file:///cache/missing.jpg'),
   ).resolves.toBeUndefined();
+});
+
+it('rejects a deletion that leaves the file', async () => {
+  storedFiles.set('/cache/a.jpg', Buffer.of(1));
+  jest.spyOn(BlobUtil.fs, 'unlink').mockRejectedValueOnce(new Error('EACCES'));
+
+  await expect(files.deleteFile('file:///cache/a.jpg')).rejects.toThrow(
+    'EACCES',
+  );
 });
 
 it('gives an upload part the scheme and type that Android requires', () => {
