@@ -65,6 +65,19 @@ test('each of three reports at one point opens from the map', async ({
   }
 });
 
+test('one press separates two reports that are 100 m apart', async ({
+  page,
+}) => {
+  const author = await createResident();
+  await createReport(author, { lat: 5.5717, lng: -0.2369, category: 'road' });
+  await createReport(author, { lat: 5.5717, lng: -0.236, category: 'road' });
+  await openApp(page);
+
+  await page.getByRole('button', { name: '2 reports' }).click();
+
+  await expect(page.getByRole('button', { name: 'Road, Open' })).toHaveCount(2);
+});
+
 test('a new report waits behind the pill', async ({ page }) => {
   const author = await createResident();
   await createReport(author, { title: 'Older flood' });
