@@ -31,3 +31,16 @@ export function formatBbox({ west, south, east, north }: Bounds): string {
     .map(edge => edge.toFixed(BBOX_DECIMALS))
     .join(',');
 }
+
+/** Returns the south-west and north-east corners. */
+export function getCorners({
+  west,
+  south,
+  east,
+  north,
+}: Bounds): Coordinates[] {
+  return [
+    { lat: south, lng: west },
+    { lat: north, lng: east },
+  ];
+}

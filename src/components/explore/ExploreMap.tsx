@@ -1,26 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
-import {
-  useEffect,
-  useEffectEvent,
-  useState,
-  type ComponentType,
-  type RefObject,
-} from 'react';
+import { useState, type ComponentType, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useDevicePoint } from '../../hooks/device/useDevicePoint';
-import { useLoadClusterReports } from '../../hooks/explore/useClusterReports';
 import { useExploreReports } from '../../hooks/explore/useExploreReports';
 import { useLocateOnRequest } from '../../hooks/explore/useLocateOnRequest';
 import { useMapCamera } from '../../hooks/explore/useMapCamera';
-import {
-  useMapMarkers,
-  type ClusterMarker,
-} from '../../hooks/explore/useMapMarkers';
-import { useBackHandler } from '../../hooks/useBackHandler';
+import { useMapMarkers } from '../../hooks/explore/useMapMarkers';
+import { useMapSelection } from '../../hooks/explore/useMapSelection';
 import type { MapCamera, MapViewProps } from '../../services/mapTypes';
-import { clearPlace, useExploreStore } from '../../stores/exploreStore';
-import { getClusterCamera } from '../../utils/clusterCamera';
+import { clearPlace } from '../../stores/exploreStore';
 import IconButton from '../ui/IconButton';
 import SavedResultsBanner from '../ui/SavedResultsBanner';
 import SheetPanel from '../ui/SheetPanel';
@@ -33,13 +21,10 @@ type Props = {
   lastCameraRef: RefObject<MapCamera | null>;
 };
 
-type Selection = { pinId?: string; cluster?: ClusterMarker };
-
 /** The sheet's handle and bottom padding. */
 const SHEET_FRAME_HEIGHT = 36;
 
 export default function ExploreMap({ MapView, lastCameraRef }: Props) {
-  const [selection, setSelection] = useState<Selection | null>(null);
   const [previewHeight, setPreviewHeight] = useState(0);
   const devicePoint = useDevicePoint();
   const { mapRef, initialCamera, viewport, centerMap, handleViewportChange } =
@@ -51,44 +36,15 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
   const savedReports = useExploreReports().query.data?.pages[0].items;
   const { query, pins, clusters } = useMapMarkers(viewport, savedReports);
   const hasMarkers = pins.length + clusters.length > 0;
-  const clusterLoad = useLoadClusterReports();
-  useBackHandler(useIsFocused() && selection !== null, clearSelection);
-
-  // New filters may exclude the selection.
-  const handleControlsChange = useEffectEvent(clearSelection);
-  useEffect(() => useExploreStore.subscribe(() => handleControlsChange()), []);
-
-  function clearSelection() {
-    // Drops the callback of a cluster that is still loading.
-    clusterLoad.reset();
-    setSelection(null);
-  }
-
-  function selectPin(pinId: string) {
-    clusterLoad.reset();
-    setSelection({ pinId });
-  }
-
-  // A cluster's bounds are whole tiles, so only its reports show how far apart they are.
-  function openCluster(clusterId: string) {
-    const cluster = clusters.find(({ id }) => id === clusterId);
-    if (!cluster || !viewport) {
-      return;
-    }
-    setSelection(null);
-    clusterLoad.mutate(cluster, {
-      onSettled(reports) {
-        // The cluster's own point stands in for the reports of later pages.
-        const camera =
-          reports && getClusterCamera([cluster, ...reports], viewport);
-        if (camera) {
-          mapRef.current?.moveCamera(camera);
-        } else {
-          setSelection({ cluster });
-        }
-      },
-    });
-  }
+  const {
+    selection,
+    isOpeningCluster,
+    clearSelection,
+    selectPin,
+    openCluster,
+  } = useMapSelection(clusters, viewport, camera =>
+    mapRef.current?.moveCamera(camera),
+  );
 
   return (
     <View style={styles.fill}>
@@ -133,7 +89,7 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
           <MapStatus
             query={query}
             hasMarkers={hasMarkers}
-            isOpeningCluster={clusterLoad.isPending}
+            isOpeningCluster={isOpeningCluster}
           />
         )}
       </View>

@@ -23,6 +23,10 @@ export function mockReports(...reports) {
   return mockRoute('GET /reports', buildPage(reports));
 }
 
+export function mockMarkers(markers = {}) {
+  return mockRoute('GET /reports/map', { pins: [], clusters: [], ...markers });
+}
+
 export async function selectOption(label: string) {
   await pressElement(await screen.findByLabelText(label));
 }
