@@ -42,7 +42,7 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
     clearSelection,
     selectPin,
     openCluster,
-  } = useMapSelection(clusters, viewport, camera =>
+  } = useMapSelection({ pins, clusters }, viewport, camera =>
     mapRef.current?.moveCamera(camera),
   );
 

@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { MapCamera, MapViewport } from '../../services/mapTypes';
+import type { MapCamera, MapPin, MapViewport } from '../../services/mapTypes';
 import { useExploreStore } from '../../stores/exploreStore';
 import type { Coordinates } from '../../types/geo';
 import { getCorners } from '../../utils/bbox';
 import { getClusterCamera } from '../../utils/clusterCamera';
+import { getPreviewCamera } from '../../utils/previewCamera';
 import { useBackHandler } from '../useBackHandler';
 import { useLoadClusterReports } from './useClusterReports';
 import type { ClusterMarker } from './useMapMarkers';
@@ -16,7 +17,7 @@ const MAX_LOADED_REPORT_COUNT = 20;
 
 /** Handles presses on markers: each one selects, or zooms into a cluster. */
 export function useMapSelection(
-  clusters: ClusterMarker[],
+  { pins, clusters }: { pins: MapPin[]; clusters: ClusterMarker[] },
   viewport: MapViewport | undefined,
   moveCamera: (camera: MapCamera) => void,
 ) {
@@ -37,6 +38,11 @@ export function useMapSelection(
   function selectPin(pinId: string) {
     clusterLoad.reset();
     setSelection({ pinId });
+    const pin = pins.find(({ id }) => id === pinId);
+    const camera = pin && viewport && getPreviewCamera(pin, viewport);
+    if (camera) {
+      moveCamera(camera);
+    }
   }
 
   function zoomOrSelectCluster(cluster: ClusterMarker, points: Coordinates[]) {

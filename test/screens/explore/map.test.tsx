@@ -110,6 +110,22 @@ it('previews the report of a pressed pin', async () => {
   expect(await screen.findByText(POTHOLE.title)).toBeOnTheScreen();
 });
 
+it.each([
+  ['moves the map if the preview would cover the pin', 5.53, 1],
+  ['leaves the map if the pin is above the preview', 5.62, 0],
+])('%s', async (_case, lat, expectedMoveCount) => {
+  const services = createFakeServices();
+  services.location.initialFix = null;
+  mockMarkers({ pins: [{ ...POTHOLE, lat }] });
+  await renderExplore({}, services);
+
+  await pressButton('Road, Open');
+
+  expect(services.mapHandle.moveCamera).toHaveBeenCalledTimes(
+    expectedMoveCount,
+  );
+});
+
 it('says so when the report of a pin has been deleted', async () => {
   mockMarkers({ pins: [POTHOLE] });
   mockReports(POTHOLE);
