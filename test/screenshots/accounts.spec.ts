@@ -132,8 +132,11 @@ test('about', async ({ page }) => {
   await openApp(page);
   await openScreen(page, 'About');
   await captureScreen(page, 'about');
-  await page.getByText('Material Design Icons').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'about-end');
+  await captureScreen(
+    page,
+    'about-end',
+    page.getByText('Material Design Icons'),
+  );
 });
 
 test('data deletion', async ({ page }) => {

@@ -48,11 +48,7 @@ async function openReport(page: Page, reportId: string, options = {}) {
 }
 
 async function captureFrom(page: Page, text: string, name: string) {
-  await page
-    .getByText(text)
-    .last()
-    .evaluate(element => element.scrollIntoView());
-  await captureScreen(page, name);
+  await captureScreen(page, name, page.getByText(text).last());
 }
 
 test('report for a guest', async ({ page }) => {

@@ -100,10 +100,11 @@ test('alert-settings: no area, no channel, WhatsApp unavailable', async ({
   await openScreen(page, 'AlertSettings');
   await expect(page.getByRole('radio', { name: '5 km' })).toBeVisible();
   await captureScreen(page, 'alert-settings-no-channel');
-  await page
-    .getByRole('button', { name: 'Choose my area' })
-    .scrollIntoViewIfNeeded();
-  await captureScreen(page, 'alert-settings-no-area');
+  await captureScreen(
+    page,
+    'alert-settings-no-area',
+    page.getByRole('button', { name: 'Choose my area' }),
+  );
 });
 
 test('notifications: list, then offline', async ({ page }) => {

@@ -20,8 +20,11 @@ test('figures', async ({ page }) => {
   await expect(page.getByText('Week by week')).toBeVisible();
   await captureScreen(page, 'my-area');
 
-  await page.getByText('These figures cover').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'my-area-open-data');
+  await captureScreen(
+    page,
+    'my-area-open-data',
+    page.getByText('These figures cover'),
+  );
 });
 
 test('offline', async ({ page }) => {

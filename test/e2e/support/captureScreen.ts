@@ -1,6 +1,6 @@
 import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Locator, type Page, test } from '@playwright/test';
 import { sizes } from '../../../src/config/theme';
 
 const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY || 'screenshots';
@@ -76,15 +76,20 @@ function findUndersizedControls(page: Page): Promise<string[]> {
 
 /**
  * Saves `<name>-<scheme>-<width>.png` for each scheme and viewport, runs axe and
- * measures the touch targets.
+ * measures the touch targets. `target` is scrolled into view at each size.
  */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+export async function captureScreen(
+  page: Page,
+  name: string,
+  target?: Locator,
+): Promise<void> {
   test.setTimeout(test.info().timeout + CAPTURE_TIMEOUT_MS);
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
       await waitForLayout(page);
+      await target?.evaluate(element => element.scrollIntoView());
       const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
       expect.soft(await findUndersizedControls(page), fileName).toEqual([]);
