@@ -200,6 +200,7 @@ footer {
   padding: 8px 0;
   border-top: 1px solid var(--border);
   text-align: center;
+  text-wrap: balance;
 }
 footer a {
   display: inline-block;
