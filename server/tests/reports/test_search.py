@@ -30,8 +30,8 @@ def search_titles(client, text, **params):
     ],
 )
 def test_search_finds_a_title(client, text, title):
-    create_report(title=title)
-    create_report(title="Unrelated", report_number=999_999)
+    create_report(title=title, category="other")
+    create_report(title="Unrelated", category="other", report_number=999_999)
 
     assert search_titles(client, text) == [title]
 
@@ -41,6 +41,32 @@ def test_search_covers_the_description_and_area(client, column):
     report = create_report(**{column: "Dansoman"})
 
     assert search_titles(client, "dansoman") == [report.title]
+
+
+@pytest.mark.parametrize(
+    ("text", "category"),
+    [
+        ("Flooding", "flooding"),
+        ("floods", "flooding"),
+        ("Waste dumping", "waste_dumping"),
+        ("dump", "waste_dumping"),
+        ("street lights", "streetlight"),
+        ("sanit", "sanitation"),
+    ],
+)
+def test_search_finds_a_category_name(client, text, category):
+    create_report(title="Expected", category=category)
+    create_report(title="Unrelated", category="road")
+
+    assert search_titles(client, text) == ["Expected"]
+
+
+def test_search_combines_a_category_name_with_an_area(client):
+    create_report(title="Expected", category="flooding", area_name="Kaneshie, Accra")
+    create_report(title="Another area", category="flooding", area_name="Osu, Accra")
+    create_report(title="Another category", category="road", area_name="Kaneshie, Accra")
+
+    assert search_titles(client, "flooding Kaneshie") == ["Expected"]
 
 
 @pytest.mark.parametrize("text", ["market fire", "🌊", "%", "9" * 20])
