@@ -151,7 +151,7 @@ test('data deletion', async ({ page }) => {
 });
 
 test('web pages', async ({ page }) => {
-  for (const path of ['', 'privacy', 'terms', 'delete-account']) {
+  for (const path of ['', 'privacy', 'terms', 'unknown', 'delete-account']) {
     await page.goto(`${getUrls().api}/${path}`);
     await captureScreen(page, `page-${path || 'home'}`);
   }
