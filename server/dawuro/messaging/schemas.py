@@ -21,7 +21,9 @@ class ChannelAvailability(Schema):
 
 
 class ServerConfig(Schema):
-    channels: ChannelAvailability = Field(description="Where the server can send codes.")
+    channels: ChannelAvailability = Field(
+        description="The available channels. Codes are sent only by email and SMS."
+    )
     alert_channels: ChannelAvailability = Field(description="Where the server can send alerts.")
     operator_name: str
     operator_email: str | None

@@ -8,6 +8,14 @@ def test_config_lists_only_configured_channels(client, settings):
     }
 
 
+def test_whatsapp_is_unavailable_without_an_sms_gateway(client, settings):
+    settings.sms_webhook_url = None
+
+    config = client.get("/config").json()
+
+    assert (config["channels"]["whatsapp"], config["alertChannels"]["whatsapp"]) == (False, False)
+
+
 def test_paid_alert_limit_of_zero_keeps_sms_for_codes(client, settings):
     settings.daily_paid_alert_limit = 0
 

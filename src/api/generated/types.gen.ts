@@ -1517,7 +1517,7 @@ export type ResetPasswordRequest = {
  */
 export type ServerConfig = {
     /**
-     * Where the server can send codes.
+     * The available channels. Codes are sent only by email and SMS.
      */
     channels: ChannelAvailability;
     /**
