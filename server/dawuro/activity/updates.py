@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -75,8 +75,18 @@ def get_own_update(session: Session, update_id: UUID, user: User) -> ReportUpdat
     return update
 
 
+def get_deletable_update(session: Session, update_id: UUID, user: User) -> ReportUpdate:
+    """Return an update of `user` even if its report is not visible to them, as after a block."""
+    update = session.scalar(select(ReportUpdate).filter_by(id=update_id, author_id=user.id))
+    if update is None:
+        # Raises `not_found`, so that `forbidden` never reveals an update that is not visible.
+        get_visible_update(session, update_id, user)
+        raise ApiError(ErrorCode.FORBIDDEN, f"user is not the author of update {update_id}")
+    return update
+
+
 def delete_update(session: Session, update_id: UUID, user: User) -> None:
-    update = get_own_update(session, update_id, user)
+    update = get_deletable_update(session, update_id, user)
     if update.kind is UpdateKind.STATUS_CHANGE:
         erase_note_and_photo(session, update)
     else:

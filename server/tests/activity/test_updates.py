@@ -7,7 +7,13 @@ from dawuro.activity.updates import erase_note_and_photo
 from dawuro.database import open_transaction
 from dawuro.reports.models import ReportStatus
 from tests.activity.helpers import get_timeline, post_action, post_update
-from tests.factories import create_auth_headers, create_media, create_report, create_update
+from tests.factories import (
+    create_auth_headers,
+    create_block,
+    create_media,
+    create_report,
+    create_update,
+)
 from tests.helpers import get_error, reload_row, run_concurrently, update_row
 from tests.media.helpers import add_report_media, list_stored_files
 
@@ -122,6 +128,29 @@ def test_deleting_comment_removes_its_photo_files(client, report, neighbour, set
     run_tasks()
 
     assert list_stored_files(settings) == []
+
+
+def test_own_comment_is_deleted_after_blocking_reporter(client, report, author, neighbour):
+    update = create_update(report, neighbour)
+    create_block(neighbour, blocked_user_id=author.id)
+
+    delete_update(client, update.id, neighbour)
+
+    assert get_timeline(client, report) == []
+
+
+def test_own_comment_on_hidden_report_is_deleted(client, neighbour):
+    update = create_update(create_report(status=ReportStatus.HIDDEN), neighbour)
+
+    delete_update(client, update.id, neighbour)
+
+    assert reload_row(update) is None
+
+
+def test_deleting_another_users_hidden_comment_is_not_found(client, report, author, neighbour):
+    response = delete_update(client, create_update(report, neighbour, hidden=True).id, author)
+
+    assert get_error(response) == (404, "not_found")
 
 
 def test_reporter_cannot_delete_another_users_comment(client, report, author, neighbour):
