@@ -1,11 +1,19 @@
 """Moves a target between the Waiting and Handled lists. Callers hold its report's row lock."""
 
-from sqlalchemy import select, update
+from sqlalchemy import exists, select, update
 from sqlalchemy.orm import Session
 
 from dawuro.clock import get_current_time
-from dawuro.moderation.models import Flag, FlagState, ModerationAction, ModerationCase
+from dawuro.moderation.models import (
+    Flag,
+    FlagState,
+    ModerationAction,
+    ModerationActionKind,
+    ModerationCase,
+)
 from dawuro.moderation.targets import Target
+
+DISMISSING_ACTION_KINDS = (ModerationActionKind.DISMISS, ModerationActionKind.RESTORE)
 
 
 def find_case(session: Session, target: Target) -> ModerationCase | None:
@@ -39,3 +47,16 @@ def close_case(
         .where(Flag.case_id == case.id, Flag.state == FlagState.PENDING)
         .values(state=state)
     )
+
+
+def revert_case_if_unflagged(session: Session, case: ModerationCase) -> None:
+    """Undo `open_case` if no flag is pending: return `case` to Handled, or delete a new one."""
+    has_pending_flag = exists().where(Flag.case_id == case.id, Flag.state == FlagState.PENDING)
+    if session.scalar(select(has_pending_flag)):
+        return
+    if case.last_action is None:
+        session.delete(case)
+        return
+    was_dismissed = case.last_action.kind in DISMISSING_ACTION_KINDS
+    case.state = FlagState.DISMISSED if was_dismissed else FlagState.ACTIONED
+    case.state_changed_at = case.last_action.created_at

@@ -1,19 +1,20 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from dawuro.errors import ErrorCode
 from dawuro.limits.service import RateLimit, consume_limit, lock_user
-from dawuro.moderation.cases import open_case
-from dawuro.moderation.models import Flag, FlagReason, TargetType
+from dawuro.moderation.cases import open_case, revert_case_if_unflagged
+from dawuro.moderation.models import Flag, FlagReason, FlagState, ModerationCase, TargetType
 from dawuro.moderation.targets import (
     Target,
     lock_public_target,
     require_not_own,
     require_user_content,
 )
+from dawuro.reports.models import Report
 from dawuro.users.models import User
 
 FLAG_LIMIT = RateLimit(
@@ -39,3 +40,22 @@ def flag_target(
 def find_flag(session: Session, target: Target, reporter: User) -> Flag | None:
     is_on_target = Flag.case.has(report_id=target.report.id, update_id=target.update_id)
     return session.scalar(select(Flag).where(Flag.reporter_id == reporter.id, is_on_target))
+
+
+def delete_user_flags(session: Session, reporter_id: UUID) -> None:
+    """Delete the flags of `reporter_id`, and dequeue each case that has no other pending flag."""
+    pending_case_ids = select(Flag.case_id).filter_by(
+        reporter_id=reporter_id, state=FlagState.PENDING
+    )
+    pending_cases = select(ModerationCase).where(ModerationCase.id.in_(pending_case_ids))
+    session.execute(
+        select(Report.id)
+        .where(Report.id.in_(pending_cases.with_only_columns(ModerationCase.report_id)))
+        .order_by(Report.id)
+        .with_for_update(key_share=True)
+    )
+    # Read after the lock, because a moderator may have closed a case meanwhile.
+    cases = session.scalars(pending_cases).all()
+    session.execute(delete(Flag).where(Flag.reporter_id == reporter_id))
+    for case in cases:
+        revert_case_if_unflagged(session, case)

@@ -16,6 +16,7 @@ from dawuro.media.tasks import enqueue_file_removal
 from dawuro.messaging.channels import get_available_channels
 from dawuro.messaging.content import MessageContent
 from dawuro.messaging.service import queue_message
+from dawuro.moderation.flags import delete_user_flags
 from dawuro.privacy.authorship import is_update_written_by, select_resolution_ids
 from dawuro.realtime.publishing import publish_report_changed
 from dawuro.reports.models import Report
@@ -107,6 +108,7 @@ def purge_user(session: Session, user_id: UUID) -> None:
         .where(Report.id == Follow.report_id, Follow.user_id == user_id)
         .values(follower_count=Report.follower_count - 1)
     )
+    delete_user_flags(session, user_id)
     session.execute(delete(VerificationCode).where(is_code_of_user(user)))
     session.execute(delete(User).where(User.id == user_id))
     enqueue_file_removal(session)

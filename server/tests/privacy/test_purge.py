@@ -8,6 +8,13 @@ from dawuro.privacy.tasks import enqueue_due_purges, purge_account
 from tests.factories import PASSWORD, create_confirmation, create_follow, create_report, create_user
 from tests.helpers import count_rows, reload_row, run_concurrently
 from tests.media.helpers import list_stored_files, publish_media
+from tests.moderation.helpers import (
+    flag_target,
+    list_handled,
+    list_waiting,
+    mark_duplicate,
+    moderate_target,
+)
 from tests.privacy.helpers import delete_account, list_user_columns
 from tests.verification.helpers import PHONE, request_sign_in_code, submit_sign_in_code
 
@@ -104,6 +111,48 @@ def test_two_workers_correct_the_counts_once(client):
     run_concurrently(purge_account, [str(user.id)] * 2)
 
     assert get_counts(client, report) == (1, 1)
+
+
+def test_purge_of_the_only_flagger_deletes_the_case(client, report, moderator, delete_and_purge):
+    flagger = create_user()
+    flag_target(client, report, flagger).raise_for_status()
+
+    delete_and_purge(flagger)
+
+    assert (list_waiting(client, moderator), list_handled(client, moderator)) == ([], [])
+
+
+def test_purge_keeps_a_case_with_another_pending_flag(client, report, moderator, delete_and_purge):
+    flagger = create_user()
+    flag_target(client, report, flagger).raise_for_status()
+    flag_target(client, report)
+
+    delete_and_purge(flagger)
+
+    assert [item["flagCount"] for item in list_waiting(client, moderator)] == [1]
+
+
+def test_purge_returns_a_dismissed_case_to_handled(client, report, moderator, delete_and_purge):
+    flag_target(client, report)
+    moderate_target(client, report, moderator, "dismiss")
+    [handled_item] = list_handled(client, moderator)
+    flagger = create_user()
+    flag_target(client, report, flagger).raise_for_status()
+
+    delete_and_purge(flagger)
+
+    assert list_handled(client, moderator) == [handled_item]
+
+
+def test_purge_returns_an_actioned_case_to_handled(client, report, moderator, delete_and_purge):
+    mark_duplicate(client, report, create_report(), moderator)
+    [handled_item] = list_handled(client, moderator)
+    flagger = create_user()
+    flag_target(client, report, flagger).raise_for_status()
+
+    delete_and_purge(flagger)
+
+    assert list_handled(client, moderator) == [handled_item]
 
 
 def test_purge_frees_the_email(client, delete_and_purge):
