@@ -80,6 +80,7 @@ def test_voice_note_has_no_thumbnail(client):
 
 def test_duration_is_measured_from_packets_not_from_the_header(client):
     content = overwrite_box_field(create_video(duration_s=5), b"mvhd", offset=16, value=1)
+    content = overwrite_box_field(content, b"mdhd", offset=16, value=1)
 
     assert publish_media(client, content, "video")["durationS"] == 5
 

@@ -115,6 +115,13 @@ def test_full_disk_answers_503(client):
 
 
 @pytest.mark.usefixtures("full_disk")
+def test_full_disk_while_spooling_a_body_over_1_mb_answers_503(client):
+    response = post_media(client, content=bytes(1_500_000))
+
+    assert get_error(response) == (503, "service_unavailable")
+
+
+@pytest.mark.usefixtures("full_disk")
 def test_failed_write_leaves_no_row_and_no_file(client, settings):
     post_media(client)
 
