@@ -16,7 +16,7 @@ from pydantic import ValidationError
 from sqlalchemy.exc import StatementError
 
 QUERY_STRING = re.compile(r"\?\S+")
-# httpx logs each request's URL as an object, and Kannel takes the message in that URL.
+# httpx logs each request's URL as an object, and a gateway URL can hold a credential.
 SILENCED_LOGGER_NAMES = ("httpx", "httpcore")
 # Celery puts these preformatted texts in the arguments of its task records.
 CELERY_TEXT_FIELDS = {"args", "exc", "kwargs", "return_value", "traceback"}

@@ -72,9 +72,9 @@ def test_failed_task_omits_the_exception_message(caplog):
     assert EMAIL not in caplog.text
 
 
-def test_gateway_request_is_not_logged(caplog):
+def test_credential_in_a_gateway_url_is_not_logged(caplog):
     transport = httpx.MockTransport(lambda request: httpx.Response(202))
 
-    httpx.Client(transport=transport).get("http://127.0.0.1/sendsms?to=233241234567&text=123456")
+    httpx.Client(transport=transport).post("https://gateway.invalid/sms?api_key=secret")
 
     assert caplog.text == ""
