@@ -23,15 +23,14 @@ def build_sibling_database_url(database_name: str) -> str:
     return url.set(database=database_name).render_as_string(hide_password=False)
 
 
-def create_database() -> bool:
-    """Create the database unless it exists, and return whether it was created."""
+def create_database() -> None:
+    """Create the database unless it exists."""
     with connect_to_server() as connection:
         name = get_database_name()
         if connection.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount:
-            return False
+            return
         statement = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
         connection.execute(statement.format(sql.Identifier(name)))
-        return True
 
 
 def migrate_database() -> None:
