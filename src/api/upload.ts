@@ -1,3 +1,5 @@
+import type { AxiosProgressEvent } from 'axios';
+import { Platform } from 'react-native';
 import { getServices } from '../services/registry';
 import type { LocalMedia } from '../types/media';
 import { uploadMedia, type UploadMediaData } from './generated';
@@ -8,6 +10,8 @@ export const UPLOAD_STALL_TIMEOUT_MS = 30_000;
 type UploadOptions = {
   reportId: string;
   order: number;
+  /** The earlier attempts that failed. Each one lengthens the stall timeout. */
+  failedAttemptCount?: number;
   onProgress?(fraction: number): void;
   signal?: AbortSignal;
 };
@@ -21,17 +25,33 @@ function createFormData(fields: unknown): FormData {
   return formData;
 }
 
+function getSentFraction({ event, progress = 0 }: AxiosProgressEvent): number {
+  // React Native 0.86.3's ProgressRequestBody.kt counts each byte twice.
+  return Platform.OS === 'android'
+    ? Math.min(event.loaded / (2 * event.total), 1)
+    : progress;
+}
+
 /** Uploads one file. It has no overall timeout, only one for a stall. */
 export async function uploadLocalMedia(
   media: LocalMedia,
-  { reportId, order, onProgress, signal }: UploadOptions,
+  {
+    reportId,
+    order,
+    failedAttemptCount = 0,
+    onProgress,
+    signal,
+  }: UploadOptions,
 ): Promise<void> {
   // With an expired token the whole file would be sent only to be refused.
   await ensureFreshAccessToken();
 
+  // Progress events stop once the file is in the socket's send buffer, which a
+  // slow connection can take longer than one timeout to drain.
+  const stallTimeoutMs = UPLOAD_STALL_TIMEOUT_MS * (failedAttemptCount + 1);
   const controller = new AbortController();
   const abortUpload = () => controller.abort();
-  let stallTimer = setTimeout(abortUpload, UPLOAD_STALL_TIMEOUT_MS);
+  let stallTimer = setTimeout(abortUpload, stallTimeoutMs);
   signal?.addEventListener('abort', abortUpload);
   if (signal?.aborted) {
     abortUpload();
@@ -48,10 +68,10 @@ export async function uploadLocalMedia(
       bodySerializer: createFormData,
       timeout: 0,
       signal: controller.signal,
-      onUploadProgress: ({ progress }) => {
+      onUploadProgress: progressEvent => {
         clearTimeout(stallTimer);
-        stallTimer = setTimeout(abortUpload, UPLOAD_STALL_TIMEOUT_MS);
-        onProgress?.(progress ?? 0);
+        stallTimer = setTimeout(abortUpload, stallTimeoutMs);
+        onProgress?.(getSentFraction(progressEvent));
       },
     });
   } finally {

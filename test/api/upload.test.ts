@@ -13,6 +13,7 @@ const {
   UPLOAD_STALL_TIMEOUT_MS,
   uploadLocalMedia,
 } = require('../../src/api/upload');
+const { setPlatform } = require('../services/native/support/platform');
 const { setServices } = require('../../src/services/registry');
 
 const FILE_PART = {
@@ -22,7 +23,7 @@ const FILE_PART = {
 };
 
 /** Starts an upload as on a phone, and returns the request that axios would send. */
-async function startUpload() {
+async function startUpload(options = {}) {
   const services = createFakeServices();
   services.files.createUploadPart = () => FILE_PART;
   setServices(services);
@@ -33,6 +34,7 @@ async function startUpload() {
   uploadLocalMedia(createLocalMedia(services), {
     reportId: 'report-1',
     order: 0,
+    ...options,
   });
   await advanceTime();
   return adapter.mock.calls[0][0];
@@ -68,3 +70,22 @@ it('continues past the stall timeout while bytes are sent', async () => {
 
   expect(request.signal.aborted).toBe(false);
 });
+
+it.each([
+  ['ios', 1],
+  ['android', 0.5],
+])(
+  'on %s reports a count equal to the size as %d',
+  async (platform, expectedFraction) => {
+    setPlatform(platform);
+    const onProgress = jest.fn();
+    const request = await startUpload({ onProgress });
+
+    request.onUploadProgress({
+      progress: 1,
+      event: { loaded: 800, total: 800 },
+    });
+
+    expect(onProgress).toHaveBeenCalledWith(expectedFraction);
+  },
+);

@@ -7,10 +7,14 @@ export function installFakeClock() {
   });
 }
 
-/** Advances the fake clock, and lets the requests that are due finish. */
-export async function advanceTime(durationMs = 0) {
-  await jest.advanceTimersByTimeAsync(durationMs);
+/** Lets the requests that are due finish. */
+export async function waitForRequests() {
   for (let turnIndex = 0; turnIndex < EVENT_LOOP_TURN_COUNT; turnIndex++) {
     await new Promise(setImmediate);
   }
+}
+
+export async function advanceTime(durationMs = 0) {
+  await jest.advanceTimersByTimeAsync(durationMs);
+  await waitForRequests();
 }

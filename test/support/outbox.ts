@@ -8,9 +8,11 @@ import {
   connectServices,
   restoreDeviceState,
 } from '../../src/services/startup';
+import { enqueueOutboxItem } from '../../src/services/outbox/outbox';
 import { startOutbox } from '../../src/services/outbox/scheduler';
 import { createFakeServices, type FakeServices } from '../fakes/services';
-import { mockRoute } from './apiServer';
+import { buildErrorResponse, mockRoute } from './apiServer';
+import { advanceTime } from './clock';
 import {
   buildMedia,
   buildReportDetail,
@@ -18,6 +20,11 @@ import {
   createLocalMedia,
 } from './factories';
 import { writeStoredState } from './storedState';
+
+export const UNAVAILABLE_RESPONSE = buildErrorResponse(
+  503,
+  'service_unavailable',
+);
 
 export function createReportAction(
   services: FakeServices,
@@ -80,4 +87,10 @@ export async function launchOutbox(services: FakeServices) {
   connectServices(services);
   await restoreDeviceState();
   return startOutbox();
+}
+
+/** Queues `action` and runs its first attempt. It needs the fake clock. */
+export async function submitAction(action: OutboxAction) {
+  await enqueueOutboxItem(action);
+  await advanceTime();
 }

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { hasErrorCode } from '../../api/errors';
 import {
   deleteReport,
@@ -79,10 +80,17 @@ export function useEditReport(id: string) {
 
 export function useResolveReport(id: string) {
   const sendStatusChange = useStatusChange(id, 'resolved');
+  const attemptCountRef = useRef(0);
   return useMutation({
     mutationFn: async ({ text, photo, signal }: Resolution) => {
       if (photo) {
-        await uploadLocalMedia(photo, { reportId: id, order: 0, signal });
+        const failedAttemptCount = attemptCountRef.current++;
+        await uploadLocalMedia(photo, {
+          reportId: id,
+          order: 0,
+          failedAttemptCount,
+          signal,
+        });
       }
       return sendStatusChange({ text, mediaId: photo?.id });
     },

@@ -1,5 +1,4 @@
 import { capturePhotos } from '../../../src/services/media/capture';
-import { enqueueOutboxItem } from '../../../src/services/outbox/outbox';
 import { getOutboxItems } from '../../../src/stores/outboxStore';
 import { endSession, startSession } from '../../../src/stores/sessionStore';
 import { useActiveToastStore } from '../../../src/stores/toastStore';
@@ -16,10 +15,11 @@ import {
   createSignedInServices,
   launchOutbox,
   mockSubmitRoutes,
+  submitAction,
+  UNAVAILABLE_RESPONSE,
 } from '../../support/outbox';
 
 const REPORT = { reportId: 'report-1', reportTitle: 'Burst pipe' };
-const UNAVAILABLE = buildErrorResponse(503, 'service_unavailable');
 
 let services, stopOutbox, reportRequests;
 
@@ -30,11 +30,6 @@ beforeEach(async () => {
   stopOutbox = await launchOutbox(services);
 });
 afterEach(() => stopOutbox());
-
-async function submitAction(action = createReportAction(services)) {
-  await enqueueOutboxItem(action);
-  await advanceTime();
-}
 
 function clearCacheDirectory() {
   for (const uri of services.files.bytesByUri.keys()) {
@@ -66,27 +61,27 @@ it('posts two queued photos after the OS clears the cache directory', async () =
 
 describe('a posted report', () => {
   it('leaves the outbox', async () => {
-    await submitAction();
+    await submitAction(createReportAction(services));
 
     expect(reportRequests).toHaveLength(1);
     expect(getOutboxItems()).toEqual([]);
   });
 
   it('has its local files deleted', async () => {
-    await submitAction();
+    await submitAction(createReportAction(services));
 
     expect(await services.files.listFileNames()).toEqual([]);
   });
 
   it('has held the screen on only for its upload', async () => {
-    await submitAction();
+    await submitAction(createReportAction(services));
 
     const [{ value: releaseWakeLock }] = services.acquireWakeLock.mock.results;
     expect(releaseWakeLock).toHaveBeenCalledTimes(1);
   });
 
   it('is announced to the user', async () => {
-    await submitAction();
+    await submitAction(createReportAction(services));
 
     expect(useActiveToastStore.getState().toast?.message).toBe(
       'Your report is posted.',
@@ -104,7 +99,7 @@ describe('refusals', () => {
     );
 
     await submitAction(refusedAction);
-    await submitAction();
+    await submitAction(createReportAction(services));
 
     expect(getOutboxItems()).toMatchObject([
       { action: refusedAction, state: 'failed', lastError: 'outside_ghana' },
@@ -140,14 +135,16 @@ describe('refusals', () => {
   it('rejects an action that cannot be stored', async () => {
     services.storage.setItem.mockRejectedValue(new Error('disk full'));
 
-    await expect(submitAction()).rejects.toThrow('disk full');
+    await expect(submitAction(createReportAction(services))).rejects.toThrow(
+      'disk full',
+    );
     expect(getOutboxItems()).toEqual([]);
   });
 });
 
 describe('order', () => {
   it('holds an item behind an earlier one for the same report', async () => {
-    mockRoute('POST /reports/:id/follow', UNAVAILABLE);
+    mockRoute('POST /reports/:id/follow', UNAVAILABLE_RESPONSE);
     const unfollowRequests = mockRoute(
       'DELETE /reports/:id/follow',
       buildReportDetail(),
@@ -166,7 +163,7 @@ describe('order', () => {
       buildReportDetail(),
     );
 
-    await submitAction();
+    await submitAction(createReportAction(services));
     await submitAction({ kind: 'follow', ...REPORT });
 
     expect(followRequests).toHaveLength(1);
@@ -179,7 +176,7 @@ describe('after the session ends', () => {
     ['does not send the item when another user signs in', 'user-2', 0],
   ])('%s', async (_, id, expectedRequestCount) => {
     services.connectivity.setOnline(false);
-    await submitAction();
+    await submitAction(createReportAction(services));
     endSession();
     services.connectivity.setOnline(true);
 

@@ -1,9 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { HttpResponse } from 'msw';
-import {
-  enqueueOutboxItem,
-  retryOutboxItem,
-} from '../../../src/services/outbox/outbox';
+import { retryOutboxItem } from '../../../src/services/outbox/outbox';
 import { getOutboxItems } from '../../../src/stores/outboxStore';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import {
@@ -17,9 +14,10 @@ import {
   createSignedInServices,
   launchOutbox,
   mockSubmitRoutes,
+  submitAction,
+  UNAVAILABLE_RESPONSE,
 } from '../../support/outbox';
 
-const UNAVAILABLE = buildErrorResponse(503, 'service_unavailable');
 const HOUR_MS = 3_600_000;
 
 let services, stopOutbox, uploadRequests;
@@ -32,20 +30,15 @@ beforeEach(async () => {
 });
 afterEach(() => stopOutbox());
 
-async function submitAction(action = createReportAction(services)) {
-  await enqueueOutboxItem(action);
-  await advanceTime();
-}
-
 it('waits 30 s, 2 min and 10 min, then fails', async () => {
   const requestTimesS: number[] = [];
   const startTime = Date.now();
   mockRoute('POST /reports', () => {
     requestTimesS.push((Date.now() - startTime) / 1000);
-    return UNAVAILABLE;
+    return UNAVAILABLE_RESPONSE;
   });
 
-  await submitAction();
+  await submitAction(createReportAction(services));
   for (let stepIndex = 0; stepIndex < 150; stepIndex++) {
     await advanceTime(10_000);
   }
@@ -57,7 +50,7 @@ it('waits 30 s, 2 min and 10 min, then fails', async () => {
 it('does not send an uploaded file again', async () => {
   const media = [createLocalMedia(services), createLocalMedia(services)];
   const requests = mockRoute('POST /media', () =>
-    requests.length === 2 ? UNAVAILABLE : buildMedia(),
+    requests.length === 2 ? UNAVAILABLE_RESPONSE : buildMedia(),
   );
 
   await submitAction(createReportAction(services, { media }));
@@ -77,7 +70,7 @@ it('uploads expired media again', async () => {
       : buildReportDetail(),
   );
 
-  await submitAction();
+  await submitAction(createReportAction(services));
 
   expect(uploadRequests).toHaveLength(2);
   expect(getOutboxItems()).toEqual([]);
@@ -86,7 +79,7 @@ it('uploads expired media again', async () => {
 it('queues a stalled upload again after 30 s', async () => {
   mockRoute('POST /media', () => new Promise(() => {}));
 
-  await submitAction();
+  await submitAction(createReportAction(services));
   await advanceTime(29_999);
   expect(getOutboxItems()).toMatchObject([{ state: 'uploading' }]);
   await advanceTime(1);
@@ -94,10 +87,24 @@ it('queues a stalled upload again after 30 s', async () => {
   expect(getOutboxItems()).toMatchObject([{ state: 'queued', attempts: 1 }]);
 });
 
+it('posts on the retry when the send buffer takes 45 s to drain', async () => {
+  mockRoute(
+    'POST /media',
+    () => new Promise(resolve => setTimeout(resolve, 45_000, buildMedia())),
+  );
+  await submitAction(createReportAction(services));
+
+  for (const durationMs of [30_000, 30_000, 45_000]) {
+    await advanceTime(durationMs);
+  }
+
+  expect(getOutboxItems()).toEqual([]);
+});
+
 it('uses no attempt when the connection drops during an upload', async () => {
   mockRoute('POST /media', () => new Promise(() => {}));
 
-  await submitAction();
+  await submitAction(createReportAction(services));
   services.connectivity.setOnline(false);
   await advanceTime(HOUR_MS);
 
@@ -109,7 +116,7 @@ it.each([
   ['foregrounding', value => focusManager.setFocused(value)],
 ])('retries at once on %s', async (_, setState) => {
   const requests = mockRoute('POST /reports', () => HttpResponse.error());
-  await submitAction();
+  await submitAction(createReportAction(services));
 
   setState(false);
   setState(true);
@@ -118,9 +125,9 @@ it.each([
   expect(requests).toHaveLength(2);
 });
 
-it('uses no attempt for a retry that was brought forward', async () => {
+it('uses no attempt for an expedited retry', async () => {
   mockRoute('POST /reports', () => HttpResponse.error());
-  await submitAction();
+  await submitAction(createReportAction(services));
 
   for (let launchIndex = 0; launchIndex < 4; launchIndex++) {
     stopOutbox();
@@ -136,7 +143,7 @@ it('waits for the retryAfterS of a 429 even after reconnecting', async () => {
     'POST /reports',
     buildErrorResponse(429, 'report_limit_reached', { retryAfterS: 3600 }),
   );
-  await submitAction();
+  await submitAction(createReportAction(services));
 
   services.connectivity.setOnline(false);
   services.connectivity.setOnline(true);
@@ -149,7 +156,7 @@ it('waits for the retryAfterS of a 429 even after reconnecting', async () => {
 
 it('posts a failed report on a manual retry', async () => {
   mockRoute('POST /reports', buildErrorResponse(403, 'account_suspended'));
-  await submitAction();
+  await submitAction(createReportAction(services));
   mockSubmitRoutes();
 
   await retryOutboxItem(getOutboxItems()[0]);
