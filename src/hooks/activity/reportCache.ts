@@ -7,6 +7,7 @@ import type {
 import { queryClient } from '../../api/queryClient';
 import { notificationKeys } from '../notifications/notificationKeys';
 import { reportKeys } from '../reports/reportKeys';
+import { statisticsKeys } from '../statistics/statisticsKeys';
 
 const LISTED_FIELDS = ['status', 'category', 'title', 'lat', 'lng'] as const;
 
@@ -54,11 +55,16 @@ function patchLists(
   }
 }
 
+/** Refetches the lists, the map and the statistics. */
+export function refetchLists(): void {
+  queryClient.invalidateQueries({ queryKey: reportKeys.collections });
+}
+
 /** Stores the result of a write, and refetches what the write also changed. */
 export async function cacheChangedReport(report: ReportDetail): Promise<void> {
   await cacheDetail(report);
   queryClient.invalidateQueries({ queryKey: reportKeys.updates(report.id) });
-  queryClient.invalidateQueries({ queryKey: reportKeys.collections });
+  refetchLists();
 }
 
 /**
@@ -85,6 +91,7 @@ export async function cacheReaction(report: ReportDetail): Promise<void> {
     refetchType: 'none',
   });
   queryClient.invalidateQueries({ queryKey: reportKeys.following() });
+  queryClient.invalidateQueries({ queryKey: statisticsKeys.all });
 }
 
 /** Refetches the report's detail and its timeline. */
@@ -97,7 +104,7 @@ export function refetchReport(reportId: string): Promise<void> {
 /** Also edits the saved lists that are not shown, so the row cannot return offline. */
 export function removeFromLists(reportId: string): void {
   patchLists(items => items.filter(item => item.id !== reportId));
-  queryClient.invalidateQueries({ queryKey: reportKeys.collections });
+  refetchLists();
 }
 
 /** Refetches the lists and the map if they contradict `report`; null means that it is gone. */
@@ -109,11 +116,12 @@ export function reconcileLists(
     LISTED_FIELDS.some(field => copy[field] !== report?.[field]),
   );
   if (isOutdated && report) {
-    queryClient.invalidateQueries({ queryKey: reportKeys.collections });
+    refetchLists();
   } else if (isOutdated) {
     removeFromLists(reportId);
   }
   if (!report) {
     queryClient.invalidateQueries({ queryKey: notificationKeys.all });
+    queryClient.invalidateQueries({ queryKey: statisticsKeys.all });
   }
 }

@@ -1,3 +1,7 @@
+import { reportKeys } from '../reports/reportKeys';
+
 export const statisticsKeys = {
-  area: (params: object) => ['statistics', params] as const,
+  /** Statistics list reports, so whatever changes a list changes them too. */
+  all: [...reportKeys.collections, 'statistics'] as const,
+  area: (params: object) => [...statisticsKeys.all, params] as const,
 };

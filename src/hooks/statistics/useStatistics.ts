@@ -10,8 +10,6 @@ export function useStatistics(params: AreaParams) {
     queryKey: statisticsKeys.area(params),
     queryFn: async ({ signal }) =>
       (await getStatistics({ query: params, signal })).data,
-    // The figures include the report that the user has just posted or resolved.
-    refetchOnMount: 'always',
     ...SAVED_QUERY_OPTIONS,
   });
 }

@@ -5,6 +5,7 @@ import { uploadLocalMedia } from '../../api/upload';
 import {
   cacheChangedReport,
   cacheReaction,
+  refetchLists,
   refetchReport,
 } from '../../hooks/activity/reportCache';
 import {
@@ -24,7 +25,7 @@ import { isRefusal, planNextAttempt } from './retryPolicy';
 import type { OutboxAction, OutboxItem } from './types';
 
 async function uploadMissingMedia(
-  { localId, action }: OutboxItem,
+  { localId, action, attempts }: OutboxItem,
   signal: AbortSignal,
 ): Promise<void> {
   const allMedia = getActionMedia(action);
@@ -37,8 +38,13 @@ async function uploadMissingMedia(
       });
     if (!isMediaUploaded(media.id)) {
       onProgress(0);
-      const { reportId } = action;
-      await uploadLocalMedia(media, { reportId, order, onProgress, signal });
+      await uploadLocalMedia(media, {
+        reportId: action.reportId,
+        order,
+        failedAttemptCount: attempts,
+        onProgress,
+        signal,
+      });
       await addUploadedMediaId(media.id);
     }
     onProgress(1);
@@ -50,6 +56,9 @@ function updateQueryCache(
   report: ReportDetail | undefined,
 ): Promise<void> {
   if (!report) {
+    if (action.kind === 'report') {
+      refetchLists();
+    }
     return refetchReport(action.reportId);
   }
   return action.kind === 'report'

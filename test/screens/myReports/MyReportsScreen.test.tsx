@@ -215,6 +215,19 @@ it('says that a report has posted instead of editing it', async () => {
   expect(await screen.findByText('Your report is posted.')).toBeOnTheScreen();
 });
 
+it('lists a report that Edit finds to be posted', async () => {
+  mockRoute('GET /reports/:id', buildReportDetail());
+  await renderFailedReport({ wasSent: true });
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  mockRoute('GET /me/reports', buildPage([buildReportSummary()]));
+
+  await pressButton('Edit');
+
+  expect(
+    await screen.findByRole('button', { name: /Deep pothole/ }),
+  ).toBeOnTheScreen();
+});
+
 it('keeps a sent report while the server cannot be asked about it', async () => {
   mockRoute('GET /reports/:id', () => HttpResponse.error());
   await renderFailedReport({ wasSent: true });
