@@ -55,7 +55,7 @@ export default function AddUpdateForm({ target, isAnonymous = false }: Props) {
         />
         <PhotoField
           photo={form.photo}
-          onChange={form.changePhoto}
+          onChange={form.setPhoto}
           onBusyChange={setIsPreparingPhoto}
         />
         {isAnonymous ? (

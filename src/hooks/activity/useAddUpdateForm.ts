@@ -5,24 +5,21 @@ import { requireSignIn } from '../../navigation/signInFlow';
 import { deleteLocalMedia } from '../../services/media/localMedia';
 import { enqueueOutboxItem } from '../../services/outbox/outbox';
 import type { UpdateAction } from '../../services/outbox/types';
-import { updateOutboxItem } from '../../stores/outboxStore';
-import type { LocalMedia } from '../../types/media';
 import { useDiscardConfirmation } from '../useDiscardConfirmation';
 import { useUpdateForm } from './useUpdateForm';
 
 export type AddUpdateTarget = {
   reportId: string;
   reportTitle: string;
-  /** A failed outbox item to edit. Posting replaces it. */
-  failedItem?: { localId: string; action: UpdateAction };
+  /** A failed update to edit. Its outbox item is unchanged until posting replaces it. */
+  failedUpdate?: UpdateAction;
 };
 
 export function useAddUpdateForm({
   reportId,
   reportTitle,
-  failedItem,
+  failedUpdate,
 }: AddUpdateTarget) {
-  const failedUpdate = failedItem?.action;
   const [updateId] = useState(() => failedUpdate?.updateId ?? createUuid());
   const [updateKind, setUpdateKind] = useState(
     failedUpdate?.updateKind ?? 'comment',
@@ -34,11 +31,12 @@ export function useAddUpdateForm({
     initialText: failedUpdate?.text,
   });
 
-  const unsavedPhotos = photo && !failedItem ? [photo] : [];
+  const hasChangedPhoto = photo?.id !== failedUpdate?.photo?.id;
+  const unsavedPhotos = photo && hasChangedPhoto ? [photo] : [];
   const closeAfterSave = useDiscardConfirmation(
-    form.hasChangedText || unsavedPhotos.length > 0,
+    form.hasChangedText || hasChangedPhoto,
     {
-      title: failedItem ? 'Discard your changes?' : 'Discard this update?',
+      title: failedUpdate ? 'Discard your changes?' : 'Discard this update?',
       message: 'What you have added here will be lost.',
       onDiscard: () => {
         form.deleteDraft();
@@ -61,22 +59,12 @@ export function useAddUpdateForm({
     onSuccess: form.deleteDraft,
   });
 
-  function changePhoto(nextPhoto: LocalMedia | null) {
-    setPhoto(nextPhoto);
-    if (failedItem) {
-      // PhotoField deletes a removed file at once, so the item must stop referring to it.
-      updateOutboxItem(failedItem.localId, {
-        action: { ...failedItem.action, photo: nextPhoto },
-      });
-    }
-  }
-
   return {
     control: form.control,
     updateKind,
     setUpdateKind,
     photo,
-    changePhoto,
+    setPhoto,
     isPosting: posting.isPending,
     error: posting.error,
     postUpdate: form.handleSubmit(({ text }) =>

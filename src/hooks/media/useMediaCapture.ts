@@ -5,8 +5,8 @@ import {
   captureVideo,
   captureVoiceNote,
 } from '../../services/media/capture';
-import { deleteLocalMedia } from '../../services/media/localMedia';
 import type { MediaSource, RecordingProgress } from '../../services/mediaTypes';
+import { deleteUnqueuedMedia } from '../../services/outbox/outbox';
 import type { LocalMedia } from '../../types/media';
 import { stopActivePlayback } from './useExclusivePlayback';
 import { useMediaTask } from './useMediaTask';
@@ -58,7 +58,7 @@ export function useMediaCapture({
     task.clearError();
     setProgress({});
     onChange(nextMedia);
-    deleteLocalMedia(media.filter(item => !nextMedia.includes(item)));
+    deleteUnqueuedMedia(media.filter(item => !nextMedia.includes(item)));
   }
 
   function addPhotos(source: MediaSource) {

@@ -5,22 +5,20 @@ import ReportFormLoader from '../../components/activity/ReportFormLoader';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import { useProfile } from '../../hooks/account/useProfile';
-import type { AddUpdateTarget } from '../../hooks/activity/useAddUpdateForm';
 import type { ScreenProps } from '../../navigation/types';
+import type { UpdateAction } from '../../services/outbox/types';
 import { findOutboxItem } from '../../stores/outboxStore';
 
-function findFailedItem(
+function findFailedUpdate(
   localId: string | undefined,
-): AddUpdateTarget['failedItem'] {
+): UpdateAction | undefined {
   const item = localId ? findOutboxItem(localId) : undefined;
-  return item?.action.kind === 'update'
-    ? { localId: item.localId, action: item.action }
-    : undefined;
+  return item?.action.kind === 'update' ? item.action : undefined;
 }
 
 export default function AddUpdateScreen({ route }: ScreenProps<'AddUpdate'>) {
   const { reportId, outboxItemId } = route.params;
-  const [failedItem] = useState(() => findFailedItem(outboxItemId));
+  const [failedUpdate] = useState(() => findFailedUpdate(outboxItemId));
   const user = useProfile();
 
   if (user?.isSuspended) {
@@ -34,16 +32,16 @@ export default function AddUpdateScreen({ route }: ScreenProps<'AddUpdate'>) {
   return (
     <Screen background="surface" hasBottomBar>
       <ScreenHeader
-        title={failedItem ? 'Edit update' : 'Add an update'}
+        title={failedUpdate ? 'Edit update' : 'Add an update'}
         leading="close"
       />
-      {failedItem ? (
+      {failedUpdate ? (
         // Its text stays reachable even if the report is gone.
         <AddUpdateForm
           target={{
             reportId,
-            reportTitle: failedItem.action.reportTitle,
-            failedItem,
+            reportTitle: failedUpdate.reportTitle,
+            failedUpdate,
           }}
         />
       ) : (

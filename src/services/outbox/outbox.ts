@@ -7,6 +7,7 @@ import {
   updateOutboxItem,
 } from '../../stores/outboxStore';
 import { getCurrentUser } from '../../stores/sessionStore';
+import type { LocalMedia } from '../../types/media';
 import { deleteLocalMedia } from '../media/localMedia';
 import { getActionMedia, getTargetKey, hasContent } from './actions';
 import { fetchIsPosted } from './requests';
@@ -21,6 +22,14 @@ const FIRST_ATTEMPT = {
   nextAttemptAt: 0,
   isRateLimited: false,
 } as const;
+
+/** Deletes the files of `media`, except those that an outbox item uses. */
+export function deleteUnqueuedMedia(media: LocalMedia[]): Promise<void> {
+  const queuedIds = getOutboxItems()
+    .flatMap(item => getActionMedia(item.action))
+    .map(({ id }) => id);
+  return deleteLocalMedia(media.filter(({ id }) => !queuedIds.includes(id)));
+}
 
 /**
  * Resolves once the action is stored on the phone, and rejects if it cannot be.
@@ -51,6 +60,7 @@ export async function enqueueOutboxItem(action: OutboxAction): Promise<void> {
   }
   if (replacedItem) {
     await removeOutboxItem(replacedItem.localId);
+    await deleteUnqueuedMedia(getActionMedia(replacedItem.action));
   }
   sendDueItems();
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getOutboxItems } from '../../../src/stores/outboxStore';
 import { endSession } from '../../../src/stores/sessionStore';
 import { buildTimelineEntry, renderReport } from '../../support/activity';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
@@ -109,4 +110,39 @@ it('posts an edited update under the id of the refused one', async () => {
   expect(requests).toMatchObject([
     { body: { id: refusedRequests[0].body.id, text: 'Second attempt' } },
   ]);
+});
+
+describe('removing the photo of a refused update', () => {
+  async function removePhotoInEditor() {
+    mockRoute('POST /media', buildErrorResponse(422, 'validation_failed'));
+    const { services } = await renderFormWithText('Still flooded.');
+    stubPickedPhotos(services);
+    await pressButton('From gallery');
+    await screen.findByLabelText(/^Remove photo/);
+    await pressButton('Post');
+    await pressButton('Edit');
+    await pressButton(/^Remove photo/);
+    return services;
+  }
+
+  it('is undone by Discard', async () => {
+    const services = await removePhotoInEditor();
+
+    await pressButton('Close');
+    await pressDialogButton('Discard your changes?', 'Discard');
+
+    await screen.findByRole('button', { name: 'Retry' });
+    const [{ action }] = getOutboxItems();
+    expect(await services.files.listFileNames()).toEqual([
+      action.photo.fileName,
+    ]);
+  });
+
+  it('deletes its file on Post', async () => {
+    const services = await removePhotoInEditor();
+
+    await pressButton('Post');
+
+    await waitFor(() => expect(services.files.bytesByUri.size).toBe(0));
+  });
 });
