@@ -30,20 +30,29 @@ export function buildMp4Box(type: string, ...children: Bytes[]): Uint8Array {
 }
 
 /** Has a video track, then an audio track whose sample entry is `audioEntryType`. */
-export function buildMp4WithAudio(audioEntryType: string): Uint8Array {
+export function buildMp4WithAudio(
+  audioEntryType: string,
+  entryPayload: Bytes = [],
+): Uint8Array {
   return buildMp4Box(
     'moov',
-    buildTrack('vmhd', 'avc1'),
-    buildTrack('smhd', audioEntryType),
+    buildTrack('vmhd', buildMp4Box('avc1')),
+    buildTrack('smhd', buildMp4Box(audioEntryType, entryPayload)),
   );
 }
 
-function buildTrack(headerType: string, entryType: string): Uint8Array {
-  const stsd = buildMp4Box(
-    'stsd',
-    [0, 0, 0, 0, 0, 0, 0, 1],
-    buildMp4Box(entryType),
-  );
+/** `objectType` is 0x40 for AAC and 0x6b for MP3. */
+export function buildEsdsBox(objectType: number): Uint8Array {
+  const streamDescriptor = [0x03, 0x80, 0x80, 0x80, 6, 0, 2, 0];
+  return buildMp4Box('esds', [0, 0, 0, 0], streamDescriptor, [
+    0x04,
+    1,
+    objectType,
+  ]);
+}
+
+function buildTrack(headerType: string, entry: Bytes): Uint8Array {
+  const stsd = buildMp4Box('stsd', [0, 0, 0, 0, 0, 0, 0, 1], entry);
   const minf = buildMp4Box(
     'minf',
     buildMp4Box(headerType),

@@ -1,4 +1,5 @@
 import { getServices } from '../registry';
+import { MediaError } from './mediaError';
 import { createFreeBox, readBoxes, type Box } from './mp4Boxes';
 
 const CONTAINER_BOX_TYPES = ['moov', 'trak'];
@@ -18,7 +19,7 @@ export async function copyMp4WithoutMetadata(
   const sizeBytes = await files.getSizeBytes(uri);
   const topLevelBoxes = await readBoxes(uri, 0, sizeBytes);
   if (!topLevelBoxes.some(box => box.type === 'moov')) {
-    throw new Error(`${uri} has no moov box`);
+    throw new MediaError('video_unsupported', `${uri} has no moov box`);
   }
 
   let offset = 0;

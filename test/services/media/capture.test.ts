@@ -13,6 +13,7 @@ import type { LocalMedia } from '../../../src/types/media';
 import { createFakeServices, type FakeServices } from '../../fakes/services';
 import {
   buildJpeg,
+  buildEsdsBox,
   buildMp4Box,
   buildMp4WithAudio,
   GPS_TEXT,
@@ -171,6 +172,7 @@ describe('video formats', () => {
     ['AMR audio', buildMp4WithAudio('samr')],
     ['Opus audio', buildMp4WithAudio('Opus')],
     ['a WebM container', WEBM_HEADER],
+    ['MP3 audio', buildMp4WithAudio('mp4a', buildEsdsBox(0x6b))],
   ])('on Android refuses a video with %s', async (_, pickedBytes) => {
     setPlatform('android');
     stubPickedVideo(services, { pickedBytes });
@@ -181,7 +183,7 @@ describe('video formats', () => {
   });
 
   it.each([
-    ['AAC audio', buildMp4WithAudio('mp4a')],
+    ['AAC audio', buildMp4WithAudio('mp4a', buildEsdsBox(0x40))],
     ['no audio', buildMp4Box('moov', buildMp4Box('trak'))],
     [
       'a vendor trailer',
