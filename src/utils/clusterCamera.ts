@@ -1,12 +1,12 @@
+import { PIN_SIZE } from '../assets/pins/sizes';
 import type { MapCamera, MapViewport } from '../services/mapTypes';
 import type { Coordinates } from '../types/geo';
 import { getBoundsOfPoints } from './bbox';
+import { getDegreesPerPoint } from './geo';
 
 /** About 50 m. Zooming in would not separate the reports of a smaller cluster. */
 const MIN_EXPANDABLE_DEGREES = 0.00045;
 const MAX_TARGET_ZOOM = 18;
-/** Keeps the pins at the edge of the cluster on the screen. */
-const PADDING_FACTOR = 1.3;
 
 /** Returns the camera that separates a cluster's `points`, or null if zooming would not. */
 export function getClusterCamera(
@@ -21,17 +21,17 @@ export function getClusterCamera(
   ) {
     return null;
   }
+  // A pin extends its whole size above its point, so each edge keeps that much free.
+  const paddingDegrees = 2 * PIN_SIZE * getDegreesPerPoint(viewport.zoom);
+  const { bounds } = viewport;
   const scale = Math.min(
-    (viewport.bounds.east - viewport.bounds.west) / (east - west),
-    (viewport.bounds.north - viewport.bounds.south) / (north - south),
+    (bounds.east - bounds.west - paddingDegrees) / (east - west),
+    (bounds.north - bounds.south - paddingDegrees) / (north - south),
   );
-  // A merged cluster can fill the view already, and the same zoom would merge it again.
-  const zoomIncrement = Math.max(
-    Math.floor(Math.log2(scale / PADDING_FACTOR)),
-    1,
-  );
+  const fittedZoom = Math.floor(viewport.zoom + Math.log2(Math.max(scale, 1)));
   return {
     center: { lat: (south + north) / 2, lng: (west + east) / 2 },
-    zoom: Math.min(zoom + zoomIncrement, MAX_TARGET_ZOOM),
+    // A merged cluster can fill the view already, and the same zoom would merge it again.
+    zoom: Math.min(Math.max(fittedZoom, zoom + 1), MAX_TARGET_ZOOM),
   };
 }

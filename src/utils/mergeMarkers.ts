@@ -6,7 +6,7 @@ import type {
 import { CLUSTER_SIZE, PIN_SIZE } from '../assets/pins/sizes';
 import type { Bounds, Coordinates } from '../types/geo';
 import { getBoundsAround } from './bbox';
-import { DEGREES_PER_POINT_AT_ZOOM_0 } from './geo';
+import { getDegreesPerPoint } from './geo';
 
 export type MergedCluster = Coordinates & {
   reportCount: number;
@@ -65,7 +65,7 @@ export function mergeOverlappingMarkers(
   markers: ReportMapResponse,
   zoom: number,
 ): { pins: ReportPin[]; clusters: MergedCluster[] } {
-  const degreesPerPoint = DEGREES_PER_POINT_AT_ZOOM_0 / 2 ** zoom;
+  const degreesPerPoint = getDegreesPerPoint(zoom);
   const clusterDegrees = CLUSTER_SIZE * degreesPerPoint;
   const pinDegrees = PIN_SIZE * degreesPerPoint;
   const pinGroups = groupPins(markers.pins, pinDegrees);

@@ -1,19 +1,28 @@
 import type { MapCamera, MapViewport } from '../services/mapTypes';
 import type { Coordinates } from '../types/geo';
-import { DEGREES_PER_POINT_AT_ZOOM_0 } from './geo';
+import { getDegreesPerPoint } from './geo';
 
-/** The height of a pin's preview, with a margin. */
+// Distances from the map's bottom right corner to the tip of an uncovered pin.
 const PREVIEW_CLEARANCE_POINTS = 170;
+const LOCATE_BUTTON_CLEARANCE_POINTS = { right: 100, bottom: 210 };
 
-/** Returns the camera that puts `pin` above its preview, or null if it already is. */
+/** Returns the camera that uncovers `pin` while its preview is open, or null if it is uncovered. */
 export function getPreviewCamera(
   pin: Coordinates,
   { bounds, center, zoom }: MapViewport,
 ): MapCamera | null {
-  const degreesPerPoint = DEGREES_PER_POINT_AT_ZOOM_0 / 2 ** zoom;
-  const overlapDegrees =
-    bounds.south + PREVIEW_CLEARANCE_POINTS * degreesPerPoint - pin.lat;
-  return overlapDegrees > 0
-    ? { center: { lat: center.lat - overlapDegrees, lng: center.lng }, zoom }
-    : null;
+  const degreesPerPoint = getDegreesPerPoint(zoom);
+  const bottomPoints = (pin.lat - bounds.south) / degreesPerPoint;
+  const rightPoints = (bounds.east - pin.lng) / degreesPerPoint;
+  const overlapPoints = Math.max(PREVIEW_CLEARANCE_POINTS - bottomPoints, 0);
+  const isUnderLocateButton =
+    bottomPoints < LOCATE_BUTTON_CLEARANCE_POINTS.bottom &&
+    rightPoints < LOCATE_BUTTON_CLEARANCE_POINTS.right;
+  if (overlapPoints === 0 && !isUnderLocateButton) {
+    return null;
+  }
+  return {
+    center: { lat: center.lat - overlapPoints * degreesPerPoint, lng: pin.lng },
+    zoom,
+  };
 }

@@ -16,6 +16,13 @@ it('zooms in on a cluster that already fills the view', () => {
   );
 });
 
+it('leaves room for the northern pin', () => {
+  // At zoom 15 they would span 291 of the viewport's 384 points.
+  const points = [ACCRA, { ...ACCRA, lat: ACCRA.lat + 0.0125 }];
+
+  expect(getClusterCamera(points, viewport).zoom).toBe(14);
+});
+
 it('stops at street level', () => {
   expect(getClusterCamera(buildPointsApart(0.0006), viewport).zoom).toBe(18);
 });

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import type { ReportSummary } from '../../api/generated';
 import { spacing } from '../../config/theme';
 import { useClusterReports } from '../../hooks/explore/useClusterReports';
 import type { ClusterMarker } from '../../hooks/explore/useMapMarkers';
 import { openReport } from '../../navigation/openReport';
 import { formatCount } from '../../utils/formatQuantity';
+import { isInsideBounds } from '../../utils/geo';
 import ReportCard from '../reports/ReportCard';
 import ReportCardSkeleton from '../reports/ReportCardSkeleton';
 import Button from '../ui/Button';
@@ -11,14 +13,21 @@ import PagedListFooter from '../ui/PagedListFooter';
 import SectionLabel from '../ui/SectionLabel';
 import PreviewFallback from './PreviewFallback';
 
-type Props = { cluster: ClusterMarker };
+type Props = {
+  cluster: ClusterMarker;
+  /** The saved page of the list, for when the cluster's own list does not load. */
+  savedReports?: ReportSummary[];
+};
 
-export default function ClusterPreview({ cluster }: Props) {
+export default function ClusterPreview({ cluster, savedReports = [] }: Props) {
   const query = useClusterReports(cluster);
-  const reports = query.data;
+  const savedMembers = savedReports.filter(report =>
+    cluster.memberBounds.some(bounds => isInsideBounds(report, bounds)),
+  );
+  const reports = query.data ?? savedMembers;
   // The cluster's own count dates from the tap, and ignores the user's blocks.
   const reportCount =
-    reports && !query.hasNextPage ? reports.length : cluster.reportCount;
+    query.data && !query.hasNextPage ? reports.length : cluster.reportCount;
 
   return (
     <View style={styles.preview}>
@@ -26,10 +35,12 @@ export default function ClusterPreview({ cluster }: Props) {
         reportCount,
         'report',
       )} around here`}</SectionLabel>
-      {!reports && <PreviewFallback query={query} />}
-      {reports?.map(report => (
+      {reports.map(report => (
         <ReportCard key={report.id} report={report} onPress={openReport} />
       ))}
+      {!query.data && reports.length < reportCount && (
+        <PreviewFallback query={query} />
+      )}
       {query.hasNextPage && !query.isFetching && !query.isError && (
         <Button
           label="Show more"

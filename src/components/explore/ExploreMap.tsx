@@ -101,7 +101,10 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
             }
           >
             {selection.cluster && (
-              <ClusterPreview cluster={selection.cluster} />
+              <ClusterPreview
+                cluster={selection.cluster}
+                savedReports={savedReports}
+              />
             )}
             {selection.pinId !== undefined && (
               <PinPreview

@@ -12,6 +12,7 @@ import type { MapCluster, MapPin, MapViewport } from '../../services/mapTypes';
 import { useExploreStore } from '../../stores/exploreStore';
 import { formatBbox } from '../../utils/bbox';
 import { formatCompactCount, formatCount } from '../../utils/formatQuantity';
+import { CITY_ZOOM } from '../../utils/geo';
 import {
   mergeOverlappingMarkers,
   type MergedCluster,
@@ -36,7 +37,7 @@ function buildClusterMarker(cluster: MergedCluster): ClusterMarker {
   };
 }
 
-/** Until the server has answered, `savedReports` are the pins. */
+/** Until the server has answered, `savedReports` are the markers. */
 export function useMapMarkers(
   viewport: MapViewport | undefined,
   savedReports: ReportPin[] | undefined,
@@ -44,10 +45,11 @@ export function useMapMarkers(
   const filters = useExploreStore(state => state.filters);
   const queryClient = useQueryClient();
   const isOffline = useIsOffline();
+  const zoom = Math.round(viewport?.zoom ?? CITY_ZOOM);
   const params = viewport && {
     ...filters,
     bbox: formatBbox(viewport.bounds),
-    zoom: Math.round(viewport.zoom),
+    zoom,
   };
   const queryKey = reportKeys.map(params ?? {});
   const query = useQuery({
@@ -56,7 +58,7 @@ export function useMapMarkers(
     queryFn: params
       ? async ({ signal }) => {
           const { data } = await getReportMap({ query: params, signal });
-          return mergeOverlappingMarkers(data, params.zoom);
+          return mergeOverlappingMarkers(data, zoom);
         }
       : skipToken,
     placeholderData: isOffline ? undefined : keepPreviousData,
@@ -72,15 +74,15 @@ export function useMapMarkers(
     queryClient.refetchQueries({ queryKey, type: 'active' });
   });
 
-  const reportPins = query.data?.pins ?? savedReports;
-  const pins = useMemo(
-    () => reportPins?.map(buildPinMarker) ?? [],
-    [reportPins],
-  );
-  const clusters = useMemo(
-    () => query.data?.clusters.map(buildClusterMarker) ?? [],
-    [query.data],
-  );
+  const markers = useMemo(() => {
+    const { pins, clusters } =
+      query.data ??
+      mergeOverlappingMarkers({ pins: savedReports ?? [], clusters: [] }, zoom);
+    return {
+      pins: pins.map(buildPinMarker),
+      clusters: clusters.map(buildClusterMarker),
+    };
+  }, [query.data, savedReports, zoom]);
 
-  return { query, pins, clusters };
+  return { query, ...markers };
 }

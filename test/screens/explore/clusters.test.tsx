@@ -55,6 +55,18 @@ it('zooms into a large cluster without listing its reports', async () => {
   expect(requests.filter(({ query }) => query.has('bbox'))).toEqual([]);
 });
 
+it('lists saved reports at one point while offline', async () => {
+  mockReports(...buildReportsAt(ACCRA, 3));
+  const { connectivity } = await renderExplore();
+  await screen.findByLabelText('3 reports');
+  mockRoute('GET /reports', Response.error());
+  act(() => connectivity.setOnline(false));
+
+  await pressButton('3 reports');
+
+  expect(await screen.findAllByText('Burst pipe')).toHaveLength(3);
+});
+
 describe('a pressed cluster', () => {
   // Its bbox is a whole tile, 2 km wide.
   const cluster = { ...ACCRA, reportCount: 2, bbox: [-0.22, 5.57, -0.2, 5.59] };

@@ -29,7 +29,7 @@ async function renderEmptyMap(initialFix, permission = 'granted') {
   return { ...services, requests };
 }
 
-function panTo(center) {
+function panMap(center) {
   fireEvent(
     screen.getByTestId('map'),
     'viewportChange',
@@ -60,7 +60,7 @@ it.each([
 it('ignores a fix that arrives after the user has panned', async () => {
   const { mapHandle, location } = await renderEmptyMap(null);
 
-  panTo(KUMASI);
+  panMap(KUMASI);
   act(() => location.emitFix({ lat: 5.5, lng: -0.3, accuracyM: 10 }));
 
   expect(mapHandle.moveCamera).not.toHaveBeenCalled();
@@ -68,7 +68,7 @@ it('ignores a fix that arrives after the user has panned', async () => {
 
 it('returns to the device when the locate button is pressed', async () => {
   const { mapHandle, location } = await renderEmptyMap(LONDON_FIX);
-  panTo({ lat: 9.4, lng: -0.85 });
+  panMap({ lat: 9.4, lng: -0.85 });
   location.initialFix = { ...KUMASI, accuracyM: 10 };
 
   await pressButton('Show my location');
@@ -111,12 +111,25 @@ it('previews the report of a pressed pin', async () => {
 });
 
 it.each([
-  ['moves the map if the preview would cover the pin', 5.53, 1],
-  ['leaves the map if the pin is above the preview', 5.62, 0],
-])('%s', async (_case, lat, expectedMoveCount) => {
+  [
+    'moves the map if the preview would cover the pin',
+    { lat: 5.53, lng: -0.21 },
+    1,
+  ],
+  [
+    'moves the map if the locate button would cover the pin',
+    { lat: 5.58, lng: -0.16 },
+    1,
+  ],
+  [
+    'leaves the map if the pin is above the preview',
+    { lat: 5.58, lng: -0.21 },
+    0,
+  ],
+])('%s', async (_case, point, expectedMoveCount) => {
   const services = createFakeServices();
   services.location.initialFix = null;
-  mockMarkers({ pins: [{ ...POTHOLE, lat }] });
+  mockMarkers({ pins: [{ ...POTHOLE, ...point }] });
   await renderExplore({}, services);
 
   await pressButton('Road, Open');
@@ -152,7 +165,7 @@ it('draws the saved page as pins after an offline pan', async () => {
   const { connectivity } = await renderEmptyMap(null);
 
   act(() => connectivity.setOnline(false));
-  panTo(POTHOLE);
+  panMap(POTHOLE);
   await pressButton('Road, Open');
 
   expect(await screen.findByText(POTHOLE.title)).toBeOnTheScreen();
