@@ -8,6 +8,7 @@ import {
 import { selectStorage } from '../services/registry';
 import type { Unsubscribe } from '../services/types';
 import { hasErrorCode } from './errors';
+import { keepFirstPage } from './paging';
 import { queryClient } from './queryClient';
 
 type SavedQuery = PersistedClient['clientState']['queries'][number];
@@ -32,11 +33,6 @@ function shouldSaveQuery({ meta, state }: Query): boolean {
   );
 }
 
-function keepFirstPage(data: unknown): InfiniteData<unknown> {
-  const { pages, pageParams } = data as InfiniteData<unknown>;
-  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
-}
-
 /** A query whose refetch failed is saved as its last successful result. */
 function trimQuery(query: SavedQuery): SavedQuery {
   const { data } = query.state;
@@ -44,7 +40,10 @@ function trimQuery(query: SavedQuery): SavedQuery {
     ...query,
     state: {
       ...query.state,
-      data: query.queryType === 'infinite' ? keepFirstPage(data) : data,
+      data:
+        query.queryType === 'infinite'
+          ? keepFirstPage(data as InfiniteData<unknown>)
+          : data,
       status: 'success',
       error: null,
       fetchFailureCount: 0,

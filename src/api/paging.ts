@@ -1,4 +1,7 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type {
+  InfiniteData,
+  UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import type { ReportPage } from './generated';
 
 type PageQuery = { page?: number; createdBefore?: string };
@@ -12,6 +15,13 @@ export const PAGED_QUERY_OPTIONS = {
   }: Page): PageQuery | undefined =>
     nextPage ? { page: nextPage, createdBefore } : undefined,
 };
+
+export function keepFirstPage<Page>({
+  pages,
+  pageParams,
+}: InfiniteData<Page>): InfiniteData<Page> {
+  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
+}
 
 /** Completes a running or failed refetch first, so that no page is added to stale ones. */
 export async function loadNextPage(

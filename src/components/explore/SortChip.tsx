@@ -17,7 +17,7 @@ const SORT_VALUES = Object.keys(SORTS) as ReportSort[];
 export default function SortChip() {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { params, origin } = useExploreParams();
-  const { isLocating, locateDevice } = useLocateOnRequest(() =>
+  const { isLocating, locateDevice, stopLocating } = useLocateOnRequest(() =>
     setSort('nearest'),
   );
   const label = isLocating ? 'Finding you…' : SORTS[params.sort].label;
@@ -26,6 +26,7 @@ export default function SortChip() {
     if (sort === 'nearest' && !origin) {
       locateDevice();
     } else {
+      stopLocating();
       setSort(sort);
     }
   }

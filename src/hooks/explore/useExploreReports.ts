@@ -6,8 +6,8 @@ import {
 import { useEffect, useEffectEvent } from 'react';
 import { listReports, type ReportPage } from '../../api/generated';
 import { SAVED_QUERY_OPTIONS } from '../../api/offlineCache';
+import { keepFirstPage, PAGED_QUERY_OPTIONS } from '../../api/paging';
 import { useDevicePoint } from '../device/useDevicePoint';
-import { PAGED_QUERY_OPTIONS } from '../../api/paging';
 import { reportKeys } from '../reports/reportKeys';
 import { useExploreParams } from './useExploreParams';
 
@@ -42,11 +42,7 @@ export function useExploreReports() {
   function refreshFirstPage() {
     queryClient.setQueryData<InfiniteData<ReportPage>>(
       queryKey,
-      data =>
-        data && {
-          pages: data.pages.slice(0, 1),
-          pageParams: data.pageParams.slice(0, 1),
-        },
+      data => data && keepFirstPage(data),
     );
     return query.refetch();
   }

@@ -59,5 +59,5 @@ export function useLocateOnRequest(onLocated: (point: Coordinates) => void) {
     }
   }, [status, stopLocating]);
 
-  return { isLocating: status === 'locating', locateDevice };
+  return { isLocating: status === 'locating', locateDevice, stopLocating };
 }

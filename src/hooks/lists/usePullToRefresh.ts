@@ -7,11 +7,14 @@ export function usePullToRefresh(refresh: () => Promise<unknown>) {
   const isOffline = useIsOffline();
 
   async function handleRefresh() {
-    // Offline, a refetch stays pending until the connection returns.
-    setIsPending(!isOffline);
+    if (isOffline) {
+      return;
+    }
+    setIsPending(true);
     await refresh();
     setIsPending(false);
   }
 
+  // A refetch that loses the connection stays pending until it returns.
   return { refreshing: isPending && !isOffline, onRefresh: handleRefresh };
 }

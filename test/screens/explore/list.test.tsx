@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import { queryClient } from '../../../src/api/queryClient';
 import { createFakeServices } from '../../fakes/services';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
+import { waitForRequests } from '../../support/clock';
 import { buildPage } from '../../support/factories';
 import { pressButton } from '../../support/userActions';
 import {
@@ -105,6 +106,23 @@ describe('sorting', () => {
     expect(await screen.findByText(/needs your location/)).toBeOnTheScreen();
   });
 
+  it('keeps an order that was chosen while Nearest waited for a fix', async () => {
+    mockReports(POTHOLE);
+    const services = createFakeServices();
+    services.location.initialFix = null;
+    await renderList(services);
+    await pressButton('Sort: Newest');
+    await selectOption('Nearest');
+    await pressButton('Sort: Finding you…');
+    await selectOption('Most confirmed');
+
+    await act(async () =>
+      services.location.emitFix({ lat: 5.5, lng: -0.3, accuracyM: 10 }),
+    );
+
+    expect(screen.getByLabelText('Sort: Most confirmed')).toBeOnTheScreen();
+  });
+
   it('replaces a stored Nearest once the permission is withdrawn', async () => {
     mockReports(POTHOLE);
     const services = createFakeServices();
@@ -117,6 +135,19 @@ describe('sorting', () => {
 });
 
 describe('paging', () => {
+  it('keeps later pages after a pull to refresh while offline', async () => {
+    mockSecondPage(buildPage([GUTTER]));
+    const services = createFakeServices();
+    fireEvent(await renderList(services), 'endReached');
+    await screen.findByText(GUTTER.title);
+    await act(async () => services.connectivity.setOnline(false));
+
+    fireEvent(screen.getByText(POTHOLE.title), 'refresh');
+    await act(waitForRequests);
+
+    expect(screen.getByText(GUTTER.title)).toBeOnTheScreen();
+  });
+
   it('requests the next page with the createdBefore of the first', async () => {
     const requests = mockSecondPage(buildPage([GUTTER]));
 
