@@ -7,6 +7,7 @@ import Notice from '../../components/ui/Notice';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import Text from '../../components/ui/Text';
+import { AREA_OUTSIDE_GHANA_MESSAGE } from '../../config/search';
 import { spacing } from '../../config/theme';
 import { useHomeAreaUpdate } from '../../hooks/account/useProfile';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
@@ -49,7 +50,7 @@ export default function ChooseAreaScreen() {
           tone="danger"
           message={
             hasErrorCode(update.error, 'outside_ghana')
-              ? 'Choose an area in Ghana.'
+              ? AREA_OUTSIDE_GHANA_MESSAGE
               : getErrorMessage(update.error)
           }
           style={styles.notice}

@@ -11,7 +11,10 @@ import ViewToggle from '../../components/explore/ViewToggle';
 import SearchField from '../../components/form/SearchField';
 import Screen from '../../components/ui/Screen';
 import TabHeader from '../../components/ui/TabHeader';
-import { MAX_REPORT_SEARCH_LENGTH } from '../../config/search';
+import {
+  AREA_OUTSIDE_GHANA_MESSAGE,
+  MAX_REPORT_SEARCH_LENGTH,
+} from '../../config/search';
 import { useLocateOnLaunch } from '../../hooks/explore/useLocateOnLaunch';
 import { useReportSearch } from '../../hooks/explore/useReportSearch';
 import { usePlaceSearch } from '../../hooks/places/usePlaceSearch';
@@ -26,6 +29,8 @@ import {
 } from '../../stores/exploreStore';
 import { addRecentPlace } from '../../stores/recentPlacesStore';
 import { useCurrentUser } from '../../stores/sessionStore';
+import { showToast } from '../../stores/toastStore';
+import { isInsideGhana } from '../../utils/geo';
 
 export default function ExploreScreen() {
   const { MapView } = getServices();
@@ -59,6 +64,10 @@ export default function ExploreScreen() {
   }
 
   function showPlace(place: PlaceResult) {
+    if (!isInsideGhana(place)) {
+      showToast(AREA_OUTSIDE_GHANA_MESSAGE, 'error');
+      return;
+    }
     lastCameraRef.current = null;
     selectPlace(place);
     addRecentPlace(place);

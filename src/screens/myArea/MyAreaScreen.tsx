@@ -6,8 +6,12 @@ import PlaceSearchOverlay from '../../components/places/PlaceSearchOverlay';
 import EmptyState from '../../components/ui/EmptyState';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
+import { AREA_OUTSIDE_GHANA_MESSAGE } from '../../config/search';
 import { useDevicePlace } from '../../hooks/places/useDevicePlace';
-import { useSuggestedPlaces } from '../../hooks/places/useSuggestedPlaces';
+import {
+  useHomePlace,
+  useSuggestedPlaces,
+} from '../../hooks/places/useSuggestedPlaces';
 import type { ScreenProps } from '../../navigation/types';
 import { useExploreStore } from '../../stores/exploreStore';
 import { showToast } from '../../stores/toastStore';
@@ -15,14 +19,13 @@ import { isInsideGhana } from '../../utils/geo';
 
 export default function MyAreaScreen({ route }: ScreenProps<'MyArea'>) {
   const [homeOrRecentPlace] = useSuggestedPlaces();
-  const explorePlace = useExploreStore(state =>
-    route.params?.isFromExplore ? state.place : null,
-  );
-  const [chosenPlace, setChosenPlace] = useState<PlaceResult | undefined>(
-    explorePlace ?? homeOrRecentPlace,
+  const homePlace = useHomePlace();
+  const explorePlace = useExploreStore(state => state.place);
+  const [chosenPlace, setChosenPlace] = useState(
+    route.params?.isFromExplore ? explorePlace : homePlace,
   );
   const devicePlace = useDevicePlace(!chosenPlace);
-  const place = chosenPlace ?? devicePlace;
+  const place = chosenPlace ?? devicePlace ?? homeOrRecentPlace;
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
   function openSearch() {
@@ -33,7 +36,7 @@ export default function MyAreaScreen({ route }: ScreenProps<'MyArea'>) {
     if (isInsideGhana(nextPlace)) {
       setChosenPlace(nextPlace);
     } else {
-      showToast('Choose an area in Ghana.', 'error');
+      showToast(AREA_OUTSIDE_GHANA_MESSAGE, 'error');
     }
   }
 

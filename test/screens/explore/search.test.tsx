@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { mockRoute } from '../../support/apiServer';
+import { pressButton } from '../../support/userActions';
 import {
   getLastQuery,
   GUTTER,
@@ -70,4 +71,17 @@ it('drops the previous places when a new search is typed offline', async () => {
   await waitFor(() =>
     expect(screen.queryByText('Adum, Kumasi')).not.toBeOnTheScreen(),
   );
+});
+
+it('refuses a place outside Ghana', async () => {
+  mockReports();
+  mockRoute('GET /places/search', {
+    items: [{ areaName: '51.5, 0', region: '', lat: 51.5, lng: 0 }],
+  });
+  await renderExplore();
+  typeSearch('51.5, 0');
+
+  await pressButton(/^51.5, 0/);
+
+  expect(screen.getByText('Choose an area in Ghana.')).toBeOnTheScreen();
 });

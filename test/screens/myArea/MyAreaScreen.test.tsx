@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { removeFromLists } from '../../../src/hooks/activity/reportCache';
+import { addRecentPlace } from '../../../src/stores/recentPlacesStore';
 import { API_BASE_URL, mockRoute } from '../../support/apiServer';
 import { buildReportSummary, buildUser } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
@@ -10,6 +12,7 @@ import {
   pressElement,
 } from '../../support/userActions';
 
+const KUMASI = { areaName: 'Kumasi', region: 'Ashanti', lat: 6.69, lng: -1.62 };
 const STATISTICS = {
   reportCount: 128,
   resolvedCount: 47,
@@ -58,9 +61,7 @@ it('requests the chosen period and radius around the home area', async () => {
 });
 
 it('opens on the place that Explore shows', async () => {
-  await renderExplore({
-    place: { areaName: 'Kumasi', region: 'Ashanti', lat: 6.69, lng: -1.62 },
-  });
+  await renderExplore({ place: KUMASI });
 
   await pressElement(screen.getByLabelText('Area figures'));
 
@@ -69,13 +70,15 @@ it('opens on the place that Explore shows', async () => {
   ).toBeOnTheScreen();
 });
 
-it('opens on the area around the device when no place was chosen', async () => {
+it('prefers the area around the device to a recent search', async () => {
   mockRoute('GET /places/reverse', {
     areaName: 'Mataheko, Accra',
     region: 'Greater Accra',
   });
+  await renderExplore();
+  addRecentPlace(KUMASI);
 
-  await renderApp({ route: 'MyArea' });
+  await pressButton('Area figures');
 
   expect(
     await screen.findByRole('heading', { name: 'Mataheko, Accra' }),
@@ -94,6 +97,17 @@ it('refuses a place outside Ghana', async () => {
 
   expect(screen.getByText('Choose an area in Ghana.')).toBeOnTheScreen();
   expect(requests).toHaveLength(1);
+});
+
+it('removes a report that is deleted while it is open', async () => {
+  await renderHomeArea();
+  mockRoute('GET /statistics', { ...STATISTICS, mostConfirmed: [] });
+
+  removeFromLists(STATISTICS.mostConfirmed[0].id);
+
+  await waitFor(() =>
+    expect(screen.queryByText('Deep pothole')).not.toBeOnTheScreen(),
+  );
 });
 
 it('omits the time to resolve when nothing is resolved', async () => {
