@@ -11,16 +11,8 @@ import PlaceRow from './PlaceRow';
 type Props = { text: string; onSelect(place: PlaceResult): void };
 
 export default function PlaceResults({ text, onSelect }: Props) {
-  const { data: places, error, isPaused, refetch } = usePlaceSearch(text);
+  const { data: places, error, refetch } = usePlaceSearch(text);
 
-  if (isPaused) {
-    return (
-      <Notice
-        icon="cloud-off-outline"
-        message="Search needs a connection. Clear it to choose from your recent places."
-      />
-    );
-  }
   if (error) {
     return (
       <RetryNotice title="Could not search" error={error} onRetry={refetch} />

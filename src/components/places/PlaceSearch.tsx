@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { PlaceResult } from '../../api/generated';
 import { MAX_PLACE_SEARCH_LENGTH } from '../../config/search';
 import { spacing } from '../../config/theme';
+import { useIsOffline } from '../../hooks/device/useIsOffline';
 import { addRecentPlace } from '../../stores/recentPlacesStore';
 import SearchField from '../form/SearchField';
 import PlaceResults from './PlaceResults';
@@ -14,6 +15,7 @@ export const PLACE_SEARCH_LABEL = 'Search a town or neighbourhood';
 
 export default function PlaceSearch({ onSelect }: Props) {
   const [text, setText] = useState('');
+  const isOffline = useIsOffline();
 
   function selectPlace(place: PlaceResult) {
     addRecentPlace(place);
@@ -34,7 +36,7 @@ export default function PlaceSearch({ onSelect }: Props) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.results}
       >
-        {text.trim() ? (
+        {text.trim() && !isOffline ? (
           <PlaceResults text={text} onSelect={selectPlace} />
         ) : (
           <PlaceSuggestions onSelect={selectPlace} />
