@@ -47,7 +47,6 @@ export function useOwnerActions(reportId: string) {
     hideName: {
       label: 'Hide my name',
       icon: 'incognito',
-      isBusy: nameHiding.isPending,
       onPress: nameHiding.confirmHidingName,
     },
     resolve: {

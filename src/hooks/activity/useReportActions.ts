@@ -33,11 +33,11 @@ export function useReportActions(report: ReportDetail) {
   }
 
   function listMenuActions(): ReportMenuAction[] {
-    if (isHidden && report.isAuthor) {
-      return report.anonymous ? [owner.delete] : [owner.hideName, owner.delete];
-    }
+    const removalActions = report.anonymous
+      ? [owner.delete]
+      : [owner.hideName, owner.delete];
     if (isHidden) {
-      return [];
+      return report.isAuthor ? removalActions : [];
     }
     if (report.isAuthor) {
       return [
@@ -45,7 +45,7 @@ export function useReportActions(report: ReportDetail) {
         community.toggleFollow,
         ...(report.status === 'resolved' ? [owner.reopen] : []),
         owner.edit,
-        owner.delete,
+        ...removalActions,
       ];
     }
     return isModerator && isUnresolved(report)
