@@ -18,7 +18,6 @@ export type DeviceState = {
   cameraPermission: PermissionState;
   microphonePermission: PermissionState;
   sharedText: string | null;
-  hasOpenedSettings: boolean;
 };
 
 export const KANESHIE_FIX = { lat: 5.5685, lng: -0.2372, accuracyM: 12 };

@@ -15,7 +15,6 @@ const INITIAL_STATE: DeviceState = {
   cameraPermission: 'granted',
   microphonePermission: 'granted',
   sharedText: null,
-  hasOpenedSettings: false,
 };
 
 export const deviceStore = createStore<DeviceState>()(

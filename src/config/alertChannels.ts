@@ -1,4 +1,4 @@
-import type { ChannelAvailability } from '../api/generated';
+import type { ChannelAvailability, ContactKind } from '../api/generated';
 import type { IconName } from '../components/ui/Icon';
 
 /** A channel that needs a verified contact, and reaches a closed app. */
@@ -7,7 +7,7 @@ export type ContactChannel = keyof ChannelAvailability;
 type ChannelDetails = {
   label: string;
   icon: IconName;
-  contactType: 'phone' | 'email';
+  contactType: ContactKind;
 };
 
 export const CONTACT_CHANNELS: Record<ContactChannel, ChannelDetails> = {

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ContactKind } from '../api/generated';
 
 export type TabParamList = {
   Explore: undefined;
@@ -28,7 +29,7 @@ export type RootStackParamList = {
 
   EditProfile: undefined;
   ChooseArea: undefined;
-  VerifyContact: { contactType: 'phone' | 'email' };
+  VerifyContact: { contactType: ContactKind };
   About: undefined;
   DeleteData: undefined;
 

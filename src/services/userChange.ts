@@ -25,7 +25,7 @@ const ACCOUNT_ROUTE_NAMES: RouteNames = [
   'ActionLog',
 ];
 
-/** These stay open when a session expires, so that their user can carry on. */
+/** These stay open when a session expires, so that their user can submit after signing in. */
 const FORM_ROUTE_NAMES: RouteNames = [
   'AddUpdate',
   'EditReport',

@@ -93,7 +93,7 @@ test('a cold start offline shows the last list and an opened report', async ({
   await expect(page.getByText(description)).toBeVisible();
 });
 
-test('a dead connection leaves the map on its saved pins, with Retry', async ({
+test('a network error leaves the map on its saved pins, with Retry', async ({
   page,
 }) => {
   await createReport(await createResident());

@@ -1,6 +1,6 @@
 import type { RealtimeEvent, RealtimeMessage } from '../../src/api/generated';
 
-/** Jest's global `WebSocket`. It stays connecting until a test plays the server. */
+/** Jest's global `WebSocket`. It stays connecting until a test calls `acceptConnection`. */
 export class FakeWebSocket {
   static CONNECTING = 0;
   static OPEN = 1;

@@ -47,7 +47,7 @@ async function openReport(page: Page, reportId: string, options = {}) {
   await expect(page.getByText('reported this')).toBeVisible();
 }
 
-async function captureFrom(page: Page, text: string, name: string) {
+async function captureScreenAtText(page: Page, text: string, name: string) {
   await captureScreen(page, name, page.getByText(text).last());
 }
 
@@ -74,11 +74,11 @@ test('resolved report and its shared page', async ({ page }) => {
   });
   await openReport(page, report.id, { account: kofi });
   await expect(page.getByText('Marked resolved')).toBeVisible();
-  await captureFrom(page, 'Before and after', 'report-resolved');
+  await captureScreenAtText(page, 'Before and after', 'report-resolved');
 
   await page.goto(report.shareUrl);
   await captureScreen(page, 'shared-page');
-  await captureFrom(page, 'Before and after', 'shared-page-activity');
+  await captureScreenAtText(page, 'Before and after', 'shared-page-activity');
   await page.goto(`${getUrls().api}/r/999999`);
   await captureScreen(page, 'shared-page-not-found');
 });
@@ -102,7 +102,7 @@ test('report with the longest text, without a map', async ({ page }) => {
   });
   await openReport(page, report.id, { device: { hasMap: false } });
   await captureScreen(page, 'report-longest');
-  await captureFrom(
+  await captureScreenAtText(
     page,
     'neighbours confirmed this',
     'report-longest-activity',
@@ -116,19 +116,23 @@ test('long timeline', async ({ page }) => {
   }
   await openReport(page, report.id);
   await expect(page.getByText('Earlier activity')).toBeVisible();
-  await captureFrom(page, 'reported this', 'timeline-long');
+  await captureScreenAtText(page, 'reported this', 'timeline-long');
 
   await page.route('**/updates?*', route => route.abort());
   await pressButton(page, 'Show more earlier activity');
   await expect(page.getByText('This needs a connection')).toBeVisible();
-  await captureFrom(page, 'reported this', 'timeline-earlier-error');
+  await captureScreenAtText(page, 'reported this', 'timeline-earlier-error');
 });
 
 test('timeline that does not load', async ({ page }) => {
   const { report } = await createPothole();
   await page.route('**/updates?*', route => route.abort());
   await openReport(page, report.id);
-  await captureFrom(page, 'Could not load the latest', 'timeline-error');
+  await captureScreenAtText(
+    page,
+    'Could not load the latest',
+    'timeline-error',
+  );
 });
 
 test('owner actions', async ({ page }) => {
@@ -163,7 +167,7 @@ test('adding an update', async ({ page }) => {
   await setAirplaneMode(page, true);
   await captureScreen(page, 'add-update-offline');
   await pressButton(page, 'Post');
-  await captureFrom(page, 'Waiting to upload', 'report-offline');
+  await captureScreenAtText(page, 'Waiting to upload', 'report-offline');
 });
 
 test('closed, duplicate and hidden reports', async ({ page }) => {
@@ -196,10 +200,10 @@ test('report that does not load', async ({ page }) => {
   const failingId = randomUUID();
   await page.route(`**/reports/${failingId}`, route => route.abort());
   await openScreen(page, 'ReportDetail', { reportId: failingId });
-  await captureFrom(page, 'Could not load this', 'report-error');
+  await captureScreenAtText(page, 'Could not load this', 'report-error');
 
   await openScreen(page, 'ReportDetail', { reportId: randomUUID() });
-  await captureFrom(page, 'no longer available', 'report-unavailable');
+  await captureScreenAtText(page, 'no longer available', 'report-unavailable');
 });
 
 test('report for a moderator', async ({ page }) => {

@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import {
   callApi,
   captureScreen,
   createReport,
   createResident,
+  createUpdate,
   executeSql,
   expect,
   generatePhone,
@@ -36,16 +36,9 @@ async function createVerifiedResident(overrides = {}) {
 }
 
 async function postComment(reportId: string, displayName: string) {
-  await callApi(
-    await createResident({ displayName }),
-    'POST',
-    `/reports/${reportId}/updates`,
-    {
-      id: randomUUID(),
-      kind: 'comment',
-      text: 'The water is going down, but trotros still cannot pass.',
-    },
-  );
+  await createUpdate(await createResident({ displayName }), reportId, {
+    text: 'The water is going down, but trotros still cannot pass.',
+  });
 }
 
 for (const { route, name, path } of SCREENS) {

@@ -66,7 +66,7 @@ it('closes account screens when the session ends', async () => {
   expect(rootNavigation.getCurrentRoute()?.name).toBe('Explore');
 });
 
-it('forgets recent places when the session ends', async () => {
+it('clears recent places when the session ends', async () => {
   await renderApp({ user });
   addRecentPlace({
     areaName: 'Tumu',

@@ -13,9 +13,8 @@ export const permissions: PermissionService = {
     deviceStore.setState({ [`${name}Permission`]: status });
     return status;
   },
-  async openSettings() {
-    deviceStore.setState({ hasOpenedSettings: true });
-  },
+  // The preview has no settings screen; `previewDevice` changes its permissions.
+  async openSettings() {},
 };
 
 export const location: LocationService = {

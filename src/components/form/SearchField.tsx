@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { radii, shadows, sizes, spacing } from '../../config/theme';
+import { radii, sizes, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import { useTheme } from '../../hooks/theme/useTheme';
 import Icon from '../ui/Icon';
@@ -12,20 +12,15 @@ type Props = Omit<ComponentProps<typeof TextInput>, 'style'> & {
   placeholder: string;
   value: string;
   onChangeText(text: string): void;
-  variant?: 'muted' | 'floating';
   style?: StyleProp<ViewStyle>;
 };
 
-export default function SearchField({
-  variant = 'muted',
-  style,
-  ...inputProps
-}: Props) {
+export default function SearchField({ style, ...inputProps }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
 
   return (
-    <View style={[styles.field, styles[variant], style]}>
+    <View style={[styles.field, style]}>
       <Icon name="magnify" size={22} color="textSecondary" />
       <TextInput
         role="searchbox"
@@ -56,9 +51,8 @@ const useStyles = createThemedStyles(colors =>
       alignItems: 'center',
       paddingLeft: spacing.md,
       borderRadius: radii.control,
+      backgroundColor: colors.surfaceMuted,
     },
-    muted: { backgroundColor: colors.surfaceMuted },
-    floating: { backgroundColor: colors.surface, boxShadow: shadows.floating },
     input: { padding: spacing.sm },
   }),
 );

@@ -9,7 +9,7 @@ import { useTheme } from '../../hooks/theme/useTheme';
 
 type Props = TextInputProps & { ref?: Ref<NativeTextInput> };
 
-/** The borderless input inside TextField and SearchField, which draw the focus. */
+/** A borderless input. Its parent draws the frame. */
 export default function TextInput({ style, ...inputProps }: Props) {
   const { colors } = useTheme();
 

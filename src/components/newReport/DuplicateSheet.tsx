@@ -12,7 +12,7 @@ type Props = {
   duplicate: ReportSummary;
   origin: Coordinates;
   isBusy: boolean;
-  isFollowing: boolean;
+  isFollowPending: boolean;
   onFollow(): void;
   onSubmit(): void;
   onClose(): void;
@@ -22,7 +22,7 @@ export default function DuplicateSheet({
   duplicate,
   origin,
   isBusy,
-  isFollowing,
+  isFollowPending,
   onFollow,
   onSubmit,
   onClose,
@@ -42,13 +42,13 @@ export default function DuplicateSheet({
         label="Follow this report"
         icon="bell-plus-outline"
         isDisabled={isBusy}
-        isBusy={isFollowing}
+        isBusy={isFollowPending}
         onPress={onFollow}
       />
       <Button
         label="Mine is different, submit it"
         variant="secondary"
-        isDisabled={isBusy || isFollowing}
+        isDisabled={isBusy || isFollowPending}
         onPress={onSubmit}
       />
     </Sheet>

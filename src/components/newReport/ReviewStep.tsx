@@ -107,7 +107,7 @@ export default function ReviewStep({ userId, action, onEdit }: Props) {
           duplicate={duplicate}
           origin={location}
           isBusy={isBusy}
-          isFollowing={submission.isFollowing}
+          isFollowPending={submission.isFollowPending}
           onFollow={() => submission.followDuplicate(duplicate)}
           onSubmit={submission.submitReport}
           onClose={submission.dismissDuplicate}

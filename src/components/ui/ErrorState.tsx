@@ -1,17 +1,13 @@
 import { getErrorMessage } from '../../api/errorMessages';
 import EmptyState from './EmptyState';
 
-type Props = { error: unknown; onRetry(): void; title?: string };
+type Props = { error: unknown; onRetry(): void };
 
-export default function ErrorState({
-  error,
-  onRetry,
-  title = 'Could not load this',
-}: Props) {
+export default function ErrorState({ error, onRetry }: Props) {
   return (
     <EmptyState
       icon="cloud-alert-outline"
-      title={title}
+      title="Could not load this"
       message={getErrorMessage(error)}
       action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
     />

@@ -110,7 +110,7 @@ export function useSubmitReport(userId: string, action: ReportAction) {
     duplicate: duplicateSearch.data,
     isBusy:
       duplicateSearch.isPending || submission.isPending || following.isPending,
-    isFollowing: removalCheck.isPending,
+    isFollowPending: removalCheck.isPending,
     submitUnlessDuplicate,
     submitReport: () => submission.mutate(),
     followDuplicate,

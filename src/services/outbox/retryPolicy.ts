@@ -23,7 +23,7 @@ export function planNextAttempt(
     return { state: 'queued', lastError, nextAttemptAt, isRateLimited: true };
   }
 
-  // A launch or reconnect brought this attempt forward, so the scheduled one stands.
+  // An expedited attempt leaves `attempts` and `nextAttemptAt` unchanged.
   if (failure.isTransient && Date.now() < item.nextAttemptAt) {
     return { state: 'queued', lastError };
   }

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import MediaCarousel from '../../../src/components/media/MediaCarousel';
 import { advanceTime, installFakeClock } from '../../support/clock';
+import { createDeferred } from '../../support/deferred';
 import { buildMedia } from '../../support/factories';
 import { pressButton } from '../../support/userActions';
 import {
@@ -125,14 +126,12 @@ describe('voice player', () => {
   });
 
   it('stays stopped when a cancelled download completes', async () => {
-    let finishDownload;
-    renderPlayers().startPlayback.mockReturnValue(
-      new Promise(resolve => (finishDownload = resolve)),
-    );
+    const download = createDeferred();
+    renderPlayers().startPlayback.mockReturnValue(download.promise);
     await pressButton('Play voice note');
 
     await pressButton('Stop loading voice note');
-    await act(async () => finishDownload());
+    await act(async () => download.resolve());
 
     expect(
       screen.getByRole('button', { name: 'Play voice note' }),

@@ -6,6 +6,7 @@ type SinkMessage = {
   recipient: string;
   text: string;
   subject?: string;
+  html?: string;
 };
 
 /** Returns the messages sent to an email address or E.164 number, oldest first. */
@@ -15,25 +16,19 @@ export async function readMessages(recipient: string): Promise<SinkMessage[]> {
   return messages.filter(message => message.recipient === recipient);
 }
 
-/** Waits for the recipient's message at `index`, counted from the oldest. */
-export async function waitForMessage(
-  recipient: string,
-  index = 0,
-): Promise<SinkMessage> {
+/** Waits for the recipient's first message. */
+export async function waitForMessage(recipient: string): Promise<SinkMessage> {
   await expect
     .poll(
       async () => (await readMessages(recipient)).length,
       `messages to ${recipient}`,
     )
-    .toBeGreaterThan(index);
-  return (await readMessages(recipient))[index];
+    .toBeGreaterThan(0);
+  return (await readMessages(recipient))[0];
 }
 
-export async function waitForCode(
-  recipient: string,
-  index = 0,
-): Promise<string> {
-  const { text } = await waitForMessage(recipient, index);
+export async function waitForCode(recipient: string): Promise<string> {
+  const { text } = await waitForMessage(recipient);
   const [code] = text.match(/\b\d{6}\b/) ?? [];
   if (!code) throw new Error(`message has no 6-digit code: ${text}`);
   return code;

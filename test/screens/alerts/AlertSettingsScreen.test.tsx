@@ -3,6 +3,7 @@ import { rootNavigation } from '../../../src/navigation/rootNavigation';
 import { setCurrentUser } from '../../../src/stores/sessionStore';
 import { mockAlertSettings } from '../../support/alerts';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
+import { createDeferred } from '../../support/deferred';
 import { buildUser } from '../../support/factories';
 import { openRoute, renderApp } from '../../support/renderApp';
 
@@ -47,14 +48,13 @@ it('saves the radius', async () => {
 
 it('moves a switch at once, and back with a message if saving fails', async () => {
   mockAlertSettings();
-  let respond;
-  const response = new Promise(resolve => (respond = resolve));
-  mockRoute('PATCH /me/alerts', () => response);
+  const response = createDeferred();
+  mockRoute('PATCH /me/alerts', () => response.promise);
   await openSettings();
 
   fireEvent.press(await findSwitch(/^Push/));
   await screen.findByRole('switch', { name: /^Push/, checked: false });
-  respond(Response.error());
+  response.resolve(Response.error());
 
   await screen.findByRole('switch', { name: /^Push/, checked: true });
   expect(screen.getByText(/connection/)).toBeOnTheScreen();

@@ -26,7 +26,7 @@ function renderCodeScreen() {
 }
 
 /** Moves the clock as a stay in the background does: one timer tick follows. */
-async function resumeAfter(durationS: number) {
+async function advanceClockInBackground(durationS: number) {
   jest.setSystemTime(Date.now() + (durationS - 1) * 1000);
   await advanceTime(1000);
 }
@@ -195,7 +195,7 @@ describe('countdowns', () => {
   it('sends a new code after 60 seconds', async () => {
     const requests = mockRoute(REQUEST_ROUTE);
     await renderCodeScreen();
-    await resumeAfter(60);
+    await advanceClockInBackground(60);
 
     await pressButton('Send a new code');
 
@@ -206,7 +206,7 @@ describe('countdowns', () => {
   it('shows the time left of a lock', async () => {
     await reachLock();
 
-    await resumeAfter(210);
+    await advanceClockInBackground(210);
 
     expect(await screen.findByLabelText(/^Try again in 6:/)).toBeDisabled();
   });
@@ -214,7 +214,7 @@ describe('countdowns', () => {
   it('offers a new code when the lock ends', async () => {
     await reachLock();
 
-    await resumeAfter(600);
+    await advanceClockInBackground(600);
 
     expect(await screen.findByLabelText('Send a new code')).toBeEnabled();
     expect(screen.queryByText(/Too many wrong codes/)).toBeNull();

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
+import { waitForRequests } from '../../support/clock';
 import {
   buildMedia,
   buildPage,
@@ -58,6 +59,7 @@ it('hides nothing if the confirmation is cancelled', async () => {
   await pressButton('Hide');
   await pressDialogButton('Hide this report?', 'Cancel');
 
+  await waitForRequests();
   expect(requests).toEqual([]);
 });
 

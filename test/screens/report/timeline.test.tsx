@@ -82,7 +82,11 @@ it('does not post a deleted comment again after a lost response', async () => {
   await enqueueOutboxItem({
     kind: 'update',
     reportId: report.id,
+    reportTitle: report.title,
     updateId: entry.id,
+    updateKind: 'comment',
+    text: entry.text,
+    photo: null,
   });
 
   await deleteOwnUpdate();
