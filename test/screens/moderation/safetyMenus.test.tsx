@@ -7,7 +7,7 @@ import { MODERATOR } from '../../support/moderation';
 import { pressButton, pressDialogButton } from '../../support/userActions';
 
 const SAFETY_ACTION_LABEL =
-  /^(Flag|Block|Hide report|Hide comment|Restore|Suspend|Mark duplicate) /;
+  /^(Flag|Block|Hide report|Hide comment|Restore|Suspend|Mark duplicate)\b/;
 const RESIDENT = buildUser();
 
 async function openReportMenu(user, reportFields = {}) {
