@@ -31,7 +31,7 @@ export const ONBOARDING_CARDS: OnboardingContent[] = [
       subtitle: 'Every report is from a resident',
     },
     title: 'Independent.\nMade for you.',
-    body: 'Dawuro is not run, endorsed by or linked to any government body. It cannot promise that any authority will act. Reports are for information and civic awareness only.',
+    body: 'Dawuro is not run by, endorsed by or linked to any government body. It cannot promise that any authority will act. Reports are for information and civic awareness only.',
   },
   {
     image: require('../../assets/onboarding/road_resolved.jpg'),

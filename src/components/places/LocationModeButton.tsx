@@ -46,7 +46,8 @@ export default function LocationModeButton({
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     button: {
-      flex: 1,
+      flexGrow: 1,
+      flexShrink: 1,
       minHeight: sizes.touchTarget,
       flexDirection: 'row',
       alignItems: 'center',
