@@ -34,7 +34,7 @@ def build_error_response(error: ApiError) -> JSONResponse:
 
 
 def get_field_name(location: tuple[str | int, ...]) -> str:
-    """Turn ("body", "homePoint", "lat") into "homePoint.lat", leaving out list indexes."""
+    """Turn ("body", "homePoint", "lat") into "homePoint.lat", omitting list indexes."""
     source, *names = (part for part in location if isinstance(part, str))
     return ".".join(names) or source
 

@@ -24,7 +24,7 @@ def test_weak_secret_is_refused_without_being_printed(monkeypatch, secret):
     assert secret not in str(raised.value)
 
 
-def test_public_base_url_loses_its_trailing_slash(monkeypatch):
+def test_public_base_url_has_its_trailing_slash_stripped(monkeypatch):
     monkeypatch.setenv("PUBLIC_BASE_URL", "https://dawuro.example/")
 
     assert Settings().public_base_url == "https://dawuro.example"

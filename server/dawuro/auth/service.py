@@ -39,7 +39,7 @@ def sign_up(session: Session, request: SignUpRequest) -> SessionResponse:
 
 
 def sign_in(session: Session, request: SignInRequest) -> SessionResponse:
-    # The row lock makes parallel guesses count one after another.
+    # The row lock makes parallel attempts count serially.
     user = session.scalar(
         select(User).where(User.email == request.email).with_for_update(key_share=True)
     )

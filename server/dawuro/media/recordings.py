@@ -1,4 +1,4 @@
-"""Video and audio packets are copied into a new MP4, which leaves all metadata behind."""
+"""Video and audio packets are copied into a new MP4, which drops all metadata."""
 
 from dataclasses import dataclass
 from tempfile import NamedTemporaryFile

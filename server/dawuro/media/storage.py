@@ -17,7 +17,7 @@ def get_thumbnail_path(storage_key: UUID) -> Path:
 
 
 def write_files(storage_key: UUID, content: bytes, thumbnail: bytes | None) -> None:
-    """Return once the files would survive a power cut. On failure, leave neither."""
+    """Return once the files are synced to disk. On failure, leave neither."""
     content_path = get_content_path(storage_key)
     content_path.parent.mkdir(parents=True, exist_ok=True)
     try:

@@ -13,7 +13,7 @@ class DeliveryState(StrEnum):
     PENDING = auto()
     SENT = auto()
     FAILED = auto()
-    # Expired, or ruled out by the checks at send time.
+    # Expired, or rejected by the checks at send time.
     SKIPPED = auto()
     # Over a daily limit, and waiting for a digest.
     DEFERRED = auto()

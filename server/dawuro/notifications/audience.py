@@ -1,4 +1,4 @@
-"""Who is told about an event. The fan-out applies these conditions, and sending repeats them."""
+"""The recipients of an event. The fan-out applies these conditions, and sending repeats them."""
 
 from typing import TypeVar
 

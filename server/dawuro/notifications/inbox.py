@@ -1,4 +1,4 @@
-"""A user's notifications. Content that is hidden, blocked or deleted drops out when read."""
+"""A user's notifications. Content that is hidden, blocked or deleted is omitted when read."""
 
 from uuid import UUID
 

@@ -61,7 +61,7 @@ def claim_uncounted_deliveries(session: Session, today: date) -> Sequence[AlertD
             AlertDelivery.next_attempt_at <= datetime.combine(today, time.max, UTC),
             AlertDelivery.counted_date.is_distinct_from(today),
         )
-        # Today's digest goes first, so that alerts before DIGEST_TIME leave room for it.
+        # Today's digest is counted first, so that alerts before DIGEST_TIME cannot use its quota.
         .order_by(
             AlertDelivery.digest_date.nulls_last(),
             AlertDelivery.is_bulk,

@@ -55,7 +55,7 @@ class PushToken(Base):
 
 
 class ReportEvent(Base):
-    """Something that happened to a report. It stores no text, so that names are read fresh."""
+    """Something that happened to a report. It stores no text, so names are resolved on read."""
 
     __tablename__ = "report_events"
     __table_args__ = (
@@ -75,7 +75,7 @@ class ReportEvent(Base):
     update_id: Mapped[UUID | None] = mapped_column(
         ForeignKey(ReportUpdate.id, ondelete="CASCADE"), unique=True
     )
-    # Only the fan-out needs it, to leave the actor out, and then clears it.
+    # Only the fan-out needs it, to exclude the actor, and then clears it.
     actor_id: Mapped[UUID | None] = mapped_column(ForeignKey(User.id, ondelete="SET NULL"))
     is_fanned_out: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreatedAt] = mapped_column(index=True)
@@ -134,7 +134,7 @@ class AlertDelivery(Delivery):
     # A foreign key would make that deletion wait for the lock of a sender whose gateway hangs.
     notification_id: Mapped[UUID | None]
     digest_date: Mapped[date | None]
-    # Nearby alerts and digests go out in thousands, so they yield to the other alerts.
+    # Nearby alerts and digests are sent in thousands, so they have a lower priority.
     is_bulk: Mapped[bool]
     # The day whose limits an SMS or WhatsApp message counts against. It is sent only on that day.
     counted_date: Mapped[date | None]

@@ -6,7 +6,7 @@ from datetime import datetime
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
 
-from dawuro.open_data.schemas import ExportedReport
+from dawuro.open_data.schemas import OpenDataReport
 from dawuro.open_data.service import ReportBatches
 
 # Without it, Excel reads the file in the system's legacy encoding.
@@ -17,7 +17,7 @@ CSV_TIME_FORMAT = "%Y-%m-%d %H:%M:%S"
 
 
 async def encode_csv(batches: ReportBatches) -> AsyncIterator[str]:
-    yield BYTE_ORDER_MARK + format_csv_rows([map(to_camel, ExportedReport.model_fields)])
+    yield BYTE_ORDER_MARK + format_csv_rows([map(to_camel, OpenDataReport.model_fields)])
     async for reports in batches:
         yield format_csv_rows(report.model_dump().values() for report in reports)
 
@@ -47,7 +47,7 @@ async def encode_geojson(batches: ReportBatches) -> AsyncIterator[bytes]:
     yield b"\n]}\n"
 
 
-def encode_feature(report: ExportedReport) -> bytes:
+def encode_feature(report: OpenDataReport) -> bytes:
     return to_json(
         {
             "type": "Feature",

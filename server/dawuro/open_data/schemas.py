@@ -17,7 +17,7 @@ class ExportQuery(ReportSearchFilters):
     )
 
 
-class ExportedReport(Schema):
+class OpenDataReport(Schema):
     """One row of an export. It must hold nothing about the author."""
 
     report_number: int

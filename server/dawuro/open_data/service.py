@@ -5,7 +5,7 @@ from sqlalchemy.orm import Session
 
 from dawuro.database import run_in_transaction
 from dawuro.errors import ApiError, ErrorCode
-from dawuro.open_data.schemas import ExportedReport, ExportQuery
+from dawuro.open_data.schemas import ExportQuery, OpenDataReport
 from dawuro.reports.filters import Conditions, build_search_conditions
 from dawuro.reports.listing import NEWEST_FIRST
 from dawuro.reports.models import Report
@@ -16,7 +16,7 @@ from dawuro.statistics.area import is_in_area
 MAX_EXPORT_ROWS = 50_000
 BATCH_SIZE = 500
 
-ReportBatches = AsyncIterator[list[ExportedReport]]
+ReportBatches = AsyncIterator[list[OpenDataReport]]
 
 
 def find_report_numbers(session: Session, query: ExportQuery) -> Sequence[int]:
@@ -55,7 +55,7 @@ async def iterate_batches(report_numbers: Sequence[int]) -> ReportBatches:
         yield await run_in_transaction(load_batch, report_numbers[start : start + BATCH_SIZE])
 
 
-def load_batch(session: Session, report_numbers: Sequence[int]) -> list[ExportedReport]:
+def load_batch(session: Session, report_numbers: Sequence[int]) -> list[OpenDataReport]:
     rows = session.execute(
         select(
             Report.report_number,
@@ -74,4 +74,4 @@ def load_batch(session: Session, report_numbers: Sequence[int]) -> list[Exported
         .where(Report.report_number.in_(report_numbers), is_report_listed(None))
         .order_by(*NEWEST_FIRST)
     ).mappings()
-    return [ExportedReport(**row, url=build_share_url(row["report_number"])) for row in rows]
+    return [OpenDataReport(**row, url=build_share_url(row["report_number"])) for row in rows]

@@ -13,7 +13,7 @@ async def show_home_page() -> HTMLResponse:
     return render_page("home.html", {})
 
 
-# report_number is a string, so that a mangled link gets the 404 page instead of a JSON error.
+# report_number is a string, so that a malformed link gets the 404 page, not a JSON error.
 @router.get("/r/{report_number}")
 def show_report_page(session: DatabaseSession, report_number: str) -> HTMLResponse:
     report = shared_report.find_public_report(session, report_number)

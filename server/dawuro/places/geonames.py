@@ -25,7 +25,7 @@ COLUMN_INDEXES = {
 # Historical, abandoned and destroyed places.
 UNINHABITED_FEATURE_CODES = {"PPLCH", "PPLH", "PPLQ", "PPLW"}
 MIN_TOWN_POPULATION = 5000
-# Bundled coordinates are approximate, so a namesake this close is the same place.
+# Bundled coordinates are approximate, so an equal name this close is the same place.
 SAME_PLACE_RADIUS_M = 10_000
 SAME_CITY_RADIUS_M = 5000
 

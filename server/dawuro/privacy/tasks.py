@@ -13,7 +13,7 @@ from dawuro.users.models import User
 
 @celery_app.task
 def enqueue_due_purges() -> None:
-    """Enqueue one task an account, so that a failure does not hold up the other accounts."""
+    """Enqueue one task an account, so that a failure does not block the other accounts."""
     cutoff = get_current_time() - PURGE_DELAY
     with open_transaction() as session:
         for user_id in session.scalars(select(User.id).where(User.deletion_requested_at <= cutoff)):

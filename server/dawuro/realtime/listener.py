@@ -16,12 +16,12 @@ logger = logging.getLogger(__name__)
 
 APPLICATION_NAME = "dawuro-realtime"
 RECONNECT_DELAY_S = 1.0
-# The connection only reads, so without keepalives it would never notice a vanished server.
+# The connection only reads, so it needs keepalives to detect a half-open connection.
 KEEPALIVE_INTERVAL_S = 10
 
 
 async def run_listener(hub: Hub) -> None:
-    """Forward notifications until cancelled, reconnecting whenever the database goes away."""
+    """Forward notifications until cancelled, reconnecting whenever the connection is lost."""
     while True:
         try:
             await forward_notifications(hub)

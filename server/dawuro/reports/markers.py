@@ -1,6 +1,6 @@
 """Map markers: a pin for each tile with one report, and a cluster for each tile with more.
 
-Tiles at the edge of the view are counted whole, so that clusters stay put while the map pans.
+Tiles at the edge of the view are counted whole, so that clusters are stable while the map pans.
 """
 
 from typing import NamedTuple

@@ -11,7 +11,7 @@ from dawuro.verification.codes import CODE_DIGIT_COUNT
 
 
 def normalize_code(text: str) -> str:
-    """Return the digits in `text`, or raise ValueError. A malformed code is not a guess."""
+    """Return the digits in `text`, or raise ValueError. A malformed code is not an attempt."""
     digits = re.sub(r"[^0-9]", "", text)
     if len(digits) != CODE_DIGIT_COUNT:
         raise ValueError(f"code has {len(digits)} digits, expected {CODE_DIGIT_COUNT}")

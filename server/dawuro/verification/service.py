@@ -1,4 +1,4 @@
-"""What each kind of code unlocks."""
+"""What each kind of code authorizes."""
 
 from sqlalchemy import delete
 from sqlalchemy.orm import Session

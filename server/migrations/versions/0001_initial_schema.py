@@ -397,7 +397,7 @@ def create_reports() -> None:
         postgresql_using="gin",
         postgresql_where="is_public",
     )
-    # Large statistics let the planner tell a rare search word from a common one.
+    # Large statistics let the planner distinguish a rare search word from a common one.
     op.execute("ALTER TABLE reports ALTER search_vector SET STATISTICS 1000")
 
 

@@ -49,7 +49,7 @@ def rebuild_search_vectors(searchable_columns: str) -> None:
         postgresql_using="gin",
         postgresql_where="is_public",
     )
-    # Large statistics let the planner tell a rare search word from a common one.
+    # Large statistics let the planner distinguish a rare search word from a common one.
     op.execute("ALTER TABLE reports ALTER search_vector SET STATISTICS 1000")
     # The rewrite clears the visibility map, which index-only scans need.
     with op.get_context().autocommit_block():

@@ -52,7 +52,7 @@ def test_second_confirmation_by_one_user_is_refused(client, neighbour, status):
         (ReportStatus.HIDDEN, (404, "not_found")),
     ],
 )
-def test_only_unresolved_report_takes_confirmations(client, neighbour, status, expected_error):
+def test_only_unresolved_report_accepts_confirmations(client, neighbour, status, expected_error):
     response = post_action(client, create_report(status=status), neighbour, "confirm")
 
     assert get_error(response) == expected_error

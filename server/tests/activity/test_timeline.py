@@ -27,7 +27,7 @@ def test_newest_sort_starts_with_the_last_entry(client, report, neighbour):
     assert [entry["text"] for entry in page["items"]] == ["Second", "First"]
 
 
-def test_entry_says_who_wrote_it(client, report, author, neighbour):
+def test_entry_identifies_its_author(client, report, author, neighbour):
     create_update(report, author)
     create_update(report, neighbour)
 

@@ -13,7 +13,7 @@ LIMIT_ERROR = (429, "update_limit_reached")
 
 
 @pytest.fixture(autouse=True)
-def count_49_updates(session, author):
+def consume_49_updates(session, author):
     for _ in range(49):
         consume_limit(session, author, UPDATE_LIMIT)
     session.commit()

@@ -114,7 +114,7 @@ def test_update_that_never_posted_is_not_found(client, neighbour):
     assert get_error(response) == (404, "not_found")
 
 
-def test_deleted_comment_leaves_timeline(client, report, neighbour):
+def test_deleted_comment_is_removed_from_timeline(client, report, neighbour):
     delete_update(client, create_update(report, neighbour).id, neighbour)
 
     assert get_timeline(client, report) == []

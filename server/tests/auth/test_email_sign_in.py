@@ -71,7 +71,7 @@ def test_account_without_a_password_cannot_sign_in_with_one(client):
     ("password", "expected"),
     [(PASSWORD, (403, "account_deleted")), ("wrong", (401, "invalid_credentials"))],
 )
-def test_deletion_is_revealed_only_to_the_right_password(client, password, expected):
+def test_deletion_is_revealed_only_to_the_correct_password(client, password, expected):
     user = create_user(deletion_requested_at=get_current_time())
 
     assert get_error(sign_in(client, user.email, password)) == expected
@@ -103,7 +103,7 @@ def test_successful_sign_ins_do_not_count_toward_the_lock(client):
     assert {sign_in(client, user.email).status_code for _ in range(11)} == {200}
 
 
-def test_parallel_wrong_passwords_get_ten_guesses(client):
+def test_parallel_wrong_passwords_get_ten_attempts(client):
     user = create_user()
 
     responses = run_concurrently(lambda guess: sign_in(client, user.email, guess), ["wrong"] * 14)

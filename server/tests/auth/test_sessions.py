@@ -62,7 +62,7 @@ def test_refresh_can_be_repeated_while_its_responses_are_lost(client, tokens):
     assert [response.status_code for response in responses] == [200, 200, 200]
 
 
-def test_refresh_token_stops_working_once_its_successor_is_used(client, tokens):
+def test_refresh_token_is_invalid_once_its_successor_is_used(client, tokens):
     successor = refresh_session(client, tokens.refresh_token).json()["refreshToken"]
     refresh_session(client, successor)
 

@@ -135,7 +135,7 @@ def test_signed_url_expires_within_20_minutes(client, report, author, hidden_pho
     assert get_status_codes(client, signed_photo) == [404, 404]
 
 
-def test_signed_url_stops_working_when_the_moderator_is_revoked(client, report, hidden_photo):
+def test_signed_url_is_invalid_when_the_moderator_is_revoked(client, report, hidden_photo):
     moderator = create_user(is_moderator=True)
     signed_photo = fetch_signed_media(client, report, hidden_photo, moderator)
 

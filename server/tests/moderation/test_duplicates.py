@@ -24,7 +24,7 @@ def test_duplicate_links_to_its_original(client, report, original, moderator):
     assert (detail["status"], detail["duplicateOf"]["id"]) == ("duplicate", str(original.id))
 
 
-def test_duplicate_leaves_the_queue(client, report, original, moderator):
+def test_duplicate_is_removed_from_the_queue(client, report, original, moderator):
     flag_target(client, report).raise_for_status()
 
     mark_duplicate(client, report, original, moderator)

@@ -150,7 +150,7 @@ def test_report_hidden_last_week_is_found_by_number(
     assert get_target_ids(items) == [str(report.id)]
 
 
-def test_deleted_resolution_note_leaves_the_queue(client, report, author, moderator):
+def test_deleted_resolution_note_is_removed_from_the_queue(client, report, author, moderator):
     note = create_update(report, author, kind="status_change", new_status="resolved")
     flag_target(client, note).raise_for_status()
 

@@ -40,31 +40,31 @@ def test_notification_describes_its_report(client, report, follower):
     assert notification["thumbUrl"] == f"/media/{report.cover_media_id}/thumb.jpg"
 
 
-def test_name_hidden_later_is_gone_from_earlier_notifications(client, report, follower):
+def test_name_hidden_later_is_omitted_from_earlier_notifications(client, report, follower):
     update_row(report, anonymous=True)
 
     assert get_headlines(client, follower) == ["Community member commented"]
 
 
-def test_hidden_report_drops_out_of_list_and_count(client, report, follower):
+def test_hidden_report_is_omitted_from_list_and_count(client, report, follower):
     update_row(report, status="hidden")
 
     assert (get_notifications(client, follower), get_unread_count(client, follower)) == ([], 0)
 
 
-def test_hidden_comment_drops_out(client, comment, follower):
+def test_hidden_comment_is_omitted(client, comment, follower):
     update_row(comment, hidden=True)
 
     assert get_notifications(client, follower) == []
 
 
-def test_blocked_person_drops_out(client, author, follower):
+def test_blocked_person_is_omitted(client, author, follower):
     create_block(follower, blocked_user_id=author.id)
 
     assert get_notifications(client, follower) == []
 
 
-def test_comment_of_a_deleted_account_drops_out(client, author, follower):
+def test_comment_of_a_deleted_account_is_omitted(client, author, follower):
     update_row(author, deletion_requested_at=get_current_time())
 
     assert get_notifications(client, follower) == []

@@ -16,7 +16,7 @@ def call_route(client, route_name, caller, owner):
 
     response = client.request(method, path, params=route.query, headers=headers, **content)
 
-    # The table sends no real one-time code. Its refusal shows that the caller was admitted.
+    # The table sends no real one-time code. Its refusal shows that the caller is authorized.
     if response.is_success or response.json()["code"] == "invalid_code":
         return ALLOWED
     return response.json()["code"]
@@ -31,7 +31,7 @@ def test_every_route_in_the_openapi_file_has_a_row(client):
 
 
 @pytest.mark.parametrize("route_name", ROUTES)
-def test_route_admits_only_the_expected_roles(client, route_name):
+def test_route_authorizes_only_the_expected_roles(client, route_name):
     owner = create_user()
     suspended_owner = create_user(is_suspended=True)
 

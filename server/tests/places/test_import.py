@@ -62,13 +62,13 @@ def test_bundled_place_is_not_duplicated(import_dump, line):
     assert import_dump(line).output == "Imported 0 places; skipped 1 that are bundled.\n"
 
 
-def test_distant_namesake_of_a_bundled_place_is_imported(import_dump):
+def test_distant_place_with_a_bundled_name_is_imported(import_dump):
     import_dump(build_line("Tema", 10.48, -0.13))
 
     assert count_imported_places() == 1
 
 
-def test_streams_and_abandoned_places_are_left_out(import_dump):
+def test_streams_and_abandoned_places_are_omitted(import_dump):
     stream = build_line(feature_code="STM", geonames_id=2)
     abandoned_place = build_line(feature_code="PPLQ", geonames_id=3)
 
@@ -77,7 +77,7 @@ def test_streams_and_abandoned_places_are_left_out(import_dump):
     assert count_imported_places() == 1
 
 
-def test_codes_in_lower_case_are_understood(import_dump):
+def test_codes_in_lower_case_are_accepted(import_dump):
     import_dump(build_line().lower())
 
     assert count_imported_places() == 1

@@ -64,7 +64,7 @@ def terminate_listener_connection():
         session.execute(statement, {"name": APPLICATION_NAME})
 
 
-def test_subscriber_is_told_to_resync_after_a_lost_database_connection(socket):
+def test_subscriber_receives_resync_after_a_lost_database_connection(socket):
     send_message(socket, type="subscribe", reportIds=[str(REPORT_ID)], newReports=True)
 
     terminate_listener_connection()

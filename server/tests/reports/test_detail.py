@@ -83,7 +83,7 @@ def test_share_url_uses_the_report_number(client):
     assert get_report(client, report).json()["shareUrl"] == "https://dawuro.example/r/4821"
 
 
-def test_media_leaves_out_the_photos_of_updates(client):
+def test_media_omits_the_photos_of_updates(client):
     report = create_report()
     create_update_photo(create_update(report))
 
@@ -92,7 +92,7 @@ def test_media_leaves_out_the_photos_of_updates(client):
     assert [item["id"] for item in media] == [str(report.cover_media_id)]
 
 
-def test_resolution_photo_survives_a_restore(client):
+def test_resolution_photo_is_kept_after_a_restore(client):
     report = create_report(status=ReportStatus.RESOLVED)
     photo = create_update_photo(create_resolution(report))
     create_resolution(report, previous_status=ReportStatus.HIDDEN)

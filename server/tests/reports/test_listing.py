@@ -72,7 +72,7 @@ def test_status_filter_selects_public_reports(client, statuses, expected):
     assert {item["status"] for item in items} == expected
 
 
-def test_days_filter_leaves_out_older_reports(client):
+def test_days_filter_omits_older_reports(client):
     create_report(title="Recent", created_at=get_past_time(days=6, hours=23))
     create_report(title="Older", created_at=get_past_time(days=7, hours=1))
 

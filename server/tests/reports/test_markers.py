@@ -25,7 +25,7 @@ def count_mapped_reports(client, view, **filters):
 
 
 @pytest.mark.parametrize("view", VIEWS)
-def test_lone_report_is_a_pin(client, view):
+def test_single_report_is_a_pin(client, view):
     report = create_report()
 
     assert get_markers(client, view) == {
@@ -53,7 +53,7 @@ def test_three_reports_at_one_point_are_listed_by_their_clusters_bbox(client, vi
     assert {item["id"] for item in page["items"]} == expected_ids
 
 
-def test_report_outside_the_view_is_left_out(client):
+def test_report_outside_the_view_is_omitted(client):
     create_report(lat=6.69, lng=-1.62)
 
     assert count_mapped_reports(client, ACCRA_VIEW) == 0
@@ -92,7 +92,7 @@ def test_days_filter_applies(client):
         {"lat": 9.4},
     ],
 )
-def test_cluster_of_two_becomes_a_pin_when_one_report_leaves(client, change):
+def test_cluster_of_two_becomes_a_pin_when_one_report_is_removed(client, change):
     remaining_report = create_report()
 
     update_row(create_report(), **change)

@@ -74,7 +74,7 @@ def test_code_may_contain_spaces(client, code):
     assert submit_sign_in_code(client, f" {code[:3]} {code[3:]}\n").status_code == 200
 
 
-def test_malformed_code_is_not_a_guess(client, code):
+def test_malformed_code_is_not_an_attempt(client, code):
     for _ in range(3):
         submit_sign_in_code(client, "12345")
 
@@ -121,7 +121,7 @@ def test_new_code_keeps_the_failure_count(client, code, read_code, time_machine)
     assert get_error(submit_sign_in_code(client, build_wrong_code(read_code()))) == CODE_LOCKED
 
 
-def test_number_has_three_guesses_again_after_the_lock(client, code, read_code, time_machine):
+def test_number_has_three_attempts_again_after_the_lock(client, code, read_code, time_machine):
     submit_wrong_codes(client, code, 3)
     time_machine.shift(timedelta(minutes=10))
     request_sign_in_code(client)
@@ -131,7 +131,7 @@ def test_number_has_three_guesses_again_after_the_lock(client, code, read_code, 
     assert submit_sign_in_code(client, new_code).status_code == 200
 
 
-def test_parallel_wrong_codes_get_three_guesses(client, code):
+def test_parallel_wrong_codes_get_three_attempts(client, code):
     responses = run_concurrently(
         lambda guess: submit_sign_in_code(client, guess), [build_wrong_code(code)] * 20
     )

@@ -69,7 +69,7 @@ def test_wrong_code_keeps_the_password(client, user, code):
     assert sign_in(client, user.email, PASSWORD).status_code == 200
 
 
-def test_short_password_does_not_use_up_the_code(client, user, code):
+def test_short_password_does_not_consume_the_code(client, user, code):
     assert submit_reset(client, user, code, "short").status_code == 422
     assert submit_reset(client, user, code).status_code == 200
 
@@ -99,7 +99,7 @@ def test_account_with_a_phone_gets_a_code_only_at_a_verified_email(
     assert len(sent_messages) == expected_message_count
 
 
-def test_code_at_an_unverified_email_stops_working_once_a_phone_is_added(client, user, code):
+def test_code_at_an_unverified_email_is_invalid_once_a_phone_is_added(client, user, code):
     update_row(user, phone_e164=PHONE)
 
     assert get_error(submit_reset(client, user, code)) == (400, "invalid_code")

@@ -43,7 +43,7 @@ def test_removed_content_is_not_announced(client, unannounced_content, collect_a
 
 
 @pytest.mark.parametrize("remove", REMOVALS)
-def test_removal_tells_open_screens_to_refetch_and_nothing_else(
+def test_removal_sends_subscribers_only_a_change_event(
     client, socket, report, unannounced_content, remove
 ):
     with record_events(socket, [report.id], new_reports=True) as events:
