@@ -4,8 +4,13 @@ import axios, {
   type AxiosResponse,
   type InternalAxiosRequestConfig,
 } from 'axios';
-import { getCurrentUser, useSessionStore } from '../stores/sessionStore';
+import {
+  getCurrentUser,
+  setCurrentUser,
+  useSessionStore,
+} from '../stores/sessionStore';
 import { hasErrorCode } from './errors';
+import { getProfile } from './generated';
 import { client } from './generated/client.gen';
 import { refreshAccessToken } from './tokenRefresh';
 
@@ -62,8 +67,17 @@ async function retryWithNewToken(error: AxiosError): Promise<unknown> {
   return axiosInstance.request({ ...request, isRetry: true });
 }
 
+/** No event announces that the moderator role was revoked. */
+async function refreshRoleIfForbidden(error: AxiosError): Promise<never> {
+  if (getCurrentUser()?.isModerator && hasErrorCode(error, 'forbidden')) {
+    setCurrentUser((await getProfile()).data);
+  }
+  throw error;
+}
+
 axiosInstance.interceptors.request.use(addAccessToken);
 axiosInstance.interceptors.response.use(rejectIfUserChanged, retryWithNewToken);
+axiosInstance.interceptors.response.use(null, refreshRoleIfForbidden);
 
 export function configureApiClient(baseUrl: string): void {
   client.setConfig({ axios: axiosInstance, baseURL: baseUrl });

@@ -25,6 +25,7 @@ import AddUpdateScreen from '../screens/report/AddUpdateScreen';
 import EditReportScreen from '../screens/report/EditReportScreen';
 import ReportDetailScreen from '../screens/report/ReportDetailScreen';
 import ResolveReportScreen from '../screens/report/ResolveReportScreen';
+import { useCurrentUser } from '../stores/sessionStore';
 import TabNavigator from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -37,6 +38,8 @@ const SCREEN_OPTIONS = {
 };
 
 export default function StackNavigator() {
+  const isModerator = useCurrentUser()?.isModerator;
+
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -73,10 +76,14 @@ export default function StackNavigator() {
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Flag" component={FlagScreen} />
       <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
-      <Stack.Screen name="Moderation" component={ModerationScreen} />
-      <Stack.Screen name="MarkDuplicate" component={MarkDuplicateScreen} />
-      <Stack.Screen name="Suspensions" component={SuspensionsScreen} />
-      <Stack.Screen name="ActionLog" component={ActionLogScreen} />
+      {isModerator && (
+        <>
+          <Stack.Screen name="Moderation" component={ModerationScreen} />
+          <Stack.Screen name="MarkDuplicate" component={MarkDuplicateScreen} />
+          <Stack.Screen name="Suspensions" component={SuspensionsScreen} />
+          <Stack.Screen name="ActionLog" component={ActionLogScreen} />
+        </>
+      )}
     </Stack.Navigator>
   );
 }

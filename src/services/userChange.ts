@@ -19,10 +19,6 @@ const ACCOUNT_ROUTE_NAMES: RouteNames = [
   'Notifications',
   'Flag',
   'BlockedPeople',
-  'Moderation',
-  'MarkDuplicate',
-  'Suspensions',
-  'ActionLog',
 ];
 
 /** These stay open when a session expires, so that their user can submit after signing in. */

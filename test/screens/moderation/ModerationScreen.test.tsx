@@ -9,6 +9,7 @@ import {
 import { buildQueueItem, MODERATOR } from '../../support/moderation';
 import { renderApp } from '../../support/renderApp';
 import {
+  fillField,
   pressButton,
   pressDialogButton,
   pressElement,
@@ -115,4 +116,31 @@ it('searches Handled for the number in pasted text', async () => {
       'state=actioned&state=dismissed&reportNumber=4821',
     ),
   );
+});
+
+it('closes when the server says that the role was revoked', async () => {
+  await openQueue();
+  mockRoute(
+    'POST /moderation/reports/:id/dismiss',
+    buildErrorResponse(403, 'forbidden'),
+  );
+  mockRoute('GET /me', { ...MODERATOR, isModerator: false });
+
+  await pressButton('Dismiss');
+
+  expect(
+    await screen.findByRole('heading', { name: 'Explore' }),
+  ).toBeOnTheScreen();
+});
+
+it('searches for the number in a pasted link', async () => {
+  await openQueue();
+  await pressElement(screen.getByText('Handled'));
+
+  await fillField(
+    'Search by report number',
+    'https://dawuro.example:8443/r/4821',
+  );
+
+  expect(screen.getByDisplayValue('4821')).toBeOnTheScreen();
 });
