@@ -16,6 +16,10 @@ async function cacheDetail(report: ReportDetail): Promise<void> {
   queryClient.setQueryData(reportKeys.detail(report.id), report);
 }
 
+function findCachedDetail(reportId: string): ReportDetail | undefined {
+  return queryClient.getQueryData(reportKeys.detail(reportId));
+}
+
 function findListQueries() {
   return queryClient.getQueryCache().findAll({
     queryKey: reportKeys.collections,
@@ -25,9 +29,7 @@ function findListQueries() {
 
 /** Returns the report's cached detail and its rows in the cached lists. */
 function findCachedCopies(reportId: string): ReportSummary[] {
-  const detail = queryClient.getQueryData<ReportDetail>(
-    reportKeys.detail(reportId),
-  );
+  const detail = findCachedDetail(reportId);
   const rows = findListQueries()
     .flatMap(
       ({ queryKey }) =>
@@ -72,10 +74,7 @@ export async function cacheChangedReport(report: ReportDetail): Promise<void> {
  * it does not download the map and every loaded page again.
  */
 export async function cacheReaction(report: ReportDetail): Promise<void> {
-  const cachedReport = queryClient.getQueryData<ReportDetail>(
-    reportKeys.detail(report.id),
-  );
-  if (cachedReport?.status !== report.status) {
+  if (findCachedDetail(report.id)?.status !== report.status) {
     return cacheChangedReport(report);
   }
   await cacheDetail(report);
@@ -123,5 +122,8 @@ export function reconcileLists(
   if (!report) {
     queryClient.invalidateQueries({ queryKey: notificationKeys.all });
     queryClient.invalidateQueries({ queryKey: statisticsKeys.all });
+  } else if (report.anonymous && !findCachedDetail(reportId)?.anonymous) {
+    // A cached notification may show the name that is now hidden.
+    queryClient.invalidateQueries({ queryKey: notificationKeys.list });
   }
 }

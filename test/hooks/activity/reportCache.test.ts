@@ -5,6 +5,7 @@ import {
   cacheReaction,
   reconcileLists,
 } from '../../../src/hooks/activity/reportCache';
+import { notificationKeys } from '../../../src/hooks/notifications/notificationKeys';
 import { reportKeys } from '../../../src/hooks/reports/reportKeys';
 import { buildPage, buildReportDetail } from '../../support/factories';
 
@@ -67,4 +68,12 @@ it('removes a report that is gone from a list that is not shown', async () => {
   reconcileLists(report.id, null);
 
   expect(queryClient.getQueryData(queryKey).pages[0].items).toEqual([]);
+});
+
+it('refetches notifications when an author hides their name', async () => {
+  const { queryFn } = await observeList(notificationKeys.list);
+
+  reconcileLists(report.id, { ...report, anonymous: true });
+
+  expect(queryFn).toHaveBeenCalledTimes(1);
 });
