@@ -20,7 +20,7 @@
 {% block content required %}{% endblock %}
 </main>
 <footer>
-<p>Dawuro is independent, not a government service.<br>It cannot promise that any authority will act.</p>
+<p>Dawuro is independent, not a government service. It cannot promise that any authority will act.</p>
 <nav aria-label="Legal"><a href="/privacy">Privacy</a><a href="/terms">Terms</a><a href="/delete-account">Delete my data</a></nav>
 </footer>
 </body>

@@ -46,6 +46,9 @@ Reopened by the reporter
 <li class="status-change"><strong>{{ describe_status_change(entry) }}</strong>
 {% else %}
 <li><strong>{{ entry.author_name }}</strong>
+{% if entry.is_by_reporter %}
+<span class="badge info">Reporter</span>
+{% endif %}
 {% endif %}
 {% if entry.kind == "progress" %}
 <span class="badge neutral">Progress</span>
