@@ -27,6 +27,10 @@ def reject_unstorable_text(value: object) -> object:
     return value
 
 
+def collapse_whitespace(text: str) -> str:
+    return " ".join(text.split())
+
+
 def trim_text(value: object) -> object:
     return reject_unstorable_text(value.strip() if isinstance(value, str) else value)
 

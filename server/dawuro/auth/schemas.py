@@ -5,14 +5,16 @@ from uuid import UUID
 from pydantic import AfterValidator, BeforeValidator, EmailStr, Field
 
 from dawuro.geometry import Point
-from dawuro.schemas import Schema, Trimmed, reject_unstorable_text
+from dawuro.schemas import Schema, Trimmed, collapse_whitespace, reject_unstorable_text
 from dawuro.users.models import ContactKind, User
 
 Email = Annotated[EmailStr, AfterValidator(str.lower), Trimmed]
 Password = Annotated[
     str, Field(min_length=8, max_length=128), BeforeValidator(reject_unstorable_text)
 ]
-DisplayName = Annotated[str, Field(min_length=2, max_length=40), Trimmed]
+DisplayName = Annotated[
+    str, Field(min_length=2, max_length=40), AfterValidator(collapse_whitespace), Trimmed
+]
 
 
 class SignUpRequest(Schema):

@@ -6,6 +6,7 @@ from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescap
 from dawuro.messaging.channels import Channel
 from dawuro.messaging.content import MessageContent
 from dawuro.messaging.sms import format_sms
+from dawuro.schemas import collapse_whitespace
 
 templates = Environment(
     loader=PackageLoader("dawuro.messaging"),
@@ -47,7 +48,7 @@ def render_message(
         case Channel.SMS:
             return Message(message_id, channel, recipient, format_sms(content.short_text, url))
         case Channel.WHATSAPP:
-            text = join_lines(content.short_text).translate(WHATSAPP_MARKUP_REPLACEMENTS)
+            text = collapse_whitespace(content.short_text).translate(WHATSAPP_MARKUP_REPLACEMENTS)
             return Message(message_id, channel, recipient, f"{text}\n{url}" if url else text)
         case Channel.EMAIL:
             return Message(
@@ -55,11 +56,7 @@ def render_message(
                 channel,
                 recipient,
                 text=templates.get_template("email.txt").render(content=content),
-                subject=join_lines(content.subject),
+                subject=collapse_whitespace(content.subject),
                 html=templates.get_template("email.html").render(content=content),
                 unsubscribe_url=content.unsubscribe_url,
             )
-
-
-def join_lines(text: str) -> str:
-    return " ".join(text.split())

@@ -22,6 +22,12 @@ def test_display_name_is_trimmed_and_stored(client):
     assert get_profile(client, user)["displayName"] == "Ama Ɔwusu 🌊"
 
 
+def test_display_name_is_stored_as_one_line(client):
+    response = update_profile(client, create_user(), {"displayName": "Ama \n Owusu"})
+
+    assert response.json()["displayName"] == "Ama Owusu"
+
+
 @pytest.mark.parametrize("display_name", ["A", "   ", "A" * 41])
 def test_display_name_has_two_to_forty_characters(client, display_name):
     response = update_profile(client, create_user(), {"displayName": display_name})
