@@ -17,7 +17,8 @@ const MESSAGES: Record<FailureCode, string> = {
   invalid_credentials: 'The email or password is not right.',
   invalid_refresh_token: 'You have been signed out. Please sign in again.',
   sign_in_locked: 'Too many wrong passwords. Wait, or reset your password.',
-  account_deleted: 'This account has been deleted.',
+  account_deleted:
+    'This account has been deleted. You can sign up again 7 days after its deletion.',
   account_suspended:
     'Moderators have suspended your account for breaking the rules, so you cannot post.',
   email_taken: 'Another account already uses this email.',
