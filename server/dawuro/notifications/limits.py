@@ -76,6 +76,7 @@ def defer_to_digests(session: Session, deliveries: list[AlertDelivery], digest_d
     digest_at = datetime.combine(digest_date, DIGEST_TIME)
     for delivery in deliveries:
         delivery.state = DeliveryState.DEFERRED
+        delivery.counted_date = None
         delivery.next_attempt_at = digest_at
 
     channel_by_user_id = {delivery.user_id: delivery.channel for delivery in deliveries}

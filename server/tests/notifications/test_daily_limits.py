@@ -235,3 +235,18 @@ def test_alerts_over_the_operator_limit_arrive_on_later_days(
         recipient_counts.append(len({message.recipient for message in sent_messages}))
 
     assert recipient_counts == [2, 3, 3]
+
+
+def test_retry_that_exceeds_the_next_days_limit_is_in_a_digest(
+    post_nearby_reports, run_beat_after, sender, time_machine
+):
+    create_resident(sms=True)
+    time_machine.shift(UNTIL_MIDNIGHT - timedelta(seconds=5))
+    sender.errors["sms"] = TimeoutError()
+    post_nearby_reports(4)
+    sender.errors.clear()
+
+    for delay in (timedelta(seconds=10), timedelta(hours=8), timedelta(days=1)):
+        run_beat_after(delay)
+
+    assert (len(sender.messages), len(get_digests(sender.messages))) == (4, 2)
