@@ -69,13 +69,6 @@ def get_repeated_update(
 
 
 def get_own_update(session: Session, update_id: UUID, user: User) -> ReportUpdate:
-    update = get_visible_update(session, update_id, user)
-    if update.author_id != user.id:
-        raise ApiError(ErrorCode.FORBIDDEN, f"user is not the author of update {update_id}")
-    return update
-
-
-def get_deletable_update(session: Session, update_id: UUID, user: User) -> ReportUpdate:
     """Return an update of `user` even if its report is not visible to them, as after a block."""
     update = session.scalar(select(ReportUpdate).filter_by(id=update_id, author_id=user.id))
     if update is None:
@@ -86,7 +79,7 @@ def get_deletable_update(session: Session, update_id: UUID, user: User) -> Repor
 
 
 def delete_update(session: Session, update_id: UUID, user: User) -> None:
-    update = get_deletable_update(session, update_id, user)
+    update = get_own_update(session, update_id, user)
     if update.kind is UpdateKind.STATUS_CHANGE:
         erase_note_and_photo(session, update)
     else:

@@ -130,6 +130,15 @@ def test_deleting_comment_removes_its_photo_files(client, report, neighbour, set
     assert list_stored_files(settings) == []
 
 
+def test_own_comment_is_found_after_blocking_reporter(client, report, author, neighbour):
+    update = create_update(report, neighbour)
+    create_block(neighbour, blocked_user_id=author.id)
+
+    response = client.get(f"/updates/{update.id}", headers=create_auth_headers(neighbour))
+
+    assert response.json()["text"] == update.text
+
+
 def test_own_comment_is_deleted_after_blocking_reporter(client, report, author, neighbour):
     update = create_update(report, neighbour)
     create_block(neighbour, blocked_user_id=author.id)
