@@ -42,9 +42,6 @@ def select_visible_media(viewer: User | None) -> Select[tuple[Media]]:
         .join(Report, Report.id == Media.report_id)
         .outerjoin(ReportUpdate, ReportUpdate.id == Media.update_id)
         .where(Media.id == bindparam("media_id"), is_media_visible(viewer))
-        # A moderator's photo is on an update without an author, which the rule above keeps.
-        .join(User, User.id == Media.uploader_id)
-        .where(User.deletion_requested_at.is_(None))
     )
 
 
