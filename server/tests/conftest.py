@@ -55,8 +55,9 @@ def empty_tables():
         if table.name != "places"
     ]
     with open_transaction() as session:
-        # Users go first, because their cascades fire triggers that write to other tables.
-        session.execute(text("DELETE FROM users"))
+        # These go first, because their cascades fire triggers that write to other tables. As in
+        # a purge, reports precede users: one cascade through both fails on `moderation_actions`.
+        session.execute(text("DELETE FROM reports; DELETE FROM users"))
         session.execute(text("; ".join(statements)))
         session.execute(text("DELETE FROM places WHERE geonames_id IS NOT NULL"))
 
