@@ -1,6 +1,7 @@
 """The base class and text validation that every request and response schema shares."""
 
 import re
+import unicodedata
 
 from pydantic import BaseModel, BeforeValidator, ConfigDict
 from pydantic.alias_generators import to_camel
@@ -31,8 +32,15 @@ def collapse_whitespace(text: str) -> str:
     return " ".join(text.split())
 
 
+def is_blank(text: str) -> bool:
+    """Return whether `text` has only whitespace and format characters, such as U+200B."""
+    return all(character.isspace() or unicodedata.category(character) == "Cf" for character in text)
+
+
 def trim_text(value: object) -> object:
-    return reject_unstorable_text(value.strip() if isinstance(value, str) else value)
+    if not isinstance(value, str):
+        return value
+    return "" if is_blank(value) else reject_unstorable_text(value.strip())
 
 
 # Goes last, so that it runs first: Annotated[str, Field(max_length=80), Trimmed].

@@ -2,6 +2,9 @@ import { string } from 'yup';
 import { countCodePoints } from './countCodePoints';
 import { formatNumber } from './formatQuantity';
 
+/** Only whitespace and format characters, such as U+200B. */
+const BLANK_TEXT = /^[\s\p{Cf}]*$/u;
+
 /** Trimmed text, measured in code points. `noun` names it in the messages. */
 export function buildTextSchema(
   noun: string,
@@ -10,6 +13,7 @@ export function buildTextSchema(
 ) {
   return string()
     .trim()
+    .transform(text => (BLANK_TEXT.test(text) ? '' : text))
     .defined()
     .test(
       'minLength',

@@ -33,6 +33,7 @@ it('posts trimmed text as the chosen kind', async () => {
 
 it.each([
   ['Write a few words first.', ' \n'],
+  ['Write a few words first.', '\u200b'],
   ['Keep your text to 500 characters.', '🌊'.repeat(501)],
 ])('refuses invalid text with "%s"', async (expectedMessage, text) => {
   await renderFormWithText(text);
