@@ -1,9 +1,14 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { queryClient } from '../../../src/api/queryClient';
 import { rootNavigation } from '../../../src/navigation/rootNavigation';
 import { buildNotification } from '../../support/alerts';
 import { mockRoute } from '../../support/apiServer';
-import { buildPage, buildUser } from '../../support/factories';
-import { renderApp } from '../../support/renderApp';
+import {
+  buildPage,
+  buildReportDetail,
+  buildUser,
+} from '../../support/factories';
+import { openRoute, renderApp } from '../../support/renderApp';
 import { pressButton, pressElement } from '../../support/userActions';
 
 function openNotifications(notifications) {
@@ -112,4 +117,20 @@ it('refreshes the unread count when the list loads', async () => {
 
   await screen.findByText('No notifications yet');
   await waitFor(() => expect(screen.queryByText('Mark all read')).toBeNull());
+});
+
+it('lists a notification that was opened from its banner', async () => {
+  mockRoute('POST /me/notifications/read');
+  mockRoute('GET /reports/report-1', buildReportDetail());
+  const { push } = await openNotifications([]);
+  await screen.findByText('No notifications yet');
+  await act(async () => rootNavigation.goBack());
+  mockRoute('GET /me/notifications', buildPage([buildNotification()]));
+  await act(async () => push.emitMessage(buildNotification()));
+  await pressButton(/^New alert/);
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+
+  await openRoute('Notifications');
+
+  expect(await screen.findByText('Kofi A. commented')).toBeOnTheScreen();
 });
