@@ -33,7 +33,8 @@ export function useExploreReports() {
 
   const reorderByDistance = useEffectEvent(() => {
     if (params.sort === 'nearest' && devicePoint && origin === devicePoint) {
-      query.refetch({ cancelRefetch: false });
+      // A first request that is still running has the previous position.
+      queryClient.cancelQueries({ queryKey }).then(() => query.refetch());
     }
   });
   useEffect(() => reorderByDistance(), [devicePoint]);

@@ -123,6 +123,25 @@ describe('sorting', () => {
     expect(screen.getByLabelText('Sort: Most confirmed')).toBeOnTheScreen();
   });
 
+  it('sends a better fix that arrives during the first request', async () => {
+    const requests = mockRoute('GET /reports', () => new Promise(() => {}));
+    const services = createFakeServices();
+    services.location.initialFix = { lat: 5.58, lng: -0.2, accuracyM: 2000 };
+    await renderExplore({ view: 'list', sort: 'nearest' }, services);
+    await waitFor(() => expect(requests).toHaveLength(1));
+
+    await act(async () =>
+      services.location.emitFix({ lat: 5.6, lng: -0.2, accuracyM: 10 }),
+    );
+
+    await waitFor(() =>
+      expect(requests.map(({ query }) => query.get('lat'))).toEqual([
+        '5.58',
+        '5.6',
+      ]),
+    );
+  });
+
   it('replaces a stored Nearest once the permission is withdrawn', async () => {
     mockReports(POTHOLE);
     const services = createFakeServices();
