@@ -55,6 +55,21 @@ test('offline, with an unsent report', async ({ page }) => {
   await captureScreen(page, 'my-reports-offline');
 });
 
+test('offline, with an unsent unfollow', async ({ page }) => {
+  await openApp(page, { account: await signIn('ama@example.com') });
+  await openMyReports(page);
+  await page.getByRole('radio', { name: 'Following' }).click();
+  await page
+    .getByRole('button', { name: /confirmation/ })
+    .first()
+    .click();
+  await expect(page.getByRole('button', { name: 'Following' })).toBeVisible();
+  await setAirplaneMode(page, true);
+  await pressButton(page, 'Following');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'following-offline');
+});
+
 test('a refused report', async ({ page }) => {
   const account = await createResident();
   await openApp(page, { account });

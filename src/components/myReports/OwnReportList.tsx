@@ -1,15 +1,12 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReportSummary } from '../../api/generated';
-import { spacing } from '../../config/theme';
 import { useDevicePoint } from '../../hooks/device/useDevicePoint';
 import { useOutboxItems } from '../../hooks/outbox/useOutboxItems';
 import { useMyReports } from '../../hooks/reports/useMyReports';
 import { openNewReport } from '../../navigation/signInFlow';
 import type { OutboxItem } from '../../services/outbox/types';
-import OutboxCard from '../outbox/OutboxCard';
 import ReportList from '../reports/ReportList';
 import EmptyState from '../ui/EmptyState';
-import SectionLabel from '../ui/SectionLabel';
+import UnsentSection from './UnsentSection';
 
 /** After a lost response, a posted report is in the outbox until its next attempt. */
 function isAlreadyPosted(
@@ -34,15 +31,10 @@ export default function OwnReportList() {
   const hasPostedSection = !query.data || postedReports.length > 0;
 
   const unsentSection = (
-    <View style={styles.section}>
-      <SectionLabel>Not sent yet</SectionLabel>
-      {unsentItems.map(item => (
-        <OutboxCard key={item.localId} item={item} />
-      ))}
-      {hasPostedSection && (
-        <SectionLabel style={styles.postedLabel}>Posted</SectionLabel>
-      )}
-    </View>
+    <UnsentSection
+      items={unsentItems}
+      listLabel={hasPostedSection ? 'Posted' : null}
+    />
   );
   const emptyState = (
     <EmptyState
@@ -66,8 +58,3 @@ export default function OwnReportList() {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: spacing.md, paddingBottom: spacing.md },
-  postedLabel: { marginTop: spacing.sm },
-});

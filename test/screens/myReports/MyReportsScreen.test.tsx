@@ -74,6 +74,22 @@ it('lists followed reports', async () => {
   ).toBeOnTheScreen();
 });
 
+it('lists a queued follow under Following', async () => {
+  mockRoute('GET /me/following', buildPage([]));
+  const { connectivity } = await renderSegment('following');
+  connectivity.setOnline(false);
+
+  await act(() =>
+    enqueueOutboxItem({
+      kind: 'follow',
+      reportId: 'report-1',
+      reportTitle: 'Burst pipe',
+    }),
+  );
+
+  expect(await screen.findByText('Follow “Burst pipe”')).toBeOnTheScreen();
+});
+
 it('counts unsent items on the tab', async () => {
   await renderFailedReport();
 
