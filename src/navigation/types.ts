@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ContactKind } from '../api/generated';
+import type { Coordinates } from '../types/geo';
 
 export type TabParamList = {
   Explore: undefined;
@@ -10,7 +11,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  MyArea: { isFromExplore: boolean } | undefined;
+  MyArea: { isFromExplore: boolean; mapCenter?: Coordinates } | undefined;
 
   NewReport: undefined;
   SendingReport: { reportId: string };

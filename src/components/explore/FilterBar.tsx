@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { CATEGORY_METADATA } from '../../config/categories';
@@ -15,10 +14,9 @@ import FilterSheet from './FilterSheet';
 import RemovableChip from './RemovableChip';
 import SortChip from './SortChip';
 
-type Props = { hasSort: boolean };
+type Props = { hasSort: boolean; onOpenAreaFigures(): void };
 
-export default function FilterBar({ hasSort }: Props) {
-  const navigation = useNavigation();
+export default function FilterBar({ hasSort, onOpenAreaFigures }: Props) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { filters, place } = useExploreStore();
   const filterCount = countFilters(filters);
@@ -73,7 +71,7 @@ export default function FilterBar({ hasSort }: Props) {
       <Chip
         icon="chart-box-outline"
         label="Area figures"
-        onPress={() => navigation.navigate('MyArea', { isFromExplore: true })}
+        onPress={onOpenAreaFigures}
       />
       {isSheetOpen && (
         <FilterSheet

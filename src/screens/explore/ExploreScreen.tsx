@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { PlaceResult } from '../../api/generated';
@@ -34,6 +34,7 @@ import { isInsideGhana } from '../../utils/geo';
 
 export default function ExploreScreen() {
   const { MapView } = getServices();
+  const navigation = useNavigation();
   const view = useExploreStore(state => state.view);
   const lastCameraRef = useRef<MapCamera>(null);
   const [searchText, setSearchText] = useState('');
@@ -74,6 +75,14 @@ export default function ExploreScreen() {
     endSearch();
   }
 
+  function openAreaFigures() {
+    const center = isMapShown ? lastCameraRef.current?.center : undefined;
+    navigation.navigate('MyArea', {
+      isFromExplore: true,
+      mapCenter: center && isInsideGhana(center) ? center : undefined,
+    });
+  }
+
   return (
     <Screen hasBottomBar>
       <TabHeader
@@ -96,7 +105,7 @@ export default function ExploreScreen() {
           onChangeText={setSearchText}
           maxLength={MAX_REPORT_SEARCH_LENGTH}
         />
-        <FilterBar hasSort={!isMapShown} />
+        <FilterBar hasSort={!isMapShown} onOpenAreaFigures={openAreaFigures} />
       </TabHeader>
       {isSearching && (
         <SearchResults

@@ -7,7 +7,8 @@ import EmptyState from '../../components/ui/EmptyState';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import { AREA_OUTSIDE_GHANA_MESSAGE } from '../../config/search';
-import { useDevicePlace } from '../../hooks/places/useDevicePlace';
+import { useDevicePoint } from '../../hooks/device/useDevicePoint';
+import { usePlaceAtPoint } from '../../hooks/places/usePlaceAtPoint';
 import {
   useHomePlace,
   useSuggestedPlaces,
@@ -24,8 +25,10 @@ export default function MyAreaScreen({ route }: ScreenProps<'MyArea'>) {
   const [chosenPlace, setChosenPlace] = useState(
     route.params?.isFromExplore ? explorePlace : homePlace,
   );
-  const devicePlace = useDevicePlace(!chosenPlace);
-  const place = chosenPlace ?? devicePlace ?? homeOrRecentPlace;
+  const devicePoint = useDevicePoint();
+  const defaultPoint = route.params?.mapCenter ?? devicePoint;
+  const defaultPlace = usePlaceAtPoint(chosenPlace ? undefined : defaultPoint);
+  const place = chosenPlace ?? defaultPlace ?? homeOrRecentPlace;
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
   function openSearch() {

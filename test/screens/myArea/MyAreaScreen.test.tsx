@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { removeFromLists } from '../../../src/hooks/activity/reportCache';
 import { addRecentPlace } from '../../../src/stores/recentPlacesStore';
+import { createViewport } from '../../fakes/map';
 import { API_BASE_URL, mockRoute } from '../../support/apiServer';
 import { buildReportSummary, buildUser } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
@@ -70,12 +71,28 @@ it('opens on the place that Explore shows', async () => {
   ).toBeOnTheScreen();
 });
 
+it('opens on the centre of a panned map', async () => {
+  const requests = mockRoute('GET /statistics', STATISTICS);
+  await renderExplore();
+  fireEvent(
+    screen.getByTestId('map'),
+    'viewportChange',
+    createViewport({ center: KUMASI, zoom: 13 }),
+  );
+
+  await pressButton('Area figures');
+
+  await waitFor(() =>
+    expect(String(requests[0].query)).toMatch('lat=6.69&lng=-1.62'),
+  );
+});
+
 it('prefers the area around the device to a recent search', async () => {
   mockRoute('GET /places/reverse', {
     areaName: 'Mataheko, Accra',
     region: 'Greater Accra',
   });
-  await renderExplore();
+  await renderExplore({ view: 'list' });
   addRecentPlace(KUMASI);
 
   await pressButton('Area figures');
