@@ -21,7 +21,7 @@ const ACCOUNT_ROUTE_NAMES: RouteNames = [
   'BlockedPeople',
 ];
 
-/** These stay open when a session expires, so that their user can submit after signing in. */
+/** These show one user's unsent work, so they close only when another user signs in. */
 const FORM_ROUTE_NAMES: RouteNames = [
   'AddUpdate',
   'EditReport',

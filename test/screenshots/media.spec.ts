@@ -8,10 +8,10 @@ import {
   getUrls,
   openApp,
   openScreen,
+  pressButton,
   setAirplaneMode,
   test,
 } from '../e2e/support';
-import { pressButton } from '../e2e/support/steps';
 
 const PHOTO_FILE_NAMES = ['road.jpg', 'flooding.jpg', 'water.jpg'];
 

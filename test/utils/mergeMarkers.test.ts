@@ -1,5 +1,5 @@
 import { CLUSTER_SIZE, PIN_SIZE } from '../../src/assets/pins/sizes';
-import { ACCRA, DEGREES_PER_POINT_AT_ZOOM_0 } from '../../src/utils/geo';
+import { ACCRA, getDegreesPerPoint } from '../../src/utils/geo';
 import { mergeOverlappingMarkers } from '../../src/utils/mergeMarkers';
 
 const CLUSTERS = [
@@ -9,7 +9,7 @@ const CLUSTERS = [
 
 /** Returns a copy of `marker` that is `offsetPoints` further east at zoom 13. */
 function offsetMarker(marker, offsetPoints: number) {
-  const degreesPerPoint = DEGREES_PER_POINT_AT_ZOOM_0 / 2 ** 13;
+  const degreesPerPoint = getDegreesPerPoint(13);
   return { ...marker, lng: marker.lng + offsetPoints * degreesPerPoint };
 }
 

@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 from sqlalchemy import delete
 
@@ -14,6 +16,7 @@ from tests.notifications.factories import (
     get_headlines,
     patch_preferences,
     post_comment,
+    post_report,
 )
 
 ALL_CHANNELS = {"email": True, "sms": True, "whatsapp": True}
@@ -140,3 +143,17 @@ class TestChangeBetweenFanOutAndSending:
         update_row(self.follower, email_verified=False)
 
         assert {message.channel for message in send_alerts()} == {"sms", "whatsapp"}
+
+
+@pytest.mark.usefixtures("clock_at_noon")
+def test_follower_alert_precedes_a_backlog_of_nearby_alerts(time_machine, run_tasks, sent_messages):
+    for _ in range(3):
+        create_subscriber(email=True, nearby_radius_km=5)
+    report = post_report()
+    follower = create_follower(report, email=True)
+    time_machine.shift(timedelta(seconds=1))
+    post_comment(report)
+
+    run_tasks()
+
+    assert sent_messages[0].recipient == follower.email

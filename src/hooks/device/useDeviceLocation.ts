@@ -21,12 +21,10 @@ const LOCATION_TIMEOUT_MS = 30_000;
  */
 export function useDeviceLocation(onFix?: (fix: LocationFix) => void) {
   const [status, setStatus] = useState<LocationStatus>('idle');
-  const [fix, setFix] = useState<LocationFix | null>(null);
 
-  const acceptFix = useEffectEvent((acceptedFix: LocationFix) => {
-    setFix(acceptedFix);
-    setDevicePoint(acceptedFix);
-    onFix?.(acceptedFix);
+  const acceptFix = useEffectEvent((fix: LocationFix) => {
+    setDevicePoint(fix);
+    onFix?.(fix);
   });
 
   useEffect(() => {
@@ -63,5 +61,5 @@ export function useDeviceLocation(onFix?: (fix: LocationFix) => void) {
   }, []);
   const stopLocating = useCallback(() => setStatus('idle'), []);
 
-  return { fix, status, locateDevice, stopLocating };
+  return { status, locateDevice, stopLocating };
 }

@@ -1,6 +1,9 @@
 import type { LatLng, Region } from 'react-native-maps';
 import type { Coordinates } from '../../../types/geo';
-import { DEGREES_PER_POINT_AT_ZOOM_0 } from '../../../utils/geo';
+import {
+  DEGREES_PER_POINT_AT_ZOOM_0,
+  getDegreesPerPoint,
+} from '../../../utils/geo';
 import type { MapCamera, MapViewport } from '../../mapTypes';
 
 /** In points. */
@@ -19,7 +22,7 @@ export function convertCameraToRegion(
   camera: MapCamera,
   size: MapSize,
 ): Region {
-  const degreesPerPoint = DEGREES_PER_POINT_AT_ZOOM_0 / 2 ** camera.zoom;
+  const degreesPerPoint = getDegreesPerPoint(camera.zoom);
   const mercatorScale = Math.cos((camera.center.lat * Math.PI) / 180);
   return {
     ...convertToLatLng(camera.center),
