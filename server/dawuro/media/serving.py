@@ -31,9 +31,13 @@ def is_media_visible(viewer: User | None) -> ColumnElement[bool]:
     if viewer and viewer.is_moderator:
         # The moderation queue shows content whatever the moderator's own blocks are.
         return is_content_available()
-    return case(
+    is_parent_visible = case(
         (Media.update_id.is_(None), is_report_visible(viewer)), else_=is_update_visible(viewer)
     )
+    if viewer is None:
+        return is_parent_visible
+    # A data export links to the viewer's own photo on a report that they cannot open.
+    return is_parent_visible | ((Media.uploader_id == viewer.id) & is_content_available())
 
 
 def select_visible_media(viewer: User | None) -> Select[tuple[Media]]:

@@ -3,7 +3,9 @@ from operator import getitem
 
 import pytest
 
+from dawuro.reports.models import ReportStatus
 from tests.factories import create_auth_headers, create_report, create_update, create_user
+from tests.helpers import update_row
 from tests.media.helpers import add_report_media
 from tests.privacy.helpers import list_user_columns, resolve_report
 
@@ -82,6 +84,16 @@ def test_export_omits_the_password_hash(client):
 def test_exported_media_url_loads(client, is_hidden):
     user, report = create_user(), create_report()
     add_report_media(client, report, user, update=create_update(report, user, hidden=is_hidden))
+
+    [media] = get_export(client, user).json()["media"]
+
+    assert client.get(media["url"]).headers["content-type"] == "image/jpeg"
+
+
+def test_exported_photo_on_another_users_hidden_report_loads(client):
+    user, report = create_user(), create_report()
+    add_report_media(client, report, user, update=create_update(report, user))
+    update_row(report, status=ReportStatus.HIDDEN)
 
     [media] = get_export(client, user).json()["media"]
 
