@@ -52,7 +52,13 @@ export function createAudioRecorder(): AudioRecorderService {
       if (startResult.status === 'rejected') {
         return null;
       }
-      return sound.stopRecorder();
+      try {
+        return await sound.stopRecorder();
+      } catch (error) {
+        // On Android, a rejected stop leaves the progress timer running until the next stop.
+        await sound.stopRecorder();
+        throw error;
+      }
     },
   };
 }

@@ -1,11 +1,14 @@
 import { toByteArray } from 'base64-js';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 import { createVideoThumbnail, Image, Video } from 'react-native-compressor';
 import type { CompressorService } from '../mediaTypes';
-import { convertPathToUri } from './filePaths';
+import { convertPathToUri, convertUriToPath } from './filePaths';
 import { files } from './files';
 
 const PHOTO_MAX_SIDE_PX = 1280;
-const PHOTO_JPEG_QUALITY = 0.7;
+/** On iOS, the library replaces a value that is not an exact 32-bit float with 0.8. */
+const PHOTO_JPEG_QUALITY = 0.6875;
 /** 480p, which the library encodes at up to 1.2 Mbit/s: 10 MB a minute with sound. */
 const VIDEO_MAX_SIDE_PX = 854;
 const PROGRESS_STEP_PERCENT = 1;
@@ -16,8 +19,15 @@ export const compressor: CompressorService = {
     if ((await files.getSizeBytes(uri)) === 0) {
       throw new Error(`photo at ${uri} is empty`);
     }
+    // With a URI as input, iOS encodes the result again at its default quality.
+    const input = Platform.OS === 'ios' ? 'base64' : 'uri';
+    const source =
+      input === 'base64'
+        ? await BlobUtil.fs.readFile(convertUriToPath(uri), 'base64')
+        : uri;
     // With a URI as output, the library returns the original when it is smaller.
-    const base64 = await Image.compress(uri, {
+    const base64 = await Image.compress(source, {
+      input,
       maxWidth: PHOTO_MAX_SIDE_PX,
       maxHeight: PHOTO_MAX_SIDE_PX,
       quality: PHOTO_JPEG_QUALITY,

@@ -79,3 +79,13 @@ it('releases the microphone when stopped during the start', async () => {
 
   expect(sounds[0].isRunning).toBe(false);
 });
+
+it('stops again after a rejected stop', async () => {
+  const recorder = await startRecorder();
+  jest
+    .spyOn(sounds[0], 'stopRecorder')
+    .mockRejectedValueOnce(new Error('stop failed'));
+
+  await expect(recorder.stopRecording()).rejects.toThrow('stop failed');
+  expect(sounds[0].isRunning).toBe(false);
+});

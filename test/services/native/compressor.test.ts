@@ -1,6 +1,7 @@
 import { createVideoThumbnail, Image, Video } from 'react-native-compressor';
 import { compressor } from '../../../src/services/native/compressor';
 import { storedFiles } from './support/blobUtilMock';
+import { setPlatform } from './support/platform';
 
 jest.mock('react-native-blob-util', () => require('./support/blobUtilMock'));
 jest.mock('react-native-compressor', () => ({
@@ -20,6 +21,25 @@ describe('compressPhoto', () => {
       Uint8Array.of(0xff, 0xd8, 0xff, 0xd9),
     );
   });
+
+  it.each([
+    ['ios', 'base64', 'AQ=='],
+    ['android', 'uri', 'file:///cache/a.jpg'],
+  ])(
+    'on %s passes the photo as %s',
+    async (platform, input, expectedSource) => {
+      setPlatform(platform);
+      storedFiles.set('/cache/a.jpg', Buffer.of(1));
+      Image.compress.mockResolvedValue('');
+
+      await compressor.compressPhoto('file:///cache/a.jpg');
+
+      expect(Image.compress.mock.lastCall).toMatchObject([
+        expectedSource,
+        { input },
+      ]);
+    },
+  );
 
   it.each(['missing.jpg', 'empty.jpg'])(
     'rejects %s without calling the library',
