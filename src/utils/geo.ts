@@ -32,3 +32,8 @@ export function getDegreesPerPoint(zoom: number): number {
 export function formatCoordinates({ lat, lng }: Coordinates): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
+
+/** Rounds to about 110 m, so that a better GPS fix seldom causes new requests. */
+export function roundCoordinates({ lat, lng }: Coordinates): Coordinates {
+  return { lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3)) };
+}

@@ -7,6 +7,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { listReports, type ReportPage } from '../../api/generated';
 import { SAVED_QUERY_OPTIONS } from '../../api/offlineCache';
 import { keepFirstPage, PAGED_QUERY_OPTIONS } from '../../api/paging';
+import { roundCoordinates } from '../../utils/geo';
 import { useDevicePoint } from '../device/useDevicePoint';
 import { reportKeys } from '../reports/reportKeys';
 import { useExploreParams } from './useExploreParams';
@@ -37,7 +38,8 @@ export function useExploreReports() {
       queryClient.cancelQueries({ queryKey }).then(() => query.refetch());
     }
   });
-  useEffect(() => reorderByDistance(), [devicePoint]);
+  const roundedPoint = devicePoint && roundCoordinates(devicePoint);
+  useEffect(() => reorderByDistance(), [roundedPoint?.lat, roundedPoint?.lng]);
 
   /** Drops the later pages first, because a refetch downloads each one again. */
   function refreshFirstPage() {

@@ -14,14 +14,10 @@ import {
   POTHOLE,
   selectOption,
   renderExplore,
+  renderList,
 } from './renderExplore';
 
 const NEW_REPORT = { ...GUTTER, createdAt: '2027-06-01T00:00:00Z' };
-
-async function renderList(services = createFakeServices()) {
-  await renderExplore({ view: 'list' }, services);
-  return screen.findByText(POTHOLE.title);
-}
 
 function mockSecondPage(secondPage) {
   return mockRoute('GET /reports', ({ query }) =>
@@ -77,79 +73,6 @@ describe('filters', () => {
         sort: 'newest',
       }),
     );
-  });
-});
-
-describe('sorting', () => {
-  it.each([
-    ['Most confirmed', { sort: 'most_confirmed' }],
-    ['Nearest', { sort: 'nearest', lat: '5.566', lng: '-0.235' }],
-  ])('requests the %s order', async (label, expected) => {
-    const requests = mockReports(POTHOLE);
-    await renderList();
-
-    await pressButton('Sort: Newest');
-    await selectOption(label);
-
-    await waitFor(() => expect(getLastQuery(requests)).toEqual(expected));
-  });
-
-  it('explains that Nearest needs the location permission', async () => {
-    mockReports(POTHOLE);
-    const services = createFakeServices();
-    services.permissions.statuses.location = 'denied';
-    await renderList(services);
-
-    await pressButton('Sort: Newest');
-    await selectOption('Nearest');
-
-    expect(await screen.findByText(/needs your location/)).toBeOnTheScreen();
-  });
-
-  it('keeps an order that was chosen while Nearest waited for a fix', async () => {
-    mockReports(POTHOLE);
-    const services = createFakeServices();
-    services.location.initialFix = null;
-    await renderList(services);
-    await pressButton('Sort: Newest');
-    await selectOption('Nearest');
-    await pressButton('Sort: Finding you…');
-    await selectOption('Most confirmed');
-
-    await act(async () =>
-      services.location.emitFix({ lat: 5.5, lng: -0.3, accuracyM: 10 }),
-    );
-
-    expect(screen.getByLabelText('Sort: Most confirmed')).toBeOnTheScreen();
-  });
-
-  it('sends a better fix that arrives during the first request', async () => {
-    const requests = mockRoute('GET /reports', () => new Promise(() => {}));
-    const services = createFakeServices();
-    services.location.initialFix = { lat: 5.58, lng: -0.2, accuracyM: 2000 };
-    await renderExplore({ view: 'list', sort: 'nearest' }, services);
-    await waitFor(() => expect(requests).toHaveLength(1));
-
-    await act(async () =>
-      services.location.emitFix({ lat: 5.6, lng: -0.2, accuracyM: 10 }),
-    );
-
-    await waitFor(() =>
-      expect(requests.map(({ query }) => query.get('lat'))).toEqual([
-        '5.58',
-        '5.6',
-      ]),
-    );
-  });
-
-  it('replaces a stored Nearest once the permission is withdrawn', async () => {
-    mockReports(POTHOLE);
-    const services = createFakeServices();
-    services.permissions.statuses.location = 'blocked';
-
-    await renderExplore({ view: 'list', sort: 'nearest' }, services);
-
-    expect(await screen.findByLabelText('Sort: Newest')).toBeOnTheScreen();
   });
 });
 

@@ -19,6 +19,11 @@ export function renderExplore(state = {}, services = createFakeServices()) {
   return renderApp({ services });
 }
 
+export async function renderList(services = createFakeServices()) {
+  await renderExplore({ view: 'list' }, services);
+  return screen.findByText(POTHOLE.title);
+}
+
 export function mockReports(...reports) {
   return mockRoute('GET /reports', buildPage(reports));
 }
