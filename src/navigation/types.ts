@@ -1,7 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ContactKind } from '../api/generated';
-import type { Coordinates } from '../types/geo';
 
 export type TabParamList = {
   Explore: undefined;
@@ -11,7 +10,8 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  MyArea: { isFromExplore: boolean; mapCenter?: Coordinates } | undefined;
+  /** `lat` and `lng` are the map's centre, unless it is on Explore's chosen place. */
+  MyArea: { isFromExplore: boolean; lat?: number; lng?: number } | undefined;
 
   NewReport: undefined;
   SendingReport: { reportId: string };

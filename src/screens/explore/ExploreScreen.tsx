@@ -30,7 +30,10 @@ import {
 import { addRecentPlace } from '../../stores/recentPlacesStore';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { showToast } from '../../stores/toastStore';
-import { isInsideGhana } from '../../utils/geo';
+import { isInsideGhana, measureDistanceM } from '../../utils/geo';
+
+/** A map whose centre is this close to the chosen place still shows that place. */
+const PLACE_RADIUS_M = 2000;
 
 export default function ExploreScreen() {
   const { MapView } = getServices();
@@ -76,10 +79,15 @@ export default function ExploreScreen() {
   }
 
   function openAreaFigures() {
+    const { place } = useExploreStore.getState();
     const center = isMapShown ? lastCameraRef.current?.center : undefined;
+    const isCenterUsed =
+      center &&
+      isInsideGhana(center) &&
+      (!place || measureDistanceM(center, place) > PLACE_RADIUS_M);
     navigation.navigate('MyArea', {
       isFromExplore: true,
-      mapCenter: center && isInsideGhana(center) ? center : undefined,
+      ...(isCenterUsed && { lat: center.lat, lng: center.lng }),
     });
   }
 

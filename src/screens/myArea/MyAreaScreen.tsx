@@ -19,14 +19,18 @@ import { showToast } from '../../stores/toastStore';
 import { isInsideGhana } from '../../utils/geo';
 
 export default function MyAreaScreen({ route }: ScreenProps<'MyArea'>) {
+  const { isFromExplore, lat, lng } = route.params ?? {};
+  const mapCenter =
+    lat === undefined || lng === undefined ? undefined : { lat, lng };
   const [homeOrRecentPlace] = useSuggestedPlaces();
   const homePlace = useHomePlace();
   const explorePlace = useExploreStore(state => state.place);
+  const initialPlace = isFromExplore ? explorePlace : homePlace;
   const [chosenPlace, setChosenPlace] = useState(
-    route.params?.isFromExplore ? explorePlace : homePlace,
+    mapCenter ? undefined : initialPlace,
   );
   const devicePoint = useDevicePoint();
-  const defaultPoint = route.params?.mapCenter ?? devicePoint;
+  const defaultPoint = mapCenter ?? devicePoint;
   const defaultPlace = usePlaceAtPoint(chosenPlace ? undefined : defaultPoint);
   const place = chosenPlace ?? defaultPlace ?? homeOrRecentPlace;
   const [isSearchOpen, setIsSearchOpen] = useState(false);

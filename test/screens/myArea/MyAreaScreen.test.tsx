@@ -71,21 +71,30 @@ it('opens on the place that Explore shows', async () => {
   ).toBeOnTheScreen();
 });
 
-it('opens on the centre of a panned map', async () => {
-  const requests = mockRoute('GET /statistics', STATISTICS);
-  await renderExplore();
-  fireEvent(
-    screen.getByTestId('map'),
-    'viewportChange',
-    createViewport({ center: KUMASI, zoom: 13 }),
-  );
+it.each([
+  ['no place', undefined],
+  [
+    'another place',
+    { areaName: 'Tumu', region: 'Upper West', lat: 10.9, lng: -2 },
+  ],
+])(
+  'opens on the centre of a panned map, with %s chosen',
+  async (_case, place) => {
+    const requests = mockRoute('GET /statistics', STATISTICS);
+    await renderExplore({ place });
+    fireEvent(
+      screen.getByTestId('map'),
+      'viewportChange',
+      createViewport({ center: KUMASI, zoom: 13 }),
+    );
 
-  await pressButton('Area figures');
+    await pressButton('Area figures');
 
-  await waitFor(() =>
-    expect(String(requests[0].query)).toMatch('lat=6.69&lng=-1.62'),
-  );
-});
+    await waitFor(() =>
+      expect(String(requests[0].query)).toMatch('lat=6.69&lng=-1.62'),
+    );
+  },
+);
 
 it('prefers the area around the device to a recent search', async () => {
   mockRoute('GET /places/reverse', {
