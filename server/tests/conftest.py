@@ -56,7 +56,7 @@ def empty_tables():
     ]
     with open_transaction() as session:
         # These go first, because their cascades fire triggers that write to other tables. As in
-        # a purge, reports precede users: one cascade through both fails on `moderation_actions`.
+        # a purge, reports precede users: one cascade through both can fail on `moderation_actions`.
         session.execute(text("DELETE FROM reports; DELETE FROM users"))
         session.execute(text("; ".join(statements)))
         session.execute(text("DELETE FROM places WHERE geonames_id IS NOT NULL"))

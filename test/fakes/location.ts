@@ -17,7 +17,6 @@ export function createFakeLocation() {
       lng: -0.235,
       accuracyM: 12,
     } as LocationFix | null,
-    watchers,
     emitFix: (fix: LocationFix) => watchers.forEach(({ onFix }) => onFix(fix)),
     emitError: (reason: LocationErrorReason) =>
       watchers.forEach(({ onError }) => onError(reason)),

@@ -24,19 +24,25 @@ function getCard(page: Page) {
   return getButton(page, /confirmations?$/);
 }
 
+/** Waits for the markers of the view that is centred on the device. */
+async function openMapAtDevice(page: Page) {
+  await Promise.all([
+    page.waitForResponse(/reports\/map.*zoom=13/),
+    openApp(page),
+  ]);
+}
+
 test('map', async ({ page }) => {
-  await openApp(page);
-  await getButton(page, /, (Open|Acknowledged by community)$/).dispatchEvent(
-    'click',
-  );
+  await openMapAtDevice(page);
+  await getButton(page, 'Water, Open').click();
   await expect(getCard(page)).toBeVisible();
   await captureScreen(page, 'explore-map');
 });
 
 test('opening a cluster', async ({ page }) => {
-  await openApp(page);
+  await openMapAtDevice(page);
   await page.route(/\/reports\?.*bbox=/, () => {});
-  await getButton(page, /^\d+ reports$/).dispatchEvent('click');
+  await getButton(page, /^\d reports$/).dispatchEvent('click');
   await expect(page.getByText('Loading reports')).toBeVisible();
   await captureScreen(page, 'explore-cluster-loading');
 });

@@ -9,7 +9,6 @@ export const apiServer = setupServer(
 );
 
 type RecordedRequest = {
-  params: Record<string, unknown>;
   query: URLSearchParams;
   headers: Headers;
   body: Record<string, unknown> | undefined;
@@ -45,28 +44,24 @@ export function mockRoute(
   const [method, path] = route.split(' ');
   const requests: RecordedRequest[] = [];
   apiServer.use(
-    http[method.toLowerCase()](
-      API_BASE_URL + path,
-      async ({ request, params }) => {
-        const recordedRequest = {
-          params,
-          query: new URL(request.url).searchParams,
-          headers: request.headers,
-          body: await readBody(request),
-        };
-        requests.push(recordedRequest);
-        const result =
-          typeof response === 'function'
-            ? await response(recordedRequest)
-            : response;
-        if (result instanceof Response) {
-          return result.clone();
-        }
-        return result
-          ? HttpResponse.json(result)
-          : new HttpResponse(null, { status: 204 });
-      },
-    ),
+    http[method.toLowerCase()](API_BASE_URL + path, async ({ request }) => {
+      const recordedRequest = {
+        query: new URL(request.url).searchParams,
+        headers: request.headers,
+        body: await readBody(request),
+      };
+      requests.push(recordedRequest);
+      const result =
+        typeof response === 'function'
+          ? await response(recordedRequest)
+          : response;
+      if (result instanceof Response) {
+        return result.clone();
+      }
+      return result
+        ? HttpResponse.json(result)
+        : new HttpResponse(null, { status: 204 });
+    }),
   );
   return requests;
 }

@@ -3,6 +3,8 @@
 import string
 import unicodedata
 
+from dawuro.schemas import collapse_whitespace
+
 MAX_SEGMENT_LENGTH = 160
 ELLIPSIS = "..."
 
@@ -24,7 +26,7 @@ TRANSLITERATIONS = (
 
 def convert_to_gsm7(text: str) -> str:
     """Transliterate `text` to one line of GSM-7, dropping characters that have no equivalent."""
-    single_line = " ".join(text.split())
+    single_line = collapse_whitespace(text)
     decomposed = "".join(
         character if character in GSM7_CHARACTERS else unicodedata.normalize("NFKD", character)
         for character in single_line
@@ -34,7 +36,7 @@ def convert_to_gsm7(text: str) -> str:
         for character in decomposed.translate(TRANSLITERATIONS)
         if character in GSM7_CHARACTERS
     )
-    return " ".join(supported.split())
+    return collapse_whitespace(supported)
 
 
 def format_sms(text: str, url: str | None) -> str:

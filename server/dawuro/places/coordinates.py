@@ -3,6 +3,7 @@
 import re
 
 from dawuro.geometry import WORLD_BOUNDS, Point
+from dawuro.schemas import collapse_whitespace
 
 TYPOGRAPHIC_TO_ASCII = str.maketrans(
     {
@@ -23,7 +24,7 @@ COORDINATES = re.compile(rf"\(?{ANGLE} ?([NS]?)(?: ?[,;] ?| ){ANGLE} ?([EW]?)\)?
 
 def parse_coordinates(text: str) -> Point | None:
     """Parse `5.6, -0.19`, `5.6° N, 0.19° W` or `5°36'13"N 0°11'13"W`; latitude comes first."""
-    match = COORDINATES.fullmatch(" ".join(text.translate(TYPOGRAPHIC_TO_ASCII).upper().split()))
+    match = COORDINATES.fullmatch(collapse_whitespace(text.translate(TYPOGRAPHIC_TO_ASCII).upper()))
     if match is None:
         return None
     parts = match.groups(default="0")

@@ -28,9 +28,15 @@ def test_display_name_is_stored_as_one_line(client):
     assert response.json()["displayName"] == "Ama Owusu"
 
 
-@pytest.mark.parametrize("display_name", ["A", "   ", "\u200b\u200b", "A" * 41])
+@pytest.mark.parametrize("display_name", ["A", "   ", "A" * 41])
 def test_display_name_has_two_to_forty_characters(client, display_name):
     response = update_profile(client, create_user(), {"displayName": display_name})
+
+    assert list(response.json()["fieldErrors"]) == ["displayName"]
+
+
+def test_display_name_of_only_format_characters_is_refused(client):
+    response = update_profile(client, create_user(), {"displayName": "\u200b\u200b"})
 
     assert list(response.json()["fieldErrors"]) == ["displayName"]
 

@@ -28,12 +28,12 @@ export default function OwnReportList() {
   );
   const devicePoint = useDevicePoint();
   const hasUnsentItems = unsentItems.length > 0;
-  const hasPostedSection = !query.data || postedReports.length > 0;
+  const isListEmpty = query.data?.pages[0].items.length === 0;
 
   const unsentSection = (
     <UnsentSection
       items={unsentItems}
-      listLabel={hasPostedSection ? 'Posted' : null}
+      listLabel={isListEmpty ? null : 'Posted'}
     />
   );
   const emptyState = (

@@ -46,18 +46,29 @@ it('saves the radius', async () => {
   await expectSavedChanges(requests, [{ nearbyRadiusKm: 10 }]);
 });
 
-it('moves a switch at once, and back with a message if saving fails', async () => {
+it('moves a switch before the server answers', async () => {
   mockAlertSettings();
-  const response = createDeferred();
-  mockRoute('PATCH /me/alerts', () => response.promise);
+  mockRoute('PATCH /me/alerts', () => createDeferred().promise);
   await openSettings();
 
   fireEvent.press(await findSwitch(/^Push/));
-  await screen.findByRole('switch', { name: /^Push/, checked: false });
-  response.resolve(Response.error());
 
-  await screen.findByRole('switch', { name: /^Push/, checked: true });
-  expect(screen.getByText(/connection/)).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('switch', { name: /^Push/, checked: false }),
+  ).toBeOnTheScreen();
+});
+
+it('moves a switch back if saving fails', async () => {
+  mockAlertSettings();
+  mockRoute('PATCH /me/alerts', Response.error());
+  await openSettings();
+
+  fireEvent.press(await findSwitch(/^Push/));
+
+  await screen.findByText(/connection/);
+  expect(
+    await screen.findByRole('switch', { name: /^Push/, checked: true }),
+  ).toBeOnTheScreen();
 });
 
 it('turns a channel on after its contact is verified', async () => {

@@ -64,18 +64,24 @@ it('hides nothing if the confirmation is cancelled', async () => {
   expect(requests).toEqual([]);
 });
 
-it('explains a refusal and refetches the queue', async () => {
-  await openQueue();
-  mockRoute('GET /moderation/flags', buildPage([]));
-  mockRoute(
-    'POST /moderation/reports/:id/dismiss',
-    buildErrorResponse(409, 'invalid_status'),
-  );
+describe('a refused action', () => {
+  beforeEach(async () => {
+    await openQueue();
+    mockRoute('GET /moderation/flags', buildPage([]));
+    mockRoute(
+      'POST /moderation/reports/:id/dismiss',
+      buildErrorResponse(409, 'invalid_status'),
+    );
+    await pressButton('Dismiss');
+  });
 
-  await pressButton('Dismiss');
+  it('is explained', async () => {
+    expect(await screen.findByText(/status has changed/)).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText(/status has changed/)).toBeOnTheScreen();
-  expect(await screen.findByText('Nothing is waiting')).toBeOnTheScreen();
+  it('refetches the queue', async () => {
+    expect(await screen.findByText('Nothing is waiting')).toBeOnTheScreen();
+  });
 });
 
 it.each(['hidden', 'duplicate'])('restores a %s report', async status => {

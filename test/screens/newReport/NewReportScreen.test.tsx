@@ -183,7 +183,7 @@ describe('review step', () => {
     await waitFor(() => expect(reportRequests).toHaveLength(1));
   });
 
-  it('submits past the duplicate hint and clears the draft', async () => {
+  it('submits past the duplicate hint', async () => {
     mockSubmitRoutes();
     mockRoute('GET /reports/duplicate-candidates', {
       items: [buildReportSummary()],
@@ -194,6 +194,15 @@ describe('review step', () => {
     await pressButton('Mine is different, submit it');
 
     expect(await screen.findByText('Your report is posted.')).toBeOnTheScreen();
+  });
+
+  it('clears the draft of a submitted report', async () => {
+    mockSubmitRoutes();
+    await renderStep('review');
+
+    await pressButton('Submit');
+
+    await screen.findByText('Your report is posted.');
     expect(getDraft(user.id)).toBeUndefined();
   });
 

@@ -32,10 +32,10 @@ it('posts trimmed text as the chosen kind', async () => {
 });
 
 it.each([
-  ['Write a few words first.', ' \n'],
-  ['Write a few words first.', '\u200b'],
-  ['Keep your text to 500 characters.', '🌊'.repeat(501)],
-])('refuses invalid text with "%s"', async (expectedMessage, text) => {
+  ['whitespace', 'Write a few words first.', ' \n'],
+  ['a zero-width space', 'Write a few words first.', '\u200b'],
+  ['501 code points', 'Keep your text to 500 characters.', '🌊'.repeat(501)],
+])('refuses %s with "%s"', async (_case, expectedMessage, text) => {
   await renderFormWithText(text);
 
   await pressButton('Post');

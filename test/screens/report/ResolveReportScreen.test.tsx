@@ -13,9 +13,19 @@ async function renderFormWithNote(note: string) {
   return report;
 }
 
-it('sends the note and returns to the resolved report', async () => {
+it('sends the trimmed note', async () => {
   const report = await renderFormWithNote('Patched. ');
-  const requests = mockRoute('POST /reports/:id/resolve', {
+  const requests = mockRoute('POST /reports/:id/resolve', report);
+
+  await pressButton('Mark resolved');
+
+  await screen.findByText('Marked resolved. Thank you!');
+  expect(requests[0].body).toEqual({ text: 'Patched.' });
+});
+
+it('returns to the resolved report', async () => {
+  const report = await renderFormWithNote('Patched.');
+  mockRoute('POST /reports/:id/resolve', {
     ...report,
     status: 'resolved',
   });
@@ -23,7 +33,6 @@ it('sends the note and returns to the resolved report', async () => {
   await pressButton('Mark resolved');
 
   expect(await screen.findByText('Resolved')).toBeOnTheScreen();
-  expect(requests[0].body).toEqual({ text: 'Patched.' });
 });
 
 it('keeps the note when there is no connection', async () => {

@@ -46,13 +46,15 @@ function getNetworkRequest() {
 
 beforeEach(() => mockWatches.clear());
 
-it('leaves permission requests to the app and avoids Play services', () => {
+it.each([
+  ['leaves permission requests to the app', { skipPermissionRequests: true }],
+  ['avoids Play services', { locationProvider: 'android' }],
+])('%s', (_case, expected) => {
   createLocation();
 
-  expect(Geolocation.setRNConfiguration.mock.lastCall[0]).toMatchObject({
-    skipPermissionRequests: true,
-    locationProvider: 'android',
-  });
+  expect(Geolocation.setRNConfiguration.mock.lastCall[0]).toMatchObject(
+    expected,
+  );
 });
 
 it('watches GPS without a distance filter', () => {
