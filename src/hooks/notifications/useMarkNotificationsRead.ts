@@ -37,11 +37,6 @@ export function useMarkNotificationsRead() {
             pages: data.pages.map(page => markPageRead(page, body)),
           },
       );
-      // Editing clears the list's stale mark, which its next mount needs.
-      queryClient.invalidateQueries({
-        queryKey: notificationKeys.list,
-        refetchType: 'none',
-      });
       return queryClient.invalidateQueries({
         queryKey: notificationKeys.unreadCount,
       });

@@ -15,6 +15,8 @@ export function useNotifications() {
       }
       return data;
     },
+    // With push off, no event announces a notification.
+    refetchOnMount: 'always',
     ...PAGED_QUERY_OPTIONS,
     ...SAVED_QUERY_OPTIONS,
   });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { countUnreadNotifications } from '../../api/generated';
 import { SAVED_QUERY_OPTIONS } from '../../api/offlineCache';
@@ -11,6 +12,8 @@ export function useUnreadCount(): number {
     queryFn: async ({ signal }) =>
       (await countUnreadNotifications({ signal })).data,
     enabled: isSignedIn,
+    // With push off, no event announces a notification, so each focus refetches a stale count.
+    subscribed: useIsFocused(),
     ...SAVED_QUERY_OPTIONS,
   });
   return data?.unreadCount ?? 0;

@@ -134,3 +134,15 @@ it('lists a notification that was opened from its banner', async () => {
 
   expect(await screen.findByText('Kofi A. commented')).toBeOnTheScreen();
 });
+
+it('refetches a stale unread count when Explore regains focus', async () => {
+  mockRoute('GET /me/notifications/unread-count', { unreadCount: 0 });
+  await renderApp({ user: buildUser(), route: 'About' });
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  mockRoute('GET /me/notifications/unread-count', { unreadCount: 1 });
+  queryClient.invalidateQueries({ refetchType: 'none' });
+
+  await act(async () => rootNavigation.goBack());
+
+  expect(await findButton(/1 unread/)).toBeOnTheScreen();
+});
