@@ -8,8 +8,10 @@ import { useIsCovered } from '../../hooks/useOverlayStack';
 type Props = {
   children: ReactNode;
   background?: 'background' | 'surface';
-  /** A tab bar or a BottomActionBar covers the bottom inset itself. */
+  /** A BottomActionBar, inside the screen, covers the bottom inset. */
   hasBottomBar?: boolean;
+  /** The tab bar, below the screen, covers the bottom inset. */
+  isTab?: boolean;
 };
 
 /** Keeps its content inside the safe area and above the keyboard. */
@@ -17,6 +19,7 @@ export default function Screen({
   children,
   background = 'background',
   hasBottomBar = false,
+  isTab = false,
 }: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -24,7 +27,7 @@ export default function Screen({
   const safeAreaPadding = {
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: hasBottomBar ? 0 : insets.bottom,
+    paddingBottom: hasBottomBar || isTab ? 0 : insets.bottom,
   };
 
   return (
@@ -32,7 +35,7 @@ export default function Screen({
       aria-hidden={isCovered}
       behavior="padding"
       // The open keyboard covers the bottom inset, so that padding goes under it.
-      keyboardVerticalOffset={-insets.bottom}
+      keyboardVerticalOffset={isTab ? 0 : -insets.bottom}
       style={[styles.fill, { backgroundColor: colors[background] }]}
     >
       <View style={{ height: insets.top, backgroundColor: colors.surface }} />

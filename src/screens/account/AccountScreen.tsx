@@ -21,7 +21,7 @@ export default function AccountScreen() {
   const confirmAndSignOut = useSignOut();
 
   return (
-    <Screen background="surface" hasBottomBar>
+    <Screen background="surface" isTab>
       <TabHeader title="Account" />
       {/* The key scrolls back to the top on sign-in and sign-out. */}
       <ScrollView key={user?.id}>

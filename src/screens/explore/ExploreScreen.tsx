@@ -92,7 +92,7 @@ export default function ExploreScreen() {
   }
 
   return (
-    <Screen hasBottomBar>
+    <Screen isTab>
       <TabHeader
         title="Explore"
         trailing={

@@ -22,7 +22,7 @@ export default function MyReportsScreen({ navigation, route }: Props) {
 
   if (!user) {
     return (
-      <Screen hasBottomBar>
+      <Screen isTab>
         <TabHeader title="My Reports" />
         <EmptyState
           icon="clipboard-account-outline"
@@ -34,7 +34,7 @@ export default function MyReportsScreen({ navigation, route }: Props) {
     );
   }
   return (
-    <Screen hasBottomBar>
+    <Screen isTab>
       <TabHeader title="My Reports">
         <SegmentedControl
           label="Reports to show"
