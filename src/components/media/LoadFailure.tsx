@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { fixedColors, radii, sizes, spacing } from '../../config/theme';
 import { useIsOffline } from '../../hooks/device/useIsOffline';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 import TextLink from '../ui/TextLink';
@@ -13,6 +14,10 @@ const SUBJECTS = { photo: 'The full photo', video: 'This video' };
 /** A message centred over a photo or a video that did not load. */
 export default function LoadFailure({ kind, isRemote, onRetry }: Props) {
   const needsConnection = useIsOffline() && isRemote;
+  const message = needsConnection
+    ? `${SUBJECTS[kind]} needs a connection`
+    : `${SUBJECTS[kind]} did not load`;
+  useAnnouncement(message);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
@@ -27,9 +32,7 @@ export default function LoadFailure({ kind, isRemote, onRetry }: Props) {
           color="onMedia"
           style={styles.message}
         >
-          {needsConnection
-            ? `${SUBJECTS[kind]} needs a connection`
-            : `${SUBJECTS[kind]} did not load`}
+          {message}
         </Text>
         {!needsConnection && (
           <TextLink

@@ -13,33 +13,34 @@ export default function OnboardingCard({ content, width, isCurrent }: Props) {
   const bodyVariant = isShortScreen ? 'body' : 'bodyLarge';
 
   return (
-    <ScrollView
-      aria-hidden={!isCurrent}
-      style={{ width }}
-      contentContainerStyle={styles.content}
-    >
-      <OnboardingIllustration image={content.image} caption={content.caption} />
-      <Text role="heading" variant={isShortScreen ? 'title' : 'display'}>
-        {content.title}
-      </Text>
-      {content.body ? (
-        <Text variant={bodyVariant} color="textSecondary">
-          {content.body}
+    <View aria-hidden={!isCurrent} style={{ width }}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <OnboardingIllustration
+          image={content.image}
+          caption={content.caption}
+        />
+        <Text role="heading" variant={isShortScreen ? 'title' : 'display'}>
+          {content.title}
         </Text>
-      ) : null}
-      {content.rules?.map(rule => (
-        <View key={rule} style={styles.rule}>
-          <Icon name="check-circle" size={24} color="success" />
-          <Text
-            variant={bodyVariant}
-            color="textSecondary"
-            style={styles.ruleText}
-          >
-            {rule}
+        {content.body ? (
+          <Text variant={bodyVariant} color="textSecondary">
+            {content.body}
           </Text>
-        </View>
-      ))}
-    </ScrollView>
+        ) : null}
+        {content.rules?.map(rule => (
+          <View key={rule} style={styles.rule}>
+            <Icon name="check-circle" size={24} color="success" />
+            <Text
+              variant={bodyVariant}
+              color="textSecondary"
+              style={styles.ruleText}
+            >
+              {rule}
+            </Text>
+          </View>
+        ))}
+      </ScrollView>
+    </View>
   );
 }
 

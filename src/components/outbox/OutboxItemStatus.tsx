@@ -61,7 +61,7 @@ export default function OutboxItemStatus({ item }: Props) {
   const { label, icon, tone } = STATES[item.state];
 
   return (
-    <View aria-live="polite">
+    <View aria-live="polite" collapsable={false}>
       <View style={styles.state}>
         <Icon name={icon} size={16} color={tone} />
         <Text variant="label" color={tone} style={styles.label}>

@@ -43,7 +43,7 @@ export default function ConfirmationCard({ report }: Props) {
   }
   return (
     <Card variant="muted" style={styles.card}>
-      <View aria-live="polite" style={styles.counts}>
+      <View aria-live="polite" collapsable={false} style={styles.counts}>
         <Text variant="bodyStrong" style={styles.confirmers}>
           {describeConfirmers(report)}
         </Text>

@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import Icon from './Icon';
 import Text from './Text';
 
@@ -10,9 +12,11 @@ export default function OfflineBanner({
   message = 'Offline, showing saved results',
 }: Props) {
   const styles = useStyles();
+  // Every mounted screen shows its banner at once.
+  useAnnouncement(useIsFocused() ? message : undefined);
 
   return (
-    <View aria-live="polite" style={styles.banner}>
+    <View style={styles.banner}>
       <Icon name="cloud-off-outline" color="onInverse" />
       <Text variant="captionStrong" color="onInverse" style={styles.message}>
         {message}

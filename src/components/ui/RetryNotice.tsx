@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../api/errorMessages';
 import { spacing } from '../../config/theme';
 import { useTextColumnStyle } from '../../hooks/theme/useTextColumnStyle';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import Button from './Button';
 import Text from './Text';
 
@@ -20,9 +21,10 @@ export default function RetryNotice({
   onRetry,
 }: Props) {
   const textColumnStyle = useTextColumnStyle();
+  useAnnouncement(title);
 
   return (
-    <View aria-live="polite" style={styles.notice}>
+    <View style={styles.notice}>
       <View style={textColumnStyle}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" color="textSecondary">
