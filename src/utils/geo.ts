@@ -33,7 +33,7 @@ export function formatCoordinates({ lat, lng }: Coordinates): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
-/** Rounds to about 110 m, so that a better GPS fix seldom causes new requests. */
+/** Rounds to about 110 m, so that nearby points share a saved result. */
 export function roundCoordinates({ lat, lng }: Coordinates): Coordinates {
   return { lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3)) };
 }

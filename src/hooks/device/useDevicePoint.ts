@@ -1,19 +1,22 @@
 import { create } from 'zustand';
 import type { Coordinates } from '../../types/geo';
-import { isInsideGhana } from '../../utils/geo';
+import { isInsideGhana, measureDistanceM } from '../../utils/geo';
+
+/** A new point repeats the requests that depend on it, so smaller moves are ignored. */
+const MIN_MOVE_M = 50;
 
 const useDevicePointStore = create<{ point?: Coordinates }>(() => ({}));
 
-export function setDevicePoint(point: Coordinates | undefined): void {
-  useDevicePointStore.setState({
-    point:
-      point && isInsideGhana(point)
-        ? { lat: point.lat, lng: point.lng }
-        : undefined,
-  });
+export function setDevicePoint(fix: Coordinates | undefined): void {
+  const { point } = useDevicePointStore.getState();
+  if (!fix || !isInsideGhana(fix)) {
+    useDevicePointStore.setState({ point: undefined });
+  } else if (!point || measureDistanceM(point, fix) >= MIN_MOVE_M) {
+    useDevicePointStore.setState({ point: { lat: fix.lat, lng: fix.lng } });
+  }
 }
 
-/** The last fix since launch, if it is in Ghana. It never starts the GPS. */
+/** The position found since launch, if it is in Ghana. It never starts the GPS. */
 export function useDevicePoint(): Coordinates | undefined {
   return useDevicePointStore(state => state.point);
 }

@@ -7,7 +7,6 @@ import { useEffect, useEffectEvent } from 'react';
 import { listReports, type ReportPage } from '../../api/generated';
 import { SAVED_QUERY_OPTIONS } from '../../api/offlineCache';
 import { keepFirstPage, PAGED_QUERY_OPTIONS } from '../../api/paging';
-import { roundCoordinates } from '../../utils/geo';
 import { useDevicePoint } from '../device/useDevicePoint';
 import { reportKeys } from '../reports/reportKeys';
 import { useExploreParams } from './useExploreParams';
@@ -38,8 +37,7 @@ export function useExploreReports() {
       queryClient.cancelQueries({ queryKey }).then(() => query.refetch());
     }
   });
-  const roundedPoint = devicePoint && roundCoordinates(devicePoint);
-  useEffect(() => reorderByDistance(), [roundedPoint?.lat, roundedPoint?.lng]);
+  useEffect(() => reorderByDistance(), [devicePoint]);
 
   /** Drops the later pages first, because a refetch downloads each one again. */
   function refreshFirstPage() {
