@@ -37,6 +37,11 @@ export function useMarkNotificationsRead() {
             pages: data.pages.map(page => markPageRead(page, body)),
           },
       );
+      // A response that is on its way may predate the change.
+      queryClient.invalidateQueries({
+        queryKey: notificationKeys.list,
+        fetchStatus: 'fetching',
+      });
       return queryClient.invalidateQueries({
         queryKey: notificationKeys.unreadCount,
       });

@@ -3,6 +3,7 @@ import { queryClient } from '../../../src/api/queryClient';
 import { rootNavigation } from '../../../src/navigation/rootNavigation';
 import { buildNotification } from '../../support/alerts';
 import { mockRoute } from '../../support/apiServer';
+import { createDeferred } from '../../support/deferred';
 import {
   buildPage,
   buildReportDetail,
@@ -67,6 +68,30 @@ it('clears the unread state on Mark all read', async () => {
 
   await pressButton('Mark all read');
 
+  expect(await findButton(/^Kofi A. commented/)).toBeOnTheScreen();
+});
+
+it('ignores a list that was requested before Mark all read', async () => {
+  const staleResponse = createDeferred();
+  mockRoute('POST /me/notifications/read');
+  await openNotifications([buildNotification()]);
+  await findButton(/^Unread/);
+  const requests = mockRoute(
+    'GET /me/notifications',
+    () => staleResponse.promise,
+  );
+  queryClient.invalidateQueries();
+  await waitFor(() => expect(requests).toHaveLength(1));
+  mockRoute(
+    'GET /me/notifications',
+    buildPage([buildNotification({ isRead: true })]),
+  );
+  await pressButton('Mark all read');
+  await findButton(/^Kofi A. commented/);
+
+  staleResponse.resolve(buildPage([buildNotification()]));
+
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   expect(await findButton(/^Kofi A. commented/)).toBeOnTheScreen();
 });
 
