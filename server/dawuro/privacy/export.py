@@ -49,7 +49,7 @@ def build_account_export(session: Session, user: User) -> AccountExport:
 
 def export_media(session: Session, user: User) -> list[ExportedMedia]:
     rows = session.execute(
-        select(Media, or_(~Report.is_public, ReportUpdate.hidden))
+        select(Media, or_(~Report.is_public, ReportUpdate.hidden), ~Report.is_author_deleted)
         .outerjoin(Report, Report.id == Media.report_id)
         .outerjoin(ReportUpdate, ReportUpdate.id == Media.update_id)
         .where(Media.uploader_id == user.id)
@@ -65,7 +65,11 @@ def export_media(session: Session, user: User) -> list[ExportedMedia]:
             byte_count=media.byte_count,
             duration_s=media.duration_s,
             created_at=media.created_at,
-            url=base_url + build_media_url(media.id, media.kind, user if is_hidden else None),
+            url=(
+                base_url + build_media_url(media.id, media.kind, user if is_hidden else None)
+                if is_served
+                else None
+            ),
         )
-        for media, is_hidden in rows
+        for media, is_hidden, is_served in rows
     ]

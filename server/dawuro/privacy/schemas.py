@@ -1,6 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from dawuro.activity.models import UpdateKind
 from dawuro.auth.schemas import UserResponse
 from dawuro.media.models import MediaKind
@@ -65,7 +67,9 @@ class ExportedMedia(Schema):
     byte_count: int
     duration_s: float | None
     created_at: datetime
-    url: str
+    url: str | None = Field(
+        description="Null if it is unattached, or on a deleted account's report."
+    )
 
 
 class ExportedReaction(Schema):

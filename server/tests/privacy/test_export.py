@@ -4,7 +4,13 @@ from operator import getitem
 import pytest
 
 from dawuro.reports.models import ReportStatus
-from tests.factories import create_auth_headers, create_report, create_update, create_user
+from tests.factories import (
+    create_auth_headers,
+    create_media,
+    create_report,
+    create_update,
+    create_user,
+)
 from tests.helpers import update_row
 from tests.media.helpers import add_report_media
 from tests.privacy.helpers import list_user_columns, resolve_report
@@ -98,3 +104,18 @@ def test_exported_photo_on_another_users_hidden_report_loads(client):
     [media] = get_export(client, user).json()["media"]
 
     assert client.get(media["url"]).headers["content-type"] == "image/jpeg"
+
+
+def test_unattached_upload_has_no_url(client):
+    user = create_user()
+    create_media(user, create_report().id)
+
+    assert [media["url"] for media in get_export(client, user).json()["media"]] == [None]
+
+
+def test_photo_on_a_deleted_accounts_report_has_no_url(client):
+    user, report = create_user(), create_report()
+    add_report_media(client, report, user, update=create_update(report, user))
+    update_row(report, is_author_deleted=True)
+
+    assert [media["url"] for media in get_export(client, user).json()["media"]] == [None]

@@ -616,8 +616,10 @@ export type ExportedMedia = {
     createdAt: string;
     /**
      * Url
+     *
+     * Null if it is unattached, or on a deleted account's report.
      */
-    url: string;
+    url: string | null;
 };
 
 /**
