@@ -11,12 +11,8 @@ export function formatNumber(value: number): string {
 }
 
 /** "1 report" or "1,200 reports". */
-export function formatCount(
-  count: number,
-  singular: string,
-  plural = `${singular}s`,
-): string {
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, noun: string): string {
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** At most four characters, rounded down: "999", "1.2k", "48k" or "1.1M". */

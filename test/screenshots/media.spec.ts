@@ -12,6 +12,7 @@ import {
   setAirplaneMode,
   test,
 } from '../e2e/support';
+import { createDeferred } from '../support/deferred';
 
 const PHOTO_FILE_NAMES = ['road.jpg', 'flooding.jpg', 'water.jpg'];
 
@@ -56,13 +57,12 @@ async function limitRecorderProgress(page: Page, durationMs: number) {
 
 /** Holds requests for full-size files, and returns a function that fails them. */
 async function suspendDownloads(page: Page) {
-  let failDownloads = () => {};
-  const failure = new Promise<void>(resolve => (failDownloads = resolve));
+  const failure = createDeferred();
   await page.route(`${getUrls().api}/media/*`, async route => {
-    await failure;
+    await failure.promise;
     await route.abort();
   });
-  return failDownloads;
+  return failure.resolve;
 }
 
 test('picker: photos', async ({ page }) => {

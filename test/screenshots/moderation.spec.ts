@@ -14,6 +14,7 @@ import {
   test,
   uploadMedia,
 } from '../e2e/support';
+import { createDeferred } from '../support/deferred';
 
 const LONGEST_NAME = 'Nana Akosua Serwaa Frimpong-Boatemaa III';
 const EMPTY_PAGE = { items: [], nextPage: null };
@@ -68,15 +69,14 @@ test('suspensions and action log', async ({ page }) => {
 
 for (const { screen, route, name } of LISTS) {
   test(`${name}, loading and empty`, async ({ page }) => {
-    let respond: (value?: unknown) => void;
-    const responseGate = new Promise(resolve => (respond = resolve));
+    const response = createDeferred();
     await page.route(`${getUrls().api}${route}{*,/count}`, async request => {
-      await responseGate;
+      await response.promise;
       await request.fulfill({ json: EMPTY_PAGE });
     });
     await openAsModerator(page, screen);
     await captureScreen(page, `${name}-loading`);
-    respond();
+    response.resolve();
     await captureScreen(page, `${name}-empty`);
   });
 

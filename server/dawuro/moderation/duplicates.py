@@ -10,7 +10,7 @@ from dawuro.errors import ApiError, ErrorCode
 from dawuro.moderation.action_log import log_action
 from dawuro.moderation.cases import close_case
 from dawuro.moderation.models import FlagState, ModerationActionKind
-from dawuro.moderation.targets import Target
+from dawuro.moderation.targets import Target, lock_reports
 from dawuro.realtime.publishing import publish_report_changed
 from dawuro.reports.models import UNRESOLVED_STATUSES, Report, ReportStatus
 from dawuro.reports.visibility import get_visible_report, is_report_listed
@@ -18,7 +18,7 @@ from dawuro.users.models import User
 
 
 def mark_duplicate(session: Session, report_id: UUID, original_id: UUID, moderator: User) -> None:
-    lock_reports(session, report_id, original_id)
+    lock_reports(session, [report_id, original_id])
     report = get_visible_report(session, report_id, moderator)
     if report.status is ReportStatus.DUPLICATE and report.duplicate_of_id == original_id:
         return
@@ -33,16 +33,6 @@ def mark_duplicate(session: Session, report_id: UUID, original_id: UUID, moderat
     target = Target(report)
     action = log_action(session, ModerationActionKind.MARK_DUPLICATE, target, moderator)
     close_case(session, target, FlagState.ACTIONED, action)
-
-
-def lock_reports(session: Session, *report_ids: UUID) -> None:
-    """Lock in id order, so that marking two reports as duplicates of each other cannot deadlock."""
-    session.execute(
-        select(Report.id)
-        .where(Report.id.in_(report_ids))
-        .order_by(Report.id)
-        .with_for_update(key_share=True)
-    )
 
 
 def get_original(session: Session, report: Report, original_id: UUID) -> Report:

@@ -11,10 +11,10 @@ from dawuro.moderation.models import Flag, FlagReason, FlagState, ModerationCase
 from dawuro.moderation.targets import (
     Target,
     lock_public_target,
+    lock_reports,
     require_not_own,
     require_user_content,
 )
-from dawuro.reports.models import Report
 from dawuro.users.models import User
 
 FLAG_LIMIT = RateLimit(
@@ -48,11 +48,8 @@ def delete_user_flags(session: Session, reporter_id: UUID) -> None:
         reporter_id=reporter_id, state=FlagState.PENDING
     )
     pending_cases = select(ModerationCase).where(ModerationCase.id.in_(pending_case_ids))
-    session.execute(
-        select(Report.id)
-        .where(Report.id.in_(pending_cases.with_only_columns(ModerationCase.report_id)))
-        .order_by(Report.id)
-        .with_for_update(key_share=True)
+    lock_reports(
+        session, session.scalars(pending_cases.with_only_columns(ModerationCase.report_id)).all()
     )
     # Read after the lock, because a moderator may have closed a case meanwhile.
     cases = session.scalars(pending_cases).all()
