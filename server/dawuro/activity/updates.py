@@ -16,9 +16,9 @@ from dawuro.media.attachment import attach_update_photo
 from dawuro.media.models import Media
 from dawuro.media.tasks import enqueue_file_removal
 from dawuro.moderation.models import ModerationCase
+from dawuro.moderation.targets import lock_reports
 from dawuro.notifications.events import record_report_event
 from dawuro.realtime.publishing import publish_report_changed
-from dawuro.reports.models import Report
 from dawuro.reports.visibility import get_visible_report, get_visible_update
 from dawuro.users.models import User
 
@@ -83,6 +83,7 @@ def delete_update(session: Session, update_id: UUID, user: User) -> None:
     if update.kind is UpdateKind.STATUS_CHANGE:
         erase_note_and_photo(session, update)
     else:
+        lock_reports(session, [update.report_id])
         session.execute(delete(ReportUpdate).where(ReportUpdate.id == update.id))
     enqueue_file_removal(session)
     publish_report_changed(session, update.report_id)
@@ -91,7 +92,7 @@ def delete_update(session: Session, update_id: UUID, user: User) -> None:
 def erase_note_and_photo(session: Session, update: ReportUpdate) -> None:
     """Leave the bare status change, which is report history and has nothing to moderate."""
     # Flags and moderators' actions hold the report's row lock while they change `hidden`.
-    session.get(Report, update.report_id, with_for_update={"key_share": True})
+    lock_reports(session, [update.report_id])
     session.refresh(update)
     update.text = None
     update.hidden = False

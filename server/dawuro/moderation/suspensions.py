@@ -23,6 +23,8 @@ def suspend_author(session: Session, request: TargetRequest, moderator: User) ->
     target = get_moderation_target(session, request.target_type, request.target_id, moderator)
     author_id = get_other_author_id(target, moderator)
     lock_suspensions(session, author_id)
+    # Keeps the target from being deleted. Users are always locked before reports.
+    get_moderation_target(session, target.type, target.id, moderator, for_update=True)
 
     target_columns = build_target_columns(target)
     statement = select(Suspension).filter_by(**target_columns)

@@ -79,7 +79,7 @@ def get_moderation_target(
     if report_id is not None:
         report = get_visible_report(session, report_id, moderator, for_update=for_update)
         # Read after the lock, so that `hidden` includes another moderator's change.
-        if update := session.get(ReportUpdate, target_id):
+        if update := session.get(ReportUpdate, target_id, populate_existing=True):
             return Target(report, update)
     raise ApiError(ErrorCode.NOT_FOUND, f"update {target_id} not found")
 

@@ -48,8 +48,10 @@ def build_account_export(session: Session, user: User) -> AccountExport:
 
 
 def export_media(session: Session, user: User) -> list[ExportedMedia]:
+    is_media_hidden = or_(~Report.is_public, ReportUpdate.hidden)
+    is_media_served = Media.report_id.is_not(None) & ~Report.is_author_deleted
     rows = session.execute(
-        select(Media, or_(~Report.is_public, ReportUpdate.hidden), ~Report.is_author_deleted)
+        select(Media, is_media_hidden, is_media_served)
         .outerjoin(Report, Report.id == Media.report_id)
         .outerjoin(ReportUpdate, ReportUpdate.id == Media.update_id)
         .where(Media.uploader_id == user.id)
