@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 
@@ -7,6 +8,7 @@ type Props = { hasSaveFailed: boolean };
 
 export default function DraftStatus({ hasSaveFailed }: Props) {
   const color = hasSaveFailed ? 'danger' : 'textMuted';
+  useAnnouncement(hasSaveFailed ? 'Your draft is not saved.' : undefined);
 
   return (
     <View style={styles.status}>
@@ -20,7 +22,6 @@ export default function DraftStatus({ hasSaveFailed }: Props) {
         // Larger text would wrap the header.
         maxFontSizeMultiplier={1}
         color={color}
-        accessibilityLiveRegion="polite"
       >
         {hasSaveFailed ? 'Not saved' : 'Draft saved'}
       </Text>

@@ -13,7 +13,7 @@ export default function OnboardingCard({ content, width, isCurrent }: Props) {
   const bodyVariant = isShortScreen ? 'body' : 'bodyLarge';
 
   return (
-    <View aria-hidden={!isCurrent} style={{ width }}>
+    <View aria-hidden={!isCurrent} collapsable={false} style={{ width }}>
       <ScrollView contentContainerStyle={styles.content}>
         <OnboardingIllustration
           image={content.image}

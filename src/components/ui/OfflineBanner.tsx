@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
@@ -12,8 +11,7 @@ export default function OfflineBanner({
   message = 'Offline, showing saved results',
 }: Props) {
   const styles = useStyles();
-  // Every mounted screen shows its banner at once.
-  useAnnouncement(useIsFocused() ? message : undefined);
+  useAnnouncement(message);
 
   return (
     <View style={styles.banner}>
