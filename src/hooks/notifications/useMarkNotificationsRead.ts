@@ -27,7 +27,11 @@ export function useMarkNotificationsRead() {
   return useMutation({
     mutationFn: (body: MarkNotificationsReadRequest) =>
       markNotificationsRead({ body }),
-    onSuccess(_response, body) {
+    async onSuccess(_response, body) {
+      // A request in flight may predate the change, so it is restarted.
+      const listFilter = { queryKey: notificationKeys.list };
+      const wasFetching = queryClient.isFetching(listFilter) > 0;
+      await queryClient.cancelQueries(listFilter);
       // Editing the cache saves downloading every loaded page again.
       queryClient.setQueryData<InfiniteData<NotificationPage>>(
         notificationKeys.list,
@@ -37,11 +41,9 @@ export function useMarkNotificationsRead() {
             pages: data.pages.map(page => markPageRead(page, body)),
           },
       );
-      // A response that is on its way may predate the change.
-      queryClient.invalidateQueries({
-        queryKey: notificationKeys.list,
-        fetchStatus: 'fetching',
-      });
+      if (wasFetching) {
+        queryClient.invalidateQueries(listFilter);
+      }
       return queryClient.invalidateQueries({
         queryKey: notificationKeys.unreadCount,
       });
