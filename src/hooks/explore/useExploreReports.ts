@@ -32,6 +32,10 @@ export function useExploreReports() {
   });
 
   const reorderByDistance = useEffectEvent(() => {
+    queryClient.invalidateQueries({
+      queryKey: reportKeys.list({ sort: 'nearest' }),
+      refetchType: 'none',
+    });
     if (params.sort === 'nearest' && devicePoint && origin === devicePoint) {
       // A first request that is still running has the previous position.
       queryClient.cancelQueries({ queryKey }).then(() => query.refetch());

@@ -85,3 +85,21 @@ it('replaces a stored Nearest once the permission is withdrawn', async () => {
 
   expect(await screen.findByLabelText('Sort: Newest')).toBeOnTheScreen();
 });
+
+it('reloads Nearest for a fix that arrived under another order', async () => {
+  const requests = mockReports(POTHOLE);
+  const services = createFakeServices();
+  services.location.initialFix = { lat: 5.58, lng: -0.2, accuracyM: 2000 };
+  await renderExplore({ view: 'list', sort: 'nearest' }, services);
+  await screen.findByText(POTHOLE.title);
+  await pressButton('Sort: Nearest');
+  await selectOption('Newest');
+  await act(async () =>
+    services.location.emitFix({ lat: 5.6, lng: -0.2, accuracyM: 10 }),
+  );
+
+  await pressButton('Sort: Newest');
+  await selectOption('Nearest');
+
+  await waitFor(() => expect(getLastQuery(requests).lat).toBe('5.6'));
+});
