@@ -5,6 +5,7 @@ import {
   confirmDialog,
   createReport,
   createResident,
+  createUpdate,
   expect,
   getDevice,
   getUrls,
@@ -131,6 +132,22 @@ test('a comment written offline is shown as waiting, and posts on reconnecting',
   await expect
     .poll(() => callApi(null, 'GET', `/reports/${report.id}/updates`))
     .toMatchObject({ items: [{ text: 'Still flooded.' }] });
+});
+
+test('a long timeline scrolls to a queued comment', async ({ page }) => {
+  const author = await createResident();
+  const report = await createReport(author);
+  for (let index = 0; index < 20; index++) {
+    await createUpdate(author, report.id, { text: 'Still there. '.repeat(30) });
+  }
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openReport(page, report.id, author);
+  await expect(page.getByText('Still there.').first()).toBeVisible();
+  await setAirplaneMode(page, true);
+
+  await postComment(page, 'Still flooded.');
+
+  await expect(page.getByText('Waiting to upload')).toBeInViewport();
 });
 
 test('the shared link of a report resolved with a photo shows Before and After', async ({

@@ -14,13 +14,12 @@ type Props = { report: ReportDetail };
 /** The report and its timeline, in one scrolling list. */
 export default function ReportContent({ report }: Props) {
   const { query, items } = useTimeline(report.id);
-  const listRef = useScrollToNewUpdate(items);
+  const scrollProps = useScrollToNewUpdate(items);
   const refreshProps = usePullToRefresh(() => refetchReport(report.id));
 
   // FlatList, because FlashList would recycle a row's open menu and photo viewer.
   return (
     <FlatList
-      ref={listRef}
       data={items}
       renderItem={({ item, index }) => (
         <TimelineItemRow
@@ -34,6 +33,7 @@ export default function ReportContent({ report }: Props) {
       ListFooterComponentStyle={styles.footer}
       // Android's default would detach the map and a playing video.
       removeClippedSubviews={false}
+      {...scrollProps}
       {...refreshProps}
     />
   );

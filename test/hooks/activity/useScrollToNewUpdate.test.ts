@@ -16,7 +16,9 @@ it.each([
     const { result, rerender } = renderHook(useScrollToNewUpdate, {
       initialProps: [],
     });
-    result.current.current = { getNativeScrollRef: () => ({ scrollToEnd }) };
+    result.current.ref.current = {
+      getNativeScrollRef: () => ({ scrollToEnd }),
+    };
 
     rerender([{ type: 'unsent' }]);
 
