@@ -16,6 +16,7 @@ import {
   MAX_REPORT_SEARCH_LENGTH,
 } from '../../config/search';
 import { useLocateOnLaunch } from '../../hooks/explore/useLocateOnLaunch';
+import { useReorderByDistance } from '../../hooks/explore/useReorderByDistance';
 import { useReportSearch } from '../../hooks/explore/useReportSearch';
 import { usePlaceSearch } from '../../hooks/places/usePlaceSearch';
 import { useBackHandler } from '../../hooks/useBackHandler';
@@ -47,6 +48,7 @@ export default function ExploreScreen() {
   const isSearching = searchText.trim() !== '';
   const isMapShown = MapView !== null && view === 'map' && !isSearching;
   useLocateOnLaunch();
+  useReorderByDistance();
   // A search must not outlast its user's session.
   useEffect(() => {
     if (isGuest) {
