@@ -16,9 +16,9 @@ from dawuro.media.attachment import attach_update_photo
 from dawuro.media.models import Media
 from dawuro.media.tasks import enqueue_file_removal
 from dawuro.moderation.models import ModerationCase
-from dawuro.moderation.targets import lock_reports
 from dawuro.notifications.events import record_report_event
 from dawuro.realtime.publishing import publish_report_changed
+from dawuro.reports.locks import lock_reports
 from dawuro.reports.visibility import get_visible_report, get_visible_update
 from dawuro.users.models import User
 
@@ -83,6 +83,7 @@ def delete_update(session: Session, update_id: UUID, user: User) -> None:
     if update.kind is UpdateKind.STATUS_CHANGE:
         erase_note_and_photo(session, update)
     else:
+        # Flags and moderators' actions rely on this lock to keep their target.
         lock_reports(session, [update.report_id])
         session.execute(delete(ReportUpdate).where(ReportUpdate.id == update.id))
     enqueue_file_removal(session)
@@ -93,7 +94,8 @@ def erase_note_and_photo(session: Session, update: ReportUpdate) -> None:
     """Leave the bare status change, which is report history and has nothing to moderate."""
     # Flags and moderators' actions hold the report's row lock while they change `hidden`.
     lock_reports(session, [update.report_id])
-    session.refresh(update)
+    if session.get(ReportUpdate, update.id, populate_existing=True) is None:
+        return
     update.text = None
     update.hidden = False
     session.execute(delete(Media).where(Media.update_id == update.id))

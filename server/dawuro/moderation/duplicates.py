@@ -10,8 +10,9 @@ from dawuro.errors import ApiError, ErrorCode
 from dawuro.moderation.action_log import log_action
 from dawuro.moderation.cases import close_case
 from dawuro.moderation.models import FlagState, ModerationActionKind
-from dawuro.moderation.targets import Target, lock_reports
+from dawuro.moderation.targets import Target
 from dawuro.realtime.publishing import publish_report_changed
+from dawuro.reports.locks import lock_reports
 from dawuro.reports.models import UNRESOLVED_STATUSES, Report, ReportStatus
 from dawuro.reports.visibility import get_visible_report, is_report_listed
 from dawuro.users.models import User

@@ -11,10 +11,10 @@ from dawuro.moderation.models import Flag, FlagReason, FlagState, ModerationCase
 from dawuro.moderation.targets import (
     Target,
     lock_public_target,
-    lock_reports,
     require_not_own,
     require_user_content,
 )
+from dawuro.reports.locks import lock_reports
 from dawuro.users.models import User
 
 FLAG_LIMIT = RateLimit(

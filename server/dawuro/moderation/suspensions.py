@@ -16,6 +16,7 @@ from dawuro.moderation.targets import (
     get_other_author_id,
 )
 from dawuro.paging import PageQuery, select_page
+from dawuro.reports.locks import lock_reports
 from dawuro.users.models import User
 
 
@@ -35,14 +36,23 @@ def suspend_author(session: Session, request: TargetRequest, moderator: User) ->
     return load_suspensions(session, statement)[0]
 
 
-def lift_suspension(session: Session, suspension_id: UUID, moderator: User) -> None:
-    suspension = session.get(Suspension, suspension_id, with_for_update=True)
+def get_suspension(session: Session, suspension_id: UUID) -> Suspension:
+    suspension = session.get(Suspension, suspension_id, populate_existing=True)
     if suspension is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"suspension {suspension_id} not found")
+    return suspension
+
+
+def lift_suspension(session: Session, suspension_id: UUID, moderator: User) -> None:
+    suspension = get_suspension(session, suspension_id)
     if suspension.user_id == moderator.id:
         raise ApiError(ErrorCode.OWN_CONTENT, "a moderator cannot lift their own suspension")
 
     lock_suspensions(session, suspension.user_id)
+    if suspension.report_id is not None:
+        lock_reports(session, [suspension.report_id])
+    # Read again after the locks: it may have been lifted, or its target deleted, meanwhile.
+    suspension = get_suspension(session, suspension_id)
     session.delete(suspension)
     refresh_is_suspended(session, suspension.user_id)
     # The target may be deleted, so the entry copies its columns.

@@ -1,6 +1,5 @@
 """The report or update that a flag, a block or a moderator's action refers to."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -111,13 +110,3 @@ def build_target_columns(target: Target) -> dict[str, object]:
         "report_id": target.report.id,
         "update_id": target.update_id,
     }
-
-
-def lock_reports(session: Session, report_ids: Sequence[UUID]) -> None:
-    """Lock in id order, so that two transactions that lock the same reports cannot deadlock."""
-    session.execute(
-        select(Report.id)
-        .where(Report.id.in_(report_ids))
-        .order_by(Report.id)
-        .with_for_update(key_share=True)
-    )

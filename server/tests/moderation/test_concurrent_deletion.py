@@ -3,7 +3,8 @@ from operator import call
 
 import pytest
 
-from tests.factories import create_auth_headers, create_update
+from tests.activity.helpers import post_action
+from tests.factories import create_auth_headers, create_report, create_update, create_user
 from tests.helpers import run_concurrently
 from tests.moderation.helpers import flag_target, moderate_target, suspend_author
 
@@ -29,3 +30,37 @@ def test_action_during_the_deletion_of_its_comment_is_applied_or_not_found(
         response, _ = run_concurrently(call, requests)
 
         assert response.is_success or response.status_code == 404
+
+
+def delete_concurrently(client, *paths_and_users):
+    requests = [
+        partial(client.delete, path, headers=create_auth_headers(user))
+        for path, user in paths_and_users
+    ]
+    return [response.status_code for response in run_concurrently(call, requests)]
+
+
+def test_suspension_is_lifted_during_the_deletion_of_its_report(client, author, moderator):
+    for _ in range(ATTEMPT_COUNT):
+        report = create_report(author)
+        suspension_id = suspend_author(client, report, moderator).json()["id"]
+
+        status_codes = delete_concurrently(
+            client,
+            (f"/moderation/suspensions/{suspension_id}", moderator),
+            (f"/reports/{report.id}", author),
+        )
+
+        assert status_codes == [204, 204]
+
+
+def test_moderator_is_deleted_during_the_deletion_of_a_report_that_they_resolved(client, author):
+    for _ in range(ATTEMPT_COUNT):
+        report, moderator = create_report(author), create_user(is_moderator=True)
+        post_action(client, report, moderator, "resolve", text="Drained.").raise_for_status()
+
+        status_codes = delete_concurrently(
+            client, ("/me", moderator), (f"/reports/{report.id}", author)
+        )
+
+        assert status_codes == [204, 204]
