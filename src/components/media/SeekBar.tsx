@@ -35,6 +35,8 @@ export default function SeekBar({ positionMs, durationMs, onSeek }: Props) {
   // During a drag, Android measures locationX from the view under the finger.
   function handleGrant({ nativeEvent }: GestureResponderEvent) {
     trackPageXRef.current = nativeEvent.pageX - nativeEvent.locationX;
+    // Keeps Android's enclosing scroll view from intercepting the drag.
+    return true;
   }
 
   function getTouchFraction({ nativeEvent }: GestureResponderEvent) {

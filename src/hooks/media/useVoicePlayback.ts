@@ -39,6 +39,13 @@ export function useVoicePlayback(uri: string) {
     [status, pausePlayback, stopPlayback],
   );
 
+  // A screen that times out sends the app to the background, which pauses playback.
+  useEffect(() => {
+    if (status === 'playing') {
+      return getServices().acquireWakeLock();
+    }
+  }, [status]);
+
   // Android reports no error once playback has started.
   useEffect(() => {
     if (status === 'playing') {
