@@ -57,7 +57,7 @@ export default function PagedList<Item>({
       ...new Map(allItems.map(item => [getItemKey(item), item])).values(),
     ];
   }, [query.data, getItemKey]);
-  const refreshProps = usePullToRefresh(onRefresh);
+  const refreshProps = usePullToRefresh(onRefresh, query.isEnabled);
   const { listRef, handleScroll } = useStayAtTop<Item>(
     items.length > 0 ? getItemKey(items[0]) : undefined,
   );

@@ -2,12 +2,15 @@ import { useState } from 'react';
 import { useIsOffline } from '../device/useIsOffline';
 
 /** Returns RefreshControl's props. A background refetch shows no spinner. */
-export function usePullToRefresh(refresh: () => Promise<unknown>) {
+export function usePullToRefresh(
+  refresh: () => Promise<unknown>,
+  isEnabled = true,
+) {
   const [isPending, setIsPending] = useState(false);
   const isOffline = useIsOffline();
 
   async function handleRefresh() {
-    if (isOffline) {
+    if (isOffline || !isEnabled) {
       return;
     }
     setIsPending(true);

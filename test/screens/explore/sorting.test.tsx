@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../fakes/services';
 import { mockRoute } from '../../support/apiServer';
 import { waitForRequests } from '../../support/clock';
@@ -102,4 +102,16 @@ it('reloads Nearest for a fix that arrived under another order', async () => {
   await selectOption('Nearest');
 
   await waitFor(() => expect(getLastQuery(requests).lat).toBe('5.6'));
+});
+
+it('ignores a pull to refresh while Nearest waits for a fix', async () => {
+  const requests = mockReports(POTHOLE);
+  const services = createFakeServices();
+  services.location.initialFix = null;
+  await renderExplore({ view: 'list', sort: 'nearest' }, services);
+
+  fireEvent(screen.getByLabelText('Loading'), 'refresh');
+  await waitForRequests();
+
+  expect(requests).toEqual([]);
 });
