@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import type { OutboxItem } from '../services/outbox/types';
 import { createPersistedStore } from './createPersistedStore';
 import { getCurrentUser } from './sessionStore';
+import { deleteUpdateDrafts } from './updateDraftStore';
 
 type OutboxState = {
   /** The items of every account on this phone, oldest first. */
@@ -46,7 +47,12 @@ export async function updateOutboxItem(
   }));
 }
 
+/** Also deletes the draft of an edit to the item. */
 export async function removeOutboxItem(localId: string): Promise<void> {
+  const action = findOutboxItem(localId)?.action;
+  if (action?.kind === 'update') {
+    deleteUpdateDrafts(action.updateId);
+  }
   await useOutboxStore.setState(({ items }) => ({
     items: items.filter(item => item.localId !== localId),
   }));

@@ -20,16 +20,16 @@ export function setUpdateDraft(key: string, text: string | undefined): void {
   }));
 }
 
-export function listUpdateDraftKeys(userOrReportId: string): string[] {
+/** `ownerId` is the id of a user, a report or an unsent update. */
+export function listUpdateDraftKeys(ownerId: string): string[] {
   return Object.keys(useUpdateDraftStore.getState().textByKey).filter(
     key =>
-      key.split('/').includes(userOrReportId) &&
-      getUpdateDraft(key) !== undefined,
+      key.split('/').includes(ownerId) && getUpdateDraft(key) !== undefined,
   );
 }
 
-export function deleteUpdateDrafts(userOrReportId: string): void {
-  for (const key of listUpdateDraftKeys(userOrReportId)) {
+export function deleteUpdateDrafts(ownerId: string): void {
+  for (const key of listUpdateDraftKeys(ownerId)) {
     setUpdateDraft(key, undefined);
   }
 }

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getOutboxItems } from '../../../src/stores/outboxStore';
 import { endSession } from '../../../src/stores/sessionStore';
+import { listUpdateDraftKeys } from '../../../src/stores/updateDraftStore';
 import { buildTimelineEntry, renderReport } from '../../support/activity';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { stubPickedPhotos } from '../../support/mediaFiles';
@@ -111,6 +112,25 @@ it('posts an edited update under the id of the refused one', async () => {
   expect(requests).toMatchObject([
     { body: { id: refusedRequests[0].body.id, text: 'Second attempt' } },
   ]);
+});
+
+it('deletes the edit draft of a discarded update', async () => {
+  mockRoute(
+    'POST /reports/:id/updates',
+    buildErrorResponse(422, 'validation_failed'),
+  );
+  const { report, services } = await renderFormWithText('First attempt');
+  await pressButton('Post');
+  await pressButton('Edit');
+  await fillField('Your comment', 'Second attempt');
+  await restartApp(services);
+  await openRoute('ReportDetail', { reportId: report.id });
+
+  await pressButton('Discard');
+  await pressDialogButton('Discard this update?', 'Discard');
+
+  await waitFor(() => expect(getOutboxItems()).toEqual([]));
+  expect(listUpdateDraftKeys('user-1')).toEqual([]);
 });
 
 describe('removing the photo of a refused update', () => {
