@@ -5,7 +5,7 @@ import {
   leaveScreen,
   renderInScreen,
   setOnline,
-} from '../components/media/support';
+} from '../support/renderInScreen';
 
 function OfflineAnnouncer() {
   useAnnouncement(useIsOffline() ? 'Offline' : undefined);

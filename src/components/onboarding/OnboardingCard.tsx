@@ -12,6 +12,7 @@ export default function OnboardingCard({ content, width, isCurrent }: Props) {
   const isShortScreen = useIsShortScreen();
   const bodyVariant = isShortScreen ? 'body' : 'bodyLarge';
 
+  // ScrollView ignores `aria-hidden`, and a collapsable View would be recreated mid-swipe.
   return (
     <View aria-hidden={!isCurrent} collapsable={false} style={{ width }}>
       <ScrollView contentContainerStyle={styles.content}>

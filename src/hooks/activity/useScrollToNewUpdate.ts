@@ -4,7 +4,7 @@ import type { FlatList, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { TimelineItem } from './useTimeline';
 
-/** A scroll makes the list render more rows. Growth within this time repeats it. */
+/** Scrolling renders more rows, so a content size change within this time scrolls again. */
 const RENDER_TIMEOUT_MS = 2000;
 
 /** Returns the list's props that scroll it to an update that the user posts. */

@@ -4,7 +4,11 @@ import MediaCarousel from '../../../src/components/media/MediaCarousel';
 import { API_BASE_URL } from '../../support/apiServer';
 import { buildMedia } from '../../support/factories';
 import { pressButton } from '../../support/userActions';
-import { leaveScreen, renderInScreen, setOnline } from './support';
+import {
+  leaveScreen,
+  renderInScreen,
+  setOnline,
+} from '../../support/renderInScreen';
 
 const PHOTOS = ['a', 'b', 'c'].map(id =>
   buildMedia({ id, remoteUrl: `/${id}.jpg`, thumbUrl: `/${id}/thumb.jpg` }),

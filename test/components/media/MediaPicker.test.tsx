@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { stubPickedPhotos, stubPickedVideo } from '../../support/mediaFiles';
 import { pressButton } from '../../support/userActions';
-import { leaveScreen, renderMediaPicker, selectKind } from './support';
+import { leaveScreen } from '../../support/renderInScreen';
+import { renderMediaPicker, selectKind } from './support';
 
 function renderWithPendingCompression() {
   const { services, state } = renderMediaPicker();

@@ -2,12 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../fakes/services';
 import { stubRecordedVoiceNote } from '../../support/mediaFiles';
 import { pressButton } from '../../support/userActions';
-import {
-  leaveScreen,
-  moveToBackground,
-  selectKind,
-  renderMediaPicker,
-} from './support';
+import { leaveScreen, moveToBackground } from '../../support/renderInScreen';
+import { selectKind, renderMediaPicker } from './support';
 
 const OLD_VOICE_NOTE = {
   kind: 'audio',

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import MediaCarousel from '../../../src/components/media/MediaCarousel';
+import { getServices } from '../../../src/services/registry';
 import { advanceTime, installFakeClock } from '../../support/clock';
 import { createDeferred } from '../../support/deferred';
 import { buildMedia } from '../../support/factories';
@@ -8,9 +9,9 @@ import {
   leaveScreen,
   moveToBackground,
   renderInScreen,
-  renderMediaPicker,
   setOnline,
-} from './support';
+} from '../../support/renderInScreen';
+import { renderMediaPicker } from './support';
 
 const VOICE_NOTE = buildMedia({ kind: 'audio', durationS: 42, thumbUrl: null });
 const VIDEO = buildMedia({ kind: 'video', durationS: 12 });
@@ -38,6 +39,12 @@ function seekForward() {
 }
 
 describe('voice player', () => {
+  it('keeps the screen on while it plays', async () => {
+    await renderPlayingVoiceNote();
+
+    expect(getServices().acquireWakeLock).toHaveBeenCalledTimes(1);
+  });
+
   it('offers Retry after 30 s without progress', async () => {
     const { listeners } = await renderPlayingVoiceNote();
     installFakeClock();
