@@ -14,7 +14,11 @@ export default function OnboardingCard({ content, width, isCurrent }: Props) {
 
   // ScrollView ignores `aria-hidden`, and a collapsable View would be recreated mid-swipe.
   return (
-    <View aria-hidden={!isCurrent} collapsable={false} style={{ width }}>
+    <View
+      aria-hidden={!isCurrent}
+      collapsable={false}
+      style={[styles.card, { width }]}
+    >
       <ScrollView contentContainerStyle={styles.content}>
         <OnboardingIllustration
           image={content.image}
@@ -46,6 +50,7 @@ export default function OnboardingCard({ content, width, isCurrent }: Props) {
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexShrink: 1 },
   content: {
     flexGrow: 1,
     gap: spacing.md,
