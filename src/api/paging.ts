@@ -27,7 +27,7 @@ export function keepFirstPage<Page>({
 export async function loadNextPage(
   query: UseInfiniteQueryResult<unknown>,
 ): Promise<void> {
-  if (!query.hasNextPage || query.isFetchingNextPage) {
+  if (!query.isEnabled || !query.hasNextPage || query.isFetchingNextPage) {
     return;
   }
   if (query.fetchStatus !== 'idle' || query.isRefetchError) {

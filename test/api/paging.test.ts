@@ -38,3 +38,11 @@ it('repeats a failed refetch before it loads the next page', async () => {
 
   expect(getItems()).toEqual(['current', 'current']);
 });
+
+it('loads no page of a disabled query', async () => {
+  observer.setOptions({ ...observer.options, enabled: false });
+
+  await loadNextPage(observer.getCurrentResult());
+
+  expect(getItems()).toEqual(['saved']);
+});
