@@ -47,15 +47,21 @@ export async function updateOutboxItem(
   }));
 }
 
-/** Also deletes the draft of an edit to the item. */
+function isUpdateQueued(updateId: string): boolean {
+  return getOutboxItems().some(
+    ({ action }) => action.kind === 'update' && action.updateId === updateId,
+  );
+}
+
+/** Removing an update's last item also deletes the draft of its edit. */
 export async function removeOutboxItem(localId: string): Promise<void> {
   const action = findOutboxItem(localId)?.action;
-  if (action?.kind === 'update') {
-    deleteUpdateDrafts(action.updateId);
-  }
   await useOutboxStore.setState(({ items }) => ({
     items: items.filter(item => item.localId !== localId),
   }));
+  if (action?.kind === 'update' && !isUpdateQueued(action.updateId)) {
+    deleteUpdateDrafts(action.updateId);
+  }
 }
 
 export function isMediaUploaded(mediaId: string): boolean {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getFailureMessage } from '../../../src/api/errorMessages';
 import { getOutboxItems } from '../../../src/stores/outboxStore';
 import { endSession } from '../../../src/stores/sessionStore';
 import { listUpdateDraftKeys } from '../../../src/stores/updateDraftStore';
@@ -131,6 +132,27 @@ it('deletes the edit draft of a discarded update', async () => {
 
   await waitFor(() => expect(getOutboxItems()).toEqual([]));
   expect(listUpdateDraftKeys('user-1')).toEqual([]);
+});
+
+it('keeps the edit draft when the edited update cannot be stored', async () => {
+  mockRoute(
+    'POST /reports/:id/updates',
+    buildErrorResponse(422, 'validation_failed'),
+  );
+  const { services } = await renderFormWithText('First attempt');
+  await pressButton('Post');
+  await pressButton('Edit');
+  await fillField('Your comment', 'Second attempt');
+  services.storage.setItem.mockImplementation(async key => {
+    if (key === 'dawuro.outbox') {
+      throw new Error('disk full');
+    }
+  });
+
+  await pressButton('Post');
+
+  await screen.findByText(getFailureMessage('unexpected_error'));
+  expect(listUpdateDraftKeys('user-1')).toHaveLength(1);
 });
 
 describe('removing the photo of a refused update', () => {
