@@ -2,6 +2,7 @@ import { hasErrorCode } from '../../api/errors';
 import type { ReportSummary } from '../../api/generated';
 import { useExploreParams } from '../../hooks/explore/useExploreParams';
 import { openReport } from '../../navigation/openReport';
+import { useLiveReport } from '../../hooks/realtime/useLiveReport';
 import { useReport } from '../../hooks/reports/useReport';
 import ReportCard from '../reports/ReportCard';
 import Notice from '../ui/Notice';
@@ -15,6 +16,7 @@ type Props = {
 
 export default function PinPreview({ reportId, savedReport }: Props) {
   const query = useReport(reportId);
+  useLiveReport(reportId);
   const { origin } = useExploreParams();
   const report = query.data ?? savedReport;
 

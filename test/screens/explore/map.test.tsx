@@ -4,7 +4,8 @@ import { formatBbox } from '../../../src/utils/bbox';
 import { ACCRA } from '../../../src/utils/geo';
 import { createViewport } from '../../fakes/map';
 import { createFakeServices } from '../../fakes/services';
-import { mockRoute } from '../../support/apiServer';
+import { FakeWebSocket } from '../../fakes/webSocket';
+import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { buildReportDetail } from '../../support/factories';
 import { pressButton } from '../../support/userActions';
 import {
@@ -145,6 +146,26 @@ it('says so when the report of a pin has been deleted', async () => {
   await renderExplore();
 
   await pressButton('Road, Open');
+
+  expect(
+    await screen.findByText('This report is no longer available'),
+  ).toBeOnTheScreen();
+});
+
+it('updates a preview when its report is deleted', async () => {
+  mockMarkers({ pins: [POTHOLE] });
+  mockRoute(`GET /reports/${POTHOLE.id}`, buildReportDetail(POTHOLE));
+  await renderExplore();
+  await pressButton('Road, Open');
+  await screen.findByText(POTHOLE.title);
+  mockRoute(`GET /reports/${POTHOLE.id}`, buildErrorResponse(404, 'not_found'));
+
+  act(() =>
+    FakeWebSocket.latest.emitEvent({
+      type: 'report_changed',
+      reportId: POTHOLE.id,
+    }),
+  );
 
   expect(
     await screen.findByText('This report is no longer available'),
