@@ -27,8 +27,9 @@ def test_action_during_the_deletion_of_its_comment_is_applied_or_not_found(
             partial(client.delete, f"/updates/{comment.id}", headers=headers),
         ]
 
-        response, _ = run_concurrently(call, requests)
+        response, deletion_response = run_concurrently(call, requests)
 
+        assert deletion_response.status_code == 204
         assert response.is_success or response.status_code == 404
 
 

@@ -45,6 +45,16 @@ describe('voice player', () => {
     expect(getServices().acquireWakeLock).toHaveBeenCalledTimes(1);
   });
 
+  it('lets the screen time out once it is paused', async () => {
+    await renderPlayingVoiceNote();
+
+    await pressButton('Pause voice note');
+
+    const [{ value: releaseWakeLock }] =
+      getServices().acquireWakeLock.mock.results;
+    expect(releaseWakeLock).toHaveBeenCalledTimes(1);
+  });
+
   it('offers Retry after 30 s without progress', async () => {
     const { listeners } = await renderPlayingVoiceNote();
     installFakeClock();

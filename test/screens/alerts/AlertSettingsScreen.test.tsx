@@ -48,7 +48,8 @@ it('saves the radius', async () => {
 
 it('moves a switch before the server answers', async () => {
   mockAlertSettings();
-  mockRoute('PATCH /me/alerts', () => createDeferred().promise);
+  const response = createDeferred();
+  mockRoute('PATCH /me/alerts', () => response.promise);
   await openSettings();
 
   fireEvent.press(await findSwitch(/^Push/));
@@ -56,6 +57,8 @@ it('moves a switch before the server answers', async () => {
   expect(
     await screen.findByRole('switch', { name: /^Push/, checked: false }),
   ).toBeOnTheScreen();
+  response.resolve(Response.error());
+  await screen.findByText(/connection/);
 });
 
 it('moves a switch back if saving fails', async () => {

@@ -128,12 +128,15 @@ it('keeps an item in the outbox if the user leaves while Edit asks the server', 
 });
 
 it('disables Discard while Edit asks the server', async () => {
-  mockRoute('GET /reports/:id', () => createDeferred().promise);
+  const response = createDeferred();
+  mockRoute('GET /reports/:id', () => response.promise);
   await renderFailedReport({ wasSent: true });
 
   await pressButton('Edit');
 
   await waitFor(() => expect(screen.getByLabelText('Discard')).toBeDisabled());
+  response.resolve(Response.error());
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
 });
 
 it.each([
