@@ -47,7 +47,7 @@ export async function updateOutboxItem(
   }));
 }
 
-function isUpdateQueued(updateId: string): boolean {
+function isUpdateInOutbox(updateId: string): boolean {
   return getOutboxItems().some(
     ({ action }) => action.kind === 'update' && action.updateId === updateId,
   );
@@ -56,12 +56,13 @@ function isUpdateQueued(updateId: string): boolean {
 /** Removing an update's last item also deletes the draft of its edit. */
 export async function removeOutboxItem(localId: string): Promise<void> {
   const action = findOutboxItem(localId)?.action;
-  await useOutboxStore.setState(({ items }) => ({
+  const write = useOutboxStore.setState(({ items }) => ({
     items: items.filter(item => item.localId !== localId),
   }));
-  if (action?.kind === 'update' && !isUpdateQueued(action.updateId)) {
+  if (action?.kind === 'update' && !isUpdateInOutbox(action.updateId)) {
     deleteUpdateDrafts(action.updateId);
   }
+  await write;
 }
 
 export function isMediaUploaded(mediaId: string): boolean {
