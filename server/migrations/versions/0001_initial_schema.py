@@ -50,8 +50,8 @@ RETURN btrim(regexp_replace(
 
 # A search vector holds each word as written and as its English stem, plus "=category" and
 # "=status". A search query requires each word as written or by its stem, takes the last word as a
-# prefix, and drops stop words (which have no stem) unless it has no others. Both join the common
-# compounds that people also write apart, such as "street light".
+# prefix if it starts with two letters, and drops stop words (which have no stem) unless it has no
+# others. Both join the common compounds that people also write apart, such as "street light".
 SEARCH_FUNCTIONS = r"""
 CREATE FUNCTION join_compound_words(words text) RETURNS text
 LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE

@@ -40,7 +40,7 @@ def test_repeat_of_50th_update_succeeds(client, report, author):
 
 def test_deleted_update_still_counts(client, report, author):
     update_id = post_update(client, report, author).json()["id"]
-    client.delete(f"/updates/{update_id}", headers=create_auth_headers(author))
+    client.delete(f"/updates/{update_id}", headers=create_auth_headers(author)).raise_for_status()
 
     assert get_error(post_update(client, report, author)) == LIMIT_ERROR
 

@@ -7,11 +7,6 @@ def delete_account(client, user):
     return client.delete("/me", headers=create_auth_headers(user))
 
 
-def resolve_report(client, report, user, **body):
-    path = f"/reports/{report.id}/resolve"
-    client.post(path, json=body, headers=create_auth_headers(user)).raise_for_status()
-
-
 def list_user_columns():
     """Return every column that has a foreign key to `users`."""
     return [

@@ -3,11 +3,12 @@ from datetime import UTC, datetime
 import pytest
 
 from dawuro.users.models import ContactKind
+from tests.activity.helpers import post_action
 from tests.auth.helpers import sign_in
 from tests.factories import create_auth_headers, create_report, create_update, create_user
 from tests.helpers import get_error, reload_row, run_concurrently
 from tests.media.helpers import add_report_media, post_media
-from tests.privacy.helpers import delete_account, resolve_report
+from tests.privacy.helpers import delete_account
 from tests.verification.helpers import PHONE
 
 
@@ -80,7 +81,9 @@ def test_deletion_hides_the_photos_of_comments(client):
 def test_deletion_erases_the_note_and_photo_of_a_moderator_resolution(client):
     moderator, report = create_user(is_moderator=True), create_report()
     media_id = post_media(client, moderator, reportId=report.id).json()["id"]
-    resolve_report(client, report, moderator, text="Cleared today.", mediaId=media_id)
+    post_action(
+        client, report, moderator, "resolve", text="Cleared today.", mediaId=media_id
+    ).raise_for_status()
 
     delete_account(client, moderator)
 

@@ -4,6 +4,7 @@ from operator import getitem
 import pytest
 
 from dawuro.reports.models import ReportStatus
+from tests.activity.helpers import post_action
 from tests.factories import (
     create_auth_headers,
     create_media,
@@ -13,7 +14,7 @@ from tests.factories import (
 )
 from tests.helpers import update_row
 from tests.media.helpers import add_report_media
-from tests.privacy.helpers import list_user_columns, resolve_report
+from tests.privacy.helpers import list_user_columns
 
 SECTION_BY_TABLE = {
     "alert_deliveries": "alerts.deliveries",
@@ -73,7 +74,9 @@ def test_export_does_not_identify_other_users(client, active_user, moderator):
 
 def test_export_holds_the_note_of_a_moderator_resolution(client):
     moderator = create_user(is_moderator=True)
-    resolve_report(client, create_report(), moderator, text="Cleared today.")
+    post_action(
+        client, create_report(), moderator, "resolve", text="Cleared today."
+    ).raise_for_status()
 
     [update] = get_export(client, moderator).json()["updates"]
 
