@@ -1,7 +1,7 @@
 import { getDraft, setDraft } from '../stores/draftStore';
 import { removeOutboxItem } from '../stores/outboxStore';
 import type { Draft } from '../types/draft';
-import { deleteLocalMedia } from './media/localMedia';
+import { deleteUnqueuedMedia } from './outbox/outbox';
 import type { OutboxItem, ReportAction } from './outbox/types';
 
 /** Returns null while a required part of the draft is missing. */
@@ -27,7 +27,7 @@ export function buildReportAction({
 export async function discardDraft(userId: string): Promise<void> {
   const media = getDraft(userId)?.media ?? [];
   await setDraft(userId, undefined);
-  await deleteLocalMedia(media);
+  await deleteUnqueuedMedia(media);
 }
 
 /** The report keeps its id, so its uploaded files stay valid. */

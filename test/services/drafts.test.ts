@@ -1,0 +1,19 @@
+import { moveReportToDraft } from '../../src/services/drafts';
+import { getOutboxItems } from '../../src/stores/outboxStore';
+import { setDraft } from '../../src/stores/draftStore';
+import { buildUser } from '../support/factories';
+import { renderApp } from '../support/renderApp';
+import { createServicesWithWork } from './storedWork';
+
+it('keeps the files of a report that a failed write left in both stores', async () => {
+  const services = await renderApp({
+    user: buildUser(),
+    services: createServicesWithWork(),
+  });
+  const item = getOutboxItems().find(({ action }) => action.kind === 'report');
+  await setDraft(item.userId, { ...item.action, step: 'review' });
+
+  await moveReportToDraft(item, item.action);
+
+  expect(await services.files.listFileNames()).toContain('unsent.jpg');
+});
