@@ -22,8 +22,11 @@ export async function signOut(): Promise<void> {
     throwOnError: false,
   });
   deleteUpdateDrafts(session.user.id);
-  await setDraft(session.user.id, undefined);
-  await Promise.all(items.map(item => removeOutboxItem(item.localId)));
+  // The files are deleted even if a full disk rejects these writes.
+  await Promise.allSettled([
+    setDraft(session.user.id, undefined),
+    ...items.map(item => removeOutboxItem(item.localId)),
+  ]);
   await deleteUnreferencedMedia();
   await getServices().sharing.deleteSharedFiles();
 }
