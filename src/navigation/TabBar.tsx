@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { usePendingFlagCount } from '../hooks/moderation/usePendingFlagCount';
-import { useOutboxItems } from '../hooks/outbox/useOutboxItems';
+import { useUnsentItems } from '../hooks/outbox/useUnsentItems';
 import { createThemedStyles } from '../hooks/theme/createThemedStyles';
 import { useIsCovered } from '../hooks/useOverlayStack';
 import { openNewReport } from './signInFlow';
@@ -16,7 +16,7 @@ export default function TabBar({
 }: BottomTabBarProps) {
   const styles = useStyles();
   const isCovered = useIsCovered();
-  const unsentCount = useOutboxItems().length;
+  const unsentCount = useUnsentItems().length;
   const pendingFlagCount = usePendingFlagCount();
 
   function getRouteProps(routeName: keyof TabParamList) {

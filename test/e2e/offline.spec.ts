@@ -56,8 +56,10 @@ test('a lost response and two restarts leave one report and one alert', async ({
     await route.abort();
   });
 
-  await pressButton(page, 'Submit');
-  await expect(page.getByRole('tab', { name: '1 not sent' })).toBeVisible();
+  await Promise.all([
+    page.waitForEvent('requestfailed', request => request.url() === reportsUrl),
+    pressButton(page, 'Submit'),
+  ]);
   await Promise.all([
     page.waitForEvent('requestfailed', request => request.url() === reportsUrl),
     restartApp(page),

@@ -4,11 +4,11 @@ import { getDraft, isDraftEmpty } from '../../stores/draftStore';
 import { showToast } from '../../stores/toastStore';
 import { listUpdateDraftKeys } from '../../stores/updateDraftStore';
 import { formatCount } from '../../utils/formatQuantity';
-import { useOutboxItems } from '../outbox/useOutboxItems';
+import { useUnsentItems } from '../outbox/useUnsentItems';
 
 /** Returns a sign-out that asks first if it would delete unsent work. */
 export function useSignOut() {
-  const unsentCount = useOutboxItems().length;
+  const unsentCount = useUnsentItems().length;
 
   return async function confirmAndSignOut(userId: string) {
     const draft = getDraft(userId);

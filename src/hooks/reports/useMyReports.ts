@@ -6,11 +6,15 @@ import { reportKeys } from './reportKeys';
 
 const LIST_CALLS = { mine: listMyReports, following: listFollowedReports };
 
-export function useMyReports(segment: keyof typeof LIST_CALLS) {
+export function useMyReports(
+  segment: keyof typeof LIST_CALLS,
+  { enabled = true } = {},
+) {
   return useInfiniteQuery({
     queryKey: reportKeys[segment](),
     queryFn: async ({ pageParam, signal }) =>
       (await LIST_CALLS[segment]({ query: pageParam, signal })).data,
+    enabled,
     ...PAGED_QUERY_OPTIONS,
     ...SAVED_QUERY_OPTIONS,
   });

@@ -111,6 +111,7 @@ it('lists a report once while its lost response keeps it in the outbox', async (
 
   await screen.findByRole('button', { name: /Deep pothole/ });
   expect(screen.queryByText('Not sent yet')).toBeNull();
+  expect(screen.queryByLabelText(/1 not sent/)).toBeNull();
 });
 
 it('keeps an item in the outbox if the user leaves while Edit asks the server', async () => {
