@@ -18,7 +18,7 @@ async function downloadFile(page: Page, linkName: string) {
 test.beforeEach(async ({ page }) => {
   const author = await createResident();
   const { id } = await createReport(author, { title: 'Cleared gutter' });
-  await createReport(author, { title: '=1+1 potholes' });
+  await createReport(author, { title: '=1+1 potholes', category: 'road' });
   await createReport(author, { title: 'Far away', lat: 6.6885, lng: -1.6244 });
   await executeSql(`
     UPDATE reports
@@ -57,4 +57,13 @@ test('the GeoJSON holds the counted reports', async ({ page }) => {
     { properties: { title: '=1+1 potholes' } },
     { properties: { title: 'Cleared gutter' } },
   ]);
+});
+
+test('a download holds only the chosen category', async ({ page }) => {
+  await page.getByRole('button', { name: /^All categories/ }).click();
+  await page.getByRole('radio', { name: 'Road, 1 report' }).click();
+
+  const { features } = JSON.parse(await downloadFile(page, 'Download GeoJSON'));
+
+  expect(features).toMatchObject([{ properties: { category: 'road' } }]);
 });

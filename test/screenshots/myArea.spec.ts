@@ -25,6 +25,9 @@ test('figures', async ({ page }) => {
     'my-area-open-data',
     page.getByText('These figures cover'),
   );
+
+  await page.getByRole('button', { name: /^All categories/ }).click();
+  await captureScreen(page, 'my-area-export-category');
 });
 
 test('offline', async ({ page }) => {

@@ -1,11 +1,14 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { getFailureMessage } from '../../api/errorMessages';
 import type {
   ExportReportsCsvData,
   ExportReportsGeojsonData,
+  ReportCategory,
   StatisticsResponse,
 } from '../../api/generated';
 import { client } from '../../api/generated/client.gen';
+import { spacing } from '../../config/theme';
 import { useIsOffline } from '../../hooks/device/useIsOffline';
 import type { AreaParams } from '../../hooks/statistics/useStatistics';
 import { showToast } from '../../stores/toastStore';
@@ -16,6 +19,7 @@ import Divider from '../ui/Divider';
 import Icon from '../ui/Icon';
 import ListRow from '../ui/ListRow';
 import Notice from '../ui/Notice';
+import ExportCategoryRow from './ExportCategoryRow';
 
 type Props = { statistics: StatisticsResponse; params: AreaParams };
 
@@ -23,51 +27,67 @@ type ExportPath = ExportReportsCsvData['url'] | ExportReportsGeojsonData['url'];
 
 export default function OpenDataLinks({ statistics, params }: Props) {
   const isOffline = useIsOffline();
+  const [category, setCategory] = useState<ReportCategory>();
+  // Undefined, for all categories, also if `category` has no reports in this period.
+  const selection = statistics.categories.find(
+    item => item.category === category,
+  );
+  const rowCount = (selection ?? statistics).reportCount;
 
   function downloadExport(url: ExportPath) {
     if (isOffline) {
       showToast(getFailureMessage('network_error'), 'error');
       return;
     }
-    openUrl(client.buildUrl({ url, query: params }));
+    const query = { ...params, category: selection?.category };
+    openUrl(client.buildUrl({ url, query }));
   }
 
-  if (statistics.reportCount > statistics.exportRowLimit) {
-    return (
-      <Notice
-        tone="warning"
-        message={`A download holds up to ${formatCount(
-          statistics.exportRowLimit,
-          'report',
-        )}. Choose a shorter period or a smaller area.`}
-      />
-    );
-  }
   const downloadIcon = <Icon name="tray-arrow-down" color="textMuted" />;
 
   return (
     <Card style={styles.card}>
-      <ListRow
-        role="link"
-        icon="table"
-        title="Download CSV"
-        subtitle="For Excel and other spreadsheets"
-        trailing={downloadIcon}
-        onPress={() => downloadExport('/reports/export.csv')}
+      <ExportCategoryRow
+        statistics={statistics}
+        selection={selection}
+        onChange={setCategory}
       />
-      <Divider />
-      <ListRow
-        role="link"
-        icon="map-outline"
-        title="Download GeoJSON"
-        subtitle="For QGIS and other map tools"
-        trailing={downloadIcon}
-        onPress={() => downloadExport('/reports/export.geojson')}
-      />
+      {rowCount > statistics.exportRowLimit ? (
+        <Notice
+          tone="warning"
+          message={`A download holds up to ${formatCount(
+            statistics.exportRowLimit,
+            'report',
+          )}. Choose a shorter period or a smaller area.`}
+          style={styles.notice}
+        />
+      ) : (
+        <>
+          <Divider />
+          <ListRow
+            role="link"
+            icon="table"
+            title="Download CSV"
+            subtitle="For Excel and other spreadsheets"
+            trailing={downloadIcon}
+            onPress={() => downloadExport('/reports/export.csv')}
+          />
+          <Divider />
+          <ListRow
+            role="link"
+            icon="map-outline"
+            title="Download GeoJSON"
+            subtitle="For QGIS and other map tools"
+            trailing={downloadIcon}
+            onPress={() => downloadExport('/reports/export.geojson')}
+          />
+        </>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 2 },
+  notice: { marginBottom: spacing.md },
 });

@@ -188,3 +188,30 @@ it('states the row limit in place of a download that would be refused', async ()
   expect(screen.getByText(/up to 50,000 reports/)).toBeOnTheScreen();
   expect(screen.queryByText('Download CSV')).toBeNull();
 });
+
+describe('with one category chosen', () => {
+  async function chooseFlooding() {
+    await pressButton(/^All categories/);
+    await pressElement(await screen.findByRole('radio', { name: /^Flooding/ }));
+  }
+
+  it('links to the export of that category', async () => {
+    jest.mocked(Linking.openURL).mockResolvedValue(undefined);
+    await renderHomeArea();
+    await chooseFlooding();
+
+    await pressElement(screen.getByText('Download CSV'));
+
+    expect(Linking.openURL).toHaveBeenLastCalledWith(
+      expect.stringMatching(/&category=flooding$/),
+    );
+  });
+
+  it('applies the row limit to that category', async () => {
+    await renderHomeArea({ reportCount: 50_001 });
+
+    await chooseFlooding();
+
+    expect(screen.getByText('Download CSV')).toBeOnTheScreen();
+  });
+});
