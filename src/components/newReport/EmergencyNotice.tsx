@@ -10,16 +10,15 @@ export default function EmergencyNotice() {
   return (
     <Notice
       tone="warning"
-      title="This is not an emergency service"
-      message="If someone is in danger, call for help first."
-    >
-      <Button
-        label="Call 112"
-        icon="phone"
-        variant="secondary"
-        size="compact"
-        onPress={dialEmergencyNumber}
-      />
-    </Notice>
+      message="This is not an emergency service."
+      trailing={
+        <Button
+          label="Call 112"
+          variant="secondary"
+          size="compact"
+          onPress={dialEmergencyNumber}
+        />
+      }
+    />
   );
 }

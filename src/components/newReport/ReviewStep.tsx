@@ -58,6 +58,7 @@ export default function ReviewStep({ userId, action, onEdit }: Props) {
         <Text role="heading" variant="heading">
           Check and send
         </Text>
+        <EmergencyNotice />
         <LocalMediaPreview media={media} />
         <View>
           <LocationRow
@@ -92,7 +93,6 @@ export default function ReviewStep({ userId, action, onEdit }: Props) {
             message="You are offline. Submit now, and Dawuro sends it when you are back online."
           />
         )}
-        <EmergencyNotice />
       </FormScrollView>
       <BottomActionBar>
         <Button

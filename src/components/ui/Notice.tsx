@@ -11,6 +11,8 @@ type Props = {
   title?: string;
   tone?: Tone;
   icon?: IconName;
+  /** A short action, shown beside the message. */
+  trailing?: ReactNode;
   /** Actions, shown under the message. */
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -29,6 +31,7 @@ export default function Notice({
   title,
   tone = 'neutral',
   icon = DEFAULT_ICONS[tone],
+  trailing,
   children,
   style,
 }: Props) {
@@ -57,6 +60,7 @@ export default function Notice({
             {message}
           </Text>
         </View>
+        {trailing}
       </View>
       {children}
     </View>
