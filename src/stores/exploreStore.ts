@@ -45,6 +45,13 @@ export function countFilters({
   return category.length + status.length + (days ? 1 : 0);
 }
 
+/** True if a filter or a place limits the list. */
+export function useIsFiltered(): boolean {
+  return useExploreStore(
+    ({ filters, place }) => countFilters(filters) > 0 || place !== null,
+  );
+}
+
 export function setView(view: ExploreView): void {
   useExploreStore.setState({ view });
 }

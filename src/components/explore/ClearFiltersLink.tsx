@@ -1,9 +1,8 @@
 import {
   clearPlace,
-  countFilters,
   NO_FILTERS,
   setFilters,
-  useExploreStore,
+  useIsFiltered,
 } from '../../stores/exploreStore';
 import TextLink from '../ui/TextLink';
 
@@ -13,9 +12,7 @@ function clearFiltersAndPlace() {
 }
 
 export default function ClearFiltersLink() {
-  const isFiltered = useExploreStore(
-    ({ filters, place }) => countFilters(filters) > 0 || place !== null,
-  );
+  const isFiltered = useIsFiltered();
 
   return isFiltered ? (
     <TextLink label="Clear filters" onPress={clearFiltersAndPlace} />

@@ -5,6 +5,7 @@ import { useExploreParams } from '../../hooks/explore/useExploreParams';
 import { useExploreReports } from '../../hooks/explore/useExploreReports';
 import { useHasNewReports } from '../../hooks/explore/useHasNewReports';
 import { openNewReport } from '../../navigation/signInFlow';
+import { useIsFiltered } from '../../stores/exploreStore';
 import ReportList from '../reports/ReportList';
 import Button from '../ui/Button';
 import EmptyState from '../ui/EmptyState';
@@ -14,6 +15,7 @@ export default function ExploreList() {
   const { params, origin } = useExploreParams();
   const { query, refreshFirstPage } = useExploreReports();
   const hasNewReports = useHasNewReports(query.data?.pages[0].createdBefore);
+  const isFiltered = useIsFiltered();
   const [resetCount, setResetCount] = useState(0);
 
   function showNewReports() {
@@ -33,7 +35,11 @@ export default function ExploreList() {
           <EmptyState
             icon="map-marker-plus-outline"
             title="No reports here yet"
-            message="Seen a choked gutter or a dark street? Be the first to tell your neighbours."
+            message={
+              isFiltered
+                ? 'Nothing matches your filters.'
+                : 'Seen a choked gutter or a dark street? Be the first to tell your neighbours.'
+            }
             action={{
               label: 'Report an issue',
               icon: 'plus',
