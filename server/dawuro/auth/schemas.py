@@ -6,14 +6,25 @@ from pydantic import AfterValidator, BeforeValidator, EmailStr, Field
 
 from dawuro.geometry import Point
 from dawuro.schemas import Schema, Trimmed, collapse_whitespace, reject_unstorable_text
-from dawuro.users.models import ContactKind, User
+from dawuro.users.models import ANONYMOUS_AUTHOR_NAME, ContactKind, User
+
+
+def reject_reserved_name(display_name: str) -> str:
+    if display_name.casefold() == ANONYMOUS_AUTHOR_NAME.casefold():
+        raise ValueError(f"displayName {display_name!r} is reserved for anonymous authors")
+    return display_name
+
 
 Email = Annotated[EmailStr, AfterValidator(str.lower), Trimmed]
 Password = Annotated[
     str, Field(min_length=8, max_length=128), BeforeValidator(reject_unstorable_text)
 ]
 DisplayName = Annotated[
-    str, Field(min_length=2, max_length=40), AfterValidator(collapse_whitespace), Trimmed
+    str,
+    Field(min_length=2, max_length=40),
+    AfterValidator(collapse_whitespace),
+    AfterValidator(reject_reserved_name),
+    Trimmed,
 ]
 
 

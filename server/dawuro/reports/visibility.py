@@ -13,9 +13,7 @@ from dawuro.activity.models import ReportUpdate
 from dawuro.blocks.models import Block
 from dawuro.errors import ApiError, ErrorCode
 from dawuro.reports.models import Report
-from dawuro.users.models import User
-
-ANONYMOUS_AUTHOR_NAME = "Community member"
+from dawuro.users.models import ANONYMOUS_AUTHOR_NAME, User
 
 Viewer = User | type[User] | None
 UpdateAuthor = aliased(User, name="update_author")

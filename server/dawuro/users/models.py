@@ -7,6 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from dawuro.models import Base, CreatedAt, UuidPrimaryKey, build_enum_type, build_point_column
 
+ANONYMOUS_AUTHOR_NAME = "Community member"
+
 
 class ContactKind(StrEnum):
     EMAIL = auto()

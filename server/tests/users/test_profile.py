@@ -41,6 +41,13 @@ def test_display_name_of_only_format_characters_is_refused(client):
     assert list(response.json()["fieldErrors"]) == ["displayName"]
 
 
+@pytest.mark.parametrize("display_name", ["Community member", " community  MEMBER "])
+def test_anonymous_author_name_is_refused(client, display_name):
+    response = update_profile(client, create_user(), {"displayName": display_name})
+
+    assert list(response.json()["fieldErrors"]) == ["displayName"]
+
+
 def test_area_is_stored(client):
     user = create_user()
 

@@ -6,6 +6,7 @@ const MIN_NAME_CODE_POINTS = 2;
 export const MAX_NAME_CODE_POINTS = 40;
 export const MIN_PASSWORD_CODE_POINTS = 8;
 const MAX_PASSWORD_CODE_POINTS = 128;
+const ANONYMOUS_AUTHOR_NAME = /^community\s+member$/i;
 
 export const INVALID_EMAIL_MESSAGE = 'Enter an email like name@example.com.';
 export const INVALID_PHONE_MESSAGE =
@@ -38,4 +39,8 @@ export const displayNameSchema = buildTextSchema(
   'name',
   MIN_NAME_CODE_POINTS,
   MAX_NAME_CODE_POINTS,
+).test(
+  'notReserved',
+  'This name is kept for anonymous reports. Choose another.',
+  name => !ANONYMOUS_AUTHOR_NAME.test(name),
 );

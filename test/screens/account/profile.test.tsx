@@ -52,6 +52,17 @@ it('saves a new display name', async () => {
   expect(getCurrentUser().displayName).toBe('Ama Ɔwusu');
 });
 
+it('refuses the name that anonymous reports show', async () => {
+  await renderApp({ route: 'EditProfile', user });
+
+  await fillField('Display name', 'community  Member ');
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText(/kept for anonymous reports/),
+  ).toBeOnTheScreen();
+});
+
 it('asks before an unsaved name is discarded', async () => {
   await renderApp({ route: 'EditProfile', user });
   await fillField('Display name', 'Ama Ɔwusu');
