@@ -7,6 +7,7 @@ from typing import BinaryIO
 import av
 from av.container import InputContainer
 from av.stream import Disposition, Stream
+from av.video.stream import VideoStream
 from PIL import Image
 
 from dawuro.error_handlers import DISK_FULL_ERRNOS
@@ -57,14 +58,18 @@ def open_container(file: BinaryIO) -> InputContainer:
     return av.open(file, "r", format="mp4")
 
 
-def select_streams(container: InputContainer, kind: MediaKind) -> list[Stream]:
-    """Return the first video and audio streams. Other streams can hold a GPS track."""
-    video_streams = [
+def list_video_streams(container: InputContainer) -> list[VideoStream]:
+    """Omit cover art, which FFmpeg also presents as a video stream."""
+    return [
         stream
         for stream in container.streams.video
         if Disposition.attached_pic not in stream.disposition
     ]
-    streams: list[Stream] = [*video_streams[:1], *container.streams.audio[:1]]
+
+
+def select_streams(container: InputContainer, kind: MediaKind) -> list[Stream]:
+    """Return the first video and audio streams. Other streams can hold a GPS track."""
+    streams: list[Stream] = [*list_video_streams(container)[:1], *container.streams.audio[:1]]
     if not streams or streams[0].type != kind.value:
         raise ApiError(ErrorCode.UNSUPPORTED_MEDIA, f"file content does not match kind {kind}")
     for stream in streams:
@@ -106,7 +111,7 @@ def measure_streams(file: BinaryIO, kind: MediaKind) -> tuple[dict[int, StreamTi
 def decode_poster(file: BinaryIO) -> Image.Image:
     """Return the first frame, upright."""
     with open_container(file) as container:
-        stream = container.streams.video[0]
+        stream = list_video_streams(container)[0]
         check_pixel_count(stream.codec_context.width, stream.codec_context.height)
         stream.codec_context.thread_count = 1
         frame = next(container.decode(stream), None)
