@@ -100,6 +100,22 @@ describe('voice player', () => {
     expect(audioPlayer.seekTo).toHaveBeenCalledWith(5000);
   });
 
+  it('seeks to where a drag ends', async () => {
+    const { audioPlayer } = await renderPlayingVoiceNote();
+    const seekBar = screen.getByRole('adjustable');
+    fireEvent(seekBar, 'layout', { nativeEvent: { layout: { width: 200 } } });
+
+    fireEvent(seekBar, 'responderGrant', {
+      nativeEvent: { pageX: 70, locationX: 10 },
+    });
+    // Android measures this locationX from the bar under the finger.
+    fireEvent(seekBar, 'responderRelease', {
+      nativeEvent: { pageX: 160, locationX: 2 },
+    });
+
+    expect(audioPlayer.seekTo).toHaveBeenCalledWith(21_000);
+  });
+
   it('starts from a position chosen beforehand', async () => {
     const audioPlayer = renderPlayers();
     seekForward();

@@ -95,6 +95,22 @@ it('ignores a list that was requested before Mark all read', async () => {
   expect(await findButton(/^Kofi A. commented/)).toBeOnTheScreen();
 });
 
+it('loads the list after Mark all read interrupts its first request', async () => {
+  mockRoute('POST /me/notifications/read');
+  mockRoute('GET /me/notifications/unread-count', { unreadCount: 1 });
+  mockRoute('GET /me/notifications', () => createDeferred().promise);
+  await renderApp({ user: buildUser(), route: 'Notifications' });
+  await findButton('Mark all read');
+  mockRoute(
+    'GET /me/notifications',
+    buildPage([buildNotification({ isRead: true })]),
+  );
+
+  await pressButton('Mark all read');
+
+  expect(await findButton(/^Kofi A. commented/)).toBeOnTheScreen();
+});
+
 it('says when Mark all read fails', async () => {
   mockRoute('POST /me/notifications/read', Response.error());
   await openNotifications([buildNotification()]);
