@@ -13,6 +13,7 @@ import {
 
 const TUMU = { lat: 10.8767, lng: -1.9833, accuracyM: 10 };
 const WA = { lat: 10.0601, lng: -2.5099, accuracyM: 10 };
+const BOLE = { lat: 9.0333, lng: -2.4833, accuracyM: 10 };
 const LONGEST_TITLE =
   'Ɛkwan no asɛe: the whole road from the lorry station to the clinic is washed out';
 
@@ -153,4 +154,18 @@ test('new reports, then several at one point', async ({ page }) => {
   await getButton(page, '3 reports').click();
   await expect(getCard(page)).toBeVisible();
   await captureScreen(page, 'explore-cluster');
+});
+
+test('several saved reports at one point, offline', async ({ page }) => {
+  const author = await createResident();
+  await createReport(author, BOLE);
+  await createReport(author, BOLE);
+  await page.route(`${getUrls().api}/reports/map**`, () => {});
+  await openApp(page, { device: { location: BOLE } });
+  await getButton(page, '2 reports').waitFor();
+  await setAirplaneMode(page, true);
+
+  await getButton(page, '2 reports').click();
+  await expect(getCard(page)).toBeVisible();
+  await captureScreen(page, 'explore-cluster-offline');
 });

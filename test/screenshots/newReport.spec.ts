@@ -16,6 +16,7 @@ import {
   searchPlace,
   setAirplaneMode,
   setDevice,
+  signIn,
   test,
 } from '../e2e/support';
 
@@ -109,6 +110,15 @@ test('location step', async ({ page }) => {
   await page.getByRole('searchbox').fill('51.5, 0');
   await page.getByRole('button', { name: /Outside Ghana/ }).click();
   await captureScreen(page, 'location-outside-ghana');
+});
+
+test('place search offline, with a home area', async ({ page }) => {
+  await openApp(page, { account: await signIn('ama@example.com') });
+  await setAirplaneMode(page, true);
+  await completeMediaStep(page);
+  await searchPlace(page, 'Ho');
+  await expect(page.getByText(/needs a connection/)).toBeVisible();
+  await captureScreen(page, 'place-search-offline-saved');
 });
 
 test('location step offline, without a map', async ({ page }) => {
