@@ -7,7 +7,8 @@ import pytest
 from dawuro.reports.models import ReportStatus
 from tests.activity.helpers import post_action, post_update
 from tests.factories import create_auth_headers, create_follow, create_report, create_update
-from tests.notifications.factories import create_follower, get_notifications
+from tests.notifications.factories import create_follower
+from tests.notifications.helpers import get_notifications
 from tests.realtime.sockets import record_events
 
 COMMENT = {"id": str(uuid4()), "kind": "comment", "text": "Still flooded."}

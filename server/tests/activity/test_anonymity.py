@@ -13,7 +13,8 @@ from dawuro.reports.models import Report
 from tests.activity.helpers import patch_report, post_action, post_update
 from tests.factories import KANESHIE, create_auth_headers
 from tests.media.helpers import post_media
-from tests.notifications.factories import create_subscriber, get_notifications
+from tests.notifications.factories import create_subscriber
+from tests.notifications.helpers import get_notifications
 from tests.realtime.sockets import record_events, register_for_push
 from tests.reports.helpers import build_report_body
 

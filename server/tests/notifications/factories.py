@@ -8,7 +8,6 @@ from dawuro.notifications.preferences import DEFAULT_PREFERENCES
 from dawuro.reports.models import Report, ReportStatus
 from tests.factories import (
     KANESHIE,
-    create_auth_headers,
     create_follow,
     create_report,
     create_update,
@@ -16,8 +15,6 @@ from tests.factories import (
 )
 from tests.helpers import insert_row
 from tests.reports.helpers import get_lat_north_of_kaneshie
-
-PUSH_TOKEN_BODY = {"token": "device-token", "platform": "android"}
 
 phone_numbers = count(233_241_000_000)
 
@@ -65,22 +62,3 @@ def change_status(report, new_status, actor=None):
 def record_event(report, actor, update=None):
     with open_transaction() as session:
         record_report_event(session, report, actor, update)
-
-
-def get_notifications(client, user):
-    return client.get("/me/notifications", headers=create_auth_headers(user)).json()["items"]
-
-
-def get_headlines(client, user):
-    return [notification["headline"] for notification in get_notifications(client, user)]
-
-
-def patch_preferences(client, user, **changes):
-    return client.patch("/me/alerts", json=changes, headers=create_auth_headers(user))
-
-
-def register_device(client, user):
-    """Store a push token under a new session of `user`, and return that session's headers."""
-    headers = create_auth_headers(user)
-    client.post("/me/push-token", json=PUSH_TOKEN_BODY, headers=headers).raise_for_status()
-    return headers

@@ -8,12 +8,8 @@ from dawuro.notifications import tasks
 from dawuro.reports.models import Report
 from tests.factories import create_report, create_user
 from tests.helpers import run_concurrently, update_row
-from tests.notifications.factories import (
-    create_subscriber,
-    patch_preferences,
-    post_comment,
-    post_report,
-)
+from tests.notifications.factories import create_subscriber, post_comment, post_report
+from tests.notifications.helpers import patch_preferences
 
 pytestmark = pytest.mark.usefixtures("clock_at_noon")
 

@@ -10,10 +10,10 @@ from tests.notifications.factories import (
     change_status,
     create_follower,
     create_subscriber,
-    get_headlines,
     post_comment,
     post_report,
 )
+from tests.notifications.helpers import get_headlines
 
 
 def test_author_is_notified_by_default(client, run_tasks):

@@ -6,12 +6,8 @@ from dawuro.clock import get_current_time
 from dawuro.notifications import tasks
 from tests.factories import create_auth_headers, create_block, create_report
 from tests.helpers import get_error, update_row
-from tests.notifications.factories import (
-    create_follower,
-    get_headlines,
-    get_notifications,
-    post_comment,
-)
+from tests.notifications.factories import create_follower, post_comment
+from tests.notifications.helpers import get_headlines, get_notifications
 
 
 @pytest.fixture

@@ -2,7 +2,8 @@ import pytest
 
 from tests.factories import create_auth_headers, create_user
 from tests.helpers import get_error
-from tests.notifications.factories import create_subscriber, patch_preferences
+from tests.notifications.factories import create_subscriber
+from tests.notifications.helpers import patch_preferences
 
 DEFAULTS = {
     "push": True,

@@ -3,13 +3,8 @@ import pytest
 from dawuro.notifications.models import PushToken
 from tests.factories import create_auth_headers, create_report, create_tokens, create_user
 from tests.helpers import count_rows
-from tests.notifications.factories import (
-    PUSH_TOKEN_BODY,
-    create_subscriber,
-    get_notifications,
-    post_comment,
-    register_device,
-)
+from tests.notifications.factories import create_subscriber, post_comment
+from tests.notifications.helpers import PUSH_TOKEN_BODY, get_notifications, register_device
 
 
 @pytest.fixture

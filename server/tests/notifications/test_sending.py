@@ -13,11 +13,10 @@ from tests.notifications.factories import (
     change_status,
     create_follower,
     create_subscriber,
-    get_headlines,
-    patch_preferences,
     post_comment,
     post_report,
 )
+from tests.notifications.helpers import get_headlines, patch_preferences
 
 ALL_CHANNELS = {"email": True, "sms": True, "whatsapp": True}
 

@@ -9,7 +9,7 @@ from uuid import uuid4
 from tests.factories import KANESHIE, PASSWORD, create_media, create_report, create_tokens
 from tests.media.files import create_photo
 from tests.moderation.helpers import build_target_body
-from tests.notifications.factories import PUSH_TOKEN_BODY
+from tests.notifications.helpers import PUSH_TOKEN_BODY
 from tests.permissions.resources import (
     create_comment,
     create_flagged_comment,

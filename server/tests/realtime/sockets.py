@@ -4,7 +4,7 @@ from uuid import uuid4
 from dawuro.database import open_transaction
 from dawuro.realtime.publishing import publish_report_changed
 from tests.factories import create_tokens
-from tests.notifications.factories import register_device
+from tests.notifications.helpers import register_device
 
 
 def receive_until(socket, last_event):
