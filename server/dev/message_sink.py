@@ -53,7 +53,6 @@ class Inbox:
         summary = " ".join((message.subject or message.text).split())
         print(f"{message.channel} to {message.recipient}: {summary}", flush=True)
 
-    # aiosmtpd finds this hook by name.
     async def handle_DATA(self, server: SMTP, session: Session, envelope: Envelope) -> str:  # noqa: N802 (aiosmtpd hook)
         self.add_message(parse_email(envelope))
         return "250 OK"

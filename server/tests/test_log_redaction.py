@@ -14,7 +14,8 @@ logger = logging.getLogger(__name__)
 
 
 @pytest.fixture(autouse=True)
-def running_app(client, caplog):
+def capture_app_logs(client, caplog):
+    """`client` creates the app, which installs the log filters."""
     caplog.set_level(logging.INFO)
 
 

@@ -20,7 +20,7 @@ class Card(BaseModel):
 
 
 class MessageContent(BaseModel):
-    """Plain text only. SMS and WhatsApp carry `short_text` and `link`; email carries the rest."""
+    """Plain text only. SMS and WhatsApp use `short_text` and `link`; email omits `short_text`."""
 
     subject: str
     heading: str

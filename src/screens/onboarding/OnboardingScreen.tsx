@@ -12,6 +12,8 @@ import { radii, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import { acceptDisclaimer } from '../../stores/preferencesStore';
 
+const SCROLL_EVENT_INTERVAL_MS = 16;
+
 export default function OnboardingScreen() {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
@@ -37,7 +39,7 @@ export default function OnboardingScreen() {
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={16}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         onLayout={event => setCardWidth(event.nativeEvent.layout.width)}
         onScroll={event =>
           setCardIndex(
