@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, Select, and_, case, exists, func, or_
 
 from dawuro.activity.models import Follow, ReportUpdate, UpdateKind
 from dawuro.messaging.channels import Channel
-from dawuro.notifications.models import AlertPreferences, ReportEvent
+from dawuro.notifications.models import AlertPreferences, EventKind, ReportEvent
 from dawuro.reports.models import Report
 from dawuro.reports.visibility import is_report_listed, is_update_available
 from dawuro.users.models import User
@@ -42,7 +42,12 @@ def is_subscribed() -> ColumnElement[bool]:
     # Both preferences are on for a user without a row.
     is_subscribed_to_updates = or_(
         and_(Report.author_id == User.id, AlertPreferences.on_mine.is_not(False)),
-        and_(is_follower, AlertPreferences.on_followed.is_not(False)),
+        and_(
+            is_follower,
+            AlertPreferences.on_followed.is_not(False),
+            # Visibility does not exclude this event once the report is restored.
+            ReportEvent.kind != EventKind.HIDDEN,
+        ),
     )
     is_nearby = and_(
         AlertPreferences.nearby_radius_km > 0,
