@@ -1,5 +1,6 @@
 """Builds small media files in memory."""
 
+import struct
 from fractions import Fraction
 from io import BytesIO
 from random import Random
@@ -55,6 +56,21 @@ def create_video(duration_s=2, codec="h264", container_format="mp4", rotation=0)
         container.mux(video.drain())
         encode_silence(container, audio, duration_s=1)
     return output.getvalue()
+
+
+def encode_box(box_type, payload):
+    return struct.pack(">I4s", 8 + len(payload), box_type) + payload
+
+
+def create_video_with_cover_art():
+    """Return a video whose first stream is a 10x50 cover picture."""
+    jpeg_type_and_locale = struct.pack(">II", 13, 0)
+    cover = encode_box(b"covr", encode_box(b"data", jpeg_type_and_locale + create_photo((10, 50))))
+    handler = encode_box(b"hdlr", bytes(8) + b"mdirappl" + bytes(9))
+    metadata = encode_box(b"meta", bytes(4) + handler + encode_box(b"ilst", cover))
+    # `moov` is the file's last box, and `head` ends with its 4-byte size.
+    head, _, movie_payload = create_video().rpartition(b"moov")
+    return head[:-4] + encode_box(b"moov", encode_box(b"udta", metadata) + movie_payload)
 
 
 def create_audio(duration_s=2, codec="aac", container_format="ipod"):

@@ -5,7 +5,13 @@ import av
 import pytest
 
 from tests.helpers import get_error
-from tests.media.files import create_audio, create_photo, create_video, decode_image
+from tests.media.files import (
+    create_audio,
+    create_photo,
+    create_video,
+    create_video_with_cover_art,
+    decode_image,
+)
 from tests.media.helpers import post_media, publish_media
 
 BYTES_PER_MB = 1_048_576
@@ -40,6 +46,12 @@ def test_video_keeps_its_rotation(client):
 
     with av.open(BytesIO(content), "r") as container:
         assert next(container.decode(video=0)).rotation == -90
+
+
+def test_cover_art_is_not_used_as_the_poster(client):
+    media = publish_media(client, create_video_with_cover_art(), "video")
+
+    assert decode_image(client.get(media["thumbUrl"]).content).size == (64, 32)
 
 
 def test_video_keeps_its_audio(client):
