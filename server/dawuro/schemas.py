@@ -32,15 +32,17 @@ def collapse_whitespace(text: str) -> str:
     return " ".join(text.split())
 
 
-def is_blank(text: str) -> bool:
-    """Return whether `text` has only whitespace and format characters, such as U+200B."""
-    return all(character.isspace() or unicodedata.category(character) == "Cf" for character in text)
+def get_visible_text(text: str) -> str:
+    """Return `text` without format characters, such as U+200B, and with whitespace collapsed."""
+    return collapse_whitespace(
+        "".join(character for character in text if unicodedata.category(character) != "Cf")
+    )
 
 
 def trim_text(value: object) -> object:
     if not isinstance(value, str):
         return value
-    return "" if is_blank(value) else reject_unstorable_text(value.strip())
+    return reject_unstorable_text(value.strip()) if get_visible_text(value) else ""
 
 
 # Goes last, so that it runs first: Annotated[str, Field(max_length=80), Trimmed].

@@ -2,8 +2,13 @@ import { string } from 'yup';
 import { countCodePoints } from './countCodePoints';
 import { formatNumber } from './formatQuantity';
 
-/** Only whitespace and format characters, such as U+200B. */
-const BLANK_TEXT = /^[\s\p{Cf}]*$/u;
+/** Returns `text` without format characters, such as U+200B, and with whitespace collapsed. */
+export function getVisibleText(text: string): string {
+  return text
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
 
 /** Trimmed text, measured in code points. `noun` names it in the messages. */
 export function buildTextSchema(
@@ -13,7 +18,7 @@ export function buildTextSchema(
 ) {
   return string()
     .trim()
-    .transform(text => (BLANK_TEXT.test(text) ? '' : text))
+    .transform(text => (getVisibleText(text) ? text : ''))
     .defined()
     .test(
       'minLength',

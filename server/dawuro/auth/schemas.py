@@ -5,12 +5,18 @@ from uuid import UUID
 from pydantic import AfterValidator, BeforeValidator, EmailStr, Field
 
 from dawuro.geometry import Point
-from dawuro.schemas import Schema, Trimmed, collapse_whitespace, reject_unstorable_text
+from dawuro.schemas import (
+    Schema,
+    Trimmed,
+    collapse_whitespace,
+    get_visible_text,
+    reject_unstorable_text,
+)
 from dawuro.users.models import ANONYMOUS_AUTHOR_NAME, ContactKind, User
 
 
 def reject_reserved_name(display_name: str) -> str:
-    if display_name.casefold() == ANONYMOUS_AUTHOR_NAME.casefold():
+    if get_visible_text(display_name).casefold() == ANONYMOUS_AUTHOR_NAME.casefold():
         raise ValueError(f"displayName {display_name!r} is reserved for anonymous authors")
     return display_name
 

@@ -41,7 +41,9 @@ def test_display_name_of_only_format_characters_is_refused(client):
     assert list(response.json()["fieldErrors"]) == ["displayName"]
 
 
-@pytest.mark.parametrize("display_name", ["Community member", " community  MEMBER "])
+@pytest.mark.parametrize(
+    "display_name", ["Community member", " community  MEMBER ", "Community member\u200b"]
+)
 def test_anonymous_author_name_is_refused(client, display_name):
     response = update_profile(client, create_user(), {"displayName": display_name})
 

@@ -1,12 +1,12 @@
 import { string } from 'yup';
 import { parsePhone } from '../../utils/phoneNumber';
-import { buildTextSchema } from '../../utils/textSchema';
+import { buildTextSchema, getVisibleText } from '../../utils/textSchema';
 
 const MIN_NAME_CODE_POINTS = 2;
 export const MAX_NAME_CODE_POINTS = 40;
 export const MIN_PASSWORD_CODE_POINTS = 8;
 const MAX_PASSWORD_CODE_POINTS = 128;
-const ANONYMOUS_AUTHOR_NAME = /^community\s+member$/i;
+const RESERVED_NAME = 'community member';
 
 export const INVALID_EMAIL_MESSAGE = 'Enter an email like name@example.com.';
 export const INVALID_PHONE_MESSAGE =
@@ -42,5 +42,5 @@ export const displayNameSchema = buildTextSchema(
 ).test(
   'notReserved',
   'This name is kept for anonymous reports. Choose another.',
-  name => !ANONYMOUS_AUTHOR_NAME.test(name),
+  name => getVisibleText(name).toLowerCase() !== RESERVED_NAME,
 );

@@ -55,7 +55,7 @@ it('saves a new display name', async () => {
 it('refuses the name that anonymous reports show', async () => {
   await renderApp({ route: 'EditProfile', user });
 
-  await fillField('Display name', 'community  Member ');
+  await fillField('Display name', 'community  Member \u200b');
   await pressButton('Save');
 
   expect(
