@@ -15,7 +15,7 @@ logger = logging.getLogger(__name__)
 
 @pytest.fixture(autouse=True)
 def capture_app_logs(client, caplog):
-    """`client` creates the app, which installs the log filters."""
+    """`client` creates the app, which installs the log record factory."""
     caplog.set_level(logging.INFO)
 
 

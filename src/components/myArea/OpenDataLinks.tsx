@@ -58,7 +58,7 @@ export default function OpenDataLinks({ statistics, params }: Props) {
           message={`A download holds up to ${formatCount(
             statistics.exportRowLimit,
             'report',
-          )}. Choose a shorter period or a smaller area.`}
+          )}. Choose one category, a shorter period or a smaller area.`}
           style={styles.notice}
         />
       ) : (
