@@ -1,8 +1,15 @@
 import { signOut as revokeSession } from '../api/generated';
-import { setDraft } from '../stores/draftStore';
-import { getOutboxItems, removeOutboxItem } from '../stores/outboxStore';
+import { setDraft, useDraftStore } from '../stores/draftStore';
+import {
+  getOutboxItems,
+  removeOutboxItem,
+  useOutboxStore,
+} from '../stores/outboxStore';
 import { endSession, useSessionStore } from '../stores/sessionStore';
-import { deleteUpdateDrafts } from '../stores/updateDraftStore';
+import {
+  deleteUpdateDrafts,
+  useUpdateDraftStore,
+} from '../stores/updateDraftStore';
 import { deleteUnreferencedMedia } from './deviceCleanup';
 import { getServices } from './registry';
 
@@ -27,6 +34,14 @@ export async function signOut(): Promise<void> {
     setDraft(session.user.id, undefined),
     ...items.map(item => removeOutboxItem(item.localId)),
   ]);
-  await deleteUnreferencedMedia();
-  await getServices().sharing.deleteSharedFiles();
+  await Promise.allSettled([
+    deleteUnreferencedMedia(),
+    getServices().sharing.deleteSharedFiles(),
+  ]);
+  // With the files' space free, an empty update repeats any rejected write.
+  await Promise.allSettled([
+    useDraftStore.setState({}),
+    useOutboxStore.setState({}),
+    useUpdateDraftStore.setState({}),
+  ]);
 }

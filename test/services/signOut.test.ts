@@ -1,40 +1,62 @@
 import { act } from '@testing-library/react-native';
 import { signOut } from '../../src/services/signOut';
-import { useDraftStore } from '../../src/stores/draftStore';
 import { buildUser } from '../support/factories';
 import { renderApp } from '../support/renderApp';
 import { createServicesWithWork } from './storedWork';
 
-it("removes the account's text and files at sign-out", async () => {
-  const services = await renderApp({
+const ACCOUNT_TEXT_PATTERN =
+  /Burst pipe|Ɛkwan|Still flooded|Drained|Two potholes|refresh-token/;
+
+let services;
+
+beforeEach(async () => {
+  services = await renderApp({
     user: buildUser(),
     services: createServicesWithWork(),
   });
+});
 
-  await act(signOut);
-
-  const storedText = [
+function readStoredText() {
+  return [
     ...services.storage.valuesByKey.values(),
     ...services.secureStorage.valuesByKey.values(),
   ].join();
-  expect(storedText).not.toMatch(
-    /Burst pipe|Ɛkwan|Still flooded|Drained|Two potholes|refresh-token/,
-  );
-  expect(await services.files.listFileNames()).toEqual([]);
+}
+
+describe.each([
+  ['with free disk space', []],
+  ['on a disk that its files fill', ['dawuro.drafts', 'dawuro.outbox']],
+])('sign-out %s', (_, unwritableKeys) => {
+  beforeEach(() => {
+    services.storage.setItem.mockImplementation(async (key, value) => {
+      if (unwritableKeys.includes(key) && services.files.bytesByUri.size > 0) {
+        throw new Error('disk full');
+      }
+      services.storage.valuesByKey.set(key, value);
+    });
+  });
+
+  it("removes the account's text", async () => {
+    await act(signOut);
+
+    expect(readStoredText()).not.toMatch(ACCOUNT_TEXT_PATTERN);
+  });
+
+  it("deletes the account's files", async () => {
+    await act(signOut);
+
+    expect(await services.files.listFileNames()).toEqual([]);
+  });
 });
 
-it("deletes the account's files when its draft cannot be written", async () => {
-  const services = await renderApp({
-    user: buildUser(),
-    services: createServicesWithWork(),
-  });
+it('deletes shared files even if the outbox cannot be written', async () => {
   services.storage.setItem.mockImplementation(async key => {
-    if (key === useDraftStore.persist.getOptions().name) {
+    if (key === 'dawuro.outbox') {
       throw new Error('disk full');
     }
   });
 
   await act(signOut);
 
-  expect(await services.files.listFileNames()).toEqual([]);
+  expect(services.sharing.deleteSharedFiles).toHaveBeenCalled();
 });
