@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import type { StatisticsResponse } from '../../api/generated';
+import type { ReportCategory, StatisticsResponse } from '../../api/generated';
 import { spacing } from '../../config/theme';
 import { openReport } from '../../navigation/openReport';
 import type { AreaParams } from '../../hooks/statistics/useStatistics';
@@ -14,9 +14,19 @@ import FigureCard from './FigureCard';
 import OpenDataLinks from './OpenDataLinks';
 import TrendChart from './TrendChart';
 
-type Props = { statistics: StatisticsResponse; params: AreaParams };
+type Props = {
+  statistics: StatisticsResponse;
+  params: AreaParams;
+  exportCategory: ReportCategory | undefined;
+  onChangeExportCategory(category: ReportCategory | undefined): void;
+};
 
-export default function AreaFigures({ statistics, params }: Props) {
+export default function AreaFigures({
+  statistics,
+  params,
+  exportCategory,
+  onChangeExportCategory,
+}: Props) {
   const { reportCount, resolvedCount, medianResolutionS, mostConfirmed } =
     statistics;
 
@@ -61,7 +71,12 @@ export default function AreaFigures({ statistics, params }: Props) {
         <ReportCard key={report.id} report={report} onPress={openReport} />
       ))}
       <SectionLabel style={styles.label}>Open data</SectionLabel>
-      <OpenDataLinks statistics={statistics} params={params} />
+      <OpenDataLinks
+        statistics={statistics}
+        params={params}
+        category={exportCategory}
+        onChangeCategory={onChangeExportCategory}
+      />
       <Text variant="caption" color="textMuted">
         These figures cover the reports that residents posted in this period,
         and are not official. The time to resolve is the median. Downloads hold

@@ -1,6 +1,10 @@
 import { useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
-import type { PlaceResult, StatisticsResponse } from '../../api/generated';
+import type {
+  PlaceResult,
+  ReportCategory,
+  StatisticsResponse,
+} from '../../api/generated';
 import { PERIOD_OPTIONS } from '../../config/periods';
 import { spacing } from '../../config/theme';
 import { usePullToRefresh } from '../../hooks/lists/usePullToRefresh';
@@ -30,6 +34,7 @@ const RADIUS_OPTIONS = [
 export default function AreaOverview({ place, onChangePlace }: Props) {
   const [days, setDays] = useState(DEFAULT_DAYS);
   const [radiusKm, setRadiusKm] = useState(DEFAULT_RADIUS_KM);
+  const [exportCategory, setExportCategory] = useState<ReportCategory>();
   const [isRadiusMenuOpen, setIsRadiusMenuOpen] = useState(false);
   const params = { lat: place.lat, lng: place.lng, radiusKm, days };
   const query = useStatistics(params);
@@ -81,7 +86,12 @@ export default function AreaOverview({ place, onChangePlace }: Props) {
           />
         </View>
         {data ? (
-          <AreaFigures statistics={data} params={params} />
+          <AreaFigures
+            statistics={data}
+            params={params}
+            exportCategory={exportCategory}
+            onChangeExportCategory={setExportCategory}
+          />
         ) : (
           <QueryFallback query={query} skeleton={<AreaFiguresSkeleton />} />
         )}

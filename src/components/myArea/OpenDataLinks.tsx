@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { getFailureMessage } from '../../api/errorMessages';
 import type {
@@ -21,14 +20,24 @@ import ListRow from '../ui/ListRow';
 import Notice from '../ui/Notice';
 import ExportCategoryRow from './ExportCategoryRow';
 
-type Props = { statistics: StatisticsResponse; params: AreaParams };
+type Props = {
+  statistics: StatisticsResponse;
+  params: AreaParams;
+  /** Undefined for all categories. */
+  category: ReportCategory | undefined;
+  onChangeCategory(category: ReportCategory | undefined): void;
+};
 
 type ExportPath = ExportReportsCsvData['url'] | ExportReportsGeojsonData['url'];
 
-export default function OpenDataLinks({ statistics, params }: Props) {
+export default function OpenDataLinks({
+  statistics,
+  params,
+  category,
+  onChangeCategory,
+}: Props) {
   const isOffline = useIsOffline();
-  const [category, setCategory] = useState<ReportCategory>();
-  // Undefined, for all categories, also if `category` has no reports in this period.
+  // Undefined (all categories) if `category` is unset or has no reports here.
   const selection = statistics.categories.find(
     item => item.category === category,
   );
@@ -50,7 +59,7 @@ export default function OpenDataLinks({ statistics, params }: Props) {
       <ExportCategoryRow
         statistics={statistics}
         selection={selection}
-        onChange={setCategory}
+        onChange={onChangeCategory}
       />
       {rowCount > statistics.exportRowLimit ? (
         <Notice

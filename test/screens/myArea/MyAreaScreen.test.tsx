@@ -207,6 +207,18 @@ describe('with one category chosen', () => {
     );
   });
 
+  it('keeps the category in another period', async () => {
+    const { requests } = await renderHomeArea();
+    await chooseFlooding();
+
+    await pressElement(screen.getByLabelText('7 days'));
+
+    await waitFor(() => expect(requests).toHaveLength(2));
+    expect(
+      await screen.findByRole('button', { name: 'Flooding, 31 reports' }),
+    ).toBeOnTheScreen();
+  });
+
   it('applies the row limit to that category', async () => {
     await renderHomeArea({ reportCount: 50_001 });
 
