@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, spacing, type Tone } from '../../config/theme';
+import { useTextColumnStyle } from '../../hooks/theme/useTextColumnStyle';
 import { useTheme } from '../../hooks/theme/useTheme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import Icon, { type IconName } from './Icon';
@@ -36,6 +37,7 @@ export default function Notice({
   style,
 }: Props) {
   const { colors } = useTheme();
+  const textColumnStyle = useTextColumnStyle();
   useAnnouncement(
     tone === 'danger' || tone === 'warning' ? message : undefined,
   );
@@ -44,9 +46,9 @@ export default function Notice({
     <View
       style={[styles.notice, { backgroundColor: colors[`${tone}Soft`] }, style]}
     >
-      <View style={styles.row}>
+      <View style={[styles.row, Boolean(trailing) && styles.wrappingRow]}>
         <Icon name={icon} color={tone} />
-        <View style={styles.text}>
+        <View style={trailing ? textColumnStyle : styles.text}>
           {title ? (
             <Text variant="bodyStrong" color={tone}>
               {title}
@@ -70,5 +72,6 @@ export default function Notice({
 const styles = StyleSheet.create({
   notice: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.media },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  wrappingRow: { flexWrap: 'wrap' },
   text: { flex: 1 },
 });
