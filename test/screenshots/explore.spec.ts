@@ -83,6 +83,12 @@ test('empty', async ({ page }) => {
   await expect(page.getByText('No reports here yet')).toBeVisible();
   await captureScreen(page, 'explore-map-empty');
 
+  await getButton(page, 'Filters').click();
+  await page.getByRole('checkbox', { name: 'Flooding' }).click();
+  await getButton(page, 'Show reports').click();
+  await expect(page.getByText('Clear filters')).toBeVisible();
+  await captureScreen(page, 'explore-map-empty-filtered');
+
   await showList(page);
   await captureScreen(page, 'explore-list-empty');
 });

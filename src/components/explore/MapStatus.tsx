@@ -1,13 +1,20 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { useIsOffline } from '../../hooks/device/useIsOffline';
 import { useTheme } from '../../hooks/theme/useTheme';
 import { openNewReport } from '../../navigation/signInFlow';
+import {
+  countFilters,
+  NO_FILTERS,
+  setFilters,
+  useExploreStore,
+} from '../../stores/exploreStore';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import RetryNotice from '../ui/RetryNotice';
 import Text from '../ui/Text';
+import TextLink from '../ui/TextLink';
 
 type Props = {
   query: UseQueryResult<unknown>;
@@ -23,6 +30,9 @@ export default function MapStatus({
 }: Props) {
   const { colors } = useTheme();
   const isOffline = useIsOffline();
+  const hasFilters = useExploreStore(
+    ({ filters }) => countFilters(filters) > 0,
+  );
 
   if (query.isError && !isOffline) {
     return (
@@ -64,15 +74,26 @@ export default function MapStatus({
         No reports here yet
       </Text>
       <Text variant="caption" color="textSecondary">
-        Move the map, or be the first to tell your neighbours.
+        {hasFilters
+          ? 'Nothing here matches your filters.'
+          : 'Move the map, or be the first to tell your neighbours.'}
       </Text>
-      <Button
-        label="Report an issue"
-        icon="plus"
-        size="compact"
-        onPress={openNewReport}
-        style={styles.action}
-      />
+      <View style={styles.actions}>
+        <Button
+          label="Report an issue"
+          icon="plus"
+          size="compact"
+          onPress={openNewReport}
+          style={styles.reportButton}
+        />
+        {hasFilters && (
+          <TextLink
+            label="Clear filters"
+            size="compact"
+            onPress={() => setFilters(NO_FILTERS)}
+          />
+        )}
+      </View>
     </Card>
   );
 }
@@ -89,5 +110,13 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     borderRadius: radii.pill,
   },
-  action: { marginTop: spacing.md },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    marginTop: spacing.md,
+  },
+  reportButton: { flexGrow: 1 },
 });
