@@ -30,10 +30,11 @@
   display: grid;
   place-items: center;
   box-sizing: border-box;
-  border: 6px solid light-dark(#0f172a33, #f1f5f933);
+  border: 6px solid #0f172a33;
   border-radius: 50%;
-  background: light-dark(#0f172a, #f1f5f9) padding-box;
-  color: light-dark(#ffffff, #0f172a);
+  box-shadow: inset 0 0 0 1.5px #ffffff;
+  background: #0f172a padding-box;
+  color: #ffffff;
   font: 14px Inter-Bold;
 }
 
