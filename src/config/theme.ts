@@ -130,3 +130,6 @@ export const sizes = { touchTarget: 48, input: 52, button: 56 };
 export const shadows = { floating: '0 4px 16px rgba(15, 23, 42, 0.18)' };
 
 export const opacities = { pressed: 0.65, disabled: 0.5 };
+
+/** One frame, so that a pager's indicator follows the swipe. */
+export const SCROLL_EVENT_INTERVAL_MS = 16;

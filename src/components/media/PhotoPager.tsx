@@ -8,7 +8,7 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native';
 import { clamp } from 'react-native-reanimated';
-import { spacing } from '../../config/theme';
+import { SCROLL_EVENT_INTERVAL_MS, spacing } from '../../config/theme';
 import { usePhotoPaging } from '../../hooks/media/usePhotoPaging';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import MediaLabel from '../ui/MediaLabel';
@@ -19,8 +19,6 @@ import PhotoViewer from './PhotoViewer';
 import ProgressivePhoto from './ProgressivePhoto';
 
 type Props = { photos: DisplayMedia[] };
-
-const SCROLL_EVENT_INTERVAL_MS = 16;
 
 export default function PhotoPager({ photos }: Props) {
   const styles = useStyles();

@@ -3,7 +3,7 @@ import type { OutboxItem } from '../../services/outbox/types';
 import { useOutboxStore } from '../../stores/outboxStore';
 import { useCurrentUser } from '../../stores/sessionStore';
 
-/** Returns the user's unsent items, oldest first, optionally for one report. */
+/** Returns the user's outbox items, oldest first, optionally for one report. */
 export function useOutboxItems(reportId?: string): OutboxItem[] {
   const userId = useCurrentUser()?.id;
   return useOutboxStore(

@@ -8,11 +8,9 @@ import Button from '../../components/ui/Button';
 import Logo from '../../components/ui/Logo';
 import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
-import { radii, spacing } from '../../config/theme';
+import { radii, SCROLL_EVENT_INTERVAL_MS, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import { acceptDisclaimer } from '../../stores/preferencesStore';
-
-const SCROLL_EVENT_INTERVAL_MS = 16;
 
 export default function OnboardingScreen() {
   const styles = useStyles();

@@ -19,7 +19,7 @@ import {
 } from '../../support/outbox';
 import { renderApp } from '../../support/renderApp';
 import { writeStoredState } from '../../support/storedState';
-import { pressButton } from '../../support/userActions';
+import { pressButton, pressElement } from '../../support/userActions';
 
 function renderSegment(segment = 'mine', services = createFakeServices()) {
   return renderApp({
@@ -96,22 +96,38 @@ it('counts unsent items on the tab', async () => {
   expect(screen.getByLabelText('My Reports, 1 not sent')).toBeOnTheScreen();
 });
 
-it('lists a report once while its lost response keeps it in the outbox', async () => {
-  const services = await renderSegment('following');
-  const action = createReportAction(services);
-  mockSubmitRoutes();
-  mockRoute('POST /reports', HttpResponse.error());
-  mockRoute(
-    'GET /me/reports',
-    buildPage([buildReportSummary({ id: action.reportId })]),
-  );
-  await enqueueOutboxItem(action);
+describe('a posted report that a lost response keeps in the outbox', () => {
+  beforeEach(async () => {
+    const services = await renderSegment('following');
+    const action = createReportAction(services);
+    mockSubmitRoutes();
+    mockRoute('POST /reports', HttpResponse.error());
+    mockRoute(
+      'GET /me/reports',
+      buildPage([buildReportSummary({ id: action.reportId })]),
+    );
+    await enqueueOutboxItem(action);
 
-  fireEvent.press(screen.getByText('Mine'));
+    fireEvent.press(screen.getByText('Mine'));
 
-  await screen.findByRole('button', { name: /Deep pothole/ });
-  expect(screen.queryByText('Not sent yet')).toBeNull();
-  expect(screen.queryByLabelText(/1 not sent/)).toBeNull();
+    await screen.findByRole('button', { name: /Deep pothole/ });
+  });
+
+  it('is listed once', () => {
+    expect(screen.queryByText('Not sent yet')).toBeNull();
+  });
+
+  it('is not counted on the tab', () => {
+    expect(screen.queryByLabelText(/1 not sent/)).toBeNull();
+  });
+
+  it('needs no confirmation at sign-out', async () => {
+    await pressElement(screen.getByLabelText('Account'));
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText('You have signed out.')).toBeOnTheScreen();
+  });
 });
 
 it('keeps an item in the outbox if the user leaves while Edit asks the server', async () => {
