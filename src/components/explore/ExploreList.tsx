@@ -37,7 +37,7 @@ export default function ExploreList() {
             title="No reports here yet"
             message={
               isFiltered
-                ? 'Nothing matches your filters.'
+                ? 'Try another place or fewer filters.'
                 : 'Seen a choked gutter or a dark street? Be the first to tell your neighbours.'
             }
             action={{

@@ -75,7 +75,7 @@ export default function MapStatus({
       </Text>
       <Text variant="caption" color="textSecondary">
         {hasFilters
-          ? 'Nothing here matches your filters.'
+          ? 'Move the map, or try fewer filters.'
           : 'Move the map, or be the first to tell your neighbours.'}
       </Text>
       <View style={styles.actions}>

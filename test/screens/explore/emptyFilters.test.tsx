@@ -13,12 +13,12 @@ describe.each([
   ['map', mockMarkers],
   ['list', mockReports],
 ])('a %s that the filters empty', (view, mockEmptyResult) => {
-  it('names the filters as the cause', async () => {
+  it('suggests fewer filters', async () => {
     mockEmptyResult();
 
     await renderExplore({ view, filters: FILTERS });
 
-    expect(await screen.findByText(/matches your filters/)).toBeOnTheScreen();
+    expect(await screen.findByText(/fewer filters/)).toBeOnTheScreen();
   });
 
   it('requests every category after Clear filters', async () => {
