@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { getFailureMessage } from '../../api/errorMessages';
 import { parseApiError, type ApiFailure } from '../../api/errors';
 import type { ReportDetail } from '../../api/generated';
@@ -102,14 +103,19 @@ async function recordFailure(
 }
 
 /**
- * Makes one attempt. An attempt that `signal` interrupts is not counted. The
- * final request is never aborted, so that its outcome is known if possible.
+ * Makes one attempt, which is not counted if `signal` or the app's suspension
+ * interrupts it. The final request is never aborted, so that its outcome is
+ * known if possible.
  */
 export async function sendItem(
   item: OutboxItem,
   signal: AbortSignal,
 ): Promise<void> {
   const { localId, action } = item;
+  let wasBackgrounded = false;
+  const unsubscribe = focusManager.subscribe(() => {
+    wasBackgrounded = true;
+  });
   try {
     await updateOutboxItem(localId, {
       state: 'uploading',
@@ -126,10 +132,15 @@ export async function sendItem(
     const failure = parseApiError(error);
     if (failure.code === 'already_confirmed') {
       await completeItem(item);
-    } else if (signal.aborted) {
+    } else if (
+      signal.aborted ||
+      (wasBackgrounded && failure.code === 'network_error')
+    ) {
       await updateOutboxItem(localId, { state: 'queued' });
     } else {
       await recordFailure(item, failure);
     }
+  } finally {
+    unsubscribe();
   }
 }

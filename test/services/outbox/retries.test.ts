@@ -3,6 +3,7 @@ import { HttpResponse } from 'msw';
 import { retryOutboxItem } from '../../../src/services/outbox/outbox';
 import { getOutboxItems } from '../../../src/stores/outboxStore';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
+import { createDeferred } from '../../support/deferred';
 import {
   buildMedia,
   buildReportDetail,
@@ -123,6 +124,20 @@ it.each([
   await advanceTime();
 
   expect(requests).toHaveLength(2);
+});
+
+it('repeats at once a request that was lost while the app was suspended', async () => {
+  const response = createDeferred();
+  mockRoute('POST /reports', () => response.promise);
+  await submitAction(createReportAction(services));
+  focusManager.setFocused(false);
+  focusManager.setFocused(true);
+  const { reportRequests } = mockSubmitRoutes();
+
+  response.resolve(HttpResponse.error());
+  await advanceTime();
+
+  expect(reportRequests).toHaveLength(1);
 });
 
 it('uses no attempt for an expedited retry', async () => {
