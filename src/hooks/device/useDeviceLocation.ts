@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { subscribeToBackground } from '../../services/appState';
 import { getServices } from '../../services/registry';
 import type { LocationFix } from '../../services/types';
 import { setDevicePoint } from './useDevicePoint';
@@ -17,7 +18,7 @@ const LOCATION_TIMEOUT_MS = 30_000;
 /**
  * `locateDevice` asks for the permission and starts the GPS. A first fix is
  * often coarse, so each better one replaces it until one is within
- * TARGET_ACCURACY_M or the timeout passes.
+ * TARGET_ACCURACY_M, the timeout passes or the app goes to the background.
  */
 export function useDeviceLocation(onFix?: (fix: LocationFix) => void) {
   const [status, setStatus] = useState<LocationStatus>('idle');
@@ -32,10 +33,10 @@ export function useDeviceLocation(onFix?: (fix: LocationFix) => void) {
       return;
     }
     let bestFix: LocationFix | undefined;
-    const timer = setTimeout(
-      () => setStatus(bestFix ? 'located' : 'unavailable'),
-      LOCATION_TIMEOUT_MS,
-    );
+    const finishLocating = () => setStatus(bestFix ? 'located' : 'unavailable');
+    const timer = setTimeout(finishLocating, LOCATION_TIMEOUT_MS);
+    // In the background, Android stops timers but can still deliver fixes.
+    const unsubscribe = subscribeToBackground(finishLocating);
     const stopWatching = getServices().location.watchPosition(
       nextFix => {
         if (!bestFix || nextFix.accuracyM < bestFix.accuracyM) {
@@ -50,6 +51,7 @@ export function useDeviceLocation(onFix?: (fix: LocationFix) => void) {
     );
     return () => {
       clearTimeout(timer);
+      unsubscribe();
       stopWatching();
     };
   }, [status]);

@@ -9,6 +9,7 @@ import { createDeferred } from '../../support/deferred';
 import { buildReportSummary, buildUser } from '../../support/factories';
 import { createReportAction, mockSubmitRoutes } from '../../support/outbox';
 import { renderApp, restartApp } from '../../support/renderApp';
+import { moveToBackground } from '../../support/renderInScreen';
 import { writeStoredState } from '../../support/storedState';
 import { pressButton } from '../../support/userActions';
 
@@ -52,6 +53,15 @@ describe('location step', () => {
       expect(screen.getByText(`GPS, within ${expectedM} m`)).toBeOnTheScreen();
     },
   );
+
+  it('ignores a fix that arrives in the background', async () => {
+    const services = await startLocating(40);
+    await moveToBackground();
+
+    act(() => services.location.emitFix({ ...POINT, accuracyM: 15 }));
+
+    expect(screen.getByText('GPS, within 40 m')).toBeOnTheScreen();
+  });
 
   it('says so when the phone finds no position', async () => {
     const services = await renderStep('location', { location: null });
