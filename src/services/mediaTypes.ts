@@ -87,6 +87,8 @@ export type FileService = {
   getSizeBytes(uri: string): Promise<number>;
   /** Resolves also when the file is missing. */
   deleteFile(uri: string): Promise<void>;
+  /** Deletes the temporary files of captures that never finished. */
+  deleteTemporaryMedia(): Promise<void>;
   /** Returns the value that the platform's `FormData` takes for a file. */
   createUploadPart(fileName: string, mimeType: string): UploadPart;
 };

@@ -36,6 +36,7 @@ export async function signOut(): Promise<void> {
   ]);
   await Promise.allSettled([
     deleteUnreferencedMedia(),
+    getServices().files.deleteTemporaryMedia(),
     getServices().sharing.deleteSharedFiles(),
   ]);
   // With the files' space free, an empty update repeats any rejected write.

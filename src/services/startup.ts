@@ -17,7 +17,7 @@ import {
 import { startOutbox } from './outbox/scheduler';
 import { startPush } from './push/startPush';
 import { startRealtime } from './realtime/realtime';
-import { setServices } from './registry';
+import { getServices, setServices } from './registry';
 import type { Services, Unsubscribe } from './types';
 import { startUserChangeCleanup } from './userChange';
 
@@ -57,6 +57,7 @@ export async function restoreDeviceState(): Promise<boolean> {
     restoreOfflineCache(),
     removeSubmittedDrafts(),
     deleteUnreferencedMedia(),
+    getServices().files.deleteTemporaryMedia(),
   ]);
   return true;
 }

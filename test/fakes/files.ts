@@ -45,6 +45,7 @@ export function createFakeFiles() {
     async deleteFile(uri: string) {
       bytesByUri.delete(uri);
     },
+    deleteTemporaryMedia: jest.fn(async () => {}),
     createUploadPart: (fileName: string, mimeType: string) =>
       new File([readFile(getUri(fileName))], fileName, { type: mimeType }),
   };

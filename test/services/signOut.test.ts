@@ -60,3 +60,11 @@ it('deletes shared files even if the outbox cannot be written', async () => {
 
   expect(services.sharing.deleteSharedFiles).toHaveBeenCalled();
 });
+
+it('deletes temporary media', async () => {
+  services.files.deleteTemporaryMedia.mockClear();
+
+  await act(signOut);
+
+  expect(services.files.deleteTemporaryMedia).toHaveBeenCalledTimes(1);
+});

@@ -86,6 +86,12 @@ it('deletes only the files that nothing refers to', async () => {
   ]);
 });
 
+it('deletes the temporary media that an earlier process left', async () => {
+  const { files } = await renderApp();
+
+  expect(files.deleteTemporaryMedia).toHaveBeenCalledTimes(1);
+});
+
 it('drops a draft that is already in the outbox', async () => {
   const services = createServicesWithWork();
   const { valuesByKey } = services.storage;

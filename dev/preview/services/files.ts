@@ -70,6 +70,8 @@ export async function loadFileService(): Promise<FileService> {
     readRange,
     getSizeBytes: async uri => (await readBlob(uri)).size,
     deleteFile,
+    // A temporary file is an object URL, which ends with the page.
+    deleteTemporaryMedia: async () => {},
     createUploadPart: (fileName, mimeType) =>
       new File([getStoredBlob(fileName)], fileName, { type: mimeType }),
   };

@@ -6,11 +6,16 @@ import {
   convertPathToUri,
   convertUriToPath,
   createTemporaryPath,
+  PICKER_FILE_PREFIX,
 } from './filePaths';
 
 const { fs } = BlobUtil;
 
 const MEDIA_DIRECTORY = `${fs.dirs.DocumentDir}/media`;
+/** On iOS, the picker and the compressor write here instead of to the cache. */
+const IOS_TEMPORARY_DIRECTORY = fs.dirs.DocumentDir.replace(/[^/]+$/, 'tmp');
+const MEDIA_EXTENSION_PATTERN =
+  /\.(jpe?g|png|gif|webp|hei[cf]|mp4|m4v|mov|3gp|m4a|slice)$/i;
 
 function getMediaPath(fileName: string): string {
   return `${MEDIA_DIRECTORY}/${fileName}`;
@@ -45,6 +50,19 @@ async function deletePath(path: string): Promise<void> {
       throw error;
     }
   }
+}
+
+async function deleteMediaInDirectory(directory: string): Promise<void> {
+  const fileNames = await fs.ls(directory);
+  await Promise.all(
+    fileNames
+      .filter(
+        name =>
+          name.startsWith(PICKER_FILE_PREFIX) ||
+          MEDIA_EXTENSION_PATTERN.test(name),
+      )
+      .map(name => deletePath(`${directory}/${name}`)),
+  );
 }
 
 /** blob-util reaches a byte range only by copying it into another file. */
@@ -109,6 +127,13 @@ export const files: FileService = {
   getSizeBytes: uri => getSize(convertUriToPath(uri)),
 
   deleteFile: uri => deletePath(convertUriToPath(uri)),
+
+  async deleteTemporaryMedia() {
+    await deleteMediaInDirectory(fs.dirs.CacheDir);
+    if (Platform.OS === 'ios') {
+      await deleteMediaInDirectory(IOS_TEMPORARY_DIRECTORY);
+    }
+  },
 
   createUploadPart: (fileName, mimeType) => ({
     uri: getUri(fileName),

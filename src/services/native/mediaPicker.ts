@@ -11,11 +11,9 @@ import type {
   MediaSource,
   PickResult,
 } from '../mediaTypes';
-import { getCachePath } from './filePaths';
+import { getCachePath, PICKER_FILE_PREFIX } from './filePaths';
 
 const { fs } = BlobUtil;
-
-const PICKER_FILE_PREFIX = 'rn_image_picker_lib_temp_';
 
 async function listPickerFileNames(): Promise<string[]> {
   const fileNames = await fs.ls(fs.dirs.CacheDir);

@@ -118,3 +118,18 @@ it('gives an upload part the scheme and type that Android requires', () => {
     type: 'image/jpeg',
   });
 });
+
+it.each([
+  ['/cache/rn_image_picker_lib_temp_1', false],
+  ['/cache/recording.m4a', false],
+  ['/tmp/IMG_0001.MOV', false],
+  ['/cache/image_cache/thumbnail.jpg', true],
+  ['/cache/cookies.db', true],
+  ['/documents/media/draft.jpg', true],
+])('after deleting temporary media, %s exists: %s', async (path, expected) => {
+  storedFiles.set(path, Buffer.of(1));
+
+  await files.deleteTemporaryMedia();
+
+  expect(storedFiles.has(path)).toBe(expected);
+});

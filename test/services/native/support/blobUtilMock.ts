@@ -5,7 +5,7 @@ const directories = new Set<string>();
 beforeEach(() => {
   storedFiles.clear();
   directories.clear();
-  directories.add('/cache');
+  directories.add('/cache').add('/tmp');
 });
 
 function createError(code, path) {
@@ -43,7 +43,7 @@ const fs = {
     }
     return [...storedFiles.keys()]
       .filter(path => path.startsWith(`${directory}/`))
-      .map(path => path.slice(directory.length + 1));
+      .map(path => path.slice(directory.length + 1).split('/')[0]);
   },
   async mv(source, destination) {
     if (storedFiles.has(destination)) {
