@@ -125,7 +125,13 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const radii = { control: 4, media: 8, card: 12, sheet: 16, pill: 999 };
 
-export const sizes = { touchTarget: 48, input: 52, button: 56 };
+export const sizes = {
+  touchTarget: 48,
+  input: 52,
+  button: 56,
+  /** The strip at the bottom of a map where its provider's logo must stay visible. */
+  mapAttribution: 32,
+};
 
 export const shadows = { floating: '0 4px 16px rgba(15, 23, 42, 0.18)' };
 

@@ -3,8 +3,8 @@ import type { Coordinates } from '../types/geo';
 import { getDegreesPerPoint } from './geo';
 
 // Distances from the map's bottom right corner to the tip of an uncovered pin.
-const PREVIEW_CLEARANCE_POINTS = 170;
-const LOCATE_BUTTON_CLEARANCE_POINTS = { right: 100, bottom: 210 };
+const PREVIEW_CLEARANCE_POINTS = 202;
+const LOCATE_BUTTON_CLEARANCE_POINTS = { right: 100, bottom: 242 };
 
 /** Returns the camera that uncovers `pin` while its preview is open, or null if it is uncovered. */
 export function getPreviewCamera(

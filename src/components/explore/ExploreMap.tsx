@@ -1,6 +1,6 @@
 import { useState, type ComponentType, type RefObject } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../config/theme';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../config/theme';
 import { useDevicePoint } from '../../hooks/device/useDevicePoint';
 import { useExploreReports } from '../../hooks/explore/useExploreReports';
 import { useLocateOnRequest } from '../../hooks/explore/useLocateOnRequest';
@@ -47,7 +47,7 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
   );
 
   return (
-    <View style={styles.fill}>
+    <View style={styles.fill} onTouchStart={() => Keyboard.dismiss()}>
       <MapView
         ref={mapRef}
         initialCamera={initialCamera}
@@ -61,8 +61,34 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
         onClusterPress={openCluster}
         style={styles.fill}
       />
+      {!selection?.cluster && (
+        <View
+          style={[
+            styles.controls,
+            selection && {
+              bottom: previewHeight + SHEET_FRAME_HEIGHT + sizes.mapAttribution,
+            },
+          ]}
+        >
+          <IconButton
+            icon="crosshairs-gps"
+            label="Show my location"
+            variant="floating"
+            isBusy={isLocating}
+            onPress={locateDevice}
+            style={styles.locateButton}
+          />
+          {!selection && (
+            <MapStatus
+              query={query}
+              hasMarkers={hasMarkers}
+              isOpeningCluster={isOpeningCluster}
+            />
+          )}
+        </View>
+      )}
       {/* Over the map: resizing it would start a new request and clear the error. */}
-      <View style={styles.banner}>
+      <View style={styles.overlay}>
         <SavedResultsBanner
           query={{
             data: query.data ?? savedReports,
@@ -70,60 +96,44 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
             isRefetchError: query.isError,
           }}
         />
-      </View>
-      <View
-        style={[
-          styles.controls,
-          selection && { bottom: previewHeight + SHEET_FRAME_HEIGHT },
-        ]}
-      >
-        <IconButton
-          icon="crosshairs-gps"
-          label="Show my location"
-          variant="floating"
-          isBusy={isLocating}
-          onPress={locateDevice}
-          style={styles.locateButton}
-        />
-        {!selection && (
-          <MapStatus
-            query={query}
-            hasMarkers={hasMarkers}
-            isOpeningCluster={isOpeningCluster}
-          />
+        {selection && (
+          <View style={styles.sheetArea}>
+            <SheetPanel
+              onClose={clearSelection}
+              bottomGap={sizes.mapAttribution}
+            >
+              <View
+                onLayout={event =>
+                  setPreviewHeight(event.nativeEvent.layout.height)
+                }
+              >
+                {selection.cluster && (
+                  <ClusterPreview
+                    cluster={selection.cluster}
+                    savedReports={savedReports}
+                  />
+                )}
+                {selection.pinId !== undefined && (
+                  <PinPreview
+                    reportId={selection.pinId}
+                    savedReport={savedReports?.find(
+                      ({ id }) => id === selection.pinId,
+                    )}
+                  />
+                )}
+              </View>
+            </SheetPanel>
+          </View>
         )}
       </View>
-      {selection && (
-        <SheetPanel onClose={clearSelection}>
-          <View
-            onLayout={event =>
-              setPreviewHeight(event.nativeEvent.layout.height)
-            }
-          >
-            {selection.cluster && (
-              <ClusterPreview
-                cluster={selection.cluster}
-                savedReports={savedReports}
-              />
-            )}
-            {selection.pinId !== undefined && (
-              <PinPreview
-                reportId={selection.pinId}
-                savedReport={savedReports?.find(
-                  ({ id }) => id === selection.pinId,
-                )}
-              />
-            )}
-          </View>
-        </SheetPanel>
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
-  banner: { position: 'absolute', top: 0, left: 0, right: 0 },
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  sheetArea: { flex: 1, marginTop: spacing.sm, pointerEvents: 'box-none' },
   controls: {
     position: 'absolute',
     left: 0,

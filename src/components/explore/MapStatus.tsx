@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { radii, spacing } from '../../config/theme';
+import { radii, sizes, spacing } from '../../config/theme';
 import { useIsOffline } from '../../hooks/device/useIsOffline';
 import { useTheme } from '../../hooks/theme/useTheme';
 import { openNewReport } from '../../navigation/signInFlow';
@@ -99,8 +99,8 @@ export default function MapStatus({
 }
 
 const styles = StyleSheet.create({
-  // The map provider's logo, at the bottom left, must stay visible.
-  card: { marginBottom: spacing.lg },
+  // The parent's padding is the rest of the attribution's height.
+  card: { marginBottom: sizes.mapAttribution - spacing.lg },
   loading: {
     position: 'absolute',
     bottom: spacing.lg,

@@ -1,18 +1,29 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../config/theme';
+import { radii, spacing } from '../../config/theme';
+import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import SheetBackground from './SheetBackground';
 import SheetHandle from './SheetHandle';
 
-type Props = { children: ReactNode; onClose(): void; bottomInset?: number };
+type Props = {
+  children: ReactNode;
+  onClose(): void;
+  bottomInset?: number;
+  /** Floats the sheet this far above its parent's bottom edge. */
+  bottomGap?: number;
+};
 
 /** A non-modal sheet at the bottom of its parent, as tall as its content. */
 export default function SheetPanel({
   children,
   onClose,
   bottomInset = 0,
+  bottomGap = 0,
 }: Props) {
+  const styles = useStyles();
+  const isDetached = bottomGap > 0;
+
   return (
     <BottomSheet
       // By default the content is one "adjustable" element that hides its children.
@@ -20,7 +31,11 @@ export default function SheetPanel({
       accessibilityRole={null}
       accessibilityLabel={null}
       backgroundComponent={SheetBackground}
+      backgroundStyle={isDetached && styles.detachedBackground}
       handleComponent={SheetHandle}
+      detached={isDetached}
+      bottomInset={bottomGap}
+      style={isDetached && styles.detachedSheet}
       enablePanDownToClose
       onClose={onClose}
     >
@@ -35,6 +50,14 @@ export default function SheetPanel({
   );
 }
 
-const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-});
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+    detachedSheet: { marginHorizontal: spacing.sm },
+    detachedBackground: {
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: radii.sheet,
+    },
+  }),
+);

@@ -119,12 +119,12 @@ it.each([
   ],
   [
     'moves the map if the locate button would cover the pin',
-    { lat: 5.58, lng: -0.16 },
+    { lat: 5.59, lng: -0.16 },
     1,
   ],
   [
     'leaves the map if the pin is above the preview',
-    { lat: 5.58, lng: -0.21 },
+    { lat: 5.59, lng: -0.21 },
     0,
   ],
 ])('%s', async (_case, point, expectedMoveCount) => {
