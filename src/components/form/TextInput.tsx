@@ -31,7 +31,5 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     fontFamily: fonts.regular,
     fontSize: typography.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

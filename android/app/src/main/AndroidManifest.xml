@@ -18,13 +18,6 @@
     <uses-feature android:name="android.hardware.microphone" android:required="false" />
     <uses-feature android:name="android.hardware.wifi" android:required="false" />
 
-    <queries>
-        <intent>
-            <action android:name="android.intent.action.VIEW" />
-            <data android:scheme="tel" />
-        </intent>
-    </queries>
-
     <!-- tools:replace: a dependency of react-native-compressor sets allowBackup to true. -->
     <application
         android:name=".MainApplication"
