@@ -10,6 +10,7 @@ import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
 import { radii, SCROLL_EVENT_INTERVAL_MS, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
+import { useBackHandler } from '../../hooks/useBackHandler';
 import { acceptDisclaimer } from '../../stores/preferencesStore';
 
 export default function OnboardingScreen() {
@@ -19,9 +20,11 @@ export default function OnboardingScreen() {
   const [cardWidth, setCardWidth] = useState(useSafeAreaFrame().width);
   const [cardIndex, setCardIndex] = useState(0);
 
-  function showNextCard() {
+  useBackHandler(cardIndex > 0, () => showCard(cardIndex - 1));
+
+  function showCard(index: number) {
     pagerRef.current?.scrollTo({
-      x: (cardIndex + 1) * cardWidth,
+      x: index * cardWidth,
       animated: !isMotionReduced,
     });
   }
@@ -72,7 +75,7 @@ export default function OnboardingScreen() {
           <Button
             label="Next"
             trailingIcon="arrow-right"
-            onPress={showNextCard}
+            onPress={() => showCard(cardIndex + 1)}
           />
         ) : (
           <Button label="I understand" onPress={acceptDisclaimer} />
