@@ -3,8 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { object, string } from 'yup';
+import { parseApiError } from '../../api/errors';
 import { spacing } from '../../config/theme';
-import { emailSchema } from '../../hooks/auth/fieldSchemas';
+import {
+  emailSchema,
+  INVALID_EMAIL_MESSAGE,
+} from '../../hooks/auth/fieldSchemas';
 import { useEmailSignIn } from '../../hooks/auth/useSignIn';
 import FormTextField from '../form/FormTextField';
 import TextLink from '../ui/TextLink';
@@ -18,14 +22,30 @@ const formSchema = object({
   password: string().required('Enter your password.'),
 });
 
+function isEmailRejected(error: Error | null): boolean {
+  return Boolean(parseApiError(error).fieldErrors?.email);
+}
+
 export default function EmailSignInForm({ canResetPassword }: Props) {
   const navigation = useNavigation();
   const signIn = useEmailSignIn();
-  const { control, handleSubmit, setFocus, getValues } = useForm({
+  const { control, handleSubmit, setError, setFocus, getValues } = useForm({
     resolver: yupResolver(formSchema),
     defaultValues: { email: '', password: '' },
   });
-  const submitForm = handleSubmit(values => signIn.mutate(values));
+  const submitForm = handleSubmit(values =>
+    signIn.mutate(values, {
+      onError: error => {
+        if (isEmailRejected(error)) {
+          setError(
+            'email',
+            { message: INVALID_EMAIL_MESSAGE },
+            { shouldFocus: true },
+          );
+        }
+      },
+    }),
+  );
 
   function openSignUp() {
     navigation.navigate('SignUp', { email: getValues('email') });
@@ -60,7 +80,7 @@ export default function EmailSignInForm({ canResetPassword }: Props) {
         label="Sign in"
         trailingIcon="arrow-right"
         onPress={submitForm}
-        error={signIn.error}
+        error={isEmailRejected(signIn.error) ? null : signIn.error}
         isBusy={signIn.isPending}
       />
       <View style={styles.links}>

@@ -28,6 +28,20 @@ async function submitSignUp(password = 'a long password') {
 }
 
 describe('sign-in', () => {
+  it('marks an email that only the server rejects', async () => {
+    mockRoute(
+      'POST /auth/login',
+      buildErrorResponse(422, 'validation_failed', {
+        fieldErrors: { email: 'value is not a valid email address' },
+      }),
+    );
+    await renderApp({ route: 'SignIn' });
+
+    await submitSignIn();
+
+    expect(await screen.findByText(/Enter an email like/)).toBeOnTheScreen();
+  });
+
   it('ignores a response that arrives after another user signed in', async () => {
     const response = createDeferred();
     const requests = mockRoute('POST /auth/login', () => response.promise);
