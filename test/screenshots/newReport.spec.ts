@@ -65,6 +65,8 @@ test('suspended', async ({ page }) => {
   await captureScreen(page, 'edit-report-suspended');
   await openScreen(page, 'ResolveReport', { reportId: report.id });
   await captureScreen(page, 'resolve-suspended');
+  await openScreen(page, 'Flag', { reportId: report.id });
+  await captureScreen(page, 'flag-suspended');
 });
 
 test('place search without a result', async ({ page }) => {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { FlagReason } from '../../api/generated';
+import SuspendedState from '../../components/account/SuspendedState';
 import FlagReasonPicker from '../../components/moderation/FlagReasonPicker';
 import BottomActionBar from '../../components/ui/BottomActionBar';
 import Button from '../../components/ui/Button';
@@ -8,6 +9,7 @@ import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import Text from '../../components/ui/Text';
 import { spacing } from '../../config/theme';
+import { useProfile } from '../../hooks/account/useProfile';
 import { useSendFlag } from '../../hooks/moderation/useSendFlag';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { ScreenProps } from '../../navigation/types';
@@ -17,6 +19,8 @@ export default function FlagScreen({ route }: ScreenProps<'Flag'>) {
   const { reportId, updateId = null } = route.params;
   const [reason, setReason] = useState<FlagReason>();
   const sendFlag = useSendFlag(reportId, updateId);
+  const user = useProfile();
+  const title = updateId ? 'Flag comment' : 'Flag report';
 
   function submitFlag() {
     if (reason) {
@@ -24,13 +28,17 @@ export default function FlagScreen({ route }: ScreenProps<'Flag'>) {
     }
   }
 
+  if (user?.isSuspended) {
+    return (
+      <Screen background="surface">
+        <ScreenHeader title={title} leading="close" />
+        <SuspendedState />
+      </Screen>
+    );
+  }
   return (
     <Screen background="surface" hasBottomBar>
-      <ScreenHeader
-        title={updateId ? 'Flag comment' : 'Flag report'}
-        leading="close"
-        hasBorder={false}
-      />
+      <ScreenHeader title={title} leading="close" hasBorder={false} />
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.introduction}>
           <Text role="heading" variant="heading">

@@ -6,10 +6,10 @@ import { pressButton, pressElement } from '../../support/userActions';
 
 const report = buildReportDetail();
 
-function openFlagScreen() {
+function openFlagScreen(user = buildUser()) {
   mockRoute(`GET /reports/${report.id}`, report);
   const params = { reportId: report.id };
-  return renderApp({ user: buildUser(), route: 'Flag', params });
+  return renderApp({ user, route: 'Flag', params });
 }
 
 it('disables Send flag until a reason is chosen', async () => {
@@ -31,4 +31,10 @@ it('sends a flag that was made offline after reconnecting', async () => {
   await waitFor(() =>
     expect(requests.map(({ body }) => body)).toEqual([{ reason: 'spam' }]),
   );
+});
+
+it('tells a suspended user that they cannot post', async () => {
+  await openFlagScreen(buildUser({ isSuspended: true }));
+
+  expect(screen.getByText('You cannot post')).toBeOnTheScreen();
 });
