@@ -3,9 +3,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from pydantic import Field
+from sqlalchemy import CompoundSelect, select, union_all
 from sqlalchemy.orm import Session
 
+from dawuro.activity.models import ReportUpdate
 from dawuro.moderation.models import (
     Flag,
     FlagReason,
@@ -16,6 +18,7 @@ from dawuro.moderation.models import (
     Suspension,
     TargetType,
 )
+from dawuro.reports.models import Report
 from dawuro.schemas import Schema
 from dawuro.users.models import User
 
@@ -44,11 +47,24 @@ class ExportedAction(Schema):
 class ModerationDataExport(Schema):
     flags: list[ExportedFlag]
     suspensions: list[ExportedSuspension]
-    actions: list[ExportedAction]
+    actions: list[ExportedAction] = Field(description="The user's own actions as a moderator.")
+    actions_on_posts: list[ExportedAction] = Field(
+        description="Moderators' actions on the user's reports and updates."
+    )
+
+
+def select_action_ids_on_posts(author: User) -> CompoundSelect[tuple[int]]:
+    action_ids = select(ModerationAction.id)
+    return union_all(
+        action_ids.join(Report).where(
+            Report.author_id == author.id, ModerationAction.target_type == TargetType.REPORT
+        ),
+        action_ids.join(ReportUpdate).where(ReportUpdate.author_id == author.id),
+    )
 
 
 def export_moderation_data(session: Session, user: User) -> ModerationDataExport:
-    """Return the flags that `user` raised, their suspensions, and their actions as a moderator."""
+    """Return the flags that `user` raised, their suspensions, and actions by or about them."""
     flags = session.execute(
         select(Flag.__table__, ModerationCase.report_id, ModerationCase.update_id)
         .join_from(Flag, ModerationCase)
@@ -63,8 +79,14 @@ def export_moderation_data(session: Session, user: User) -> ModerationDataExport
         .where(ModerationAction.moderator_id == user.id)
         .order_by(ModerationAction.id)
     )
+    actions_on_posts = session.scalars(
+        select(ModerationAction)
+        .where(ModerationAction.id.in_(select_action_ids_on_posts(user)))
+        .order_by(ModerationAction.id)
+    )
     return ModerationDataExport(
         flags=[ExportedFlag.model_validate(row) for row in flags],
         suspensions=[ExportedSuspension.model_validate(row) for row in suspensions],
         actions=[ExportedAction.model_validate(row) for row in actions],
+        actions_on_posts=[ExportedAction.model_validate(row) for row in actions_on_posts],
     )

@@ -14,6 +14,7 @@ from tests.factories import (
 )
 from tests.helpers import update_row
 from tests.media.helpers import add_report_media
+from tests.moderation.helpers import moderate_target
 from tests.privacy.helpers import list_user_columns
 
 SECTION_BY_TABLE = {
@@ -81,6 +82,27 @@ def test_export_holds_the_note_of_a_moderator_resolution(client):
     [update] = get_export(client, moderator).json()["updates"]
 
     assert update["text"] == "Cleared today."
+
+
+def list_actions_on_posts(client, user):
+    actions = get_export(client, user).json()["moderation"]["actionsOnPosts"]
+    return [(action["kind"], action["targetType"]) for action in actions]
+
+
+def test_export_holds_moderators_actions_on_own_posts(client, moderator):
+    user = create_user()
+    moderate_target(client, create_report(user), moderator, "hide")
+    moderate_target(client, create_update(create_report(), user), moderator, "hide")
+
+    assert list_actions_on_posts(client, user) == [("hide", "report"), ("hide", "update")]
+
+
+def test_export_omits_actions_on_other_users_comments(client, moderator):
+    user = create_user()
+    comment = create_update(create_report(user), create_user())
+    moderate_target(client, comment, moderator, "hide").raise_for_status()
+
+    assert list_actions_on_posts(client, user) == []
 
 
 def test_export_omits_the_password_hash(client):

@@ -935,8 +935,16 @@ export type ModerationDataExport = {
     suspensions: Array<ExportedSuspension>;
     /**
      * Actions
+     *
+     * The user's own actions as a moderator.
      */
     actions: Array<ExportedAction>;
+    /**
+     * Actionsonposts
+     *
+     * Moderators' actions on the user's reports and updates.
+     */
+    actionsOnPosts: Array<ExportedAction>;
 };
 
 /**
