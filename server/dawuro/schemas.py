@@ -8,6 +8,10 @@ from pydantic.alias_generators import to_camel
 
 # PostgreSQL cannot store NUL, and UTF-8 cannot encode a lone surrogate.
 UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
+# Control and format characters, and marks without a base character.
+INVISIBLE_CATEGORIES = ("Cc", "Cf", "Mn")
+# The Hangul fillers and the empty Braille pattern.
+BLANK_GLYPHS = "\u115f\u1160\u3164\uffa0\u2800"
 
 
 class Schema(BaseModel):
@@ -32,17 +36,20 @@ def collapse_whitespace(text: str) -> str:
     return " ".join(text.split())
 
 
-def get_visible_text(text: str) -> str:
-    """Return `text` without format characters, such as U+200B, and with whitespace collapsed."""
-    return collapse_whitespace(
-        "".join(character for character in text if unicodedata.category(character) != "Cf")
+def is_blank(text: str) -> bool:
+    """Return whether `text` has no visible character."""
+    return all(
+        character.isspace()
+        or character in BLANK_GLYPHS
+        or unicodedata.category(character) in INVISIBLE_CATEGORIES
+        for character in text
     )
 
 
 def trim_text(value: object) -> object:
     if not isinstance(value, str):
         return value
-    return reject_unstorable_text(value.strip()) if get_visible_text(value) else ""
+    return "" if is_blank(value) else reject_unstorable_text(value.strip())
 
 
 # Goes last, so that it runs first: Annotated[str, Field(max_length=80), Trimmed].

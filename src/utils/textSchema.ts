@@ -2,13 +2,8 @@ import { string } from 'yup';
 import { countCodePoints } from './countCodePoints';
 import { formatNumber } from './formatQuantity';
 
-/** Returns `text` without format characters, such as U+200B, and with whitespace collapsed. */
-export function getVisibleText(text: string): string {
-  return text
-    .replace(/\p{Cf}/gu, '')
-    .replace(/\s+/g, ' ')
-    .trim();
-}
+/** Only whitespace, control and format characters, marks, Hangul fillers and empty Braille. */
+const BLANK_TEXT = /^[\s\p{Cc}\p{Cf}\p{Mn}\u115f\u1160\u3164\uffa0\u2800]*$/u;
 
 /** Trimmed text, measured in code points. `noun` names it in the messages. */
 export function buildTextSchema(
@@ -18,7 +13,7 @@ export function buildTextSchema(
 ) {
   return string()
     .trim()
-    .transform(text => (getVisibleText(text) ? text : ''))
+    .transform(text => (BLANK_TEXT.test(text) ? '' : text))
     .defined()
     .test(
       'minLength',

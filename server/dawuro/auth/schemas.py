@@ -1,3 +1,4 @@
+import re
 from datetime import datetime
 from typing import Annotated, Self
 from uuid import UUID
@@ -9,14 +10,17 @@ from dawuro.schemas import (
     Schema,
     Trimmed,
     collapse_whitespace,
-    get_visible_text,
     reject_unstorable_text,
 )
 from dawuro.users.models import ANONYMOUS_AUTHOR_NAME, ContactKind, User
 
 
+def extract_ascii_letters(text: str) -> str:
+    return re.sub("[^a-z]", "", text.lower())
+
+
 def reject_reserved_name(display_name: str) -> str:
-    if get_visible_text(display_name).casefold() == ANONYMOUS_AUTHOR_NAME.casefold():
+    if extract_ascii_letters(display_name) == extract_ascii_letters(ANONYMOUS_AUTHOR_NAME):
         raise ValueError(f"displayName {display_name!r} is reserved for anonymous authors")
     return display_name
 

@@ -35,14 +35,15 @@ def test_display_name_has_two_to_forty_characters(client, display_name):
     assert list(response.json()["fieldErrors"]) == ["displayName"]
 
 
-def test_display_name_of_only_format_characters_is_refused(client):
-    response = update_profile(client, create_user(), {"displayName": "\u200b\u200b"})
+@pytest.mark.parametrize("character", ["\u200b", "\x07", "\ufe0f", "\u3164"])
+def test_display_name_of_only_invisible_characters_is_refused(client, character):
+    response = update_profile(client, create_user(), {"displayName": character * 2})
 
     assert list(response.json()["fieldErrors"]) == ["displayName"]
 
 
 @pytest.mark.parametrize(
-    "display_name", ["Community member", " community  MEMBER ", "Community member\u200b"]
+    "display_name", ["Community member", " community  MEMBER ", "Community member\ufe0f"]
 )
 def test_anonymous_author_name_is_refused(client, display_name):
     response = update_profile(client, create_user(), {"displayName": display_name})

@@ -1,12 +1,13 @@
 import { string } from 'yup';
 import { parsePhone } from '../../utils/phoneNumber';
-import { buildTextSchema, getVisibleText } from '../../utils/textSchema';
+import { buildTextSchema } from '../../utils/textSchema';
 
 const MIN_NAME_CODE_POINTS = 2;
 export const MAX_NAME_CODE_POINTS = 40;
 export const MIN_PASSWORD_CODE_POINTS = 8;
 const MAX_PASSWORD_CODE_POINTS = 128;
-const RESERVED_NAME = 'community member';
+/** The letters of the name that anonymous reports show. */
+const RESERVED_NAME_LETTERS = 'communitymember';
 
 export const INVALID_EMAIL_MESSAGE = 'Enter an email like name@example.com.';
 export const INVALID_PHONE_MESSAGE =
@@ -42,5 +43,5 @@ export const displayNameSchema = buildTextSchema(
 ).test(
   'notReserved',
   'This name is kept for anonymous reports. Choose another.',
-  name => getVisibleText(name).toLowerCase() !== RESERVED_NAME,
+  name => name.toLowerCase().replace(/[^a-z]/g, '') !== RESERVED_NAME_LETTERS,
 );
