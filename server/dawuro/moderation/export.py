@@ -18,6 +18,7 @@ from dawuro.moderation.models import (
     Suspension,
     TargetType,
 )
+from dawuro.privacy.authorship import is_update_written_by
 from dawuro.reports.models import Report
 from dawuro.schemas import Schema
 from dawuro.users.models import User
@@ -59,7 +60,9 @@ def select_action_ids_on_posts(author: User) -> CompoundSelect[tuple[int]]:
         action_ids.join(Report).where(
             Report.author_id == author.id, ModerationAction.target_type == TargetType.REPORT
         ),
-        action_ids.join(ReportUpdate).where(ReportUpdate.author_id == author.id),
+        action_ids.join(ReportUpdate).where(
+            is_update_written_by(author), ModerationAction.target_type == TargetType.UPDATE
+        ),
     )
 
 

@@ -2,7 +2,9 @@ from functools import reduce
 from operator import getitem
 
 import pytest
+from sqlalchemy import select
 
+from dawuro.activity.models import ReportUpdate
 from dawuro.reports.models import ReportStatus
 from tests.activity.helpers import post_action
 from tests.factories import (
@@ -95,6 +97,14 @@ def test_export_holds_moderators_actions_on_own_posts(client, moderator):
     moderate_target(client, create_update(create_report(), user), moderator, "hide")
 
     assert list_actions_on_posts(client, user) == [("hide", "report"), ("hide", "update")]
+
+
+def test_export_holds_an_action_on_own_resolution_note(client, moderator, session):
+    resolver = create_user(is_moderator=True)
+    post_action(client, create_report(), resolver, "resolve", text="Cleared today.")
+    moderate_target(client, session.scalars(select(ReportUpdate)).one(), moderator, "hide")
+
+    assert list_actions_on_posts(client, resolver) == [("hide", "update")]
 
 
 def test_export_omits_actions_on_other_users_comments(client, moderator):
