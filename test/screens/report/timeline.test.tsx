@@ -93,3 +93,18 @@ it('does not post a deleted comment again after a lost response', async () => {
 
   expect(getOutboxItems()).toEqual([]);
 });
+
+it.each([
+  [true, 1],
+  [false, 0],
+])(
+  'given isByReporter %s, shows %i Reporter badges',
+  async (isByReporter, expectedCount) => {
+    const entries = [buildTimelineEntry({ text: 'Comment 1', isByReporter })];
+
+    await renderReport({}, { entries });
+
+    await screen.findByText('Comment 1');
+    expect(screen.queryAllByText('Reporter')).toHaveLength(expectedCount);
+  },
+);
