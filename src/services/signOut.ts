@@ -15,7 +15,7 @@ import { getServices } from './registry';
 
 /**
  * Removes the account's session, cache, draft, unsent items and files from the
- * phone. It works offline: the server is told if it can be reached.
+ * phone. It works offline: the session is revoked if the server can be reached.
  */
 export async function signOut(): Promise<void> {
   const { session } = useSessionStore.getState();

@@ -52,5 +52,6 @@ def sign_in(session: Session, request: SignInRequest) -> SessionResponse:
         # Raising rolls back, and the failed attempt must stay counted.
         session.commit()
         raise invalid_credentials
+    # A correct password is not counted: the row is still unflushed, so this discards it.
     session.expunge(attempt)
     return start_session(session, user)

@@ -179,7 +179,7 @@ def test_hiding_notifies_only_the_author(client, run_tasks):
     assert get_headlines(client, author) == ["Your report was hidden by moderators"]
 
 
-def test_follower_of_a_restored_report_is_not_told_that_it_was_hidden(client, run_tasks):
+def test_follower_of_a_restored_report_is_not_notified_of_its_hiding(client, run_tasks):
     report = create_report()
     follower = create_follower(report)
     change_status(report, "hidden")
