@@ -10,6 +10,7 @@ from dawuro.activity.router import router as activity_router
 from dawuro.auth.router import router as auth_router
 from dawuro.blocks.router import router as blocks_router
 from dawuro.body_limit import BodyLimitMiddleware
+from dawuro.cache_control import NoStoreMiddleware
 from dawuro.error_handlers import add_error_handlers
 from dawuro.errors import ErrorResponse
 from dawuro.health import router as health_router
@@ -70,6 +71,7 @@ def create_app() -> FastAPI:
     )
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     # Skips image, audio and video responses by default.
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     app.add_middleware(

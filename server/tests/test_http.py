@@ -12,7 +12,7 @@ from sqlalchemy import event
 from dawuro.database import get_engine
 from dawuro.main import create_app
 from dawuro.users.models import User
-from tests.factories import PASSWORD, create_report
+from tests.factories import PASSWORD, create_auth_headers, create_report, create_user
 from tests.helpers import count_rows, get_error, run_concurrently
 
 SIGN_UP_BODY = {"email": "ama@example.com", "password": PASSWORD, "displayName": "Ama"}
@@ -103,3 +103,10 @@ def test_more_requests_than_threads_and_connections_all_complete(client):
     responses = run_concurrently(client.get, ["/health"] * 100)
 
     assert {response.status_code for response in responses} == {204}
+
+
+@pytest.mark.parametrize("path", ["/me", "/me/export", "/reports", "/privacy"])
+def test_response_forbids_caching(client, path):
+    response = client.get(path, headers=create_auth_headers(create_user()))
+
+    assert response.headers["cache-control"] == "no-store"

@@ -11,8 +11,6 @@ CONTENT_SECURITY_POLICY = (
     "form-action 'self'; base-uri 'none'; frame-ancestors 'none'"
 )
 PAGE_HEADERS = {
-    # A hidden report, or a name that its author hid, must not remain in a cache.
-    "Cache-Control": "no-store",
     "Content-Security-Policy": CONTENT_SECURITY_POLICY,
     # The unsubscribe URL carries a token.
     "Referrer-Policy": "no-referrer",
