@@ -43,13 +43,3 @@ export async function leaveScreen() {
 export async function setOnline(isOnline: boolean) {
   await act(async () => onlineManager.setOnline(isOnline));
 }
-
-export async function moveToBackground() {
-  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
-  const activeCalls = calls.filter(
-    (_, index) => results[index].value.remove.mock.calls.length === 0,
-  );
-  await act(async () =>
-    activeCalls.forEach(([, listener]) => listener('background')),
-  );
-}

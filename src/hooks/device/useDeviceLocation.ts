@@ -1,5 +1,8 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { subscribeToBackground } from '../../services/appState';
+import {
+  subscribeToBackground,
+  subscribeToForeground,
+} from '../../services/appState';
 import { getServices } from '../../services/registry';
 import type { LocationFix } from '../../services/types';
 import { setDevicePoint } from './useDevicePoint';
@@ -18,10 +21,14 @@ const LOCATION_TIMEOUT_MS = 30_000;
 /**
  * `locateDevice` asks for the permission and starts the GPS. A first fix is
  * often coarse, so each better one replaces it until one is within
- * TARGET_ACCURACY_M, the timeout passes or the app goes to the background.
+ * TARGET_ACCURACY_M or the timeout passes. In the background, where Android stops
+ * timers but still delivers fixes, the search ends if it has a fix and pauses if not.
  */
 export function useDeviceLocation(onFix?: (fix: LocationFix) => void) {
   const [status, setStatus] = useState<LocationStatus>('idle');
+  const [isForeground, setIsForeground] = useState(true);
+
+  useEffect(() => subscribeToForeground(setIsForeground), []);
 
   const acceptFix = useEffectEvent((fix: LocationFix) => {
     setDevicePoint(fix);
@@ -29,14 +36,19 @@ export function useDeviceLocation(onFix?: (fix: LocationFix) => void) {
   });
 
   useEffect(() => {
-    if (status !== 'locating') {
+    if (status !== 'locating' || !isForeground) {
       return;
     }
     let bestFix: LocationFix | undefined;
-    const finishLocating = () => setStatus(bestFix ? 'located' : 'unavailable');
-    const timer = setTimeout(finishLocating, LOCATION_TIMEOUT_MS);
-    // In the background, Android stops timers but can still deliver fixes.
-    const unsubscribe = subscribeToBackground(finishLocating);
+    const timer = setTimeout(
+      () => setStatus(bestFix ? 'located' : 'unavailable'),
+      LOCATION_TIMEOUT_MS,
+    );
+    const unsubscribe = subscribeToBackground(() => {
+      if (bestFix) {
+        setStatus('located');
+      }
+    });
     const stopWatching = getServices().location.watchPosition(
       nextFix => {
         if (!bestFix || nextFix.accuracyM < bestFix.accuracyM) {
@@ -54,7 +66,7 @@ export function useDeviceLocation(onFix?: (fix: LocationFix) => void) {
       unsubscribe();
       stopWatching();
     };
-  }, [status]);
+  }, [status, isForeground]);
 
   const locateDevice = useCallback(async () => {
     const { permissions } = getServices();

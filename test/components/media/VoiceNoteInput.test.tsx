@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../fakes/services';
+import { setAppState } from '../../support/appState';
 import { stubRecordedVoiceNote } from '../../support/mediaFiles';
 import { pressButton } from '../../support/userActions';
-import { leaveScreen, moveToBackground } from '../../support/renderInScreen';
+import { leaveScreen } from '../../support/renderInScreen';
 import { selectKind, renderMediaPicker } from './support';
 
 const OLD_VOICE_NOTE = {
@@ -34,7 +35,7 @@ describe('recording a voice note', () => {
 
   it.each([
     ['the user stops it', () => pressButton('Stop recording')],
-    ['the app goes to the background', moveToBackground],
+    ['the app goes to the background', () => setAppState('background')],
     ['the screen is left', leaveScreen],
   ])('keeps the recording when %s', async (_, endRecording) => {
     const state = await renderRecording(5000);

@@ -1,13 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import MediaCarousel from '../../../src/components/media/MediaCarousel';
 import { getServices } from '../../../src/services/registry';
+import { setAppState } from '../../support/appState';
 import { advanceTime, installFakeClock } from '../../support/clock';
 import { createDeferred } from '../../support/deferred';
 import { buildMedia } from '../../support/factories';
 import { pressButton } from '../../support/userActions';
 import {
   leaveScreen,
-  moveToBackground,
   renderInScreen,
   setOnline,
 } from '../../support/renderInScreen';
@@ -128,7 +128,7 @@ describe('voice player', () => {
   it('pauses when the app goes to the background', async () => {
     const { audioPlayer } = await renderPlayingVoiceNote();
 
-    await moveToBackground();
+    await setAppState('background');
 
     expect(audioPlayer.pausePlayback).toHaveBeenCalled();
   });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../fakes/services';
 import { mockRoute } from '../../support/apiServer';
+import { setAppState } from '../../support/appState';
 import { waitForRequests } from '../../support/clock';
 import { pressButton } from '../../support/userActions';
 import {
@@ -35,6 +36,21 @@ it('explains that Nearest needs the location permission', async () => {
   await selectOption('Nearest');
 
   expect(await screen.findByText(/needs your location/)).toBeOnTheScreen();
+});
+
+it('resumes locating for Nearest after the app was in the background', async () => {
+  const requests = mockReports(POTHOLE);
+  const services = createFakeServices();
+  services.location.initialFix = null;
+  await renderList(services);
+  await pressButton('Sort: Newest');
+  await selectOption('Nearest');
+  await setAppState('background');
+  await setAppState('active');
+
+  act(() => services.location.emitFix({ lat: 5.6, lng: -0.2, accuracyM: 10 }));
+
+  await waitFor(() => expect(getLastQuery(requests).sort).toBe('nearest'));
 });
 
 it('keeps an order that was chosen while Nearest waited for a fix', async () => {

@@ -5,11 +5,11 @@ import { rootNavigation } from '../../../src/navigation/rootNavigation';
 import { getDraft } from '../../../src/stores/draftStore';
 import { createFakeServices } from '../../fakes/services';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
+import { setAppState } from '../../support/appState';
 import { createDeferred } from '../../support/deferred';
 import { buildReportSummary, buildUser } from '../../support/factories';
 import { createReportAction, mockSubmitRoutes } from '../../support/outbox';
 import { renderApp, restartApp } from '../../support/renderApp';
-import { moveToBackground } from '../../support/renderInScreen';
 import { writeStoredState } from '../../support/storedState';
 import { pressButton } from '../../support/userActions';
 
@@ -56,7 +56,7 @@ describe('location step', () => {
 
   it('ignores a fix that arrives in the background', async () => {
     const services = await startLocating(40);
-    await moveToBackground();
+    await setAppState('background');
 
     act(() => services.location.emitFix({ ...POINT, accuracyM: 15 }));
 
