@@ -43,3 +43,8 @@ export function planNextAttempt(
     nextAttemptAt: Date.now() + delayMs,
   };
 }
+
+/** Returns the changes that schedule the next attempt without counting this one. */
+export function planUncountedRetry(): Partial<OutboxItem> {
+  return { state: 'queued', nextAttemptAt: Date.now() + RETRY_DELAYS_MS[0] };
+}

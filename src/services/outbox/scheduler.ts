@@ -63,7 +63,8 @@ export function sendDueItems(): void {
   const delaysMs: number[] = [];
   for (const item of getNextItems()) {
     const delayMs = item.nextAttemptAt - Date.now();
-    const isExpedited = expeditedIds.delete(item.localId);
+    const isExpedited =
+      expeditedIds.delete(item.localId) && !item.isRateLimited;
     if (delayMs > 0 && !isExpedited) {
       delaysMs.push(delayMs);
     } else {
@@ -80,8 +81,9 @@ function abortRunningTasks(): void {
 }
 
 function sendWithoutBackoff(): void {
-  for (const { localId, state, isRateLimited } of getOutboxItems()) {
-    if (state === 'queued' && !isRateLimited) {
+  for (const { localId, state } of getOutboxItems()) {
+    // An item that is uploading may be about to report a lost request.
+    if (state !== 'failed') {
       expeditedIds.add(localId);
     }
   }

@@ -22,7 +22,7 @@ import { getTotalBytes } from '../../utils/mediaSize';
 import { deleteLocalMedia } from '../media/localMedia';
 import { getActionMedia, hasContent } from './actions';
 import { postAction } from './requests';
-import { isRefusal, planNextAttempt } from './retryPolicy';
+import { isRefusal, planNextAttempt, planUncountedRetry } from './retryPolicy';
 import type { OutboxAction, OutboxItem } from './types';
 
 async function uploadMissingMedia(
@@ -103,16 +103,16 @@ async function recordFailure(
 }
 
 /**
- * Makes one attempt, which is not counted if `signal` or the app's suspension
- * interrupts it. The final request is never aborted, so that its outcome is
- * known if possible.
+ * Makes one attempt, which is not counted if `signal` interrupts it or its request
+ * is lost in the background. The final request is never aborted, so that its
+ * outcome is known if possible.
  */
 export async function sendItem(
   item: OutboxItem,
   signal: AbortSignal,
 ): Promise<void> {
   const { localId, action } = item;
-  let wasBackgrounded = false;
+  let wasBackgrounded = !focusManager.isFocused();
   const unsubscribe = focusManager.subscribe(() => {
     wasBackgrounded = true;
   });
@@ -132,11 +132,10 @@ export async function sendItem(
     const failure = parseApiError(error);
     if (failure.code === 'already_confirmed') {
       await completeItem(item);
-    } else if (
-      signal.aborted ||
-      (wasBackgrounded && failure.code === 'network_error')
-    ) {
+    } else if (signal.aborted) {
       await updateOutboxItem(localId, { state: 'queued' });
+    } else if (wasBackgrounded && failure.code === 'network_error') {
+      await updateOutboxItem(localId, planUncountedRetry());
     } else {
       await recordFailure(item, failure);
     }

@@ -126,18 +126,79 @@ it.each([
   expect(requests).toHaveLength(2);
 });
 
-it('repeats at once a request that was lost while the app was suspended', async () => {
-  const response = createDeferred();
-  mockRoute('POST /reports', () => response.promise);
-  await submitAction(createReportAction(services));
-  focusManager.setFocused(false);
-  focusManager.setFocused(true);
-  const { reportRequests } = mockSubmitRoutes();
+describe('a request that spans a suspension of the app', () => {
+  function leaveAndReturn() {
+    focusManager.setFocused(false);
+    focusManager.setFocused(true);
+  }
 
-  response.resolve(HttpResponse.error());
-  await advanceTime();
+  /** Resolves the requests that follow the one that `startRequest` causes. */
+  async function answerAfterSuspension(startRequest, answer) {
+    const response = createDeferred();
+    mockRoute('POST /reports', () => response.promise);
+    await startRequest();
+    await advanceTime();
+    leaveAndReturn();
+    const { reportRequests } = mockSubmitRoutes();
+    response.resolve(answer);
+    await advanceTime();
+    return reportRequests;
+  }
 
-  expect(reportRequests).toHaveLength(1);
+  const submitReport = () => submitAction(createReportAction(services));
+
+  it('is repeated at once if a first attempt was lost', async () => {
+    const requests = await answerAfterSuspension(
+      submitReport,
+      HttpResponse.error(),
+    );
+
+    expect(requests).toHaveLength(1);
+  });
+
+  it('is repeated at once if an expedited retry was lost', async () => {
+    mockRoute('POST /reports', () => HttpResponse.error());
+    await submitReport();
+
+    const requests = await answerAfterSuspension(
+      leaveAndReturn,
+      HttpResponse.error(),
+    );
+
+    expect(requests).toHaveLength(1);
+  });
+
+  it('is not repeated after a 429', async () => {
+    const requests = await answerAfterSuspension(
+      submitReport,
+      buildErrorResponse(429, 'report_limit_reached', { retryAfterS: 60 }),
+    );
+
+    expect(requests).toHaveLength(0);
+  });
+});
+
+describe('in the background', () => {
+  beforeEach(() => focusManager.setFocused(false));
+  afterEach(() => focusManager.setFocused(true));
+
+  it('uses no attempt for lost requests', async () => {
+    mockRoute('POST /reports', () => HttpResponse.error());
+
+    await submitAction(createReportAction(services));
+    await advanceTime(30_000);
+
+    expect(getOutboxItems()).toMatchObject([{ state: 'queued', attempts: 0 }]);
+  });
+
+  it('waits before it repeats a lost request', async () => {
+    const requests = mockRoute('POST /reports', () => HttpResponse.error());
+
+    await submitAction(createReportAction(services));
+    await advanceTime(29_000);
+
+    expect(requests).toHaveLength(1);
+  });
 });
 
 it('uses no attempt for an expedited retry', async () => {
