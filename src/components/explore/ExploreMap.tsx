@@ -2,6 +2,7 @@ import { useState, type ComponentType, type RefObject } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../config/theme';
 import { useDevicePoint } from '../../hooks/device/useDevicePoint';
+import { useIsShortScreen } from '../../hooks/device/useIsShortScreen';
 import { useExploreReports } from '../../hooks/explore/useExploreReports';
 import { useLocateOnRequest } from '../../hooks/explore/useLocateOnRequest';
 import { useMapCamera } from '../../hooks/explore/useMapCamera';
@@ -23,9 +24,14 @@ type Props = {
 
 /** The sheet's handle and bottom padding. */
 const SHEET_FRAME_HEIGHT = 36;
+/** Used until the first preview is measured. */
+const TYPICAL_PREVIEW_HEIGHT = 110;
 
 export default function ExploreMap({ MapView, lastCameraRef }: Props) {
-  const [previewHeight, setPreviewHeight] = useState(0);
+  const [previewHeight, setPreviewHeight] = useState(TYPICAL_PREVIEW_HEIGHT);
+  const coveredHeight =
+    previewHeight + SHEET_FRAME_HEIGHT + sizes.mapAttribution;
+  const isShortScreen = useIsShortScreen();
   const devicePoint = useDevicePoint();
   const { mapRef, initialCamera, viewport, centerMap, handleViewportChange } =
     useMapCamera(lastCameraRef);
@@ -42,9 +48,11 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
     clearSelection,
     selectPin,
     openCluster,
-  } = useMapSelection({ pins, clusters }, viewport, camera =>
+  } = useMapSelection({ pins, clusters }, viewport, coveredHeight, camera =>
     mapRef.current?.moveCamera(camera),
   );
+  const hasRoomForControls =
+    !selection || (!selection.cluster && !isShortScreen);
 
   return (
     <View style={styles.fill} onTouchStart={() => Keyboard.dismiss()}>
@@ -61,15 +69,8 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
         onClusterPress={openCluster}
         style={styles.fill}
       />
-      {!selection?.cluster && (
-        <View
-          style={[
-            styles.controls,
-            selection && {
-              bottom: previewHeight + SHEET_FRAME_HEIGHT + sizes.mapAttribution,
-            },
-          ]}
-        >
+      {hasRoomForControls && (
+        <View style={[styles.controls, selection && { bottom: coveredHeight }]}>
           <IconButton
             icon="crosshairs-gps"
             label="Show my location"

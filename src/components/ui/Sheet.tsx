@@ -43,7 +43,7 @@ export default function Sheet({
         >
           <SheetPanel
             onClose={onClose}
-            bottomInset={footer ? 0 : insets.bottom}
+            safeAreaBottom={footer ? 0 : insets.bottom}
           >
             <View style={styles.titleRow}>
               <Text role="heading" variant="heading" style={styles.title}>

@@ -9,7 +9,7 @@ import SheetHandle from './SheetHandle';
 type Props = {
   children: ReactNode;
   onClose(): void;
-  bottomInset?: number;
+  safeAreaBottom?: number;
   /** Floats the sheet this far above its parent's bottom edge. */
   bottomGap?: number;
 };
@@ -18,7 +18,7 @@ type Props = {
 export default function SheetPanel({
   children,
   onClose,
-  bottomInset = 0,
+  safeAreaBottom = 0,
   bottomGap = 0,
 }: Props) {
   const styles = useStyles();
@@ -41,7 +41,10 @@ export default function SheetPanel({
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
-          style={[styles.content, { paddingBottom: bottomInset + spacing.lg }]}
+          style={[
+            styles.content,
+            { paddingBottom: safeAreaBottom + spacing.lg },
+          ]}
         >
           {children}
         </View>

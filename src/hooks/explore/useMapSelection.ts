@@ -15,10 +15,14 @@ type Selection = { pinId?: string; cluster?: ClusterMarker };
 /** One page of the list. A larger cluster zooms to its tiles, without a request. */
 const MAX_LOADED_REPORT_COUNT = 20;
 
-/** Handles presses on markers: each one selects, or zooms into a cluster. */
+/**
+ * Handles presses on markers: each one selects, or zooms into a cluster. A
+ * selection's preview covers the bottom `coveredHeight` points of the map.
+ */
 export function useMapSelection(
   { pins, clusters }: { pins: MapPin[]; clusters: ClusterMarker[] },
   viewport: MapViewport | undefined,
+  coveredHeight: number,
   moveCamera: (camera: MapCamera) => void,
 ) {
   const [selection, setSelection] = useState<Selection | null>(null);
@@ -29,6 +33,16 @@ export function useMapSelection(
   const handleControlsChange = useEffectEvent(clearSelection);
   useEffect(() => useExploreStore.subscribe(() => handleControlsChange()), []);
 
+  const uncoverSelectedPin = useEffectEvent(() => {
+    const pin = pins.find(({ id }) => id === selection?.pinId);
+    const camera =
+      pin && viewport && getPreviewCamera(pin, viewport, coveredHeight);
+    if (camera) {
+      moveCamera(camera);
+    }
+  });
+  useEffect(() => uncoverSelectedPin(), [selection, coveredHeight]);
+
   function clearSelection() {
     // Drops the callback of a cluster that is still loading.
     clusterLoad.reset();
@@ -38,11 +52,6 @@ export function useMapSelection(
   function selectPin(pinId: string) {
     clusterLoad.reset();
     setSelection({ pinId });
-    const pin = pins.find(({ id }) => id === pinId);
-    const camera = pin && viewport && getPreviewCamera(pin, viewport);
-    if (camera) {
-      moveCamera(camera);
-    }
   }
 
   function zoomOrSelectCluster(cluster: ClusterMarker, points: Coordinates[]) {

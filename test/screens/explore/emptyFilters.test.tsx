@@ -12,7 +12,7 @@ const FILTERS = { category: ['water'], status: [] };
 describe.each([
   ['map', mockMarkers],
   ['list', mockReports],
-])('a %s that the filters empty', (view, mockEmptyResult) => {
+])('the %s with no matching reports', (view, mockEmptyResult) => {
   it('suggests fewer filters', async () => {
     mockEmptyResult();
 
