@@ -6,6 +6,7 @@ import {
   convertPathToUri,
   convertUriToPath,
   createTemporaryPath,
+  getCachePath,
   PICKER_FILE_PREFIX,
 } from './filePaths';
 
@@ -14,6 +15,8 @@ const { fs } = BlobUtil;
 const MEDIA_DIRECTORY = `${fs.dirs.DocumentDir}/media`;
 /** On iOS, the picker and the compressor write here instead of to the cache. */
 const IOS_TEMPORARY_DIRECTORY = fs.dirs.DocumentDir.replace(/[^/]+$/, 'tmp');
+/** Where the compressor writes a video's first frame. */
+const VIDEO_POSTER_DIRECTORY = getCachePath('thumbnails');
 const MEDIA_EXTENSION_PATTERN =
   /\.(jpe?g|png|gif|webp|hei[cf]|mp4|m4v|mov|3gp|m4a|slice)$/i;
 
@@ -129,6 +132,7 @@ export const files: FileService = {
   deleteFile: uri => deletePath(convertUriToPath(uri)),
 
   async deleteTemporaryMedia() {
+    await deletePath(VIDEO_POSTER_DIRECTORY);
     await deleteMediaInDirectory(fs.dirs.CacheDir);
     if (Platform.OS === 'ios') {
       await deleteMediaInDirectory(IOS_TEMPORARY_DIRECTORY);

@@ -122,6 +122,7 @@ it('gives an upload part the scheme and type that Android requires', () => {
 it.each([
   ['/cache/rn_image_picker_lib_temp_1', false],
   ['/cache/recording.m4a', false],
+  ['/cache/thumbnails/poster.jpeg', false],
   ['/tmp/IMG_0001.MOV', false],
   ['/cache/image_cache/thumbnail.jpg', true],
   ['/cache/cookies.db', true],
