@@ -17,3 +17,8 @@ jest.mock('@tanstack/query-async-storage-persister', () => ({
       .requireActual('@tanstack/query-async-storage-persister')
       .createAsyncStoragePersister({ ...options, throttleTime: 0 }),
 }));
+
+// Jest cannot resolve images that exist only as @3x, so each source is its name.
+jest.mock('../../src/assets/pins/generated/sources', () => ({
+  PIN_SOURCES: new Proxy({}, { get: (_target, name) => ({ uri: name }) }),
+}));

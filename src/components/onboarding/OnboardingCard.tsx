@@ -22,6 +22,7 @@ export default function OnboardingCard({ content, width, isCurrent }: Props) {
       <ScrollView contentContainerStyle={styles.content}>
         <OnboardingIllustration
           image={content.image}
+          pin={content.pin}
           caption={content.caption}
         />
         <Text role="heading" variant={isShortScreen ? 'title' : 'display'}>

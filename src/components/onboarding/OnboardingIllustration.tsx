@@ -7,17 +7,28 @@ import IconTile from '../ui/IconTile';
 import Text from '../ui/Text';
 import type { OnboardingContent } from './onboardingCards';
 
-type Props = Pick<OnboardingContent, 'image' | 'caption'>;
+type Props = Pick<OnboardingContent, 'image' | 'pin' | 'caption'>;
 
-export default function OnboardingIllustration({ image, caption }: Props) {
+export default function OnboardingIllustration({ image, pin, caption }: Props) {
   const styles = useStyles();
   const isShortScreen = useIsShortScreen();
+  // A picture's subject is at its bottom, which a short screen's caption would cover.
+  const frameStyle = [styles.frame, isShortScreen && styles.frameUnderCaption];
 
   return (
-    <View style={styles.container}>
-      <View style={[styles.frame, styles.backFrame]} />
-      <View style={styles.frame}>
-        <Image source={image} aria-hidden style={styles.image} />
+    <View style={[styles.container, isShortScreen && styles.captionAtTop]}>
+      <View style={[frameStyle, styles.backFrame]} />
+      <View style={frameStyle}>
+        <View style={styles.picture}>
+          <Image source={image} aria-hidden style={styles.image} />
+          {pin && (
+            <Image
+              source={pin.source}
+              aria-hidden
+              style={[styles.pin, { width: pin.width, height: pin.height }]}
+            />
+          )}
+        </View>
       </View>
       <Card variant="floating" style={styles.caption}>
         <IconTile icon={caption.icon} tone={caption.tone} shape="circle" />
@@ -45,20 +56,26 @@ const useStyles = createThemedStyles(colors =>
       justifyContent: 'flex-end',
       marginVertical: spacing.md,
     },
+    captionAtTop: { justifyContent: 'flex-start' },
     frame: {
       position: 'absolute',
       top: 0,
       right: spacing.md,
       bottom: 40,
       left: spacing.md,
+      justifyContent: 'flex-end',
       overflow: 'hidden',
       borderRadius: radii.card,
     },
+    frameUnderCaption: { top: spacing.xl, bottom: 0 },
     backFrame: {
       backgroundColor: colors.warningSoft,
       transform: [{ rotate: '-4deg' }],
     },
+    // In a short frame, the sky overflows at the top.
+    picture: { width: '100%', height: '100%', minHeight: 190 },
     image: { width: '100%', height: '100%' },
+    pin: { position: 'absolute', bottom: '24%', alignSelf: 'center' },
     caption: {
       flexDirection: 'row',
       alignItems: 'center',

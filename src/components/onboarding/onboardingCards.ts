@@ -1,9 +1,11 @@
 import type { ImageSourcePropType } from 'react-native';
+import { getPinImage, type PinImage } from '../../assets/pins';
 import type { Tone } from '../../config/theme';
 import type { IconName } from '../ui/Icon';
 
 export type OnboardingContent = {
   image: ImageSourcePropType;
+  pin?: PinImage;
   caption: { icon: IconName; tone: Tone; title: string; subtitle: string };
   title: string;
   body?: string;
@@ -13,6 +15,10 @@ export type OnboardingContent = {
 export const ONBOARDING_CARDS: OnboardingContent[] = [
   {
     image: require('../../assets/onboarding/road.jpg'),
+    pin: getPinImage(
+      { status: 'acknowledged_by_community', category: 'road' },
+      true,
+    ),
     caption: {
       icon: 'account-group',
       tone: 'warning',
