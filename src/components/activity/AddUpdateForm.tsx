@@ -4,13 +4,13 @@ import {
   useAddUpdateForm,
   type AddUpdateTarget,
 } from '../../hooks/activity/useAddUpdateForm';
+import FormActionBar from '../form/FormActionBar';
 import FormScrollView from '../form/FormScrollView';
 import FormTextField from '../form/FormTextField';
 import PhotoField from '../media/PhotoField';
 import Notice from '../ui/Notice';
 import SegmentedControl from '../ui/SegmentedControl';
 import Text from '../ui/Text';
-import FormActionBar from './FormActionBar';
 
 type Props = { target: AddUpdateTarget; isAnonymous?: boolean };
 

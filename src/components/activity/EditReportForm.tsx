@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { ReportDetail } from '../../api/generated';
 import { useEditReportForm } from '../../hooks/activity/useEditReportForm';
+import FormActionBar from '../form/FormActionBar';
 import FormScrollView from '../form/FormScrollView';
 import ReportDetailsFields from '../newReport/ReportDetailsFields';
 import LocationRow from '../places/LocationRow';
 import SectionLabel from '../ui/SectionLabel';
 import TextLink from '../ui/TextLink';
 import EditLocationOverlay from './EditLocationOverlay';
-import FormActionBar from './FormActionBar';
 
 type Props = { report: ReportDetail };
 

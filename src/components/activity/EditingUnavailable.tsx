@@ -4,8 +4,8 @@ import type { ReportDetail } from '../../api/generated';
 import { useHideName } from '../../hooks/activity/useHideName';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import SuspendedState from '../account/SuspendedState';
+import FormActionBar from '../form/FormActionBar';
 import EmptyState from '../ui/EmptyState';
-import FormActionBar from './FormActionBar';
 
 type Props = { report: ReportDetail; isSuspended: boolean };
 

@@ -9,11 +9,11 @@ import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { requireSignIn } from '../../navigation/signInFlow';
 import { deleteLocalMedia } from '../../services/media/localMedia';
 import type { LocalMedia } from '../../types/media';
+import FormActionBar from '../form/FormActionBar';
 import FormScrollView from '../form/FormScrollView';
 import FormTextField from '../form/FormTextField';
 import PhotoField from '../media/PhotoField';
 import Text from '../ui/Text';
-import FormActionBar from './FormActionBar';
 
 type Props = { report: ReportDetail };
 

@@ -1,21 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { CATEGORY_METADATA } from '../../config/categories';
 import { spacing } from '../../config/theme';
-import { useIsOffline } from '../../hooks/device/useIsOffline';
 import { useSubmitReport } from '../../hooks/newReport/useSubmitReport';
 import type { ReportAction } from '../../services/outbox/types';
 import type { DraftStep } from '../../types/draft';
 import type { LocalMedia } from '../../types/media';
 import { formatBytes, formatCount } from '../../utils/formatQuantity';
 import { getTotalBytes } from '../../utils/mediaSize';
+import FormActionBar from '../form/FormActionBar';
 import FormScrollView from '../form/FormScrollView';
 import LocalMediaPreview from '../media/LocalMediaPreview';
 import LocationRow from '../places/LocationRow';
-import BottomActionBar from '../ui/BottomActionBar';
-import Button from '../ui/Button';
 import Divider from '../ui/Divider';
 import ListRow from '../ui/ListRow';
-import Notice from '../ui/Notice';
 import Text from '../ui/Text';
 import TextLink from '../ui/TextLink';
 import DuplicateSheet from './DuplicateSheet';
@@ -39,7 +36,6 @@ function describeMedia(media: LocalMedia[]): string {
 export default function ReviewStep({ userId, action, onEdit }: Props) {
   const { media, location, details } = action;
   const category = CATEGORY_METADATA[details.category];
-  const isOffline = useIsOffline();
   const { duplicate, isBusy, ...submission } = useSubmitReport(userId, action);
 
   function renderEditLink(step: DraftStep) {
@@ -87,21 +83,15 @@ export default function ReviewStep({ userId, action, onEdit }: Props) {
             trailing={renderEditLink('media')}
           />
         </View>
-        {isOffline && (
-          <Notice
-            icon="cloud-off-outline"
-            message="You are offline. Submit now, and Dawuro sends it when you are back online."
-          />
-        )}
       </FormScrollView>
-      <BottomActionBar>
-        <Button
-          label="Submit"
-          trailingIcon="send"
-          isBusy={isBusy}
-          onPress={submission.submitUnlessDuplicate}
-        />
-      </BottomActionBar>
+      <FormActionBar
+        label="Submit"
+        trailingIcon="send"
+        isBusy={isBusy}
+        onPress={submission.submitUnlessDuplicate}
+        error={null}
+        offlineMessage="You are offline. This will be sent when you are back online."
+      />
       {duplicate && (
         <DuplicateSheet
           duplicate={duplicate}
