@@ -44,6 +44,15 @@ audio {
   font-weight: 700;
   text-transform: uppercase;
 }
+.badge svg {
+  width: 1.1em;
+  margin-right: 5px;
+  vertical-align: -0.15em;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 2;
+  stroke-linecap: round;
+}
 .neutral {
   background: var(--surface-muted);
 }
@@ -87,6 +96,9 @@ li::before {
 }
 .status-change::before {
   background-color: var(--primary);
+}
+.resolved::before {
+  background-color: var(--success);
 }
 li p {
   margin: 6px 0 0;

@@ -4,6 +4,12 @@
   "resolved": "success",
   "duplicate": "neutral",
 } %}
+{% set ICON_PATH_BY_STATUS = {
+  "open": "M8 2a6 6 0 1 0 .01 0M8 7a1 1 0 1 0 .01 0",
+  "acknowledged_by_community": "M8 3a2 2 0 1 0 .01 0M4 13q4-6 8 0zM2 7h.01M14 7h.01",
+  "resolved": "M2 9l4 4 8-9",
+  "duplicate": "M6 5h8v9H6zM2 11V2h8",
+} %}
 {% set MAX_ENTRY_TEXT_LENGTH = 200 %}
 
 {% macro format_time(time) -%}
@@ -11,7 +17,7 @@
 {%- endmacro %}
 
 {% macro render_status(status) -%}
-<span class="badge {{ TONE_BY_STATUS[status] }}">{{ status | replace("_", " ") | capitalize }}</span>
+<span class="badge {{ TONE_BY_STATUS[status] }}"><svg viewBox="0 0 16 16" aria-hidden="true"><path d="{{ ICON_PATH_BY_STATUS[status] }}"/></svg>{{ status | replace("_", " ") | capitalize }}</span>
 {%- endmacro %}
 
 {# Recordings download only when played, and further photos are thumbnails until tapped. #}
@@ -43,7 +49,7 @@ Reopened by the reporter
 
 {% macro render_entry(entry, resolution_photo) -%}
 {% if entry.new_status %}
-<li class="status-change"><strong>{{ describe_status_change(entry) }}</strong>
+<li class="status-change {{ entry.new_status }}"><strong>{{ describe_status_change(entry) }}</strong>
 {% else %}
 <li><strong>{{ entry.author_name }}</strong>
 {% if entry.is_by_reporter %}
