@@ -39,6 +39,9 @@ test('acceptance check 11: a moderator hides a flagged report, which only its au
   await confirmDialog(page, 'Hide');
 
   await expect(page.getByText('Nothing is waiting')).toBeVisible();
+  await pressButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Explore' }).click();
+  await expect(page.getByText('No reports here yet')).toBeVisible();
   expect((await callApi(neighbour, 'GET', '/reports')).items).toEqual([]);
   await expect(
     callApi(neighbour, 'GET', `/reports/${report.id}`),

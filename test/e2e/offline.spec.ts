@@ -32,6 +32,7 @@ test('acceptance check 6: a report submitted offline posts on reconnecting', asy
   await draftReport(page, 'Road flood');
 
   await pressButton(page, 'Submit');
+  await expect(page.getByRole('heading', { name: 'My Reports' })).toBeVisible();
   await expect(page.getByText('Waiting to upload')).toBeVisible();
   await setAirplaneMode(page, false);
 
