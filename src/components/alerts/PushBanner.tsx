@@ -62,7 +62,7 @@ export default function PushBanner() {
         >
           <NotificationIcon kind={notification.kind} />
           <View style={styles.text}>
-            <Text variant="bodyStrong" numberOfLines={2}>
+            <Text variant="bodyStrong" numberOfLines={3}>
               {notification.headline}
             </Text>
             <Text variant="caption" color="textSecondary" numberOfLines={1}>

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import type { PlaceResult } from '../../api/generated';
 import { sizes, spacing } from '../../config/theme';
 import { usePlaceSearch } from '../../hooks/places/usePlaceSearch';
-import Notice from '../ui/Notice';
-import RetryNotice from '../ui/RetryNotice';
+import EmptyState from '../ui/EmptyState';
+import ErrorState from '../ui/ErrorState';
 import Skeleton from '../ui/Skeleton';
 import SkeletonGroup from '../ui/SkeletonGroup';
 import PlaceRow from './PlaceRow';
@@ -15,7 +15,7 @@ export default function PlaceResults({ text, onSelect }: Props) {
 
   if (error) {
     return (
-      <RetryNotice title="Could not search" error={error} onRetry={refetch} />
+      <ErrorState title="Could not search" error={error} onRetry={refetch} />
     );
   }
   if (!places) {
@@ -28,9 +28,10 @@ export default function PlaceResults({ text, onSelect }: Props) {
   }
   if (places.length === 0) {
     return (
-      <Notice
+      <EmptyState
         icon="map-search-outline"
-        message="No place found. Check the spelling, or try the nearest town."
+        title="No place found"
+        message="Check the spelling, or try the nearest town."
       />
     );
   }

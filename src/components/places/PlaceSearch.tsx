@@ -49,5 +49,9 @@ export default function PlaceSearch({ onSelect }: Props) {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   field: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
-  results: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  results: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
 });

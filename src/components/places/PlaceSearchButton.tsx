@@ -50,6 +50,8 @@ const useStyles = createThemedStyles(colors =>
       gap: spacing.sm,
       paddingLeft: spacing.md,
       paddingRight: spacing.xs,
+      borderWidth: 1,
+      borderColor: colors.border,
       borderRadius: radii.control,
       backgroundColor: colors.surface,
       boxShadow: shadows.floating,

@@ -35,6 +35,15 @@ function countMissingConfirmations({
     : 0;
 }
 
+function describeMissingConfirmations(missingCount: number): string {
+  if (missingCount === 0) {
+    return 'The community agrees that this is a problem.';
+  }
+  return missingCount === ACKNOWLEDGEMENT_CONFIRM_COUNT
+    ? `With ${missingCount}, it is acknowledged by the community.`
+    : `${missingCount} more and it is acknowledged by the community.`;
+}
+
 export default function ConfirmationCard({ report }: Props) {
   const missingCount = countMissingConfirmations(report);
 
@@ -61,9 +70,7 @@ export default function ConfirmationCard({ report }: Props) {
             segmentCount={ACKNOWLEDGEMENT_CONFIRM_COUNT}
           />
           <Text variant="caption" color="textMuted">
-            {missingCount > 0
-              ? `${missingCount} more and it is acknowledged by the community.`
-              : 'The community agrees that this is a problem.'}
+            {describeMissingConfirmations(missingCount)}
           </Text>
         </>
       )}

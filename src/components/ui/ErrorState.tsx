@@ -1,13 +1,17 @@
 import { getErrorMessage } from '../../api/errorMessages';
 import EmptyState from './EmptyState';
 
-type Props = { error: unknown; onRetry(): void };
+type Props = { title?: string; error: unknown; onRetry(): void };
 
-export default function ErrorState({ error, onRetry }: Props) {
+export default function ErrorState({
+  title = 'Could not load this',
+  error,
+  onRetry,
+}: Props) {
   return (
     <EmptyState
       icon="cloud-alert-outline"
-      title="Could not load this"
+      title={title}
       message={getErrorMessage(error)}
       action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
     />

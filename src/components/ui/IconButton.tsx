@@ -89,7 +89,12 @@ const useStyles = createThemedStyles(colors =>
       borderRadius: radii.control,
       backgroundColor: colors.surface,
     },
-    floating: { backgroundColor: colors.surface, boxShadow: shadows.floating },
+    floating: {
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+      boxShadow: shadows.floating,
+    },
     overlay: {},
     scrim: {
       position: 'absolute',

@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, type Tone } from '../../config/theme';
+import { useTheme } from '../../hooks/theme/useTheme';
 import {
   hideToast,
   useActiveToastStore,
@@ -23,6 +24,7 @@ const TOAST_KINDS: Record<
 };
 
 export default function ToastHost() {
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const toast = useActiveToastStore(state => state.toast);
 
@@ -48,7 +50,10 @@ export default function ToastHost() {
       pointerEvents="none"
       style={[styles.container, { top: insets.top + spacing.sm }]}
     >
-      <Card variant="floating" style={styles.toast}>
+      <Card
+        variant="floating"
+        style={[styles.toast, { borderColor: colors[tone] }]}
+      >
         <IconTile icon={icon} tone={tone} shape="circle" />
         <Text variant="bodyStrong" style={styles.message}>
           {toast.message}

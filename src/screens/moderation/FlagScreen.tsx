@@ -38,7 +38,7 @@ export default function FlagScreen({ route }: ScreenProps<'Flag'>) {
   }
   return (
     <Screen background="surface" hasBottomBar>
-      <ScreenHeader title={title} leading="close" hasBorder={false} />
+      <ScreenHeader title={title} leading="close" />
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.introduction}>
           <Text role="heading" variant="heading">
@@ -65,6 +65,6 @@ export default function FlagScreen({ route }: ScreenProps<'Flag'>) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+  content: { gap: spacing.md, padding: spacing.lg },
   introduction: { gap: spacing.xs },
 });
