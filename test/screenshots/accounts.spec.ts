@@ -21,6 +21,7 @@ import {
   test,
   waitForCode,
 } from '../e2e/support';
+import { captureScreenAtText, suspendRequests } from './support';
 
 async function requestPhoneCode(page: Page): Promise<string> {
   const phone = generatePhone();
@@ -41,6 +42,16 @@ test('phone sign-in', async ({ page }) => {
   await fillField(page, '6-digit code', code);
   await expect(page.getByText('Akwaaba!')).toBeVisible();
   await captureScreen(page, 'choose-name');
+});
+
+test('sign-in offline', async ({ page }) => {
+  await openApp(page);
+  await openScreen(page, 'SignIn');
+  await setAirplaneMode(page, true);
+  await fillField(page, 'Mobile number', '024 123 4567');
+  await pressButton(page, 'Send code');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'sign-in-offline');
 });
 
 test('daily code limit', async ({ page }) => {
@@ -71,6 +82,15 @@ test('phone verification with wrong codes', async ({ page }) => {
     await expect(page.getByLabel('6-digit code')).toBeEmpty();
     if (name) await captureScreen(page, name);
   }
+});
+
+test('email verification', async ({ page }) => {
+  await openApp(page, { account: await createResident() });
+  await openScreen(page, 'VerifyContact', { contactType: 'email' });
+  await captureScreen(page, 'verify-email');
+  await pressButton(page, 'Send code');
+  await expect(page.getByText('Enter your code')).toBeVisible();
+  await captureScreen(page, 'verify-email-code');
 });
 
 test('email sign-in and password reset', async ({ page }) => {
@@ -126,6 +146,27 @@ test('suspended account with the longest text', async ({ page }) => {
   await captureScreen(page, 'account-suspended');
   await pressButton(page, 'Edit profile');
   await captureScreen(page, 'edit-profile-longest');
+});
+
+test('home area that does not save', async ({ page }) => {
+  await openApp(page, { account: await createResident() });
+  await openScreen(page, 'ChooseArea');
+  await page.getByRole('searchbox').fill('ka');
+  const failRequests = await suspendRequests(page, `${getUrls().api}/me`);
+  await page.getByRole('button', { name: /^Kasoa/ }).click();
+  await captureScreen(page, 'choose-area-saving');
+  failRequests();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'choose-area-failed');
+});
+
+test('data export in progress', async ({ page }) => {
+  await page.route(`${getUrls().api}/me/export**`, () => {});
+  await openApp(page, { account: await createResident() });
+  await openAccountTab(page);
+  await page.getByRole('button', { name: 'Download my data' }).click();
+  await expect(page.getByText('Preparing your file')).toBeVisible();
+  await captureScreenAtText(page, 'Download my data', 'data-export-loading');
 });
 
 test('about', async ({ page }) => {

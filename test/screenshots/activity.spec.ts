@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
 import {
   callApi,
   captureScreen,
   createReport,
-  createResident,
   createUpdate,
   executeSql,
   expect,
@@ -17,39 +15,14 @@ import {
   test,
   uploadMedia,
 } from '../e2e/support';
-
-const POTHOLE = {
-  category: 'road',
-  title: 'Deep pothole near the trotro station',
-  description:
-    'It takes up the whole lane. Drivers swerve into oncoming traffic, and at night you cannot see it.',
-  fileNames: ['road.jpg', 'drainage.jpg', 'flooding.jpg'],
-};
-const LONGEST_TEXT = 'Ɛkwan no asɛe, and nobody can pass. '.repeat(30);
-
-async function createPothole(fields = {}, displayName = 'Akua Darko') {
-  const author = await createResident({ displayName });
-  const report = await createReport(author, { ...POTHOLE, ...fields });
-  return { author, report };
-}
-
-async function addReactions(reportId: string, logins: string[]) {
-  for (const login of logins) {
-    const account = await signIn(`${login}@example.com`);
-    await callApi(account, 'POST', `/reports/${reportId}/confirm`);
-    await callApi(account, 'POST', `/reports/${reportId}/follow`);
-  }
-}
-
-async function openReport(page: Page, reportId: string, options = {}) {
-  await openApp(page, options);
-  await openScreen(page, 'ReportDetail', { reportId });
-  await expect(page.getByText('reported this')).toBeVisible();
-}
-
-async function captureScreenAtText(page: Page, text: string, name: string) {
-  await captureScreen(page, name, page.getByText(text).last());
-}
+import {
+  addReactions,
+  captureScreenAtText,
+  createPothole,
+  LONGEST_TEXT,
+  openReport,
+  POTHOLE,
+} from './support';
 
 test('report for a guest', async ({ page }) => {
   const { report } = await createPothole({ anonymous: true });
@@ -106,6 +79,14 @@ test('report with the longest text, without a map', async ({ page }) => {
     page,
     'neighbours confirmed this',
     'report-longest-activity',
+  );
+
+  await page.goto(report.shareUrl);
+  await captureScreen(page, 'shared-page-longest');
+  await captureScreenAtText(
+    page,
+    author.user.displayName,
+    'shared-page-longest-activity',
   );
 });
 

@@ -1,4 +1,5 @@
 import {
+  type Account,
   callApi,
   captureScreen,
   createReport,
@@ -16,6 +17,7 @@ import {
   test,
   waitForMessage,
 } from '../e2e/support';
+import { addReactions, createPothole } from './support';
 
 const LONGEST_NAME = 'Nana Akua Owusu-Ansah Boatemaa Agyekum-K';
 const LONGEST_TITLE =
@@ -39,6 +41,14 @@ async function postComment(reportId: string, displayName: string) {
   await createUpdate(await createResident({ displayName }), reportId, {
     text: 'The water is going down, but trotros still cannot pass.',
   });
+}
+
+async function waitForNotifications(account: Account, expectedCount: number) {
+  await expect
+    .poll(
+      async () => (await callApi(account, 'GET', '/me/notifications')).items,
+    )
+    .toHaveLength(expectedCount);
 }
 
 for (const { route, name, path } of SCREENS) {
@@ -100,14 +110,24 @@ test('alert-settings: no area, no channel, WhatsApp unavailable', async ({
   );
 });
 
-test('notifications: list, then offline', async ({ page }) => {
-  await openApp(page, { account: await signIn('ama@example.com') });
-  await page
-    .getByRole('button', { name: /^Notifications, \d+ unread/ })
-    .click();
-  await expect(
-    page.getByRole('button', { name: /^Unread/ }).first(),
-  ).toBeVisible();
+test('notifications: bell and list, then offline', async ({ page }) => {
+  // Without a home area, the author gets no alerts about other tests' reports.
+  const { author, report } = await createPothole();
+  await postComment(report.id, 'Efua Mensah');
+  await waitForNotifications(author, 1);
+  await executeSql(
+    `UPDATE notifications SET is_read = true, created_at = now() - interval '2 days'
+    WHERE user_id = '${author.user.id}'`,
+  );
+  await addReactions(report.id, ['kofi', 'efua', 'yaw', 'esi', 'naa']);
+  await postComment(report.id, 'Kofi A.');
+  await waitForNotifications(author, 3);
+
+  await openApp(page, { account: author });
+  const bell = page.getByRole('button', { name: 'Notifications, 2 unread' });
+  await captureScreen(page, 'explore-unread-bell', bell);
+  await bell.click();
+  await expect(page.getByText('Earlier')).toBeVisible();
   await captureScreen(page, 'notifications');
   await setAirplaneMode(page, true);
   await captureScreen(page, 'notifications-offline');

@@ -10,6 +10,7 @@ import {
   showList,
   test,
 } from '../e2e/support';
+import { captureScreenAtText, EMPTY_PAGE, suspendRequests } from './support';
 
 const TUMU = { lat: 10.8767, lng: -1.9833, accuracyM: 10 };
 const WA = { lat: 10.0601, lng: -2.5099, accuracyM: 10 };
@@ -40,6 +41,33 @@ test('map', async ({ page }) => {
   await captureScreen(page, 'explore-map');
 });
 
+test('pin preview that does not load', async ({ page }) => {
+  // The list is held too, because the preview falls back on its reports.
+  const failRequests = await suspendRequests(
+    page,
+    /\/reports(\?|\/[\da-f-]{36}$)/,
+  );
+  await openMapAtDevice(page);
+  await getButton(page, 'Water, Open').click();
+  await captureScreen(page, 'explore-pin-loading');
+  failRequests();
+  await expect(page.getByText('Could not load this')).toBeVisible();
+  await captureScreen(page, 'explore-pin-error');
+  await setAirplaneMode(page, true);
+  await expect(page.getByText('This will load when')).toBeVisible();
+  await captureScreen(page, 'explore-pin-offline');
+});
+
+test('pin preview of a deleted report', async ({ page }) => {
+  await page.route(/\/reports\/[\da-f-]{36}$/, route =>
+    route.fulfill({ status: 404, json: { code: 'not_found' } }),
+  );
+  await openMapAtDevice(page);
+  await getButton(page, 'Water, Open').click();
+  await expect(page.getByText('no longer available')).toBeVisible();
+  await captureScreen(page, 'explore-pin-unavailable');
+});
+
 test('opening a cluster', async ({ page }) => {
   await openMapAtDevice(page);
   await page.route(/\/reports\?.*bbox=/, () => {});
@@ -63,6 +91,25 @@ test('list, filters and sort', async ({ page }) => {
   await getButton(page, 'Show reports').click();
   await getButton(page, 'Sort').click();
   await captureScreen(page, 'explore-sort');
+});
+
+test('next page that does not load', async ({ page }) => {
+  await openApp(page);
+  await showList(page);
+  await getCard(page).hover();
+  const failRequests = await suspendRequests(page, /\/reports\?.*page=2/);
+  const skeleton = page.getByLabel('Loading more');
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    expect(await skeleton.isVisible()).toBe(true);
+  }).toPass();
+  await captureScreen(page, 'explore-list-more-loading', skeleton);
+  failRequests();
+  await captureScreenAtText(
+    page,
+    'Could not load more',
+    'explore-list-more-error',
+  );
 });
 
 test('search', async ({ page }) => {
@@ -93,13 +140,28 @@ test('empty', async ({ page }) => {
   await captureScreen(page, 'explore-list-empty');
 });
 
-test('loading', async ({ page }) => {
+test('empty list without filters', async ({ page }) => {
+  await page.route(/\/reports\?/, route => route.fulfill({ json: EMPTY_PAGE }));
+  await openApp(page);
+  await showList(page);
+  await expect(page.getByText('Seen a choked gutter')).toBeVisible();
+  await captureScreen(page, 'explore-list-empty-unfiltered');
+});
+
+test('loading, then offline with nothing saved', async ({ page }) => {
   await page.route(`${getUrls().api}/reports**`, () => {});
   await openApp(page);
   await captureScreen(page, 'explore-map-loading');
 
   await showList(page);
   await captureScreen(page, 'explore-list-loading');
+
+  await setAirplaneMode(page, true);
+  await captureScreen(page, 'explore-list-offline-unsaved');
+
+  await page.getByRole('radio', { name: 'Map' }).click();
+  await expect(page.getByText('Reports will appear')).toBeVisible();
+  await captureScreen(page, 'explore-map-offline-unsaved');
 });
 
 test('error', async ({ page }) => {

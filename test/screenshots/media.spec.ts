@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import type { DeviceState } from '../../dev/preview/deviceState';
 import {
   captureScreen,
   createReport,
@@ -12,19 +11,9 @@ import {
   setAirplaneMode,
   test,
 } from '../e2e/support';
-import { createDeferred } from '../support/deferred';
+import { openMediaStep, suspendRequests } from './support';
 
 const PHOTO_FILE_NAMES = ['road.jpg', 'flooding.jpg', 'water.jpg'];
-
-async function openMediaStep(
-  page: Page,
-  kind: string,
-  device?: Partial<DeviceState>,
-) {
-  await openApp(page, { account: await createResident(), device });
-  await openScreen(page, 'NewReport');
-  await page.getByRole('radio', { name: kind }).click();
-}
 
 async function openReport(page: Page, fileNames: string[]) {
   const report = await createReport(await createResident(), { fileNames });
@@ -53,16 +42,6 @@ async function limitRecorderProgress(page: Page, durationMs: number) {
       return timer;
     };
   }, durationMs);
-}
-
-/** Holds requests for full-size files, and returns a function that fails them. */
-async function suspendDownloads(page: Page) {
-  const failure = createDeferred();
-  await page.route(`${getUrls().api}/media/*`, async route => {
-    await failure.promise;
-    await route.abort();
-  });
-  return failure.resolve;
 }
 
 test('picker: photos', async ({ page }) => {
@@ -149,7 +128,10 @@ for (const { name, fileNames, playLabel } of [
   },
 ]) {
   test(`carousel: ${name} on a failing network`, async ({ page }) => {
-    const failDownloads = await suspendDownloads(page);
+    const failDownloads = await suspendRequests(
+      page,
+      `${getUrls().api}/media/*`,
+    );
     await openReport(page, fileNames);
     if (playLabel) {
       await captureScreen(page, `carousel-${name}`);

@@ -15,9 +15,9 @@ import {
   uploadMedia,
 } from '../e2e/support';
 import { createDeferred } from '../support/deferred';
+import { EMPTY_PAGE, suspendRequests } from './support';
 
 const LONGEST_NAME = 'Nana Akosua Serwaa Frimpong-Boatemaa III';
-const EMPTY_PAGE = { items: [], nextPage: null };
 const LISTS = [
   { screen: 'Moderation', route: '/moderation/flags', name: 'queue' },
   {
@@ -60,6 +60,17 @@ test('queue', async ({ page }) => {
   await captureWithText(page, 'Hidden by Nana Adjei', 'queue-handled');
 });
 
+test('handled queue, empty and without a match', async ({ page }) => {
+  await page.route(`${getUrls().api}/moderation/flags*`, request =>
+    request.fulfill({ json: EMPTY_PAGE }),
+  );
+  await openAsModerator(page, 'Moderation');
+  await page.getByRole('radio', { name: 'Handled' }).click();
+  await captureWithText(page, 'Nothing handled yet', 'queue-handled-empty');
+  await page.getByRole('searchbox').fill('99999');
+  await captureWithText(page, 'No match', 'queue-handled-no-match');
+});
+
 test('suspensions and action log', async ({ page }) => {
   await openAsModerator(page, 'Suspensions');
   await captureWithText(page, 'Lift suspension', 'suspensions');
@@ -95,6 +106,24 @@ test('mark duplicate', async ({ page }) => {
   await captureWithText(page, 'Choose report', 'duplicate-nearby');
   await page.getByRole('searchbox').fill('99999');
   await captureWithText(page, 'No other report matches', 'duplicate-empty');
+});
+
+test('mark duplicate, loading, error and offline', async ({ page }) => {
+  const reportId = await findReportId('market road under water');
+  const failRequests = await suspendRequests(page, /\/reports\?/);
+  await openAsModerator(page, 'MarkDuplicate', { reportId });
+  await captureWithText(page, 'Nearby reports', 'duplicate-loading');
+  failRequests();
+  await captureWithText(page, 'Could not load this', 'duplicate-error');
+  await setAirplaneMode(page, true);
+  await captureWithText(page, 'You are offline', 'duplicate-offline');
+});
+
+test('mark duplicate without nearby reports', async ({ page }) => {
+  const reportId = await findReportId('market road under water');
+  await page.route(/\/reports\?/, route => route.fulfill({ json: EMPTY_PAGE }));
+  await openAsModerator(page, 'MarkDuplicate', { reportId });
+  await captureWithText(page, 'No reports nearby', 'duplicate-nearby-empty');
 });
 
 test('menu and flag', async ({ page }) => {

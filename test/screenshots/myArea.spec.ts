@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import {
+  callApi,
   captureScreen,
+  createResident,
   expect,
   getUrls,
   openApp,
@@ -9,6 +11,7 @@ import {
   signIn,
   test,
 } from '../e2e/support';
+import { captureScreenAtText } from './support';
 
 async function openHomeArea(page: Page) {
   await openApp(page, { account: await signIn('ama@example.com') });
@@ -28,6 +31,27 @@ test('figures', async ({ page }) => {
 
   await page.getByRole('button', { name: /^All categories/ }).click();
   await captureScreen(page, 'my-area-export-category');
+});
+
+test('long place name', async ({ page }) => {
+  const account = await createResident();
+  await callApi(account, 'PATCH', '/me', {
+    homeArea: 'Airport Residential Area, Sekondi-Takoradi',
+    homePoint: { lat: 5.57, lng: -0.23 },
+  });
+  await openApp(page, { account: await signIn(account.user.email) });
+  await openScreen(page, 'MyArea');
+  await expect(page.getByText('Week by week')).toBeVisible();
+  await captureScreen(page, 'my-area-longest');
+});
+
+test('over the export row limit', async ({ page }) => {
+  await page.route(`${getUrls().api}/statistics**`, async route => {
+    const statistics = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...statistics, exportRowLimit: 2 } });
+  });
+  await openHomeArea(page);
+  await captureScreenAtText(page, 'A download holds', 'my-area-export-limit');
 });
 
 test('offline', async ({ page }) => {
@@ -53,10 +77,13 @@ test('guest without a position, then an empty area', async ({ page }) => {
   await captureScreen(page, 'my-area-radius');
 });
 
-test('loading', async ({ page }) => {
+test('loading, then offline with nothing saved', async ({ page }) => {
   await page.route(`${getUrls().api}/statistics**`, () => {});
   await openHomeArea(page);
   await captureScreen(page, 'my-area-loading');
+  await setAirplaneMode(page, true);
+  await expect(page.getByText('This will load when')).toBeVisible();
+  await captureScreen(page, 'my-area-offline-unsaved');
 });
 
 test('error', async ({ page }) => {

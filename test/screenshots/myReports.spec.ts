@@ -41,6 +41,16 @@ test('loading and error', async ({ page }) => {
   await captureScreen(page, 'following-error');
 });
 
+test('own reports that do not load', async ({ page }) => {
+  await page.route(`${getUrls().api}/me/reports`, route => route.abort());
+  await openApp(page, { account: await createResident() });
+  await openMyReports(page);
+  await expect(page.getByText('Could not load this')).toBeVisible();
+  await captureScreen(page, 'my-reports-error');
+  await setAirplaneMode(page, true);
+  await captureScreen(page, 'my-reports-offline-unsaved');
+});
+
 test('offline, with an unsent report', async ({ page }) => {
   await openApp(page, { account: await signIn('ama@example.com') });
   await Promise.all([

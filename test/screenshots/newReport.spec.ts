@@ -41,6 +41,21 @@ test('unreadable drafts at launch', async ({ page }) => {
   await captureScreen(page, 'startup-error');
 });
 
+test('draft that cannot be saved', async ({ page }) => {
+  await openApp(page, { account: await createResident() });
+  await completeMediaStep(page);
+  await page.evaluate(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = function (key, value) {
+      if (key === 'dawuro.drafts') throw new Error('storage quota exceeded');
+      setItem.call(this, key, value);
+    };
+  });
+  await pressButton(page, 'Use my location');
+  await expect(page.getByText('Not saved', { exact: true })).toBeVisible();
+  await captureScreen(page, 'draft-not-saved');
+});
+
 test('without a session', async ({ page }) => {
   await openApp(page);
   await openScreen(page, 'NewReport');
@@ -67,6 +82,18 @@ test('suspended', async ({ page }) => {
   await captureScreen(page, 'resolve-suspended');
   await openScreen(page, 'Flag', { reportId: report.id });
   await captureScreen(page, 'flag-suspended');
+});
+
+test('place search, initial and loading', async ({ page }) => {
+  await openApp(page, { account: await createResident() });
+  await completeMediaStep(page);
+  await pressButton(page, 'Search a town or neighbourhood');
+  await expect(page.getByText('Type a name such as')).toBeVisible();
+  await captureScreen(page, 'place-search-initial');
+
+  await page.route(`${getUrls().api}/places/**`, () => {});
+  await page.getByRole('searchbox').fill('Tema');
+  await captureScreen(page, 'place-search-loading');
 });
 
 test('place search without a result', async ({ page }) => {
@@ -112,6 +139,22 @@ test('location step', async ({ page }) => {
   await page.getByRole('searchbox').fill('51.5, 0');
   await page.getByRole('button', { name: /Outside Ghana/ }).click();
   await captureScreen(page, 'location-outside-ghana');
+});
+
+test('location step without a GPS fix', async ({ page }) => {
+  await openApp(page, {
+    account: await createResident(),
+    device: { location: 'unavailable' },
+  });
+  await completeMediaStep(page);
+  await pressButton(page, 'Use my location');
+  await expect(page.getByText('could not find you')).toBeVisible();
+  await captureScreen(page, 'location-unavailable');
+
+  await setDevice(page, { location: 'searching' });
+  await pressButton(page, 'Use my location');
+  await expect(page.getByText('Finding you')).toBeVisible();
+  await captureScreen(page, 'location-searching');
 });
 
 test('place search offline, with a home area', async ({ page }) => {

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { fillField } from '../e2e/support/accountSteps';
+import {
+  captureScreen,
+  expect,
+  openApp,
+  openScreen,
+  pressButton,
+  setAirplaneMode,
+  signIn,
+  test,
+} from '../e2e/support';
+import { createPothole, suspendRequests } from './support';
+
+const FORMS = [
+  { screen: 'AddUpdate', name: 'add-update' },
+  { screen: 'EditReport', name: 'edit-report' },
+  { screen: 'ResolveReport', name: 'resolve-report' },
+  { screen: 'MarkDuplicate', name: 'duplicate-report' },
+];
+
+for (const { screen, name } of FORMS) {
+  test(`${name}: loading, error and offline`, async ({ page }) => {
+    const reportId = randomUUID();
+    const failRequests = await suspendRequests(page, `**/reports/${reportId}`);
+    await openApp(page, { account: await signIn('moderator@example.com') });
+    await openScreen(page, screen, { reportId });
+    await captureScreen(page, `${name}-loading`);
+    failRequests();
+    await expect(page.getByText('Could not load this')).toBeVisible();
+    await captureScreen(page, `${name}-error`);
+    await setAirplaneMode(page, true);
+    await captureScreen(page, `${name}-offline-unsaved`);
+  });
+}
+
+test('edit-report: offline, saving and a failed save', async ({ page }) => {
+  const { author, report } = await createPothole();
+  await openApp(page, { account: author });
+  await openScreen(page, 'EditReport', { reportId: report.id });
+  await fillField(page, 'Title', 'Two potholes near the trotro station');
+  await setAirplaneMode(page, true);
+  await expect(page.getByText('Saving changes needs')).toBeVisible();
+  await captureScreen(page, 'edit-report-offline');
+
+  await setAirplaneMode(page, false);
+  const failRequests = await suspendRequests(page, `**/reports/${report.id}`);
+  await pressButton(page, 'Save changes');
+  await captureScreen(page, 'edit-report-saving');
+  failRequests();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'edit-report-failed');
+});
