@@ -8,6 +8,9 @@ img, video {
 img {
   object-fit: cover;
 }
+video {
+  background: #000;
+}
 .gallery, .comparison {
   display: flex;
   gap: 8px;
@@ -32,6 +35,10 @@ audio {
   margin-top: 12px;
 }
 .tags {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 6px;
   font-size: 0.875rem;
   font-weight: 600;
 }

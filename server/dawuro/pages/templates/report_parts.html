@@ -16,6 +16,11 @@
 {{ time.day }} {{ time.strftime("%b %Y, %H:%M") }} GMT
 {%- endmacro %}
 
+{% macro format_duration(duration_s) -%}
+{% set seconds = duration_s | int %}
+{{- "%d:%02d" | format(seconds // 60, seconds % 60) }}
+{%- endmacro %}
+
 {% macro render_status(status) -%}
 <span class="badge {{ TONE_BY_STATUS[status] }}"><svg viewBox="0 0 16 16" aria-hidden="true"><path d="{{ ICON_PATH_BY_STATUS[status] }}"/></svg>{{ status | replace("_", " ") | capitalize }}</span>
 {%- endmacro %}
@@ -25,7 +30,7 @@
 {% if media.kind == "video" %}
 <video src="{{ media.remote_url }}" poster="{{ media.thumb_url }}" controls playsinline preload="none"></video>
 {% elif media.kind == "audio" %}
-<p class="voice-note"><strong>Voice note</strong><audio src="{{ media.remote_url }}" controls preload="none"></audio></p>
+<p class="voice-note"><strong>Voice note · {{ format_duration(media.duration_s) }}</strong><audio src="{{ media.remote_url }}" controls preload="none"></audio></p>
 {% else %}
 <a href="{{ media.remote_url }}"><img src="{{ media.remote_url if position == 1 else media.thumb_url }}" alt="Photo {{ position }} of {{ count }}"></a>
 {% endif %}
