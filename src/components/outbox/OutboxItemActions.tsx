@@ -3,6 +3,7 @@ import { spacing } from '../../config/theme';
 import { useIsOffline } from '../../hooks/device/useIsOffline';
 import { useOutboxItemActions } from '../../hooks/outbox/useOutboxItemActions';
 import { retryOutboxItem } from '../../services/outbox/outbox';
+import { wasRefused } from '../../services/outbox/retryPolicy';
 import type { OutboxItem } from '../../services/outbox/types';
 import Button from '../ui/Button';
 
@@ -28,6 +29,7 @@ export default function OutboxItemActions({ item }: Props) {
         <Button
           label="Retry"
           icon="refresh"
+          variant={wasRefused(item) ? 'secondary' : 'primary'}
           size="compact"
           isDisabled={edit.isPending || discard.isPending}
           onPress={() => retryOutboxItem(item)}

@@ -12,6 +12,11 @@ export function isRefusal({
   return !isTransient && !retryAfterS && code !== 'media_not_found';
 }
 
+/** True if `item` failed before its retries ran out, which only a refusal causes. */
+export function wasRefused({ state, attempts }: OutboxItem): boolean {
+  return state === 'failed' && attempts <= RETRY_DELAYS_MS.length;
+}
+
 /** Returns the changes that record a failed attempt and schedule the next. */
 export function planNextAttempt(
   item: OutboxItem,
