@@ -69,11 +69,17 @@ test('pin preview of a deleted report', async ({ page }) => {
 });
 
 test('opening a cluster', async ({ page }) => {
+  await page.route(/\/reports\?sort=newest$/, route =>
+    route.fulfill({ json: EMPTY_PAGE }),
+  );
   await openMapAtDevice(page);
-  await page.route(/\/reports\?.*bbox=/, () => {});
+  const failRequests = await suspendRequests(page, /\/reports\?.*bbox=/);
   await getButton(page, /^\d reports$/).dispatchEvent('click');
   await expect(page.getByText('Loading reports')).toBeVisible();
   await captureScreen(page, 'explore-cluster-loading');
+
+  failRequests();
+  await captureScreenAtText(page, 'Could not load', 'explore-cluster-error');
 });
 
 test('list, filters and sort', async ({ page }) => {
@@ -121,6 +127,17 @@ test('search', async ({ page }) => {
   await page.getByRole('searchbox').fill('xylophone');
   await expect(page.getByText('No reports match')).toBeVisible();
   await captureScreen(page, 'explore-search-empty');
+});
+
+test('search loading and error', async ({ page }) => {
+  await openApp(page);
+  const failRequests = await suspendRequests(page, /xylophone/);
+  await page.getByRole('searchbox').fill('xylophone');
+  await captureScreen(page, 'explore-search-loading');
+
+  failRequests();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'explore-search-error');
 });
 
 test('empty', async ({ page }) => {
