@@ -51,7 +51,7 @@ export default function CategoryGrid({ value, onChange }: Props) {
 
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
-    grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
     tile: {
       flexGrow: 1,
       minHeight: 80,

@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
   container: {
     gap: 6,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
   },
   bar: { height: 4 },
   labels: { flexDirection: 'row', gap: spacing.xs },

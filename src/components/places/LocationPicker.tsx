@@ -85,7 +85,7 @@ const useStyles = createThemedStyles(colors =>
       flexDirection: 'row',
       gap: spacing.sm,
       paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.md,
+      paddingVertical: spacing.sm,
     },
     mapArea: {
       flex: 1,

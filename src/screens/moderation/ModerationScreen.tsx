@@ -86,7 +86,11 @@ export default function ModerationScreen({
             <EmptyState
               icon="archive-check-outline"
               title={searchedDigits ? 'No match' : 'Nothing handled yet'}
-              message="What moderators hide, dismiss or mark as a duplicate is kept here, so that it can be undone."
+              message={
+                searchedDigits
+                  ? 'Nothing on that report has been handled. Check the number.'
+                  : 'What moderators hide, dismiss or mark as a duplicate is kept here, so that it can be undone.'
+              }
             />
           }
         />
