@@ -49,7 +49,8 @@ def is_blank(text: str) -> bool:
 def trim_text(value: object) -> object:
     if not isinstance(value, str):
         return value
-    return "" if is_blank(value) else reject_unstorable_text(value.strip())
+    reject_unstorable_text(value)
+    return "" if is_blank(value) else value.strip()
 
 
 # Goes last, so that it runs first: Annotated[str, Field(max_length=80), Trimmed].
