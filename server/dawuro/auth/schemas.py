@@ -15,12 +15,12 @@ from dawuro.schemas import (
 from dawuro.users.models import ANONYMOUS_AUTHOR_NAME, ContactKind, User
 
 
-def extract_ascii_letters(text: str) -> str:
-    return re.sub("[^a-z]", "", text.lower())
+def extract_alphanumerics(text: str) -> str:
+    return re.sub("[^a-z0-9]", "", text.lower())
 
 
 def reject_reserved_name(display_name: str) -> str:
-    if extract_ascii_letters(display_name) == extract_ascii_letters(ANONYMOUS_AUTHOR_NAME):
+    if extract_alphanumerics(display_name) == extract_alphanumerics(ANONYMOUS_AUTHOR_NAME):
         raise ValueError(f"displayName {display_name!r} is reserved for anonymous authors")
     return display_name
 

@@ -43,5 +43,6 @@ export const displayNameSchema = buildTextSchema(
 ).test(
   'notReserved',
   'This name is kept for anonymous reports. Choose another.',
-  name => name.toLowerCase().replace(/[^a-z]/g, '') !== RESERVED_NAME_LETTERS,
+  name =>
+    name.toLowerCase().replace(/[^a-z0-9]/g, '') !== RESERVED_NAME_LETTERS,
 );
