@@ -105,8 +105,10 @@ def test_more_requests_than_threads_and_connections_all_complete(client):
     assert {response.status_code for response in responses} == {204}
 
 
-@pytest.mark.parametrize("path", ["/me", "/me/export", "/reports", "/privacy"])
+@pytest.mark.parametrize("path", ["/me", "/me/export", "/reports", "/r/{report_number}"])
 def test_response_forbids_caching(client, path):
-    response = client.get(path, headers=create_auth_headers(create_user()))
+    url = path.format(report_number=create_report().report_number)
+
+    response = client.get(url, headers=create_auth_headers(create_user())).raise_for_status()
 
     assert response.headers["cache-control"] == "no-store"
