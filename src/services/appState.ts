@@ -1,6 +1,10 @@
 import { AppState } from 'react-native';
 import type { Unsubscribe } from './types';
 
+export function isInForeground(): boolean {
+  return AppState.currentState !== 'background';
+}
+
 /** iOS's `inactive` state, as under a permission dialog, counts as foreground. */
 export function subscribeToForeground(
   listener: (isForeground: boolean) => void,
@@ -20,7 +24,7 @@ export function subscribeToBackground(listener: () => void): Unsubscribe {
 }
 
 export async function waitForForeground(): Promise<void> {
-  if (AppState.currentState === 'background') {
+  if (!isInForeground()) {
     // The next change can only be to the foreground.
     await new Promise<void>(resolve => {
       const unsubscribe = subscribeToForeground(() => {

@@ -9,7 +9,7 @@ import { usePreferencesStore } from '../stores/preferencesStore';
 import { useRecentPlacesStore } from '../stores/recentPlacesStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { useUpdateDraftStore } from '../stores/updateDraftStore';
-import { subscribeToForeground } from './appState';
+import { isInForeground, subscribeToForeground } from './appState';
 import {
   deleteUnreferencedMedia,
   removeSubmittedDrafts,
@@ -37,6 +37,8 @@ export function connectServices(services: Services): void {
   configureApiClient(services.apiBaseUrl);
   onlineManager.setEventListener(services.connectivity.subscribe);
   focusManager.setEventListener(subscribeToForeground);
+  // On Android, JavaScript outlives the activity and misses its return while unmounted.
+  focusManager.setFocused(isInForeground());
 }
 
 /**

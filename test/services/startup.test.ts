@@ -3,8 +3,10 @@ import { getDraft } from '../../src/stores/draftStore';
 import { getOutboxItems } from '../../src/stores/outboxStore';
 import { getCurrentUser } from '../../src/stores/sessionStore';
 import { createFakeServices } from '../fakes/services';
+import { FakeWebSocket } from '../fakes/webSocket';
 import { EDITABLE_FIELDS } from '../support/activity';
 import { mockRoute } from '../support/apiServer';
+import { setAppState } from '../support/appState';
 import {
   buildReportDetail,
   buildUser,
@@ -137,4 +139,15 @@ it('keeps the user signed in at an offline launch', async () => {
   await renderApp({ user, services: createServicesWithWork() });
 
   expect(getCurrentUser()).toEqual(user);
+});
+
+it('opens a WebSocket when Android recreates the activity', async () => {
+  const services = await renderApp();
+  const firstSocket = FakeWebSocket.latest;
+  await setAppState('background');
+  screen.unmount();
+
+  await launchApp(services);
+
+  expect(FakeWebSocket.latest).not.toBe(firstSocket);
 });
