@@ -85,6 +85,8 @@ export function createLocation(): LocationService {
         if (error.code === PERMISSION_DENIED_CODE) {
           onError('denied');
         } else if (
+          // iOS reports a transient error to both, and keeps searching.
+          Platform.OS === 'android' &&
           failedProviders.has('gps') &&
           failedProviders.has('network')
         ) {

@@ -86,7 +86,18 @@ it('reports no error when only GPS fails, as with approximate location', () => {
   expect(onError).not.toHaveBeenCalled();
 });
 
-it('reports unavailable when both providers fail', () => {
+it('ignores a transient error on iOS', () => {
+  setPlatform('ios');
+  const { onError } = watchPosition();
+
+  getGpsWatch().onError(UNAVAILABLE);
+  getNetworkRequest().onError(UNAVAILABLE);
+
+  expect(onError).not.toHaveBeenCalled();
+});
+
+it('reports unavailable when both providers fail on Android', () => {
+  setPlatform('android');
   const { onError } = watchPosition();
 
   getGpsWatch().onError(UNAVAILABLE);
