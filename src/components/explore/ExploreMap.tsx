@@ -24,13 +24,15 @@ type Props = {
 
 /** The sheet's handle and bottom padding. */
 const SHEET_FRAME_HEIGHT = 36;
-/** Used until the first preview is measured. */
+/** Used until the first pin's preview is measured. */
 const TYPICAL_PREVIEW_HEIGHT = 110;
 
 export default function ExploreMap({ MapView, lastCameraRef }: Props) {
-  const [previewHeight, setPreviewHeight] = useState(TYPICAL_PREVIEW_HEIGHT);
+  const [pinPreviewHeight, setPinPreviewHeight] = useState(
+    TYPICAL_PREVIEW_HEIGHT,
+  );
   const coveredHeight =
-    previewHeight + SHEET_FRAME_HEIGHT + sizes.mapAttribution;
+    pinPreviewHeight + SHEET_FRAME_HEIGHT + sizes.mapAttribution;
   const isShortScreen = useIsShortScreen();
   const devicePoint = useDevicePoint();
   const { mapRef, initialCamera, viewport, centerMap, handleViewportChange } =
@@ -103,26 +105,26 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
               onClose={clearSelection}
               bottomGap={sizes.mapAttribution}
             >
-              <View
-                onLayout={event =>
-                  setPreviewHeight(event.nativeEvent.layout.height)
-                }
-              >
-                {selection.cluster && (
-                  <ClusterPreview
-                    cluster={selection.cluster}
-                    savedReports={savedReports}
-                  />
-                )}
-                {selection.pinId !== undefined && (
+              {selection.cluster && (
+                <ClusterPreview
+                  cluster={selection.cluster}
+                  savedReports={savedReports}
+                />
+              )}
+              {selection.pinId !== undefined && (
+                <View
+                  onLayout={event =>
+                    setPinPreviewHeight(event.nativeEvent.layout.height)
+                  }
+                >
                   <PinPreview
                     reportId={selection.pinId}
                     savedReport={savedReports?.find(
                       ({ id }) => id === selection.pinId,
                     )}
                   />
-                )}
-              </View>
+                </View>
+              )}
             </SheetPanel>
           </View>
         )}

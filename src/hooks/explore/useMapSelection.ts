@@ -17,7 +17,7 @@ const MAX_LOADED_REPORT_COUNT = 20;
 
 /**
  * Handles presses on markers: each one selects, or zooms into a cluster. A
- * selection's preview covers the bottom `coveredHeight` points of the map.
+ * pin's preview covers the bottom `coveredHeight` points of the map.
  */
 export function useMapSelection(
   { pins, clusters }: { pins: MapPin[]; clusters: ClusterMarker[] },

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '../../../src/api/queryClient';
 import { ACCRA } from '../../../src/utils/geo';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
@@ -53,6 +53,24 @@ it('zooms into a large cluster without listing its reports', async () => {
     zoom: 14,
   });
   expect(requests.filter(({ query }) => query.has('bbox'))).toEqual([]);
+});
+
+it("does not move an uncovered pin by the height of a cluster's list", async () => {
+  mockMarkers({
+    clusters: [{ ...ACCRA, reportCount: 2, bbox: [-0.22, 5.57, -0.2, 5.59] }],
+    pins: [{ ...POTHOLE, lat: 5.62 }],
+  });
+  mockReportsByBbox(buildReportsAt(ACCRA, 2));
+  const { mapHandle } = await renderExplore();
+  await pressButton('2 reports');
+  fireEvent(await screen.findByText(/around here/), 'layout', {
+    nativeEvent: { layout: { height: 1000 } },
+  });
+  mapHandle.moveCamera.mockClear();
+
+  await pressButton('Road, Open');
+
+  expect(mapHandle.moveCamera).not.toHaveBeenCalled();
 });
 
 it('lists saved reports at one point while offline', async () => {
