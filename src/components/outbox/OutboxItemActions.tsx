@@ -3,11 +3,18 @@ import { spacing } from '../../config/theme';
 import { useIsOffline } from '../../hooks/device/useIsOffline';
 import { useOutboxItemActions } from '../../hooks/outbox/useOutboxItemActions';
 import { retryOutboxItem } from '../../services/outbox/outbox';
-import { wasRefused } from '../../services/outbox/retryPolicy';
 import type { OutboxItem } from '../../services/outbox/types';
 import Button from '../ui/Button';
 
 type Props = { item: OutboxItem };
+
+/** After any other error, the same request would get the same answer. */
+const RETRYABLE_ERRORS: OutboxItem['lastError'][] = [
+  'network_error',
+  'internal_error',
+  'service_unavailable',
+  'media_not_found',
+];
 
 export default function OutboxItemActions({ item }: Props) {
   const { edit, discard } = useOutboxItemActions(item);
@@ -29,7 +36,9 @@ export default function OutboxItemActions({ item }: Props) {
         <Button
           label="Retry"
           icon="refresh"
-          variant={wasRefused(item) ? 'secondary' : 'primary'}
+          variant={
+            RETRYABLE_ERRORS.includes(item.lastError) ? 'primary' : 'secondary'
+          }
           size="compact"
           isDisabled={edit.isPending || discard.isPending}
           onPress={() => retryOutboxItem(item)}

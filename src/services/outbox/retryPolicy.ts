@@ -12,11 +12,6 @@ export function isRefusal({
   return !isTransient && !retryAfterS && code !== 'media_not_found';
 }
 
-/** True if `item` failed before its retries ran out, which only a refusal causes. */
-export function wasRefused({ state, attempts }: OutboxItem): boolean {
-  return state === 'failed' && attempts <= RETRY_DELAYS_MS.length;
-}
-
 /** Returns the changes that record a failed attempt and schedule the next. */
 export function planNextAttempt(
   item: OutboxItem,
@@ -50,6 +45,12 @@ export function planNextAttempt(
 }
 
 /** Returns the changes that schedule the next attempt without counting this one. */
-export function planUncountedRetry(): Partial<OutboxItem> {
-  return { state: 'queued', nextAttemptAt: Date.now() + RETRY_DELAYS_MS[0] };
+export function planUncountedRetry(item: OutboxItem): Partial<OutboxItem> {
+  return {
+    state: 'queued',
+    nextAttemptAt: Math.max(
+      item.nextAttemptAt,
+      Date.now() + RETRY_DELAYS_MS[0],
+    ),
+  };
 }

@@ -135,7 +135,7 @@ export async function sendItem(
     } else if (signal.aborted) {
       await updateOutboxItem(localId, { state: 'queued' });
     } else if (wasBackgrounded && failure.code === 'network_error') {
-      await updateOutboxItem(localId, planUncountedRetry());
+      await updateOutboxItem(localId, planUncountedRetry(item));
     } else {
       await recordFailure(item, failure);
     }

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import { queryClient } from '../../../src/api/queryClient';
+import { lightColors } from '../../../src/config/theme';
 import { enqueueOutboxItem } from '../../../src/services/outbox/outbox';
 import { getOutboxItems } from '../../../src/stores/outboxStore';
 import { createFakeServices } from '../../fakes/services';
@@ -88,6 +89,17 @@ it('lists a queued follow under Following', async () => {
   );
 
   expect(await screen.findByText('Follow “Burst pipe”')).toBeOnTheScreen();
+});
+
+it.each([
+  ['network_error', 'primary'],
+  ['outside_ghana', 'surface'],
+])('after %s, fills Retry with the %s colour', async (lastError, colorName) => {
+  await renderFailedReport({ lastError });
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toHaveStyle({
+    backgroundColor: lightColors[colorName],
+  });
 });
 
 it('counts unsent items on the tab', async () => {

@@ -127,20 +127,20 @@ it.each([
 });
 
 describe('a request that spans a suspension of the app', () => {
-  function leaveAndReturn() {
+  function toggleAppFocus() {
     focusManager.setFocused(false);
     focusManager.setFocused(true);
   }
 
   /** Resolves the requests that follow the one that `startRequest` causes. */
-  async function answerAfterSuspension(startRequest, answer) {
-    const response = createDeferred();
-    mockRoute('POST /reports', () => response.promise);
+  async function resolveResponseAfterBackground(startRequest, response) {
+    const deferredResponse = createDeferred();
+    mockRoute('POST /reports', () => deferredResponse.promise);
     await startRequest();
     await advanceTime();
-    leaveAndReturn();
+    toggleAppFocus();
     const { reportRequests } = mockSubmitRoutes();
-    response.resolve(answer);
+    deferredResponse.resolve(response);
     await advanceTime();
     return reportRequests;
   }
@@ -148,7 +148,7 @@ describe('a request that spans a suspension of the app', () => {
   const submitReport = () => submitAction(createReportAction(services));
 
   it('is repeated at once if a first attempt was lost', async () => {
-    const requests = await answerAfterSuspension(
+    const requests = await resolveResponseAfterBackground(
       submitReport,
       HttpResponse.error(),
     );
@@ -160,16 +160,29 @@ describe('a request that spans a suspension of the app', () => {
     mockRoute('POST /reports', () => HttpResponse.error());
     await submitReport();
 
-    const requests = await answerAfterSuspension(
-      leaveAndReturn,
+    const requests = await resolveResponseAfterBackground(
+      toggleAppFocus,
       HttpResponse.error(),
     );
 
     expect(requests).toHaveLength(1);
   });
 
+  it('does not shorten a longer backoff', async () => {
+    mockRoute('POST /reports', () => HttpResponse.error());
+    await submitReport();
+    await advanceTime(30_000);
+    const [{ nextAttemptAt }] = getOutboxItems();
+
+    toggleAppFocus();
+    focusManager.setFocused(false);
+    await advanceTime();
+
+    expect(getOutboxItems()).toMatchObject([{ attempts: 2, nextAttemptAt }]);
+  });
+
   it('is not repeated after a 429', async () => {
-    const requests = await answerAfterSuspension(
+    const requests = await resolveResponseAfterBackground(
       submitReport,
       buildErrorResponse(429, 'report_limit_reached', { retryAfterS: 60 }),
     );
