@@ -31,9 +31,11 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
   const [pinPreviewHeight, setPinPreviewHeight] = useState(
     TYPICAL_PREVIEW_HEIGHT,
   );
-  const coveredHeight =
-    pinPreviewHeight + SHEET_FRAME_HEIGHT + sizes.mapAttribution;
   const isShortScreen = useIsShortScreen();
+  const previewLayout = {
+    coveredHeight: pinPreviewHeight + SHEET_FRAME_HEIGHT + sizes.mapAttribution,
+    hasLocateButton: !isShortScreen,
+  };
   const devicePoint = useDevicePoint();
   const { mapRef, initialCamera, viewport, centerMap, handleViewportChange } =
     useMapCamera(lastCameraRef);
@@ -50,11 +52,11 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
     clearSelection,
     selectPin,
     openCluster,
-  } = useMapSelection({ pins, clusters }, viewport, coveredHeight, camera =>
+  } = useMapSelection({ pins, clusters }, viewport, previewLayout, camera =>
     mapRef.current?.moveCamera(camera),
   );
-  const hasRoomForControls =
-    !selection || (!selection.cluster && !isShortScreen);
+  const areControlsVisible =
+    !selection || (!selection.cluster && previewLayout.hasLocateButton);
 
   return (
     <View style={styles.fill} onTouchStart={() => Keyboard.dismiss()}>
@@ -71,8 +73,13 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
         onClusterPress={openCluster}
         style={styles.fill}
       />
-      {hasRoomForControls && (
-        <View style={[styles.controls, selection && { bottom: coveredHeight }]}>
+      {areControlsVisible && (
+        <View
+          style={[
+            styles.controls,
+            selection && { bottom: previewLayout.coveredHeight },
+          ]}
+        >
           <IconButton
             icon="crosshairs-gps"
             label="Show my location"

@@ -5,7 +5,10 @@ import { useExploreStore } from '../../stores/exploreStore';
 import type { Coordinates } from '../../types/geo';
 import { getCorners } from '../../utils/bbox';
 import { getClusterCamera } from '../../utils/clusterCamera';
-import { getPreviewCamera } from '../../utils/previewCamera';
+import {
+  getPreviewCamera,
+  type PreviewLayout,
+} from '../../utils/previewCamera';
 import { useBackHandler } from '../useBackHandler';
 import { useLoadClusterReports } from './useClusterReports';
 import type { ClusterMarker } from './useMapMarkers';
@@ -15,14 +18,11 @@ type Selection = { pinId?: string; cluster?: ClusterMarker };
 /** One page of the list. A larger cluster zooms to its tiles, without a request. */
 const MAX_LOADED_REPORT_COUNT = 20;
 
-/**
- * Handles presses on markers: each one selects, or zooms into a cluster. A
- * pin's preview covers the bottom `coveredHeight` points of the map.
- */
+/** Handles presses on markers: each one selects, or zooms into a cluster. */
 export function useMapSelection(
   { pins, clusters }: { pins: MapPin[]; clusters: ClusterMarker[] },
   viewport: MapViewport | undefined,
-  coveredHeight: number,
+  previewLayout: PreviewLayout,
   moveCamera: (camera: MapCamera) => void,
 ) {
   const [selection, setSelection] = useState<Selection | null>(null);
@@ -36,12 +36,15 @@ export function useMapSelection(
   const uncoverSelectedPin = useEffectEvent(() => {
     const pin = pins.find(({ id }) => id === selection?.pinId);
     const camera =
-      pin && viewport && getPreviewCamera(pin, viewport, coveredHeight);
+      pin && viewport && getPreviewCamera(pin, viewport, previewLayout);
     if (camera) {
       moveCamera(camera);
     }
   });
-  useEffect(() => uncoverSelectedPin(), [selection, coveredHeight]);
+  useEffect(
+    () => uncoverSelectedPin(),
+    [selection, previewLayout.coveredHeight],
+  );
 
   function clearSelection() {
     // Drops the callback of a cluster that is still loading.
