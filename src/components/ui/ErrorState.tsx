@@ -1,4 +1,5 @@
 import { getErrorMessage } from '../../api/errorMessages';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import EmptyState from './EmptyState';
 
 type Props = { title?: string; error: unknown; onRetry(): void };
@@ -8,6 +9,8 @@ export default function ErrorState({
   error,
   onRetry,
 }: Props) {
+  useAnnouncement(title);
+
   return (
     <EmptyState
       icon="cloud-alert-outline"
