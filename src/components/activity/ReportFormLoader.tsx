@@ -1,18 +1,24 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import type { ReportDetail } from '../../api/generated';
-import { sizes, spacing } from '../../config/theme';
 import { useReport } from '../../hooks/reports/useReport';
 import ReportFallback from '../reportDetail/ReportFallback';
-import Skeleton from '../ui/Skeleton';
+import UpdateFormSkeleton from './UpdateFormSkeleton';
 
-type Props = { reportId: string; renderForm(report: ReportDetail): ReactNode };
+type Props = {
+  reportId: string;
+  skeleton?: ReactElement;
+  renderForm(report: ReportDetail): ReactNode;
+};
 
 /**
  * Gives a form the report as it first loaded. A later live update, or the cache
  * reset at the end of a session, must not unmount the form with its text.
  */
-export default function ReportFormLoader({ reportId, renderForm }: Props) {
+export default function ReportFormLoader({
+  reportId,
+  skeleton = <UpdateFormSkeleton />,
+  renderForm,
+}: Props) {
   const query = useReport(reportId);
   const [report, setReport] = useState(query.data);
 
@@ -22,20 +28,5 @@ export default function ReportFormLoader({ reportId, renderForm }: Props) {
   if (report) {
     return renderForm(report);
   }
-  return (
-    <ReportFallback
-      query={query}
-      skeleton={
-        <View style={styles.skeleton}>
-          <Skeleton width="70%" height={24} />
-          <Skeleton height={sizes.input} />
-          <Skeleton height={2 * sizes.input} />
-        </View>
-      }
-    />
-  );
+  return <ReportFallback query={query} skeleton={skeleton} />;
 }
-
-const styles = StyleSheet.create({
-  skeleton: { gap: spacing.lg, padding: spacing.lg },
-});

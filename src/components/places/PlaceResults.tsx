@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import type { PlaceResult } from '../../api/generated';
-import { sizes, spacing } from '../../config/theme';
+import { spacing } from '../../config/theme';
 import { usePlaceSearch } from '../../hooks/places/usePlaceSearch';
 import EmptyState from '../ui/EmptyState';
 import ErrorState from '../ui/ErrorState';
-import Skeleton from '../ui/Skeleton';
+import ListRowSkeleton from '../ui/ListRowSkeleton';
 import SkeletonGroup from '../ui/SkeletonGroup';
 import PlaceRow from './PlaceRow';
 
@@ -21,8 +21,8 @@ export default function PlaceResults({ text, onSelect }: Props) {
   if (!places) {
     return (
       <SkeletonGroup style={styles.skeletons}>
-        <Skeleton height={sizes.touchTarget} />
-        <Skeleton height={sizes.touchTarget} />
+        <ListRowSkeleton />
+        <ListRowSkeleton />
       </SkeletonGroup>
     );
   }
@@ -45,5 +45,5 @@ export default function PlaceResults({ text, onSelect }: Props) {
 }
 
 const styles = StyleSheet.create({
-  skeletons: { gap: spacing.md },
+  skeletons: { gap: spacing.md, paddingTop: spacing.sm },
 });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import EditFormSkeleton from '../../components/activity/EditFormSkeleton';
 import EditingUnavailable from '../../components/activity/EditingUnavailable';
 import EditReportForm from '../../components/activity/EditReportForm';
 import ReportFormLoader from '../../components/activity/ReportFormLoader';
@@ -18,6 +19,7 @@ export default function EditReportScreen({ route }: ScreenProps<'EditReport'>) {
       <ScreenHeader title="Edit report" leading="close" />
       <ReportFormLoader
         reportId={route.params.reportId}
+        skeleton={<EditFormSkeleton />}
         renderForm={report =>
           isEditable(report, openedAtMs) && !isSuspended ? (
             <EditReportForm report={report} />
