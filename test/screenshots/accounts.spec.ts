@@ -148,6 +148,16 @@ test('suspended account with the longest text', async ({ page }) => {
   await captureScreen(page, 'edit-profile-longest');
 });
 
+test('name that does not save', async ({ page }) => {
+  await openApp(page, { account: await createResident() });
+  await openScreen(page, 'EditProfile');
+  await page.getByLabel('Display name').fill('Ama Owusu');
+  await setAirplaneMode(page, true);
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'edit-profile-failed');
+});
+
 test('home area that does not save', async ({ page }) => {
   await openApp(page, { account: await createResident() });
   await openScreen(page, 'ChooseArea');

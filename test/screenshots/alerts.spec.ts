@@ -22,9 +22,10 @@ import { addReactions, createPothole } from './support';
 const LONGEST_NAME = 'Nana Akua Owusu-Ansah Boatemaa Agyekum-K';
 const LONGEST_TITLE =
   'Ɛkwan no asɛe: the whole road between the lorry park and the clinic is flooded';
+const YENDI = { lat: 9.4427, lng: -0.0099 };
 const SCREENS = [
-  { route: 'AlertSettings', name: 'alert-settings', path: '/me/alerts' },
-  { route: 'Notifications', name: 'notifications', path: '/me/notifications' },
+  { screen: 'AlertSettings', name: 'alert-settings', path: '/me/alerts' },
+  { screen: 'Notifications', name: 'notifications', path: '/me/notifications' },
 ];
 
 async function createVerifiedResident(overrides = {}) {
@@ -51,20 +52,20 @@ async function waitForNotifications(account: Account, expectedCount: number) {
     .toHaveLength(expectedCount);
 }
 
-for (const { route, name, path } of SCREENS) {
+for (const { screen, name, path } of SCREENS) {
   test(`${name}: loading and offline`, async ({ page }) => {
     await page.route(getUrls().api + path, () => {});
     await openApp(page, { account: await createResident() });
-    await openScreen(page, route);
+    await openScreen(page, screen);
     await captureScreen(page, `${name}-loading`);
     await setAirplaneMode(page, true);
     await captureScreen(page, `${name}-offline-unsaved`);
   });
 
   test(`${name}: error`, async ({ page }) => {
-    await page.route(getUrls().api + path, request => request.abort());
+    await page.route(getUrls().api + path, route => route.abort());
     await openApp(page, { account: await createResident() });
-    await openScreen(page, route);
+    await openScreen(page, screen);
     await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
     await captureScreen(page, `${name}-error`);
   });
@@ -96,8 +97,8 @@ test('alert-settings: no area, no channel, WhatsApp unavailable', async ({
   });
   const config = await callApi(null, 'GET', '/config');
   config.alertChannels.whatsapp = false;
-  await page.route(`${getUrls().api}/config`, request =>
-    request.fulfill({ json: config }),
+  await page.route(`${getUrls().api}/config`, route =>
+    route.fulfill({ json: config }),
   );
   await openApp(page, { account });
   await openScreen(page, 'AlertSettings');
@@ -131,6 +132,29 @@ test('notifications: bell and list, then offline', async ({ page }) => {
   await captureScreen(page, 'notifications');
   await setAirplaneMode(page, true);
   await captureScreen(page, 'notifications-offline');
+});
+
+test('notifications: a nearby report, its progress and its resolution', async ({
+  page,
+}) => {
+  const account = await createResident();
+  await callApi(account, 'PATCH', '/me', {
+    homeArea: 'Yendi',
+    homePoint: YENDI,
+  });
+  await callApi(account, 'PATCH', '/me/alerts', { nearbyRadiusKm: 1 });
+  const { author, report } = await createPothole({ ...YENDI, lat: 9.445 });
+  await callApi(account, 'POST', `/reports/${report.id}/follow`);
+  await createUpdate(author, report.id, {
+    kind: 'progress',
+    text: 'Gravel has arrived.',
+  });
+  await callApi(author, 'POST', `/reports/${report.id}/resolve`, {});
+  await waitForNotifications(account, 3);
+  await openApp(page, { account });
+  await openScreen(page, 'Notifications');
+  await expect(page.getByText('Today')).toBeVisible();
+  await captureScreen(page, 'notifications-resolved');
 });
 
 test('notifications: empty, then a banner with the longest text', async ({
@@ -171,4 +195,9 @@ test('alert email and unsubscribe page', async ({ page }) => {
   await pressButton(page, 'Unsubscribe');
   await expect(page.getByText('Email alerts are off')).toBeVisible();
   await captureScreen(page, 'unsubscribed');
+});
+
+test('invalid unsubscribe link', async ({ page }) => {
+  await page.goto(`${getUrls().api}/unsubscribe?token=invalid`);
+  await captureScreen(page, 'unsubscribe-invalid');
 });

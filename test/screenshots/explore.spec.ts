@@ -93,6 +93,7 @@ test('list, filters and sort', async ({ page }) => {
   await page.getByRole('checkbox', { name: 'Drainage' }).click();
   await page.getByRole('radio', { name: '30 days' }).click();
   await captureScreen(page, 'explore-filters');
+  await captureScreenAtText(page, 'Any time', 'explore-filters-period');
 
   await getButton(page, 'Show reports').click();
   await getButton(page, 'Sort').click();

@@ -15,7 +15,7 @@ import { openMediaStep, suspendRequests } from './support';
 
 const PHOTO_FILE_NAMES = ['road.jpg', 'flooding.jpg', 'water.jpg'];
 
-async function openReport(page: Page, fileNames: string[]) {
+async function openReportWithFiles(page: Page, fileNames: string[]) {
   const report = await createReport(await createResident(), { fileNames });
   await openApp(page);
   await openScreen(page, 'ReportDetail', { reportId: report.id });
@@ -111,11 +111,23 @@ test('picker: refused permissions', async ({ page }) => {
 });
 
 test('carousel: photos and viewer', async ({ page }) => {
-  await openReport(page, PHOTO_FILE_NAMES);
+  await openReportWithFiles(page, PHOTO_FILE_NAMES);
   await captureScreen(page, 'carousel-photos');
   await pressButton(page, 'View photo 1 of 3');
   await pressButton(page, 'Next photo');
   await captureScreen(page, 'viewer');
+});
+
+test('viewer on a failing network', async ({ page }) => {
+  const failDownloads = await suspendRequests(page, `${getUrls().api}/media/*`);
+  await openReportWithFiles(page, PHOTO_FILE_NAMES);
+  await pressButton(page, 'View photo 1 of 3');
+  await captureScreen(page, 'viewer-loading');
+  failDownloads();
+  await expect(page.getByText(/did not load$/).last()).toBeVisible();
+  await captureScreen(page, 'viewer-failed');
+  await setAirplaneMode(page, true);
+  await captureScreen(page, 'viewer-offline');
 });
 
 for (const { name, fileNames, playLabel } of [
@@ -132,7 +144,7 @@ for (const { name, fileNames, playLabel } of [
       page,
       `${getUrls().api}/media/*`,
     );
-    await openReport(page, fileNames);
+    await openReportWithFiles(page, fileNames);
     if (playLabel) {
       await captureScreen(page, `carousel-${name}`);
       await page.getByRole('button', { name: playLabel }).click();

@@ -19,14 +19,14 @@ import { EMPTY_PAGE, suspendRequests } from './support';
 
 const LONGEST_NAME = 'Nana Akosua Serwaa Frimpong-Boatemaa III';
 const LISTS = [
-  { screen: 'Moderation', route: '/moderation/flags', name: 'queue' },
+  { screen: 'Moderation', path: '/moderation/flags', name: 'queue' },
   {
     screen: 'Suspensions',
-    route: '/moderation/suspensions',
+    path: '/moderation/suspensions',
     name: 'suspensions',
   },
-  { screen: 'ActionLog', route: '/moderation/actions', name: 'action-log' },
-  { screen: 'BlockedPeople', route: '/me/blocks', name: 'blocked' },
+  { screen: 'ActionLog', path: '/moderation/actions', name: 'action-log' },
+  { screen: 'BlockedPeople', path: '/me/blocks', name: 'blocked' },
 ];
 
 async function openAsModerator(page: Page, screen: string, params?: object) {
@@ -43,8 +43,8 @@ function pressFirstButton(page: Page, name: string) {
   return page.getByRole('button', { name }).first().click();
 }
 
-async function findReportId(words: string): Promise<string> {
-  const { items } = await callApi(null, 'GET', `/reports?q=${words}`);
+async function findReportId(searchText: string): Promise<string> {
+  const { items } = await callApi(null, 'GET', `/reports?q=${searchText}`);
   return items[0].id;
 }
 
@@ -61,8 +61,8 @@ test('queue', async ({ page }) => {
 });
 
 test('handled queue, empty and without a match', async ({ page }) => {
-  await page.route(`${getUrls().api}/moderation/flags*`, request =>
-    request.fulfill({ json: EMPTY_PAGE }),
+  await page.route(`${getUrls().api}/moderation/flags*`, route =>
+    route.fulfill({ json: EMPTY_PAGE }),
   );
   await openAsModerator(page, 'Moderation');
   await page.getByRole('radio', { name: 'Handled' }).click();
@@ -78,12 +78,12 @@ test('suspensions and action log', async ({ page }) => {
   await captureWithText(page, 'Dismissed by', 'action-log');
 });
 
-for (const { screen, route, name } of LISTS) {
+for (const { screen, path, name } of LISTS) {
   test(`${name}, loading and empty`, async ({ page }) => {
     const response = createDeferred();
-    await page.route(`${getUrls().api}${route}{*,/count}`, async request => {
+    await page.route(`${getUrls().api}${path}{*,/count}`, async route => {
       await response.promise;
-      await request.fulfill({ json: EMPTY_PAGE });
+      await route.fulfill({ json: EMPTY_PAGE });
     });
     await openAsModerator(page, screen);
     await captureScreen(page, `${name}-loading`);
@@ -92,7 +92,7 @@ for (const { screen, route, name } of LISTS) {
   });
 
   test(`${name}, error and offline`, async ({ page }) => {
-    await page.route(`${getUrls().api}${route}*`, request => request.abort());
+    await page.route(`${getUrls().api}${path}*`, route => route.abort());
     await openAsModerator(page, screen);
     await captureWithText(page, 'Could not load this', `${name}-error`);
     await setAirplaneMode(page, true);

@@ -22,6 +22,7 @@ test('figures', async ({ page }) => {
   await openHomeArea(page);
   await expect(page.getByText('Week by week')).toBeVisible();
   await captureScreen(page, 'my-area');
+  await captureScreen(page, 'my-area-ranking', page.getByText('Most reported'));
 
   await captureScreen(
     page,

@@ -80,6 +80,15 @@ test('offline, with an unsent unfollow', async ({ page }) => {
   await captureScreen(page, 'following-offline');
 });
 
+test('a report that waits for its retry', async ({ page }) => {
+  await openApp(page, { account: await createResident() });
+  await page.route(`${getUrls().api}/media`, route => route.abort());
+  await draftReport(page, 'Burst pipe at the junction');
+  await pressButton(page, 'Submit');
+  await expect(page.getByText('Next try')).toBeVisible();
+  await captureScreen(page, 'my-reports-retry');
+});
+
 test('a refused report', async ({ page }) => {
   const account = await createResident();
   await openApp(page, { account });

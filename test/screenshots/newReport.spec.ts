@@ -96,10 +96,9 @@ test('place search, initial and loading', async ({ page }) => {
   await captureScreen(page, 'place-search-loading');
 });
 
-test('place search without a result', async ({ page }) => {
+test('place search: no result, error and offline', async ({ page }) => {
   await openApp(page, { account: await createResident() });
   await completeMediaStep(page);
-  await captureScreen(page, 'location-empty');
   await searchPlace(page, 'qqqq');
   await expect(page.getByText('No place found')).toBeVisible();
   await captureScreen(page, 'place-search-empty');
@@ -121,6 +120,7 @@ test('location step', async ({ page }) => {
     device: { locationPermission: 'blocked' },
   });
   await completeMediaStep(page);
+  await captureScreen(page, 'location-empty');
   await pressButton(page, 'Use my location');
   await captureScreen(page, 'location-blocked');
 

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import {
   callApi,
   captureScreen,
+  createReport,
   createResident,
-  createUpdate,
   executeSql,
   expect,
+  getUrls,
   openApp,
   openScreen,
   pressButton,
@@ -16,9 +17,83 @@ import {
 import {
   addReactions,
   captureScreenAtText,
+  createLongestReport,
   createPothole,
+  createResolvedPothole,
   openReport,
+  POTHOLE,
 } from './support';
+
+test('report for a guest', async ({ page }) => {
+  const { report } = await createPothole({ anonymous: true });
+  await addReactions(report.id, ['kofi', 'efua', 'yaw']);
+  await openReport(page, report.id);
+  await captureScreen(page, 'report-guest');
+});
+
+test('report for its owner', async ({ page }) => {
+  const { author, report } = await createPothole();
+  await openReport(page, report.id, { account: author });
+  await captureScreen(page, 'report-owner');
+  await pressButton(page, 'More options');
+  await captureScreen(page, 'report-owner-menu');
+});
+
+test('resolved report', async ({ page }) => {
+  const report = await createResolvedPothole();
+  await openReport(page, report.id, {
+    account: await signIn('kofi@example.com'),
+  });
+  await expect(page.getByText('Marked resolved')).toBeVisible();
+  await captureScreenAtText(page, 'Before and after', 'report-resolved');
+});
+
+test('report with the longest text, without a map', async ({ page }) => {
+  const { report } = await createLongestReport();
+  await openReport(page, report.id, { device: { hasMap: false } });
+  await captureScreen(page, 'report-longest');
+  await captureScreenAtText(
+    page,
+    'neighbours confirmed this',
+    'report-longest-activity',
+  );
+});
+
+test('closed, duplicate and hidden reports', async ({ page }) => {
+  const { author, report } = await createPothole();
+  const duplicate = await createReport(author, POTHOLE);
+  const hidden = await createReport(author, { fileNames: ['flooding.mp4'] });
+  await executeSql(
+    `UPDATE reports SET status = 'duplicate', duplicate_of_id = '${report.id}', created_at = now() - interval '3 days' WHERE id = '${duplicate.id}'`,
+  );
+  await executeSql(
+    `UPDATE reports SET status = 'hidden' WHERE id = '${hidden.id}'`,
+  );
+  await openReport(page, duplicate.id, { account: author });
+  await captureScreen(page, 'report-duplicate');
+  await pressButton(page, 'Edit');
+  await captureScreen(page, 'edit-report-closed');
+  await openScreen(page, 'ReportDetail', { reportId: hidden.id });
+  await expect(page.getByText('Hidden by moderators')).toBeVisible();
+  await captureScreen(page, 'report-hidden');
+});
+
+test('report that does not load', async ({ page }) => {
+  const reportId = randomUUID();
+  const reportUrl = `${getUrls().api}/reports/${reportId}`;
+  await page.route(reportUrl, () => {});
+  await openApp(page);
+  await openScreen(page, 'ReportDetail', { reportId });
+  await captureScreen(page, 'report-loading');
+
+  const failingId = randomUUID();
+  await page.route(`**/reports/${failingId}`, route => route.abort());
+  await openScreen(page, 'ReportDetail', { reportId: failingId });
+  await captureScreenAtText(page, 'Could not load this', 'report-error');
+
+  await openScreen(page, 'ReportDetail', { reportId: randomUUID() });
+  await captureScreenAtText(page, 'no longer available', 'report-unavailable');
+});
 
 test('confirmed report', async ({ page }) => {
   const { report } = await createPothole();
@@ -53,55 +128,16 @@ test('unsaved report, offline', async ({ page }) => {
   await captureScreen(page, 'report-offline-unsaved');
 });
 
-test('timeline loading, then offline', async ({ page }) => {
+test('success toast', async ({ page }) => {
   const { report } = await createPothole();
-  await page.route('**/updates?*', () => {});
   await openReport(page, report.id);
-  await captureScreen(
-    page,
-    'timeline-loading',
-    page.getByLabel('Loading activity'),
-  );
-  await setAirplaneMode(page, true);
-  await captureScreenAtText(page, 'More activity will', 'timeline-offline');
-});
-
-test('comment menus', async ({ page }) => {
-  const { author, report } = await createPothole();
-  const account = await createResident();
-  await createUpdate(author, report.id, { text: 'It has grown since Monday.' });
-  await createUpdate(account, report.id, { text: 'A taxi is stuck in it.' });
-  await openReport(page, report.id, { account });
-  await pressButton(page, 'Update by Akua Darko, options');
-  await captureScreen(page, 'comment-menu');
-  await page.getByRole('button', { name: /^Flag comment/ }).click();
-  await captureScreen(page, 'flag-comment');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Your update, options');
-  await captureScreen(page, 'comment-menu-own');
-});
-
-test('refused comment', async ({ page }) => {
-  const { author, report } = await createPothole();
-  await openReport(page, report.id, { account: author });
-  await setAirplaneMode(page, true);
-  await openScreen(page, 'AddUpdate', { reportId: report.id });
-  await page.getByRole('textbox').fill('It has grown since Monday.');
-  await pressButton(page, 'Post');
-  await executeSql(
-    `UPDATE users SET is_suspended = true WHERE id = '${author.user.id}'`,
-  );
-  await setAirplaneMode(page, false);
-  await captureScreenAtText(page, 'Could not upload', 'comment-failed');
-});
-
-for (const { name, fileName } of [
-  { name: 'video', fileName: 'flooding.mp4' },
-  { name: 'voice', fileName: 'voice_note.m4a' },
-]) {
-  test(`shared page with ${name}`, async ({ page }) => {
-    const { report } = await createPothole({ fileNames: [fileName] });
-    await page.goto(report.shareUrl);
-    await captureScreen(page, `shared-page-${name}`);
+  await pressButton(page, 'More options');
+  // The toast's timeout is shorter than four captures.
+  await page.evaluate(() => {
+    const { setTimeout } = window;
+    window.setTimeout = (callback, delayMs) =>
+      setTimeout(callback, delayMs >= 3000 ? 60_000 : delayMs);
   });
-}
+  await pressButton(page, 'Copy text and link');
+  await captureScreenAtText(page, 'Copied.', 'toast-success');
+});

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { fillField } from '../e2e/support/accountSteps';
 import {
   captureScreen,
   expect,
@@ -10,7 +9,13 @@ import {
   signIn,
   test,
 } from '../e2e/support';
-import { createPothole, suspendRequests } from './support';
+import { fillField } from '../e2e/support/accountSteps';
+import {
+  captureScreenAtText,
+  createPothole,
+  openReport,
+  suspendRequests,
+} from './support';
 
 const FORMS = [
   { screen: 'AddUpdate', name: 'add-update' },
@@ -50,4 +55,39 @@ test('edit-report: offline, saving and a failed save', async ({ page }) => {
   failRequests();
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'edit-report-failed');
+});
+
+test('edit-report and its location', async ({ page }) => {
+  const { author, report } = await createPothole();
+  await openReport(page, report.id, { account: author });
+  await pressButton(page, 'Edit');
+  await captureScreen(page, 'edit-report');
+  await pressButton(page, 'Change location');
+  await captureScreen(page, 'edit-report-location');
+});
+
+test('resolving a report', async ({ page }) => {
+  const { author, report } = await createPothole();
+  await openReport(page, report.id, { account: author });
+  await pressButton(page, 'Mark resolved');
+  await captureScreen(page, 'resolve-report');
+  await pressButton(page, 'Take a photo');
+  await setAirplaneMode(page, true);
+  await pressButton(page, 'Mark resolved');
+  await captureScreen(page, 'resolve-report-offline');
+});
+
+test('adding an update', async ({ page }) => {
+  const { report } = await createPothole();
+  await openReport(page, report.id, {
+    account: await signIn('kofi@example.com'),
+  });
+  await pressButton(page, 'Add a comment');
+  await captureScreen(page, 'add-update');
+  await page.getByLabel('Your comment').fill('It has grown since Monday.');
+  await pressButton(page, 'Take a photo');
+  await setAirplaneMode(page, true);
+  await captureScreen(page, 'add-update-offline');
+  await pressButton(page, 'Post');
+  await captureScreenAtText(page, 'Waiting to upload', 'report-offline');
 });

@@ -5,10 +5,13 @@ import {
   captureScreen,
   createReport,
   createResident,
+  createUpdate,
+  executeSql,
   expect,
   openApp,
   openScreen,
   signIn,
+  uploadMedia,
 } from '../e2e/support';
 import { createDeferred } from '../support/deferred';
 
@@ -34,6 +37,43 @@ export async function addReactions(reportId: string, logins: string[]) {
     await callApi(account, 'POST', `/reports/${reportId}/confirm`);
     await callApi(account, 'POST', `/reports/${reportId}/follow`);
   }
+}
+
+export async function createResolvedPothole() {
+  const { author, report } = await createPothole({ anonymous: true });
+  const kofi = await signIn('kofi@example.com');
+  await createUpdate(kofi, report.id, {
+    text: 'A taxi burst its tyre here this morning.',
+  });
+  await addReactions(report.id, ['kofi', 'efua', 'yaw', 'esi', 'naa']);
+  await createUpdate(await signIn('efua@example.com'), report.id, {
+    kind: 'progress',
+    text: 'Workers have brought gravel and a roller.',
+  });
+  await callApi(author, 'POST', `/reports/${report.id}/resolve`, {
+    mediaId: await uploadMedia(author, report.id, 'road_resolved.jpg'),
+  });
+  return report;
+}
+
+export async function createLongestReport() {
+  const { author, report } = await createPothole(
+    {
+      title: LONGEST_TEXT.slice(0, 80),
+      description: LONGEST_TEXT.slice(0, 1000),
+      category: 'waste_dumping',
+      fileNames: ['voice_note.m4a'],
+    },
+    'Nana Akosua Frimpomaa Owusu-Ansah Boakye',
+  );
+  await executeSql(
+    `UPDATE reports SET status = 'acknowledged_by_community', confirm_count = 12345, follower_count = 6789 WHERE id = '${report.id}'`,
+  );
+  await createUpdate(author, report.id, {
+    kind: 'progress',
+    text: LONGEST_TEXT.slice(0, 500),
+  });
+  return { author, report };
 }
 
 export async function openReport(page: Page, reportId: string, options = {}) {

@@ -84,6 +84,8 @@ export async function captureScreen(
   target?: Locator,
 ): Promise<void> {
   test.setTimeout(test.info().timeout + CAPTURE_TIMEOUT_MS);
+  // A sheet that is resized while it opens stops at its old position.
+  await waitForLayout(page);
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
     for (const viewport of VIEWPORTS) {
