@@ -10,7 +10,7 @@
     <table role="presentation" width="100%" cellpadding="0" cellspacing="0">
       <tr>
         <td align="center" style="padding: 24px 12px">
-          <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="max-width: 520px; table-layout: fixed; color: #0f172a; font: 16px/24px Inter, -apple-system, Roboto, Helvetica, Arial, sans-serif; text-align: left; word-wrap: break-word">
+          <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="max-width: 520px; table-layout: fixed; color: #0f172a; font: 16px/24px -apple-system, Roboto, Helvetica, Arial, sans-serif; text-align: left; word-wrap: break-word">
             <tr>
               <td style="padding: 16px 24px; border-radius: 12px 12px 0 0; background: #ffb800; font-size: 20px; font-weight: 900">Dawuro</td>
             </tr>

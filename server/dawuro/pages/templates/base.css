@@ -52,7 +52,7 @@ body {
   padding: 0 16px;
   background: var(--surface);
   color: var(--text-secondary);
-  font: 1rem/1.5 Inter, system-ui, sans-serif;
+  font: 1rem/1.5 system-ui, sans-serif;
   overflow-wrap: anywhere;
 }
 header {
