@@ -3,7 +3,8 @@ import { countCodePoints } from './countCodePoints';
 import { formatNumber } from './formatQuantity';
 
 /** Only whitespace, control and format characters, marks, Hangul fillers and empty Braille. */
-const BLANK_TEXT = /^[\s\p{Cc}\p{Cf}\p{Mn}\u115f\u1160\u3164\uffa0\u2800]*$/u;
+const BLANK_TEXT_PATTERN =
+  /^[\s\p{Cc}\p{Cf}\p{Mn}\u115f\u1160\u3164\uffa0\u2800]*$/u;
 
 /** Trimmed text, measured in code points. `noun` names it in the messages. */
 export function buildTextSchema(
@@ -13,7 +14,7 @@ export function buildTextSchema(
 ) {
   return string()
     .trim()
-    .transform(text => (BLANK_TEXT.test(text) ? '' : text))
+    .transform(text => (BLANK_TEXT_PATTERN.test(text) ? '' : text))
     .defined()
     .test(
       'minLength',

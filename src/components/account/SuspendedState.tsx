@@ -6,7 +6,9 @@ export default function SuspendedState() {
     <EmptyState
       icon="account-cancel-outline"
       title="You cannot post"
-      message={getFailureMessage('account_suspended')}
+      message={`${getFailureMessage(
+        'account_suspended',
+      )} If this is a mistake, the Account tab says who to write to.`}
     />
   );
 }

@@ -77,7 +77,6 @@ export default function AddUpdateForm({ target, isAnonymous = false }: Props) {
         isDisabled={isPreparingPhoto}
         onPress={form.postUpdate}
         error={form.error}
-        offlineMessage="You are offline. This will be sent when you are back online."
       />
     </>
   );

@@ -17,7 +17,7 @@ export default function UpdateMenu({ entry, report }: Props) {
   const safetyActions = useSafetyActions({ report, entry });
   const title = entry.isAuthor
     ? 'Your update'
-    : `Update by ${entry.authorName ?? 'a moderator'}`;
+    : `Posted by ${entry.authorName ?? 'a moderator'}`;
 
   async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({

@@ -62,9 +62,7 @@ export default function PushBanner() {
         >
           <NotificationIcon kind={notification.kind} />
           <View style={styles.text}>
-            <Text variant="bodyStrong" numberOfLines={3}>
-              {notification.headline}
-            </Text>
+            <Text variant="bodyStrong">{notification.headline}</Text>
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
               {notification.reportTitle}
             </Text>

@@ -7,14 +7,15 @@ import Button from '../ui/Button';
 import Notice from '../ui/Notice';
 
 type Props = ComponentProps<typeof Button> & {
-  error: Error | null;
-  offlineMessage: string;
+  error?: Error | null;
+  /** The default suits an action that waits in the outbox. */
+  offlineMessage?: string;
 };
 
 /** A form's submit button, under the reason why it cannot be sent now. */
 export default function FormActionBar({
   error,
-  offlineMessage,
+  offlineMessage = 'You are offline. This will be sent when you are back online.',
   ...buttonProps
 }: Props) {
   const isOffline = useIsOffline();

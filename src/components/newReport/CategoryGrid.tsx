@@ -39,7 +39,12 @@ export default function CategoryGrid({ value, onChange }: Props) {
             style={[styles.tile, columnStyle, isSelected && styles.selected]}
           >
             <Icon name={icon} size={26} color={color} />
-            <Text variant="footnoteStrong" color={color} align="center">
+            <Text
+              variant="footnoteStrong"
+              color={color}
+              align="center"
+              style={styles.label}
+            >
               {label}
             </Text>
           </Touchable>
@@ -63,6 +68,7 @@ const useStyles = createThemedStyles(colors =>
       borderColor: colors.border,
       borderRadius: radii.media,
     },
+    label: { letterSpacing: -0.3 },
     quarterWidth: { flexBasis: '21%' },
     halfWidth: { flexBasis: '40%' },
     selected: { borderColor: colors.primary, backgroundColor: colors.primary },

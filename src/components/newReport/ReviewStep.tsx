@@ -89,8 +89,6 @@ export default function ReviewStep({ userId, action, onEdit }: Props) {
         trailingIcon="send"
         isBusy={isBusy}
         onPress={submission.submitUnlessDuplicate}
-        error={null}
-        offlineMessage="You are offline. This will be sent when you are back online."
       />
       {duplicate && (
         <DuplicateSheet

@@ -12,14 +12,14 @@ type Props = Pick<OnboardingContent, 'image' | 'pin' | 'caption'>;
 export default function OnboardingIllustration({ image, pin, caption }: Props) {
   const styles = useStyles();
   const isShortScreen = useIsShortScreen();
-  // A picture's subject is at its bottom, which a short screen's caption would cover.
+  // An image's subject is at its bottom, which a short screen's caption would cover.
   const frameStyle = [styles.frame, isShortScreen && styles.frameUnderCaption];
 
   return (
     <View style={[styles.container, isShortScreen && styles.captionAtTop]}>
       <View style={[frameStyle, styles.backFrame]} />
       <View style={frameStyle}>
-        <View style={styles.picture}>
+        <View style={styles.imageContainer}>
           <Image source={image} aria-hidden style={styles.image} />
           {pin && (
             <Image
@@ -73,7 +73,7 @@ const useStyles = createThemedStyles(colors =>
       transform: [{ rotate: '-4deg' }],
     },
     // In a short frame, the sky overflows at the top.
-    picture: { width: '100%', height: '100%', minHeight: 190 },
+    imageContainer: { width: '100%', height: '100%', minHeight: 190 },
     image: { width: '100%', height: '100%' },
     pin: { position: 'absolute', bottom: '24%', alignSelf: 'center' },
     caption: {

@@ -14,8 +14,7 @@ const WEAK_ACCURACY_M = 100;
 
 const FAILURE_MESSAGES: Partial<Record<LocationStatus, string>> = {
   denied: 'Dawuro is not allowed to use your location, so set it by hand.',
-  blocked:
-    'Location is off for Dawuro. Set it by hand, or allow it in Settings.',
+  blocked: 'Location is off for Dawuro. Set it by hand, or allow it.',
   unavailable:
     'Your phone could not find you. Turn on its location, or set it by hand.',
 };
@@ -44,16 +43,22 @@ export default function LocationNotice({ location, status }: Props) {
     return null;
   }
   return (
-    <Notice tone="warning" message={warning} style={styles.notice}>
-      {status === 'blocked' && (
-        <Button
-          label="Open Settings"
-          variant="secondary"
-          size="compact"
-          onPress={getServices().permissions.openSettings}
-        />
-      )}
-    </Notice>
+    <Notice
+      tone="warning"
+      message={warning}
+      style={styles.notice}
+      trailing={
+        status === 'blocked' && (
+          <Button
+            label="Settings"
+            aria-label="Open Settings"
+            variant="secondary"
+            size="compact"
+            onPress={getServices().permissions.openSettings}
+          />
+        )
+      }
+    />
   );
 }
 
