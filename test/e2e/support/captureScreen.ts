@@ -91,7 +91,9 @@ export async function captureScreen(
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
       await waitForLayout(page);
-      await target?.evaluate(element => element.scrollIntoView());
+      await target?.evaluate(element =>
+        element.scrollIntoView({ container: 'nearest' }),
+      );
       const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
       expect.soft(await findUndersizedControls(page), fileName).toEqual([]);
