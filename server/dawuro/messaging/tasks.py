@@ -49,7 +49,8 @@ def send_next_message(session: Session, channel: Channel) -> bool:
     if message is None:
         return False
 
-    if message.is_code and message.created_at + CODE_LIFETIME <= get_current_time():
+    code_expires_at = message.created_at + CODE_LIFETIME
+    if message.is_code and code_expires_at <= get_current_time():
         message.state = DeliveryState.SKIPPED
     else:
         content = MessageContent.model_validate_json(message.content_json)
@@ -57,6 +58,9 @@ def send_next_message(session: Session, channel: Channel) -> bool:
 
     if message.state != DeliveryState.PENDING:
         message.recipient = message.content_json = ""
+    elif message.is_code:
+        # A later retry would keep the recipient and the code past the expiry.
+        message.next_attempt_at = min(message.next_attempt_at, code_expires_at)
     return True
 
 

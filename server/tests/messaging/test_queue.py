@@ -101,6 +101,18 @@ def test_expired_code_is_not_sent(run_beat_after, sent_messages):
     assert sent_messages == []
 
 
+def test_undelivered_code_is_erased_when_it_expires(sender, run_tasks, run_beat_after, session):
+    sender.errors["sms"] = ConnectionRefusedError()
+    commit_message()
+    run_tasks()
+
+    for _ in range(10):
+        run_beat_after(timedelta(minutes=1))
+
+    message = session.scalars(select(OutgoingMessage)).one()
+    assert (message.recipient, message.content_json) == ("", "")
+
+
 @pytest.mark.parametrize(("elapsed_s", "sent_count"), [(9, 0), (10, 1)])
 def test_temporary_failure_is_retried_after_its_delay(
     sender, run_tasks, run_beat_after, elapsed_s, sent_count
