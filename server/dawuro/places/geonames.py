@@ -110,7 +110,7 @@ class GeoNamesEntry(BaseModel):
 def read_settlements(path: Path) -> list[GeoNamesEntry]:
     try:
         with path.open(encoding="utf-8-sig", newline="") as dump:
-            rows = csv.reader(dump, csv.excel_tab)
+            rows = csv.reader(dump, csv.excel_tab, quoting=csv.QUOTE_NONE)
             entries = [parse_entry(row, rows.line_num) for row in rows if "".join(row).strip()]
     except (UnicodeDecodeError, csv.Error):
         raise InvalidDumpError("not UTF-8 text; pass GH.txt as extracted from GH.zip") from None
@@ -127,8 +127,9 @@ def parse_entry(row: list[str], line_number: int) -> GeoNamesEntry:
             f"line {line_number}: expected {COLUMN_COUNT} tab-separated columns, found {len(row)}"
         )
     try:
+        # GeoNames quotes no field, but a spreadsheet that saves the file does.
         return GeoNamesEntry.model_validate(
-            {name: row[index] for name, index in COLUMN_INDEXES.items()}
+            {name: row[index].strip('"') for name, index in COLUMN_INDEXES.items()}
         )
     except ValidationError as error:
         detail = error.errors()[0]

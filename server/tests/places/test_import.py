@@ -103,3 +103,16 @@ def test_invalid_dump_is_refused_whole(import_dump, content, encoding, expected_
 
     assert expected_message in result.stderr
     assert (result.exit_code, count_imported_places()) == (1, 0)
+
+
+@pytest.mark.parametrize("aliases", ['"Old Sakai', '"Old Sakai,Sakay"'])
+def test_quotation_mark_does_not_merge_lines(import_dump, aliases):
+    import_dump(build_line(aliases=aliases) + build_line("Bugubelle", lat=10.6, geonames_id=2))
+
+    assert count_imported_places() == 2
+
+
+def test_name_that_a_spreadsheet_quoted_is_imported_without_quotes(import_dump):
+    import_dump(build_line('"Sakai"'))
+
+    assert count_rows(Place, Place.name == "Sakai") == 1
