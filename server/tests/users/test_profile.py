@@ -51,6 +51,12 @@ def test_anonymous_author_name_is_refused(client, display_name):
     assert list(response.json()["fieldErrors"]) == ["displayName"]
 
 
+def test_name_with_a_district_number_is_not_reserved(client):
+    response = update_profile(client, create_user(), {"displayName": "Community 25 Member"})
+
+    assert response.status_code == 200
+
+
 def test_area_is_stored(client):
     user = create_user()
 

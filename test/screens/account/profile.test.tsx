@@ -41,16 +41,19 @@ it('sends the previous name again after a lost response', async () => {
   );
 });
 
-it('saves a new display name', async () => {
-  mockRoute('PATCH /me', ({ body }) => buildUser(body));
-  await renderApp({ route: 'EditProfile', user });
+it.each(['Ama Ɔwusu', 'Community 25 Member'])(
+  'saves the display name %s',
+  async displayName => {
+    mockRoute('PATCH /me', ({ body }) => buildUser(body));
+    await renderApp({ route: 'EditProfile', user });
 
-  await fillField('Display name', 'Ama Ɔwusu ');
-  await pressButton('Save');
+    await fillField('Display name', `${displayName} `);
+    await pressButton('Save');
 
-  await waitForScreenToClose();
-  expect(getCurrentUser().displayName).toBe('Ama Ɔwusu');
-});
+    await waitForScreenToClose();
+    expect(getCurrentUser().displayName).toBe(displayName);
+  },
+);
 
 it('refuses the name that anonymous reports show', async () => {
   await renderApp({ route: 'EditProfile', user });
