@@ -105,7 +105,9 @@ def test_more_requests_than_threads_and_connections_all_complete(client):
     assert {response.status_code for response in responses} == {204}
 
 
-@pytest.mark.parametrize("path", ["/me", "/me/export", "/reports", "/r/{report_number}"])
+@pytest.mark.parametrize(
+    "path", ["/me", "/me/export", "/reports", "/privacy", "/r/{report_number}"]
+)
 def test_response_forbids_caching(client, path):
     url = path.format(report_number=create_report().report_number)
 

@@ -39,14 +39,14 @@ def create_follower(report, **preferences):
     return user
 
 
-def post_report(author=None, **overrides):
+def create_report_with_event(author=None, **overrides):
     author = author or create_user()
     report = create_report(author, **overrides)
     record_event(report, author)
     return report
 
 
-def post_comment(report, author=None, **overrides):
+def create_comment_with_event(report, author=None, **overrides):
     author = author or create_user(display_name="Kofi A.")
     update = create_update(report, author, **overrides)
     record_event(report, author, update)

@@ -9,18 +9,18 @@ from dawuro.notifications.models import ReportEvent
 from tests.factories import create_report
 from tests.helpers import run_concurrently
 from tests.notifications.factories import (
+    create_comment_with_event,
     create_follower,
-    post_comment,
 )
 
 pytestmark = pytest.mark.usefixtures("clock_at_noon")
 
 
-def post_comment_for_followers(follower_count):
+def create_comment_for_followers(follower_count):
     """Return the sorted addresses at which one email each is expected."""
     report = create_report()
     followers = [create_follower(report, email=True) for _ in range(follower_count)]
-    post_comment(report)
+    create_comment_with_event(report)
     return sorted(follower.email for follower in followers)
 
 
@@ -34,7 +34,7 @@ def get_recipients(messages):
 
 
 def test_tasks_run_twice_send_once(sent_messages):
-    expected = post_comment_for_followers(2)
+    expected = create_comment_for_followers(2)
 
     run_worker("email")
     run_worker("email")
@@ -43,7 +43,7 @@ def test_tasks_run_twice_send_once(sent_messages):
 
 
 def test_event_fanned_out_twice_sends_once(session, sent_messages):
-    expected = post_comment_for_followers(2)
+    expected = create_comment_for_followers(2)
     run_worker("email")
     session.execute(update(ReportEvent).values(is_fanned_out=False))
     session.commit()
@@ -54,7 +54,7 @@ def test_event_fanned_out_twice_sends_once(session, sent_messages):
 
 
 def test_concurrent_workers_send_once(sent_messages, run_beat_after):
-    expected = post_comment_for_followers(12)
+    expected = create_comment_for_followers(12)
 
     run_concurrently(run_worker, ["email"] * 4)
     run_beat_after(POLL_INTERVAL)
@@ -65,7 +65,7 @@ def test_concurrent_workers_send_once(sent_messages, run_beat_after):
 def test_broker_outage_before_the_fan_out_loses_nothing(
     enqueued_tasks, run_beat_after, sent_messages
 ):
-    expected = post_comment_for_followers(2)
+    expected = create_comment_for_followers(2)
     enqueued_tasks.clear()
 
     run_beat_after(POLL_INTERVAL)
@@ -76,7 +76,7 @@ def test_broker_outage_before_the_fan_out_loses_nothing(
 def test_broker_outage_after_the_fan_out_loses_nothing(
     enqueued_tasks, run_beat_after, sent_messages
 ):
-    expected = post_comment_for_followers(2)
+    expected = create_comment_for_followers(2)
     tasks.fan_out_events()
     enqueued_tasks.clear()
 
@@ -87,7 +87,7 @@ def test_broker_outage_after_the_fan_out_loses_nothing(
 
 def test_gateway_outage_loses_nothing(sender, run_tasks, run_beat_after):
     sender.errors["email"] = ConnectionRefusedError()
-    expected = post_comment_for_followers(2)
+    expected = create_comment_for_followers(2)
     run_tasks()
     sender.errors.clear()
 
@@ -103,7 +103,7 @@ def test_crash_between_sending_and_recording_repeats_the_message_id(
         sender.messages.append(message)
         raise SystemExit
 
-    post_comment_for_followers(1)
+    create_comment_for_followers(1)
     with monkeypatch.context() as patch:
         patch.setattr(sender, "send_message", send_and_crash)
         with pytest.raises(SystemExit):

@@ -6,13 +6,13 @@ from dawuro.notifications.tasks import fan_out_events, send_alerts
 from dawuro.reports.models import Report
 from tests.factories import create_report
 from tests.helpers import reload_row
-from tests.notifications.factories import create_follower, post_comment
+from tests.notifications.factories import create_comment_with_event, create_follower
 
 
 def test_report_is_deleted_while_its_alert_is_being_sent(session):
     report = create_report()
     create_follower(report, email=True)
-    post_comment(report)
+    create_comment_with_event(report)
     fan_out_events()
     assert claim_next_delivery(session, "email") is not None
 
@@ -34,7 +34,7 @@ def test_second_worker_does_not_wait_on_a_busy_gateway(sender, monkeypatch):
     report = create_report()
     for _ in range(2):
         create_follower(report, email=True)
-    post_comment(report)
+    create_comment_with_event(report)
     fan_out_events()
     monkeypatch.setattr(sender, "send_message", start_second_worker_during_send)
 
@@ -47,7 +47,7 @@ def test_failing_channel_does_not_stop_the_others(sender, run_tasks):
     sender.errors["sms"] = TimeoutError()
     report = create_report()
     create_follower(report, sms=True, email=True)
-    post_comment(report)
+    create_comment_with_event(report)
 
     run_tasks()
 

@@ -6,7 +6,7 @@ from dawuro.clock import get_current_time
 from dawuro.notifications import tasks
 from tests.factories import create_auth_headers, create_block, create_report
 from tests.helpers import get_error, update_row
-from tests.notifications.factories import create_follower, post_comment
+from tests.notifications.factories import create_comment_with_event, create_follower
 from tests.notifications.helpers import get_headlines, get_notifications
 
 
@@ -17,7 +17,7 @@ def follower(report):
 
 @pytest.fixture(autouse=True)
 def comment(report, author, follower, run_tasks):
-    update = post_comment(report, author)
+    update = create_comment_with_event(report, author)
     run_tasks()
     return update
 
@@ -68,7 +68,7 @@ def test_comment_of_a_deleted_account_is_omitted(client, author, follower):
 
 def test_list_is_paged_newest_first(client, report, follower, run_tasks):
     for _ in range(20):
-        post_comment(report)
+        create_comment_with_event(report)
     run_tasks()
 
     response = client.get("/me/notifications?page=2", headers=create_auth_headers(follower))
@@ -109,7 +109,7 @@ def test_marking_all_read_leaves_other_users_unread(client, author, follower):
 
 
 def test_marking_one_report_read_leaves_other_reports_unread(client, report, follower, run_tasks):
-    post_comment(create_report(follower))
+    create_comment_with_event(create_report(follower))
     run_tasks()
 
     client.post(

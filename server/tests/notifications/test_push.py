@@ -3,7 +3,7 @@ import pytest
 from dawuro.notifications.models import PushToken
 from tests.factories import create_auth_headers, create_report, create_tokens, create_user
 from tests.helpers import count_rows
-from tests.notifications.factories import create_subscriber, post_comment
+from tests.notifications.factories import create_comment_with_event, create_subscriber
 from tests.notifications.helpers import PUSH_TOKEN_BODY, get_notifications, register_device
 
 
@@ -21,7 +21,7 @@ def test_user_with_two_devices_is_pushed_to_once(client, run_tasks, pushed_user_
     user = create_user()
     register_device(client, user)
     register_device(client, user)
-    post_comment(create_report(user))
+    create_comment_with_event(create_report(user))
 
     run_tasks()
 
@@ -31,7 +31,7 @@ def test_user_with_two_devices_is_pushed_to_once(client, run_tasks, pushed_user_
 def test_push_turned_off_still_lists_the_notification(client, run_tasks, pushed_user_ids):
     user = create_subscriber(push=False)
     register_device(client, user)
-    post_comment(create_report(user))
+    create_comment_with_event(create_report(user))
 
     run_tasks()
 
@@ -44,7 +44,7 @@ def test_deleted_token_gets_no_push(client, run_tasks, pushed_user_ids):
     client.request(
         "DELETE", "/me/push-token", json=PUSH_TOKEN_BODY, headers=register_device(client, user)
     )
-    post_comment(create_report(user))
+    create_comment_with_event(create_report(user))
 
     run_tasks()
 

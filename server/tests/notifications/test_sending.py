@@ -11,10 +11,10 @@ from tests.factories import create_block, create_report, create_user
 from tests.helpers import update_row
 from tests.notifications.factories import (
     change_status,
+    create_comment_with_event,
     create_follower,
+    create_report_with_event,
     create_subscriber,
-    post_comment,
-    post_report,
 )
 from tests.notifications.helpers import get_headlines, patch_preferences
 
@@ -24,7 +24,7 @@ ALL_CHANNELS = {"email": True, "sms": True, "whatsapp": True}
 def test_each_enabled_channel_gets_one_message(run_tasks, sent_messages):
     report = create_report()
     follower = create_follower(report, email=True, whatsapp=True)
-    post_comment(report)
+    create_comment_with_event(report)
 
     run_tasks()
 
@@ -38,7 +38,7 @@ def test_each_enabled_channel_gets_one_message(run_tasks, sent_messages):
 def test_alert_links_to_its_report(run_tasks, sent_messages, channel):
     report = create_report()
     create_follower(report, **{channel: True})
-    post_comment(report)
+    create_comment_with_event(report)
 
     run_tasks()
 
@@ -69,7 +69,7 @@ def test_server_without_gateways_only_lists_the_notification(
 ):
     settings.smtp_host = settings.sms_webhook_url = settings.whatsapp_webhook_url = None
     author = create_subscriber(**ALL_CHANNELS)
-    post_comment(create_report(author))
+    create_comment_with_event(create_report(author))
 
     run_tasks()
 
@@ -82,7 +82,7 @@ class TestChangeBetweenFanOutAndSending:
         self.author = create_user(display_name="Ama O.")
         self.report = create_report(self.author)
         self.follower = create_follower(self.report, **ALL_CHANNELS)
-        self.comment = post_comment(self.report, self.author)
+        self.comment = create_comment_with_event(self.report, self.author)
         tasks.fan_out_events()
 
     @pytest.fixture
@@ -148,10 +148,10 @@ class TestChangeBetweenFanOutAndSending:
 def test_follower_alert_precedes_a_backlog_of_nearby_alerts(time_machine, run_tasks, sent_messages):
     for _ in range(3):
         create_subscriber(email=True, nearby_radius_km=5)
-    report = post_report()
+    report = create_report_with_event()
     follower = create_follower(report, email=True)
     time_machine.shift(timedelta(seconds=1))
-    post_comment(report)
+    create_comment_with_event(report)
 
     run_tasks()
 

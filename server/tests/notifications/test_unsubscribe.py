@@ -1,7 +1,7 @@
 import pytest
 
 from tests.factories import create_auth_headers, create_report, create_tokens
-from tests.notifications.factories import create_subscriber, post_comment
+from tests.notifications.factories import create_comment_with_event, create_subscriber
 
 
 @pytest.fixture
@@ -11,7 +11,7 @@ def subscriber():
 
 @pytest.fixture
 def unsubscribe_url(subscriber, run_tasks, sent_messages):
-    post_comment(create_report(subscriber))
+    create_comment_with_event(create_report(subscriber))
     run_tasks()
     return sent_messages[0].unsubscribe_url
 

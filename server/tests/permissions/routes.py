@@ -6,7 +6,7 @@ from itertools import count
 from typing import NamedTuple
 from uuid import uuid4
 
-from tests.factories import KANESHIE, PASSWORD, create_media, create_report, create_tokens
+from tests.factories import KANESHIE, PASSWORD, create_report, create_tokens
 from tests.media.files import create_photo
 from tests.moderation.helpers import build_target_body
 from tests.notifications.helpers import PUSH_TOKEN_BODY
@@ -22,7 +22,7 @@ from tests.permissions.resources import (
     create_resolved_report,
     create_suspension,
 )
-from tests.reports.helpers import build_report_body
+from tests.reports.helpers import prepare_report_body
 
 
 class Outcomes(NamedTuple):
@@ -86,11 +86,6 @@ def build_refresh_body(owner):
 
 def build_upload_body(owner):
     return {"id": str(uuid4()), "reportId": str(uuid4()), "kind": "photo", "order": "0"}
-
-
-def prepare_report_body(owner):
-    report_id = uuid4()
-    return build_report_body(report_id, [str(create_media(owner, report_id).id)])
 
 
 def build_comment_body(owner):

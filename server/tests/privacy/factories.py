@@ -2,7 +2,7 @@ from uuid import uuid4
 
 from tests.factories import KANESHIE, create_auth_headers, create_block, create_report, create_user
 from tests.media.helpers import add_report_media, post_media
-from tests.notifications.factories import post_comment
+from tests.notifications.factories import create_comment_with_event
 from tests.verification.helpers import PHONE
 
 
@@ -33,10 +33,10 @@ def create_active_user(client, run_tasks, moderator):
     own_report = create_report(user, title="Yaa's report", description="Yaa's description")
     add_report_media(client, own_report, user)
     post_media(client, user)
-    post_comment(own_report, moderator)
+    create_comment_with_event(own_report, moderator)
 
     other_report = create_report(moderator)
-    comment = post_comment(other_report, user, text="Yaa's comment")
+    comment = create_comment_with_event(other_report, user, text="Yaa's comment")
     add_report_media(client, other_report, user, update=comment)
     call_api(user, "POST", f"/reports/{other_report.id}/confirm")
     call_api(user, "POST", f"/reports/{other_report.id}/follow")

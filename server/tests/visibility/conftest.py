@@ -4,7 +4,11 @@ import pytest
 
 from tests.factories import create_confirmation, create_follow, create_user
 from tests.media.helpers import add_report_media
-from tests.notifications.factories import create_subscriber, post_comment, post_report
+from tests.notifications.factories import (
+    create_comment_with_event,
+    create_report_with_event,
+    create_subscriber,
+)
 
 
 @pytest.fixture
@@ -24,7 +28,7 @@ def commenter():
 
 @pytest.fixture
 def report(reporter, subscriber):
-    report = post_report(reporter, title="Culvert has collapsed", category="drainage")
+    report = create_report_with_event(reporter, title="Culvert has collapsed", category="drainage")
     create_follow(report, subscriber)
     create_confirmation(report, subscriber)
     return report
@@ -32,7 +36,7 @@ def report(reporter, subscriber):
 
 @pytest.fixture
 def comment(report, commenter):
-    return post_comment(report, commenter, text="A taxi fell into it.")
+    return create_comment_with_event(report, commenter, text="A taxi fell into it.")
 
 
 @pytest.fixture
