@@ -80,13 +80,20 @@ test('offline, with an unsent unfollow', async ({ page }) => {
   await captureScreen(page, 'following-offline');
 });
 
-test('a report that waits for its retry', async ({ page }) => {
+test('a report whose retries run out', async ({ page }) => {
+  await page.clock.install();
   await openApp(page, { account: await createResident() });
   await page.route(`${getUrls().api}/media`, route => route.abort());
   await draftReport(page, 'Burst pipe at the junction');
   await pressButton(page, 'Submit');
   await expect(page.getByText('Next try')).toBeVisible();
   await captureScreen(page, 'my-reports-retry');
+
+  await expect(async () => {
+    await page.clock.fastForward('10:00');
+    expect(await page.getByText('Could not upload').isVisible()).toBe(true);
+  }).toPass();
+  await captureScreen(page, 'my-reports-retries-exhausted');
 });
 
 test('a refused report', async ({ page }) => {

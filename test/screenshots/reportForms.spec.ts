@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  callApi,
   captureScreen,
   expect,
   openApp,
@@ -73,8 +74,9 @@ test('resolving a report', async ({ page }) => {
   await captureScreen(page, 'resolve-report');
   await pressButton(page, 'Take a photo');
   await setAirplaneMode(page, true);
-  await pressButton(page, 'Mark resolved');
   await captureScreen(page, 'resolve-report-offline');
+  await pressButton(page, 'Mark resolved');
+  await captureScreen(page, 'resolve-report-failed');
 });
 
 test('adding an update', async ({ page }) => {
@@ -90,4 +92,21 @@ test('adding an update', async ({ page }) => {
   await captureScreen(page, 'add-update-offline');
   await pressButton(page, 'Post');
   await captureScreenAtText(page, 'Waiting to upload', 'report-offline');
+});
+
+test('adding an update to an own anonymous report', async ({ page }) => {
+  const { author, report } = await createPothole({ anonymous: true });
+  await openApp(page, { account: author });
+  await openScreen(page, 'AddUpdate', { reportId: report.id });
+  await captureScreenAtText(page, 'stays hidden', 'add-update-anonymous');
+});
+
+test('editing a hidden report, offline', async ({ page }) => {
+  const { author, report } = await createPothole();
+  const moderator = await signIn('moderator@example.com');
+  await callApi(moderator, 'POST', `/moderation/reports/${report.id}/hide`);
+  await openReport(page, report.id, { account: author });
+  await setAirplaneMode(page, true);
+  await openScreen(page, 'EditReport', { reportId: report.id });
+  await captureScreen(page, 'edit-report-hidden-offline');
 });

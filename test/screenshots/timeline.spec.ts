@@ -1,4 +1,5 @@
 import {
+  callApi,
   captureScreen,
   createResident,
   createUpdate,
@@ -7,7 +8,9 @@ import {
   openScreen,
   pressButton,
   setAirplaneMode,
+  signIn,
   test,
+  uploadMedia,
 } from '../e2e/support';
 import { captureScreenAtText, createPothole, openReport } from './support';
 
@@ -24,6 +27,8 @@ test('long timeline', async ({ page }) => {
   await pressButton(page, 'Show more earlier activity');
   await expect(page.getByText('This needs a connection')).toBeVisible();
   await captureScreenAtText(page, 'reported this', 'timeline-earlier-error');
+  await setAirplaneMode(page, true);
+  await captureScreenAtText(page, 'reported this', 'timeline-earlier-offline');
 });
 
 test('timeline that does not load', async ({ page }) => {
@@ -48,6 +53,19 @@ test('timeline loading, then offline', async ({ page }) => {
   );
   await setAirplaneMode(page, true);
   await captureScreenAtText(page, 'More activity will', 'timeline-offline');
+});
+
+test('comment with a photo, then hidden', async ({ page }) => {
+  const { author, report } = await createPothole();
+  const { id } = await createUpdate(author, report.id, {
+    text: 'It has grown since Monday.',
+    mediaId: await uploadMedia(author, report.id, 'road.jpg'),
+  });
+  await openReport(page, report.id, { account: author });
+  await captureScreenAtText(page, 'It has grown', 'comment-photo');
+  const moderator = await signIn('moderator@example.com');
+  await callApi(moderator, 'POST', `/moderation/updates/${id}/hide`);
+  await captureScreenAtText(page, 'Moderators hid this', 'comment-hidden');
 });
 
 test('comment menus', async ({ page }) => {
