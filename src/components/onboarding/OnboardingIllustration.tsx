@@ -2,9 +2,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { useIsShortScreen } from '../../hooks/device/useIsShortScreen';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
-import Card from '../ui/Card';
-import IconTile from '../ui/IconTile';
-import Text from '../ui/Text';
+import OnboardingCaption from './OnboardingCaption';
 import type { OnboardingContent } from './onboardingCards';
 
 type Props = Pick<OnboardingContent, 'image' | 'pin' | 'caption'>;
@@ -30,19 +28,7 @@ export default function OnboardingIllustration({ image, pin, caption }: Props) {
           )}
         </View>
       </View>
-      <Card variant="floating" style={styles.caption}>
-        <IconTile icon={caption.icon} tone={caption.tone} shape="circle" />
-        <View style={styles.captionText}>
-          <Text variant={isShortScreen ? 'label' : 'bodyStrong'}>
-            {caption.title}
-          </Text>
-          {!isShortScreen && (
-            <Text variant="caption" color="textMuted">
-              {caption.subtitle}
-            </Text>
-          )}
-        </View>
-      </Card>
+      <OnboardingCaption {...caption} isCompact={isShortScreen} />
     </View>
   );
 }
@@ -56,7 +42,7 @@ const useStyles = createThemedStyles(colors =>
       justifyContent: 'flex-end',
       marginVertical: spacing.md,
     },
-    captionAtTop: { justifyContent: 'flex-start' },
+    captionAtTop: { justifyContent: 'flex-start', marginTop: 0 },
     frame: {
       position: 'absolute',
       top: 0,
@@ -67,21 +53,14 @@ const useStyles = createThemedStyles(colors =>
       overflow: 'hidden',
       borderRadius: radii.card,
     },
-    frameUnderCaption: { top: spacing.xl, bottom: 0 },
+    frameUnderCaption: { top: spacing.lg, bottom: 0 },
     backFrame: {
       backgroundColor: colors.warningSoft,
       transform: [{ rotate: '-4deg' }],
     },
     // In a short frame, the sky overflows at the top.
-    imageContainer: { width: '100%', height: '100%', minHeight: 190 },
+    imageContainer: { width: '100%', height: '100%', minHeight: 160 },
     image: { width: '100%', height: '100%' },
     pin: { position: 'absolute', bottom: '24%', alignSelf: 'center' },
-    caption: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.md,
-      marginLeft: '6%',
-    },
-    captionText: { flex: 1 },
   }),
 );

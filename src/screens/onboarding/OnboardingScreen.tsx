@@ -97,7 +97,7 @@ const useStyles = createThemedStyles(colors =>
     footer: {
       gap: spacing.lg,
       paddingHorizontal: spacing.xl,
-      paddingTop: spacing.sm,
+      paddingTop: spacing.md,
       paddingBottom: spacing.lg,
     },
     dots: { flexDirection: 'row', gap: 6 },
