@@ -1,6 +1,8 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../api/errorMessages';
 import { loadNextPage } from '../../api/paging';
+import { spacing } from '../../config/theme';
 import { useIsOffline } from '../../hooks/device/useIsOffline';
 import Button from '../ui/Button';
 import IconTile from '../ui/IconTile';
@@ -20,7 +22,11 @@ export default function EarlierActivityRow({ query }: Props) {
       isLast={false}
     >
       {query.isFetchNextPageError && !isOffline && (
-        <Notice tone="danger" message={getErrorMessage(query.error)} />
+        <Notice
+          tone="danger"
+          message={getErrorMessage(query.error)}
+          style={styles.notice}
+        />
       )}
       <Button
         label="Show more"
@@ -34,3 +40,5 @@ export default function EarlierActivityRow({ query }: Props) {
     </TimelineRow>
   );
 }
+
+const styles = StyleSheet.create({ notice: { marginBottom: spacing.xs } });

@@ -5,6 +5,7 @@ import { spacing } from '../../config/theme';
 import { formatRelativeTime } from '../../utils/ghanaTime';
 import { describeAction } from '../../utils/moderation';
 import Badge from '../ui/Badge';
+import Divider from '../ui/Divider';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 
@@ -48,6 +49,7 @@ export default function QueueCardHeader({ item }: Props) {
           </Text>
         </View>
       )}
+      {lastAction && <Divider />}
     </View>
   );
 }

@@ -44,6 +44,7 @@ export default function ReviewStep({ userId, action, onEdit }: Props) {
         label="Edit"
         aria-label={`Edit ${step}`}
         onPress={() => onEdit(step)}
+        style={styles.editLink}
       />
     );
   }
@@ -106,5 +107,6 @@ export default function ReviewStep({ userId, action, onEdit }: Props) {
 }
 
 const styles = StyleSheet.create({
+  editLink: { alignItems: 'flex-end' },
   description: { marginBottom: spacing.md },
 });

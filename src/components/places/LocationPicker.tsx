@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../config/theme';
+import { sizes, spacing } from '../../config/theme';
+import { useIsShortScreen } from '../../hooks/device/useIsShortScreen';
 import { useLocationPicker } from '../../hooks/places/useLocationPicker';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import { getServices } from '../../services/registry';
@@ -21,12 +22,13 @@ type Props = {
 export default function LocationPicker({ location, onChange }: Props) {
   const styles = useStyles();
   const { MapView } = getServices();
+  const isShortScreen = useIsShortScreen();
   const picker = useLocationPicker(location, onChange);
   const [isSearching, setIsSearching] = useState(false);
 
   return (
     <View style={styles.container}>
-      <View style={styles.modes}>
+      <View style={[styles.modes, isShortScreen && styles.compactModes]}>
         <LocationModeButton
           label="Use my location"
           icon="crosshairs-gps"
@@ -59,7 +61,11 @@ export default function LocationPicker({ location, onChange }: Props) {
             </Text>
           </View>
         )}
-        <PlaceSearchButton onPress={() => setIsSearching(true)} />
+        <PlaceSearchButton
+          // On a short map a full-width field would cover the pin.
+          isCompact={isShortScreen && Boolean(MapView)}
+          onPress={() => setIsSearching(true)}
+        />
       </View>
       {/* Under the map, not over it: the map's attribution must stay visible. */}
       <LocationSummary
@@ -84,9 +90,9 @@ const useStyles = createThemedStyles(colors =>
     modes: {
       flexDirection: 'row',
       gap: spacing.sm,
-      paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.sm,
+      padding: spacing.lg,
     },
+    compactModes: { paddingVertical: spacing.sm },
     mapArea: {
       flex: 1,
       minHeight: 120,
@@ -101,6 +107,8 @@ const useStyles = createThemedStyles(colors =>
       justifyContent: 'center',
       gap: spacing.sm,
       paddingHorizontal: spacing.xl,
+      // Clears the search field.
+      paddingTop: sizes.touchTarget,
     },
   }),
 );

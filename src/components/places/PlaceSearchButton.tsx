@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import { radii, shadows, sizes, spacing } from '../../config/theme';
-import { useIsShortScreen } from '../../hooks/device/useIsShortScreen';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 import Icon from '../ui/Icon';
 import IconButton from '../ui/IconButton';
@@ -8,14 +7,12 @@ import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 import { PLACE_SEARCH_LABEL } from './PlaceSearch';
 
-type Props = { onPress(): void };
+type Props = { isCompact: boolean; onPress(): void };
 
-export default function PlaceSearchButton({ onPress }: Props) {
+export default function PlaceSearchButton({ isCompact, onPress }: Props) {
   const styles = useStyles();
-  const isShortScreen = useIsShortScreen();
 
-  // On a short map a full-width field would cover the pin.
-  if (isShortScreen) {
+  if (isCompact) {
     return (
       <IconButton
         icon="magnify"

@@ -1,10 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import UploadProgress from '../../components/outbox/UploadProgress';
 import BottomActionBar from '../../components/ui/BottomActionBar';
 import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
 import Screen from '../../components/ui/Screen';
+import { spacing } from '../../config/theme';
 import { useIsOffline } from '../../hooks/device/useIsOffline';
 import { useOutboxItems } from '../../hooks/outbox/useOutboxItems';
 import type { ScreenProps } from '../../navigation/types';
@@ -55,7 +57,11 @@ export default function SendingReportScreen({
         title="Sending your report"
         message="It is saved on this phone. Keep Dawuro open until it has gone."
       >
-        {item && <UploadProgress item={item} />}
+        {item && (
+          <View style={styles.progress}>
+            <UploadProgress item={item} />
+          </View>
+        )}
       </EmptyState>
       <BottomActionBar>
         <Button
@@ -67,3 +73,7 @@ export default function SendingReportScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { width: '75%', marginTop: spacing.md },
+});
