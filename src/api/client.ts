@@ -67,17 +67,23 @@ async function retryWithNewToken(error: AxiosError): Promise<unknown> {
   return axiosInstance.request({ ...request, isRetry: true });
 }
 
-/** No event announces that the moderator role was revoked. */
-async function refreshRoleIfForbidden(error: AxiosError): Promise<never> {
-  if (getCurrentUser()?.isModerator && hasErrorCode(error, 'forbidden')) {
+/** No event announces a revoked moderator role or a suspension. */
+async function refreshProfileIfOutdated(error: AxiosError): Promise<never> {
+  const user = getCurrentUser();
+  if (!user || user.id !== error.config?.userId) {
+    throw error;
+  }
+  if (user.isModerator && hasErrorCode(error, 'forbidden')) {
     setCurrentUser((await getProfile()).data);
+  } else if (hasErrorCode(error, 'account_suspended')) {
+    setCurrentUser({ ...user, isSuspended: true });
   }
   throw error;
 }
 
 axiosInstance.interceptors.request.use(addAccessToken);
 axiosInstance.interceptors.response.use(rejectIfUserChanged, retryWithNewToken);
-axiosInstance.interceptors.response.use(null, refreshRoleIfForbidden);
+axiosInstance.interceptors.response.use(null, refreshProfileIfOutdated);
 
 export function configureApiClient(baseUrl: string): void {
   client.setConfig({ axios: axiosInstance, baseURL: baseUrl });

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { mockRoute } from '../../support/apiServer';
+import { getCurrentUser } from '../../../src/stores/sessionStore';
+import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { buildReportDetail, buildUser } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
 import { pressButton, pressElement } from '../../support/userActions';
@@ -37,4 +38,18 @@ it('tells a suspended user that they cannot post', async () => {
   await openFlagScreen(buildUser({ isSuspended: true }));
 
   expect(screen.getByText('You cannot post')).toBeOnTheScreen();
+});
+
+it('remembers a suspension that a refused flag revealed', async () => {
+  mockRoute(
+    `POST /reports/${report.id}/flag`,
+    buildErrorResponse(403, 'account_suspended'),
+  );
+  await openFlagScreen();
+  await pressElement(screen.getByRole('radio', { name: /^Spam/ }));
+  mockRoute('GET /me', Response.error());
+
+  await pressButton('Send flag');
+
+  await waitFor(() => expect(getCurrentUser().isSuspended).toBe(true));
 });
