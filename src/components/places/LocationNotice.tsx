@@ -19,9 +19,11 @@ const FAILURE_MESSAGES: Partial<Record<LocationStatus, string>> = {
     'Your phone could not find you. Turn on its location, or set it by hand.',
 };
 
-function getWarning({ location, status }: Props): string | undefined {
+function getAccuracyWarning(
+  location: ReportLocation | null,
+): string | undefined {
   if ((location?.accuracyM ?? 0) <= WEAK_ACCURACY_M) {
-    return FAILURE_MESSAGES[status];
+    return undefined;
   }
   return getServices().MapView
     ? 'GPS is weak here. Tap the exact spot to move the pin.'
@@ -38,7 +40,7 @@ export default function LocationNotice({ location, status }: Props) {
       />
     );
   }
-  const warning = getWarning({ location, status });
+  const warning = FAILURE_MESSAGES[status] ?? getAccuracyWarning(location);
   if (!warning) {
     return null;
   }

@@ -4,6 +4,9 @@ import {
   type MediaErrorCode,
 } from '../../services/media/mediaError';
 import { getServices } from '../../services/registry';
+import { useOnBackground } from '../useOnBackground';
+
+const PERMISSION_ERROR_PATTERN = /_(denied|blocked)$/;
 
 /**
  * Runs one capture task at a time, with the screen on, and keeps its error. Its
@@ -16,6 +19,10 @@ export function useMediaTask(onBusyChange?: (isBusy: boolean) => void) {
 
   const abortTask = useCallback(() => controllerRef.current?.abort(), []);
   useEffect(() => abortTask, [abortTask]);
+
+  const clearError = () => setErrorCode(null);
+  // The user may grant the permission in Settings, which would make its notice false.
+  useOnBackground(PERMISSION_ERROR_PATTERN.test(errorCode ?? ''), clearError);
 
   function setController(controller: AbortController | null) {
     controllerRef.current = controller;
@@ -51,6 +58,6 @@ export function useMediaTask(onBusyChange?: (isBusy: boolean) => void) {
     errorCode,
     runTask,
     abortTask,
-    clearError: () => setErrorCode(null),
+    clearError,
   };
 }

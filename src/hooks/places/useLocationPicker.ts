@@ -6,6 +6,7 @@ import type { Coordinates } from '../../types/geo';
 import { ACCRA, CITY_ZOOM } from '../../utils/geo';
 import { useDeviceLocation } from '../device/useDeviceLocation';
 import { useDevicePoint } from '../device/useDevicePoint';
+import { useOnBackground } from '../useOnBackground';
 
 const STREET_ZOOM = 16;
 
@@ -31,6 +32,9 @@ export function useLocationPicker(
   });
   const hasGpsFailed = ['denied', 'blocked', 'unavailable'].includes(status);
   const isManual = mode === 'manual' || hasGpsFailed;
+
+  // The user may fix the cause in Settings, which would make its notice false.
+  useOnBackground(hasGpsFailed, startManualMode);
 
   function startGpsMode() {
     setMode('gps');

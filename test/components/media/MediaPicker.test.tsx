@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { setAppState } from '../../support/appState';
 import { stubPickedPhotos, stubPickedVideo } from '../../support/mediaFiles';
 import { pressButton } from '../../support/userActions';
 import { leaveScreen } from '../../support/renderInScreen';
@@ -179,6 +180,15 @@ describe('permissions', () => {
       await pressButton(button);
       return { services, state };
     }
+
+    it('removes the notice when the user leaves the app', async () => {
+      await renderRefusal();
+      await screen.findByText(expectedTitle);
+
+      await setAppState('background');
+
+      expect(screen.queryByText(expectedTitle)).toBeNull();
+    });
 
     it('explains why', async () => {
       await renderRefusal();

@@ -91,6 +91,27 @@ describe('location step', () => {
     expect(await screen.findByText('Place the pin')).toBeOnTheScreen();
   });
 
+  describe('with a weak fix and a blocked permission', () => {
+    beforeEach(async () => {
+      const location = { ...POINT, accuracyM: 2000, locationSource: 'gps' };
+      const services = await renderStep('location', { location });
+      services.permissions.statuses.location = 'blocked';
+      await pressButton('Use my location');
+    });
+
+    it('names the permission as the cause', async () => {
+      expect(await screen.findByText(/Location is off/)).toBeOnTheScreen();
+    });
+
+    it('removes that notice when the user leaves for Settings', async () => {
+      await pressButton('Open Settings');
+
+      await setAppState('background');
+
+      expect(screen.queryByText(/Location is off/)).toBeNull();
+    });
+  });
+
   it('offers Settings when the permission is blocked', async () => {
     const services = await renderStep('location', { location: null });
     services.permissions.statuses.location = 'blocked';
