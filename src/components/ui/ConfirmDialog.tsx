@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
@@ -10,6 +11,9 @@ import Text from './Text';
 export default function ConfirmDialog() {
   const styles = useStyles();
   const request = useDialogStore(state => state.request);
+
+  // On Android, the store outlives the activity and the screen that asked.
+  useEffect(() => () => resolveConfirmation(false), []);
 
   if (!request) {
     return null;

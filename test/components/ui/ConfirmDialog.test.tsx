@@ -42,3 +42,12 @@ it('cancels on Android back', async () => {
 
   await expect(confirmation).resolves.toBe(false);
 });
+
+it('cancels when the app unmounts', async () => {
+  const confirmation = requestConfirmation(OPTIONS);
+  render(<ConfirmDialog />);
+
+  screen.unmount();
+
+  await expect(confirmation).resolves.toBe(false);
+});
