@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 import {
-  type Account,
   callApi,
   confirmDialog,
   createReport,
@@ -10,18 +9,13 @@ import {
   getDevice,
   getUrls,
   openApp,
-  openScreen,
+  openReport,
   pressButton,
   setAirplaneMode,
   showList,
   test,
 } from './support';
 import { submitEmailSignIn } from './support/accountSteps';
-
-async function openReport(page: Page, reportId: string, account?: Account) {
-  await openApp(page, { account });
-  await openScreen(page, 'ReportDetail', { reportId });
-}
 
 async function postComment(page: Page, text: string) {
   await pressButton(page, 'Add a comment');
@@ -40,7 +34,7 @@ test('acceptance check 7: five confirmations acknowledge a report, and a repeat 
   for (const neighbour of earlierNeighbours) {
     await callApi(neighbour, 'POST', confirmRoute);
   }
-  await openReport(page, report.id, fifthNeighbour);
+  await openReport(page, report.id, { account: fifthNeighbour });
   await expect(page.getByText('1 more and it is acknowledged')).toBeVisible();
 
   await pressButton(page, 'Still an issue');
@@ -90,7 +84,7 @@ test('a second browser sees a new comment without reloading', async ({
   const report = await createReport(author);
   await openReport(secondPage, report.id);
   await expect(secondPage.getByText('reported this')).toBeVisible();
-  await openReport(page, report.id, author);
+  await openReport(page, report.id, { account: author });
 
   await postComment(page, 'The water is going down.');
 
@@ -121,7 +115,7 @@ test('a comment written offline is shown as waiting, and posts on reconnecting',
 }) => {
   const author = await createResident();
   const report = await createReport(author);
-  await openReport(page, report.id, author);
+  await openReport(page, report.id, { account: author });
   await expect(page.getByText('reported this')).toBeVisible();
   await setAirplaneMode(page, true);
 
@@ -141,7 +135,7 @@ test('a long timeline scrolls to a queued comment', async ({ page }) => {
     await createUpdate(author, report.id, { text: 'Still there. '.repeat(30) });
   }
   await page.setViewportSize({ width: 320, height: 568 });
-  await openReport(page, report.id, author);
+  await openReport(page, report.id, { account: author });
   await expect(page.getByText('Still there.').first()).toBeVisible();
   await setAirplaneMode(page, true);
 
@@ -155,7 +149,7 @@ test('the shared link of a report resolved with a photo shows Before and After',
 }) => {
   const author = await createResident();
   const report = await createReport(author);
-  await openReport(page, report.id, author);
+  await openReport(page, report.id, { account: author });
   await pressButton(page, 'Mark resolved');
   await pressButton(page, 'Take a photo');
   await expect(
@@ -175,7 +169,7 @@ test('the shared link of a report resolved with a photo shows Before and After',
 test('Edit report takes no input while it saves', async ({ page }) => {
   const author = await createResident();
   const report = await createReport(author);
-  await openReport(page, report.id, author);
+  await openReport(page, report.id, { account: author });
   await pressButton(page, 'Edit');
   const titleField = page.getByLabel('Title');
   await titleField.fill('Two potholes');

@@ -78,7 +78,9 @@ test('one press separates two reports that are 100 m apart', async ({
   await expect(page.getByRole('button', { name: 'Road, Open' })).toHaveCount(2);
 });
 
-test('a new report waits behind the pill', async ({ page }) => {
+test('a new report is listed only after New reports is pressed', async ({
+  page,
+}) => {
   const author = await createResident();
   await createReport(author, { title: 'Older flood' });
   await openApp(page);

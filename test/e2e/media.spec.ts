@@ -7,6 +7,7 @@ import {
   expect,
   getUrls,
   openApp,
+  openMediaStep,
   openScreen,
   pressButton,
   test,
@@ -25,12 +26,6 @@ function recordDownloads(page: Page): Set<string> {
     }
   });
   return urls;
-}
-
-async function openMediaStep(page: Page, kind: string) {
-  await openApp(page, { account: await createResident() });
-  await page.getByRole('tab', { name: 'New Report' }).click();
-  await page.getByRole('radio', { name: kind }).click();
 }
 
 async function submitReport(page: Page) {

@@ -6,12 +6,13 @@ import {
   expect,
   getUrls,
   openApp,
+  openMediaStep,
   openScreen,
   pressButton,
   setAirplaneMode,
   test,
 } from '../e2e/support';
-import { openMediaStep, suspendRequests } from './support';
+import { suspendRequests } from './support';
 
 const PHOTO_FILE_NAMES = ['road.jpg', 'flooding.jpg', 'water.jpg'];
 

@@ -8,6 +8,7 @@ import {
   expect,
   getUrls,
   openApp,
+  openReport,
   openScreen,
   pressButton,
   setAirplaneMode,
@@ -20,7 +21,6 @@ import {
   createLongestReport,
   createPothole,
   createResolvedPothole,
-  openReport,
   POTHOLE,
 } from './support';
 

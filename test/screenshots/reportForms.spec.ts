@@ -4,6 +4,7 @@ import {
   captureScreen,
   expect,
   openApp,
+  openReport,
   openScreen,
   pressButton,
   setAirplaneMode,
@@ -11,12 +12,7 @@ import {
   test,
 } from '../e2e/support';
 import { fillField } from '../e2e/support/accountSteps';
-import {
-  captureScreenAtText,
-  createPothole,
-  openReport,
-  suspendRequests,
-} from './support';
+import { captureScreenAtText, createPothole, suspendRequests } from './support';
 
 const FORMS = [
   { screen: 'AddUpdate', name: 'add-update' },

@@ -8,11 +8,12 @@ import {
   draftReport,
   expect,
   openApp,
+  openMediaStep,
   pressButton,
   setAirplaneMode,
   test,
 } from '../e2e/support';
-import { LONGEST_TEXT, openMediaStep } from './support';
+import { LONGEST_TEXT } from './support';
 
 const TITLE = 'Market road under water';
 

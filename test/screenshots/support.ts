@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import type { DeviceState } from '../../dev/preview/deviceState';
 import {
   callApi,
   captureScreen,
@@ -7,9 +6,6 @@ import {
   createResident,
   createUpdate,
   executeSql,
-  expect,
-  openApp,
-  openScreen,
   signIn,
   uploadMedia,
 } from '../e2e/support';
@@ -74,22 +70,6 @@ export async function createLongestReport() {
     text: LONGEST_TEXT.slice(0, 500),
   });
   return { author, report };
-}
-
-export async function openReport(page: Page, reportId: string, options = {}) {
-  await openApp(page, options);
-  await openScreen(page, 'ReportDetail', { reportId });
-  await expect(page.getByText('reported this')).toBeVisible();
-}
-
-export async function openMediaStep(
-  page: Page,
-  kind: string,
-  device?: Partial<DeviceState>,
-) {
-  await openApp(page, { account: await createResident(), device });
-  await openScreen(page, 'NewReport');
-  await page.getByRole('radio', { name: kind }).click();
 }
 
 export async function captureScreenAtText(

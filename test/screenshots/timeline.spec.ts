@@ -5,6 +5,7 @@ import {
   createUpdate,
   executeSql,
   expect,
+  openReport,
   openScreen,
   pressButton,
   setAirplaneMode,
@@ -12,7 +13,7 @@ import {
   test,
   uploadMedia,
 } from '../e2e/support';
-import { captureScreenAtText, createPothole, openReport } from './support';
+import { captureScreenAtText, createPothole } from './support';
 
 test('long timeline', async ({ page }) => {
   const { author, report } = await createPothole();

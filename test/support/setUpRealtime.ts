@@ -1,4 +1,3 @@
-import { focusManager } from '@tanstack/react-query';
 import { startRealtime } from '../../src/services/realtime/realtime';
 import { connectServices } from '../../src/services/startup';
 import { endSession } from '../../src/stores/sessionStore';
@@ -11,7 +10,6 @@ export function setUpRealtime() {
   beforeEach(() => {
     connectServices(createFakeServices());
     endSession();
-    focusManager.setFocused(true);
     stopRealtime = startRealtime();
     FakeWebSocket.latest.acceptConnection();
   });

@@ -16,7 +16,7 @@ it('zooms in on a cluster that already fills the view', () => {
   );
 });
 
-it('leaves room for the northern pin', () => {
+it('adds padding for the northern pin', () => {
   // At zoom 15 they would span 291 of the viewport's 384 points.
   const points = [ACCRA, { ...ACCRA, lat: ACCRA.lat + 0.0125 }];
 

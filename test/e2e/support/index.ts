@@ -5,6 +5,7 @@ export { captureScreen } from './captureScreen';
 export { executeSql } from './database';
 export { test } from './fixtures';
 export * from './newReport';
+export * from './screens';
 export * from './sink';
 export * from './steps';
 export { getUrls } from './urls';

@@ -132,7 +132,7 @@ describe('a request that spans a suspension of the app', () => {
     focusManager.setFocused(true);
   }
 
-  /** Resolves the requests that follow the one that `startRequest` causes. */
+  /** Returns the requests sent after the one that `startRequest` causes. */
   async function resolveResponseAfterBackground(startRequest, response) {
     const deferredResponse = createDeferred();
     mockRoute('POST /reports', () => deferredResponse.promise);
@@ -193,7 +193,6 @@ describe('a request that spans a suspension of the app', () => {
 
 describe('in the background', () => {
   beforeEach(() => focusManager.setFocused(false));
-  afterEach(() => focusManager.setFocused(true));
 
   it('uses no attempt for lost requests', async () => {
     mockRoute('POST /reports', () => HttpResponse.error());

@@ -64,7 +64,7 @@ it('refreshes a refused token and authenticates again', async () => {
   );
 });
 
-it('drops the connection when the refresh does not get through', async () => {
+it('drops the connection when the refresh fails with a network error', async () => {
   mockRoute('POST /auth/refresh', () => HttpResponse.error());
   const socket = connectSignedIn();
 
