@@ -1,11 +1,9 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { StyleSheet, View } from 'react-native';
-import { radii, spacing } from '../../config/theme';
 import { useIsOffline } from '../../hooks/device/useIsOffline';
 import Card from '../ui/Card';
+import ListRowSkeleton from '../ui/ListRowSkeleton';
 import Notice from '../ui/Notice';
 import RetryNotice from '../ui/RetryNotice';
-import Skeleton from '../ui/Skeleton';
 import SkeletonGroup from '../ui/SkeletonGroup';
 
 type Props = { query: UseInfiniteQueryResult<unknown> };
@@ -38,17 +36,8 @@ export default function TimelineFooter({ query }: Props) {
     return null;
   }
   return (
-    <SkeletonGroup label="Loading activity" style={styles.skeleton}>
-      <Skeleton width={36} height={36} radius={radii.pill} />
-      <View style={styles.skeletonLines}>
-        <Skeleton width="40%" />
-        <Skeleton width="80%" />
-      </View>
+    <SkeletonGroup label="Loading activity">
+      <ListRowSkeleton shape="circle" />
     </SkeletonGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  skeletonLines: { flex: 1, gap: spacing.sm },
-});

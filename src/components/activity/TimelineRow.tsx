@@ -65,6 +65,7 @@ export default function TimelineRow({
           <Notice
             icon="eye-off-outline"
             message="Moderators hid this. Other people cannot see it."
+            style={styles.hiddenNotice}
           />
         )}
       </View>
@@ -95,6 +96,7 @@ const useStyles = createThemedStyles(colors =>
       alignItems: 'center',
       gap: spacing.xs,
     },
+    hiddenNotice: { marginTop: spacing.xs },
     title: { flexShrink: 1 },
   }),
 );

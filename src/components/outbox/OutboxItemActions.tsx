@@ -3,18 +3,11 @@ import { spacing } from '../../config/theme';
 import { useIsOffline } from '../../hooks/device/useIsOffline';
 import { useOutboxItemActions } from '../../hooks/outbox/useOutboxItemActions';
 import { retryOutboxItem } from '../../services/outbox/outbox';
+import { RETRYABLE_ERRORS } from '../../services/outbox/retryPolicy';
 import type { OutboxItem } from '../../services/outbox/types';
 import Button from '../ui/Button';
 
 type Props = { item: OutboxItem };
-
-/** After any other error, the same request would get the same answer. */
-const RETRYABLE_ERRORS: OutboxItem['lastError'][] = [
-  'network_error',
-  'internal_error',
-  'service_unavailable',
-  'media_not_found',
-];
 
 export default function OutboxItemActions({ item }: Props) {
   const { edit, discard } = useOutboxItemActions(item);

@@ -40,7 +40,7 @@ function describeMissingConfirmations(missingCount: number): string {
     return 'The community agrees that this is a problem.';
   }
   return missingCount === ACKNOWLEDGEMENT_CONFIRM_COUNT
-    ? `With ${missingCount} confirmations, it is acknowledged by the community.`
+    ? `With ${missingCount} confirmations, it will be acknowledged by the community.`
     : `${missingCount} more and it is acknowledged by the community.`;
 }
 

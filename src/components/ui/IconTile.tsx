@@ -5,6 +5,11 @@ import Icon, { type IconName } from './Icon';
 
 type Props = { icon: IconName; tone?: Tone; shape?: 'square' | 'circle' };
 
+export const TILE_SHAPES = {
+  square: { width: 40, height: 40, borderRadius: radii.control },
+  circle: { width: 36, height: 36, borderRadius: radii.pill },
+};
+
 export default function IconTile({
   icon,
   tone = 'neutral',
@@ -16,7 +21,7 @@ export default function IconTile({
     <View
       style={[
         styles.tile,
-        styles[shape],
+        TILE_SHAPES[shape],
         { backgroundColor: colors[`${tone}Soft`] },
       ]}
     >
@@ -27,6 +32,4 @@ export default function IconTile({
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },
-  square: { width: 40, height: 40, borderRadius: radii.control },
-  circle: { width: 36, height: 36, borderRadius: radii.pill },
 });

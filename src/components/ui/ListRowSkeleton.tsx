@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { TILE_SHAPES } from './IconTile';
 import Skeleton from './Skeleton';
 
-type Props = { tileRadius?: number };
+type Props = { shape?: 'square' | 'circle' };
 
-export default function ListRowSkeleton({ tileRadius }: Props) {
+export default function ListRowSkeleton({ shape = 'square' }: Props) {
   return (
     <View style={styles.row}>
-      <Skeleton width={40} height={40} radius={tileRadius} />
+      <Skeleton style={TILE_SHAPES[shape]} />
       <View style={styles.lines}>
         <Skeleton width="70%" height={16} />
         <Skeleton width="45%" />

@@ -3,6 +3,15 @@ import type { OutboxItem } from './types';
 
 const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
 
+/** Errors that need no change to the item or the account before a retry. */
+export const RETRYABLE_ERRORS: OutboxItem['lastError'][] = [
+  'network_error',
+  'internal_error',
+  'service_unavailable',
+  'media_not_found',
+  'unexpected_error',
+];
+
 /** True if repeating the same request cannot change the answer. */
 export function isRefusal({
   code,
