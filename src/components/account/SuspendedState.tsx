@@ -1,14 +1,14 @@
-import { getFailureMessage } from '../../api/errorMessages';
+import { useSuspensionMessage } from '../../hooks/account/useSuspensionMessage';
 import EmptyState from '../ui/EmptyState';
 
 export default function SuspendedState() {
+  const message = useSuspensionMessage();
+
   return (
     <EmptyState
       icon="account-cancel-outline"
       title="You cannot post"
-      message={`${getFailureMessage(
-        'account_suspended',
-      )} If this is a mistake, the Account tab says who to write to.`}
+      message={message}
     />
   );
 }

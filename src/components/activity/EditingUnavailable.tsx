@@ -1,11 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { ScrollView, StyleSheet } from 'react-native';
 import type { ReportDetail } from '../../api/generated';
 import { useHideName } from '../../hooks/activity/useHideName';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import SuspendedState from '../account/SuspendedState';
 import FormActionBar from '../form/FormActionBar';
 import EmptyState from '../ui/EmptyState';
+import FullHeightScrollView from '../ui/FullHeightScrollView';
 
 type Props = { report: ReportDetail; isSuspended: boolean };
 
@@ -50,9 +50,7 @@ export default function EditingUnavailable({ report, isSuspended }: Props) {
 
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
-        {renderReason()}
-      </ScrollView>
+      <FullHeightScrollView>{renderReason()}</FullHeightScrollView>
       <FormActionBar
         label={report.anonymous ? 'Your name is hidden' : 'Hide my name'}
         icon="incognito"
@@ -66,5 +64,3 @@ export default function EditingUnavailable({ report, isSuspended }: Props) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

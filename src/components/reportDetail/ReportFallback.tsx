@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { isReportUnavailable } from '../../hooks/reports/useReport';
 import EmptyState from '../ui/EmptyState';
+import FullHeightScrollView from '../ui/FullHeightScrollView';
 import QueryFallback from '../ui/QueryFallback';
 
 type Props = { query: UseQueryResult<unknown>; skeleton: ReactNode };
@@ -17,10 +17,7 @@ export default function ReportFallback({ query, skeleton }: Props) {
   }
 
   return (
-    <ScrollView
-      scrollEnabled={!query.isLoading}
-      contentContainerStyle={styles.content}
-    >
+    <FullHeightScrollView scrollEnabled={!query.isLoading}>
       {isReportUnavailable(query.error) ? (
         <EmptyState
           icon="map-marker-off-outline"
@@ -31,8 +28,6 @@ export default function ReportFallback({ query, skeleton }: Props) {
       ) : (
         <QueryFallback query={query} skeleton={skeleton} />
       )}
-    </ScrollView>
+    </FullHeightScrollView>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -5,6 +5,7 @@ import SuspendedState from '../../components/account/SuspendedState';
 import FlagReasonPicker from '../../components/moderation/FlagReasonPicker';
 import BottomActionBar from '../../components/ui/BottomActionBar';
 import Button from '../../components/ui/Button';
+import FullHeightScrollView from '../../components/ui/FullHeightScrollView';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import Text from '../../components/ui/Text';
@@ -32,7 +33,9 @@ export default function FlagScreen({ route }: ScreenProps<'Flag'>) {
     return (
       <Screen background="surface">
         <ScreenHeader title={title} leading="close" />
-        <SuspendedState />
+        <FullHeightScrollView>
+          <SuspendedState />
+        </FullHeightScrollView>
       </Screen>
     );
   }

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import type { PlaceResult } from '../../api/generated';
 import AreaOverview from '../../components/myArea/AreaOverview';
 import PlaceSearchOverlay from '../../components/places/PlaceSearchOverlay';
 import EmptyState from '../../components/ui/EmptyState';
+import FullHeightScrollView from '../../components/ui/FullHeightScrollView';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import { AREA_OUTSIDE_GHANA_MESSAGE } from '../../config/search';
@@ -54,7 +54,7 @@ export default function MyAreaScreen({ route }: ScreenProps<'MyArea'>) {
       ) : (
         <>
           <ScreenHeader title="My area" />
-          <ScrollView contentContainerStyle={styles.content}>
+          <FullHeightScrollView>
             <EmptyState
               icon="chart-box-outline"
               title="Which area?"
@@ -65,7 +65,7 @@ export default function MyAreaScreen({ route }: ScreenProps<'MyArea'>) {
                 onPress: openSearch,
               }}
             />
-          </ScrollView>
+          </FullHeightScrollView>
         </>
       )}
       {isSearchOpen && (
@@ -77,7 +77,3 @@ export default function MyAreaScreen({ route }: ScreenProps<'MyArea'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});

@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import FollowedReportList from '../../components/myReports/FollowedReportList';
 import OwnReportList from '../../components/myReports/OwnReportList';
 import EmptyState from '../../components/ui/EmptyState';
+import FullHeightScrollView from '../../components/ui/FullHeightScrollView';
 import Screen from '../../components/ui/Screen';
 import SegmentedControl from '../../components/ui/SegmentedControl';
 import TabHeader from '../../components/ui/TabHeader';
@@ -24,12 +25,14 @@ export default function MyReportsScreen({ navigation, route }: Props) {
     return (
       <Screen isTab>
         <TabHeader title="My Reports" />
-        <EmptyState
-          icon="clipboard-account-outline"
-          title="Keep track of your reports"
-          message="Sign in to see what you have reported and what you follow."
-          action={{ label: 'Sign in', onPress: openSignIn }}
-        />
+        <FullHeightScrollView>
+          <EmptyState
+            icon="clipboard-account-outline"
+            title="Keep track of your reports"
+            message="Sign in to see what you have reported and what you follow."
+            action={{ label: 'Sign in', onPress: openSignIn }}
+          />
+        </FullHeightScrollView>
       </Screen>
     );
   }

@@ -1,6 +1,7 @@
 import SuspendedState from '../../components/account/SuspendedState';
 import NewReportSteps from '../../components/newReport/NewReportSteps';
 import EmptyState from '../../components/ui/EmptyState';
+import FullHeightScrollView from '../../components/ui/FullHeightScrollView';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import { useProfile } from '../../hooks/account/useProfile';
@@ -15,16 +16,18 @@ export default function NewReportScreen() {
   return (
     <Screen background="surface">
       <ScreenHeader title="New report" leading="close" />
-      {user ? (
-        <SuspendedState />
-      ) : (
-        <EmptyState
-          icon="account-lock-outline"
-          title="Sign in to carry on"
-          message="Your draft is saved on this phone."
-          action={{ label: 'Sign in', onPress: openSignIn }}
-        />
-      )}
+      <FullHeightScrollView>
+        {user ? (
+          <SuspendedState />
+        ) : (
+          <EmptyState
+            icon="account-lock-outline"
+            title="Sign in to carry on"
+            message="Your draft is saved on this phone."
+            action={{ label: 'Sign in', onPress: openSignIn }}
+          />
+        )}
+      </FullHeightScrollView>
     </Screen>
   );
 }

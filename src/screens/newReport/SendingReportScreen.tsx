@@ -5,6 +5,7 @@ import UploadProgress from '../../components/outbox/UploadProgress';
 import BottomActionBar from '../../components/ui/BottomActionBar';
 import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
+import FullHeightScrollView from '../../components/ui/FullHeightScrollView';
 import Screen from '../../components/ui/Screen';
 import { spacing } from '../../config/theme';
 import { useIsOffline } from '../../hooks/device/useIsOffline';
@@ -52,17 +53,19 @@ export default function SendingReportScreen({
 
   return (
     <Screen background="surface" hasBottomBar>
-      <EmptyState
-        icon="cloud-upload-outline"
-        title="Sending your report"
-        message="It is saved on this phone. Keep Dawuro open until it has gone."
-      >
-        {item && (
-          <View style={styles.progress}>
-            <UploadProgress item={item} />
-          </View>
-        )}
-      </EmptyState>
+      <FullHeightScrollView>
+        <EmptyState
+          icon="cloud-upload-outline"
+          title="Sending your report"
+          message="It is saved on this phone. Keep Dawuro open until it has gone."
+        >
+          {item && (
+            <View style={styles.progress}>
+              <UploadProgress item={item} />
+            </View>
+          )}
+        </EmptyState>
+      </FullHeightScrollView>
       <BottomActionBar>
         <Button
           label="Go to My Reports"

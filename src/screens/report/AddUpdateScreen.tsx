@@ -2,6 +2,7 @@ import { useState } from 'react';
 import SuspendedState from '../../components/account/SuspendedState';
 import AddUpdateForm from '../../components/activity/AddUpdateForm';
 import ReportFormLoader from '../../components/activity/ReportFormLoader';
+import FullHeightScrollView from '../../components/ui/FullHeightScrollView';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import { useProfile } from '../../hooks/account/useProfile';
@@ -25,7 +26,9 @@ export default function AddUpdateScreen({ route }: ScreenProps<'AddUpdate'>) {
     return (
       <Screen background="surface">
         <ScreenHeader title="Add an update" leading="close" />
-        <SuspendedState />
+        <FullHeightScrollView>
+          <SuspendedState />
+        </FullHeightScrollView>
       </Screen>
     );
   }

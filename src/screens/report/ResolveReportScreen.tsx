@@ -1,6 +1,7 @@
 import SuspendedState from '../../components/account/SuspendedState';
 import ReportFormLoader from '../../components/activity/ReportFormLoader';
 import ResolveReportForm from '../../components/activity/ResolveReportForm';
+import FullHeightScrollView from '../../components/ui/FullHeightScrollView';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import { useProfile } from '../../hooks/account/useProfile';
@@ -15,7 +16,9 @@ export default function ResolveReportScreen({
     <Screen background="surface" hasBottomBar={!user?.isSuspended}>
       <ScreenHeader title="Mark resolved" leading="close" />
       {user?.isSuspended ? (
-        <SuspendedState />
+        <FullHeightScrollView>
+          <SuspendedState />
+        </FullHeightScrollView>
       ) : (
         <ReportFormLoader
           reportId={route.params.reportId}
