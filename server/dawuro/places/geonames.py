@@ -121,15 +121,20 @@ def read_settlements(path: Path) -> list[GeoNamesEntry]:
     return list(settlements.values())
 
 
+def unquote_field(field: str) -> str:
+    """GeoNames quotes no field, but a spreadsheet that saves the file does."""
+    is_quoted = field.startswith('"') and field.endswith('"')
+    return field[1:-1].replace('""', '"') if is_quoted else field
+
+
 def parse_entry(row: list[str], line_number: int) -> GeoNamesEntry:
     if len(row) < COLUMN_COUNT:
         raise InvalidDumpError(
             f"line {line_number}: expected {COLUMN_COUNT} tab-separated columns, found {len(row)}"
         )
     try:
-        # GeoNames quotes no field, but a spreadsheet that saves the file does.
         return GeoNamesEntry.model_validate(
-            {name: row[index].strip('"') for name, index in COLUMN_INDEXES.items()}
+            {name: unquote_field(row[index]) for name, index in COLUMN_INDEXES.items()}
         )
     except ValidationError as error:
         detail = error.errors()[0]

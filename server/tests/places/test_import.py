@@ -112,7 +112,8 @@ def test_quotation_mark_does_not_merge_lines(import_dump, aliases):
     assert count_imported_places() == 2
 
 
-def test_name_that_a_spreadsheet_quoted_is_imported_without_quotes(import_dump):
-    import_dump(build_line('"Sakai"'))
+@pytest.mark.parametrize("field", ['Sakai Camp "B"', '"Sakai Camp ""B"""'])
+def test_name_keeps_only_its_own_quotation_marks(import_dump, field):
+    import_dump(build_line(field))
 
-    assert count_rows(Place, Place.name == "Sakai") == 1
+    assert count_rows(Place, Place.name == 'Sakai Camp "B"') == 1
