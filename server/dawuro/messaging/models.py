@@ -54,3 +54,6 @@ class OutgoingMessage(Delivery):
     content_json: Mapped[str]
     is_code: Mapped[bool]
     created_at: Mapped[CreatedAt]
+
+    def erase_personal_data(self) -> None:
+        self.recipient = self.content_json = ""

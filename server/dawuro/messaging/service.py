@@ -10,7 +10,7 @@ from dawuro.clock import get_current_time
 from dawuro.errors import ApiError, ErrorCode
 from dawuro.messaging.channels import PAID_CHANNELS, Channel, require_available_channel
 from dawuro.messaging.content import MessageContent
-from dawuro.messaging.models import OutgoingMessage
+from dawuro.messaging.models import DeliveryState, OutgoingMessage
 from dawuro.messaging.tasks import send_queued_messages
 from dawuro.settings import Settings
 
@@ -26,6 +26,7 @@ def queue_message(
     is_code = content.code is not None
     if is_code:
         enforce_daily_code_limit(session, settings, channel)
+        skip_pending_codes(session, recipient)
     session.add(
         OutgoingMessage(
             channel=channel,
@@ -35,6 +36,22 @@ def queue_message(
         )
     )
     enqueue_after_commit(session, send_queued_messages, channel)
+
+
+def skip_pending_codes(session: Session, recipient: str) -> None:
+    """Cancel the retries of codes that a new one replaces, without waiting for a running send."""
+    messages = session.scalars(
+        select(OutgoingMessage)
+        .where(
+            OutgoingMessage.state == DeliveryState.PENDING,
+            OutgoingMessage.recipient == recipient,
+            OutgoingMessage.is_code,
+        )
+        .with_for_update(skip_locked=True)
+    )
+    for message in messages:
+        message.state = DeliveryState.SKIPPED
+        message.erase_personal_data()
 
 
 def enforce_daily_code_limit(session: Session, settings: Settings, channel: Channel) -> None:

@@ -57,7 +57,7 @@ def send_next_message(session: Session, channel: Channel) -> bool:
         attempt_delivery(message, message.recipient, content)
 
     if message.state != DeliveryState.PENDING:
-        message.recipient = message.content_json = ""
+        message.erase_personal_data()
     elif message.is_code:
         # A later retry would keep the recipient and the code past the expiry.
         message.next_attempt_at = min(message.next_attempt_at, code_expires_at)

@@ -74,7 +74,7 @@ def test_beat_sends_message_that_the_broker_lost(enqueued_tasks, run_beat_after,
 
 def test_concurrent_workers_send_each_message_once(sent_messages):
     for _ in range(10):
-        commit_message()
+        commit_message(NOTICE)
 
     run_concurrently(tasks.send_queued_messages, ["sms"] * 4)
 
@@ -99,6 +99,21 @@ def test_expired_code_is_not_sent(run_beat_after, sent_messages):
     run_beat_after(timedelta(minutes=10))
 
     assert sent_messages == []
+
+
+@pytest.mark.parametrize(("first_content", "sent_count"), [(CODE, 1), (NOTICE, 2)])
+def test_new_code_cancels_the_retries_of_codes_only(
+    sender, run_tasks, run_beat_after, first_content, sent_count
+):
+    sender.errors["sms"] = ConnectionRefusedError()
+    commit_message(first_content)
+    run_tasks()
+    sender.errors.clear()
+    commit_message()
+
+    run_beat_after(timedelta(minutes=1))
+
+    assert len(sender.messages) == sent_count
 
 
 def test_undelivered_code_is_erased_when_it_expires(sender, run_tasks, run_beat_after, session):
