@@ -1,10 +1,11 @@
 """Interprets the text of a report search."""
 
 import re
+import unicodedata
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, cast, func, or_
+from sqlalchemy import ColumnElement, cast, false, func, or_
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from dawuro.reports.models import Report
@@ -15,6 +16,8 @@ BARE_NUMBER = re.compile(r"[0-9]{1,9}")
 # "Report 4821" or "#4821".
 LABELLED_NUMBER = re.compile(r"(?:report\s*#?|#)\s*([0-9]{1,9})", re.IGNORECASE)
 SHARED_LINK = re.compile(r"/r/([0-9]{1,9})\b")
+# PostgreSQL raises an error for a longer word.
+MAX_LEXEME_BYTES = 2046
 
 
 def matches_search_text(text: str, *facets: Sequence[str]) -> ColumnElement[bool]:
@@ -27,6 +30,9 @@ def matches_search_text(text: str, *facets: Sequence[str]) -> ColumnElement[bool
         return Report.id == UUID(text)
     if match := LABELLED_NUMBER.fullmatch(text) or SHARED_LINK.search(text):
         return Report.report_number == int(match[1])
+    # The query joins the normalized words into one lexeme too.
+    if len(unicodedata.normalize("NFKD", text).encode()) > MAX_LEXEME_BYTES:
+        return false()
 
     search_query: ColumnElement[str] = func.build_search_query(text)
     for values in filter(None, facets):

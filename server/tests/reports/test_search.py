@@ -145,3 +145,9 @@ def test_results_are_the_same_whether_or_not_the_leading_rows_fill_the_page(
     from_all_matches = search_titles(client, "flood", sort=sort, **KANESHIE)
 
     assert from_leading_rows == from_all_matches == expected
+
+
+def test_text_that_normalizes_past_the_lexeme_limit_matches_nothing(client):
+    create_report()
+
+    assert search_titles(client, "한" * 400) == []
