@@ -4,6 +4,7 @@ import axios, {
   type AxiosResponse,
   type InternalAxiosRequestConfig,
 } from 'axios';
+import { accountKeys } from '../hooks/account/accountKeys';
 import {
   getCurrentUser,
   setCurrentUser,
@@ -12,6 +13,7 @@ import {
 import { hasErrorCode } from './errors';
 import { getProfile } from './generated';
 import { client } from './generated/client.gen';
+import { queryClient } from './queryClient';
 import { refreshAccessToken } from './tokenRefresh';
 
 declare module 'axios' {
@@ -69,14 +71,14 @@ async function retryWithNewToken(error: AxiosError): Promise<unknown> {
 
 /** No event announces a revoked moderator role or a suspension. */
 async function refreshProfileIfOutdated(error: AxiosError): Promise<never> {
-  const user = getCurrentUser();
-  if (!user || user.id !== error.config?.userId) {
-    throw error;
-  }
-  if (user.isModerator && hasErrorCode(error, 'forbidden')) {
+  if (getCurrentUser()?.isModerator && hasErrorCode(error, 'forbidden')) {
     setCurrentUser((await getProfile()).data);
   } else if (hasErrorCode(error, 'account_suspended')) {
-    setCurrentUser({ ...user, isSuspended: true });
+    // The next screen refetches it. Doing so now would unmount an open form.
+    queryClient.invalidateQueries({
+      queryKey: accountKeys.profile,
+      refetchType: 'none',
+    });
   }
   throw error;
 }
