@@ -5,7 +5,7 @@ export function isInForeground(): boolean {
   return AppState.currentState !== 'background';
 }
 
-/** iOS's `inactive` state, as under a permission dialog, counts as foreground. */
+/** Under a permission dialog, iOS is `inactive`, which counts as foreground, and Android `background`. */
 export function subscribeToForeground(
   listener: (isForeground: boolean) => void,
 ): Unsubscribe {

@@ -28,6 +28,7 @@ export default function LocationModeButton({
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
+      accessibilityState={{ selected: isSelected }}
       onPress={() => onPress()}
       style={[styles.button, isSelected && styles.selected]}
     >

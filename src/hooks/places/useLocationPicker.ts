@@ -38,6 +38,8 @@ export function useLocationPicker(
 
   function startGpsMode() {
     setMode('gps');
+    // Clears an earlier failure before Android's permission dialog backgrounds the app.
+    stopLocating();
     locateDevice();
   }
 

@@ -91,6 +91,26 @@ describe('location step', () => {
     expect(await screen.findByText('Place the pin')).toBeOnTheScreen();
   });
 
+  it("selects GPS when Android's second permission dialog grants it", async () => {
+    const { permissions } = await renderStep('location', { location: null });
+    permissions.statuses.location = 'denied';
+    await pressButton('Use my location');
+    const permission = createDeferred();
+    jest
+      .spyOn(permissions, 'requestPermission')
+      .mockReturnValue(permission.promise);
+    await pressButton('Use my location');
+
+    await setAppState('background');
+    await setAppState('active');
+    permission.resolve('granted');
+
+    await screen.findByText(/GPS, within/);
+    expect(
+      screen.getByRole('button', { name: 'Use my location' }),
+    ).toBeSelected();
+  });
+
   describe('with a weak fix and a blocked permission', () => {
     beforeEach(async () => {
       const location = { ...POINT, accuracyM: 2000, locationSource: 'gps' };
