@@ -36,6 +36,8 @@ export default function ToastHost() {
     const timeout = setTimeout(hideToast, TOAST_KINDS[toast.kind].durationMs);
     return () => clearTimeout(timeout);
   }, [toast]);
+  // On Android, the store outlives the activity.
+  useEffect(() => hideToast, []);
 
   if (!toast) {
     return null;

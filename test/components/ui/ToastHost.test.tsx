@@ -29,3 +29,11 @@ it('restarts the timeout for a toast that replaces it', () => {
 
   expect(screen.getByText('Copied')).toBeOnTheScreen();
 });
+
+it('does not return when the app is mounted again', () => {
+  screen.unmount();
+
+  render(<ToastHost />);
+
+  expect(screen.queryByText('Saved')).toBeNull();
+});
