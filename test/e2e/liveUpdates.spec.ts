@@ -5,7 +5,7 @@ import {
   createUpdate,
   expect,
   openApp,
-  openScreen,
+  openReport,
   pressButton,
   test,
 } from './support';
@@ -19,8 +19,7 @@ test('a comment posted during a connection gap appears after reconnecting', asyn
   await page.routeWebSocket(/realtime/, socket =>
     isSocketReachable ? socket.connectToServer() : socket.close(),
   );
-  await openApp(page, { device: { hasMap: false } });
-  await openScreen(page, 'ReportDetail', { reportId: report.id });
+  await openReport(page, report.id, { device: { hasMap: false } });
   await expect(page.getByText('reported this')).toBeVisible();
 
   await createUpdate(author, report.id, { text: 'The water is going down.' });

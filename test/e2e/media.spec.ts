@@ -6,9 +6,8 @@ import {
   createResident,
   expect,
   getUrls,
-  openApp,
   openMediaStep,
-  openScreen,
+  openReport,
   pressButton,
   test,
 } from './support';
@@ -107,8 +106,7 @@ test('a press on the middle of the track seeks a voice note', async ({
   const report = await createReport(await createResident(), {
     fileNames: ['voice_note.m4a'],
   });
-  await openApp(page);
-  await openScreen(page, 'ReportDetail', { reportId: report.id });
+  await openReport(page, report.id);
 
   await page.getByRole('slider').click();
 
@@ -122,8 +120,7 @@ test('the viewer downloads only the photos that it has shown', async ({
     fileNames: ['flooding.jpg', 'road.jpg', 'water.jpg'],
   });
   const downloads = recordDownloads(page);
-  await openApp(page);
-  await openScreen(page, 'ReportDetail', { reportId: id });
+  await openReport(page, id);
 
   await pressButton(page, 'View photo 1 of 3');
   await pressButton(page, 'Next photo');

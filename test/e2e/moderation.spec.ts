@@ -8,6 +8,7 @@ import {
   createUpdate,
   expect,
   openApp,
+  openReport,
   openScreen,
   pressButton,
   test,
@@ -66,8 +67,7 @@ test('a flag on a comment reaches the queue, and hiding removes the comment live
   const report = await createReport(author);
   const text = 'Call the culprit on 024 000 0000.';
   await createUpdate(author, report.id, { text });
-  await openApp(page, { account: neighbour });
-  await openScreen(page, 'ReportDetail', { reportId: report.id });
+  await openReport(page, report.id, { account: neighbour });
   await getButton(page, /, options$/).click();
   await getButton(page, /^Flag comment/).click();
   await page.getByRole('radio', { name: /^Personal data/ }).click();
@@ -92,8 +92,7 @@ test('a moderator finds the original by number, and the duplicate links to it', 
   const report = await createReport(author);
   const distantOriginal = await createReport(author, { lat: 5.7, lng: -0.2 });
   const originalNumber = String(distantOriginal.reportNumber);
-  await openApp(page, { account: moderator });
-  await openScreen(page, 'ReportDetail', { reportId: report.id });
+  await openReport(page, report.id, { account: moderator });
   await pressButton(page, 'More options');
   await pressButton(page, 'Mark duplicate of…');
 
@@ -126,3 +125,25 @@ test('a blocked person’s report leaves Explore until they are unblocked', asyn
   await pressButton(page, 'Back');
   await expect(reportCard).toBeVisible();
 });
+
+for (const [fileName, playerSelector] of [
+  ['flooding.mp4', 'video'],
+  ['voice_note.m4a', '[aria-label="Pause voice note"]'],
+]) {
+  test(`a moderator can play a hidden ${fileName}`, async ({ page }) => {
+    const moderator = await createModerator();
+    const report = await createReport(await createResident(), {
+      fileNames: [fileName],
+    });
+    await callApi(moderator, 'POST', `/moderation/reports/${report.id}/hide`);
+    await openApp(page, { account: moderator });
+    await openScreen(page, 'Moderation');
+    await page.getByRole('radio', { name: 'Handled' }).click();
+    await getButton(page, /^Preview/).click();
+
+    await getButton(page, /^Play/).click();
+
+    await expect(page.getByLabel(/^Stop loading/)).toBeHidden();
+    await expect(page.locator(playerSelector)).toBeVisible();
+  });
+}
