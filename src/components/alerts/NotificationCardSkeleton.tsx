@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import Card from '../ui/Card';
+import { TILE_SHAPES } from '../ui/IconTile';
 import Skeleton from '../ui/Skeleton';
 
 export default function NotificationCardSkeleton() {
   return (
     <Card style={styles.card}>
-      <Skeleton width={36} height={36} radius={radii.pill} />
+      <Skeleton style={TILE_SHAPES.circle} />
       <View style={styles.text}>
         <Skeleton height={16} />
         <Skeleton width="80%" />

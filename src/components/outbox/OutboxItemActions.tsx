@@ -3,7 +3,7 @@ import { spacing } from '../../config/theme';
 import { useIsOffline } from '../../hooks/device/useIsOffline';
 import { useOutboxItemActions } from '../../hooks/outbox/useOutboxItemActions';
 import { retryOutboxItem } from '../../services/outbox/outbox';
-import { RETRYABLE_ERRORS } from '../../services/outbox/retryPolicy';
+import { MANUAL_RETRY_ERRORS } from '../../services/outbox/retryPolicy';
 import type { OutboxItem } from '../../services/outbox/types';
 import Button from '../ui/Button';
 
@@ -30,7 +30,9 @@ export default function OutboxItemActions({ item }: Props) {
           label="Retry"
           icon="refresh"
           variant={
-            RETRYABLE_ERRORS.includes(item.lastError) ? 'primary' : 'secondary'
+            MANUAL_RETRY_ERRORS.includes(item.lastError)
+              ? 'primary'
+              : 'secondary'
           }
           size="compact"
           isDisabled={edit.isPending || discard.isPending}

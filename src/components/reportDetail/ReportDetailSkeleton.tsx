@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { MEDIA_ASPECT_RATIO } from '../media/displayMedia';
+import { TILE_SHAPES } from '../ui/IconTile';
 import Skeleton from '../ui/Skeleton';
 
 export default function ReportDetailSkeleton() {
@@ -11,7 +12,7 @@ export default function ReportDetailSkeleton() {
         <Skeleton width={140} height={22} />
         <Skeleton width="90%" height={24} />
         <View style={styles.author}>
-          <Skeleton width={36} height={36} radius={radii.pill} />
+          <Skeleton style={TILE_SHAPES.circle} />
           <Skeleton width={150} />
         </View>
         <Skeleton />

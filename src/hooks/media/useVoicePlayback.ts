@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { subscribeToBackground } from '../../services/appState';
 import { getServices } from '../../services/registry';
+import { useOnBackground } from '../useOnBackground';
 import { useExclusivePlayback } from './useExclusivePlayback';
 
 type PlaybackStatus = 'idle' | 'loading' | 'playing' | 'paused' | 'failed';
@@ -27,17 +27,8 @@ export function useVoicePlayback(uri: string) {
 
   const claimPlayback = useExclusivePlayback(stopPlayback);
 
-  useEffect(
-    () =>
-      subscribeToBackground(() => {
-        if (status === 'playing') {
-          pausePlayback();
-        } else if (status === 'loading') {
-          stopPlayback();
-        }
-      }),
-    [status, pausePlayback, stopPlayback],
-  );
+  useOnBackground(status === 'playing', pausePlayback);
+  useOnBackground(status === 'loading', stopPlayback);
 
   // A screen that times out sends the app to the background, which pauses playback.
   useEffect(() => {

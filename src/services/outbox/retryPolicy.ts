@@ -3,8 +3,8 @@ import type { OutboxItem } from './types';
 
 const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
 
-/** Errors that need no change to the item or the account before a retry. */
-export const RETRYABLE_ERRORS: OutboxItem['lastError'][] = [
+/** Errors after which a manual retry can succeed without a change to the item or account. */
+export const MANUAL_RETRY_ERRORS: OutboxItem['lastError'][] = [
   'network_error',
   'internal_error',
   'service_unavailable',
@@ -12,7 +12,7 @@ export const RETRYABLE_ERRORS: OutboxItem['lastError'][] = [
   'unexpected_error',
 ];
 
-/** True if repeating the same request cannot change the answer. */
+/** True if the failure is not retried automatically. */
 export function isRefusal({
   code,
   isTransient,
