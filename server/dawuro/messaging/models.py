@@ -13,7 +13,7 @@ class DeliveryState(StrEnum):
     PENDING = auto()
     SENT = auto()
     FAILED = auto()
-    # Expired, or rejected by the checks at send time.
+    # Expired, replaced, or rejected by the checks at send time.
     SKIPPED = auto()
     # Over a daily limit, and waiting for a digest.
     DEFERRED = auto()
@@ -54,6 +54,10 @@ class OutgoingMessage(Delivery):
     content_json: Mapped[str]
     is_code: Mapped[bool]
     created_at: Mapped[CreatedAt]
+
+    @classmethod
+    def is_pending_code_for(cls, recipient: str) -> ColumnElement[bool]:
+        return and_(cls.state == DeliveryState.PENDING, cls.recipient == recipient, cls.is_code)
 
     def erase_personal_data(self) -> None:
         self.recipient = self.content_json = ""

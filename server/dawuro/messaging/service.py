@@ -42,11 +42,7 @@ def skip_pending_codes(session: Session, recipient: str) -> None:
     """Cancel the retries of codes that a new one replaces, without waiting for a running send."""
     messages = session.scalars(
         select(OutgoingMessage)
-        .where(
-            OutgoingMessage.state == DeliveryState.PENDING,
-            OutgoingMessage.recipient == recipient,
-            OutgoingMessage.is_code,
-        )
+        .where(OutgoingMessage.is_pending_code_for(recipient))
         .with_for_update(skip_locked=True)
     )
     for message in messages:

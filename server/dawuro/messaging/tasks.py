@@ -3,7 +3,7 @@
 from datetime import timedelta
 
 from celery.schedules import crontab
-from sqlalchemy import delete, select
+from sqlalchemy import delete, exists, select
 from sqlalchemy.orm import Session
 
 from dawuro.background import celery_app, enqueue_after_commit, schedule_task
@@ -56,12 +56,25 @@ def send_next_message(session: Session, channel: Channel) -> bool:
         content = MessageContent.model_validate_json(message.content_json)
         attempt_delivery(message, message.recipient, content)
 
+    if message.state == DeliveryState.PENDING and is_replaced_code(session, message):
+        message.state = DeliveryState.SKIPPED
+
     if message.state != DeliveryState.PENDING:
         message.erase_personal_data()
     elif message.is_code:
         # A later retry would keep the recipient and the code past the expiry.
         message.next_attempt_at = min(message.next_attempt_at, code_expires_at)
     return True
+
+
+def is_replaced_code(session: Session, message: OutgoingMessage) -> bool:
+    """Detect a replacement that was queued while the attempt held the lock on `message`."""
+    has_replacement = exists().where(
+        OutgoingMessage.is_pending_code_for(message.recipient),
+        OutgoingMessage.created_at >= message.created_at,
+        OutgoingMessage.id != message.id,
+    )
+    return message.is_code and session.execute(select(has_replacement)).scalar_one()
 
 
 schedule_task(enqueue_due_messages, POLL_INTERVAL)

@@ -161,11 +161,10 @@ def test_used_code_does_not_delay_the_next_one(client, code):
     assert request_sign_in_code(client).status_code == 204
 
 
-def test_parallel_requests_send_one_code(client, run_tasks, sent_messages):
-    run_concurrently(lambda phone: request_sign_in_code(client, phone), [PHONE] * 10)
-    run_tasks()
+def test_parallel_requests_issue_one_code(client):
+    responses = run_concurrently(lambda phone: request_sign_in_code(client, phone), [PHONE] * 10)
 
-    assert len(sent_messages) == 1
+    assert Counter(response.status_code for response in responses) == {204: 1, 429: 9}
 
 
 def test_number_gets_ten_codes_a_day(client, time_machine):
