@@ -31,7 +31,7 @@ def matches_search_text(text: str, *facets: Sequence[str]) -> ColumnElement[bool
     if match := LABELLED_NUMBER.fullmatch(text) or SHARED_LINK.search(text):
         return Report.report_number == int(match[1])
     # The query joins the normalized words into one lexeme too.
-    if len(unicodedata.normalize("NFKD", text).encode()) > MAX_LEXEME_BYTES:
+    if len(unicodedata.normalize("NFKD", text).lower().encode()) > MAX_LEXEME_BYTES:
         return false()
 
     search_query: ColumnElement[str] = func.build_search_query(text)

@@ -147,7 +147,8 @@ def test_results_are_the_same_whether_or_not_the_leading_rows_fill_the_page(
     assert from_leading_rows == from_all_matches == expected
 
 
-def test_text_that_normalizes_past_the_lexeme_limit_matches_nothing(client):
+@pytest.mark.parametrize("text", ["한" * 400, "한" * 150 + "Ⱥ" * 348], ids=["nfkd", "lower_case"])
+def test_text_that_normalizes_past_the_lexeme_limit_matches_nothing(client, text):
     create_report()
 
-    assert search_titles(client, "한" * 400) == []
+    assert search_titles(client, text) == []
