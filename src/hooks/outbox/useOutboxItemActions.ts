@@ -1,14 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { isCancel } from 'axios';
+import { getFailureMessage } from '../../api/errorMessages';
 import { hasErrorCode } from '../../api/errors';
+import { getProfile } from '../../api/generated';
 import { moveReportToDraft } from '../../services/drafts';
 import { hasContent } from '../../services/outbox/actions';
 import { discardOutboxItem, runIfUnposted } from '../../services/outbox/outbox';
 import type { OutboxItem } from '../../services/outbox/types';
 import { requestConfirmation } from '../../stores/dialogStore';
 import { getDraft, isDraftEmpty } from '../../stores/draftStore';
+import { getCurrentUser } from '../../stores/sessionStore';
 import { showErrorToast, showToast } from '../../stores/toastStore';
+
+/** Asks the server whether a known suspension still holds. Without an answer, it does. */
+async function fetchIsSuspended({ lastError }: OutboxItem): Promise<boolean> {
+  if (lastError !== 'account_suspended' && !getCurrentUser()?.isSuspended) {
+    return false;
+  }
+  const { data } = await getProfile({ throwOnError: false });
+  return data?.isSuspended ?? true;
+}
 
 async function confirmDraftReplacement(userId: string): Promise<boolean> {
   const draft = getDraft(userId);
@@ -66,6 +78,11 @@ export function useOutboxItemActions(item: OutboxItem) {
   }
 
   async function editItem() {
+    // No editor opens for a suspended user, so the item must stay in the outbox.
+    if (await fetchIsSuspended(item)) {
+      showToast(getFailureMessage('account_suspended'), 'error');
+      return;
+    }
     if (action.kind === 'report' && !(await confirmDraftReplacement(userId))) {
       return;
     }

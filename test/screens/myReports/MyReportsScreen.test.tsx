@@ -102,6 +102,27 @@ it.each([
   });
 });
 
+describe('Edit of a report that a suspension refused', () => {
+  beforeEach(() => renderFailedReport({ lastError: 'account_suspended' }));
+
+  it('keeps the report in the outbox during the suspension', async () => {
+    mockRoute('GET /me', buildUser({ isSuspended: true }));
+
+    await pressButton('Edit');
+
+    await screen.findByText(/so you cannot post\.$/);
+    expect(getOutboxItems()).toHaveLength(1);
+  });
+
+  it('opens the editor once the suspension is lifted', async () => {
+    mockRoute('GET /me', buildUser());
+
+    await pressButton('Edit');
+
+    expect(await screen.findByText('Draft saved')).toBeOnTheScreen();
+  });
+});
+
 it('counts unsent items on the tab', async () => {
   await renderFailedReport();
 
