@@ -38,8 +38,10 @@ export function useLocationPicker(
 
   function startGpsMode() {
     setMode('gps');
-    // Clears an earlier failure before Android's permission dialog backgrounds the app.
-    stopLocating();
+    if (hasGpsFailed) {
+      // Clears the failure before Android's permission dialog backgrounds the app.
+      stopLocating();
+    }
     locateDevice();
   }
 

@@ -54,6 +54,20 @@ describe('location step', () => {
     },
   );
 
+  it('keeps the better fix after a second press during the search', async () => {
+    const { location, permissions } = await startLocating(40);
+    const permission = createDeferred();
+    jest
+      .spyOn(permissions, 'requestPermission')
+      .mockReturnValue(permission.promise);
+    location.initialFix = { ...POINT, accuracyM: 900 };
+
+    await pressButton('Use my location');
+    await act(async () => permission.resolve('granted'));
+
+    expect(screen.getByText('GPS, within 40 m')).toBeOnTheScreen();
+  });
+
   it('ignores a fix that arrives in the background', async () => {
     const services = await startLocating(40);
     await setAppState('background');
