@@ -41,6 +41,8 @@ export default function PushBanner() {
     const timeout = setTimeout(hidePushBanner, BANNER_DURATION_MS);
     return () => clearTimeout(timeout);
   }, [notification]);
+  // On Android, the store outlives the activity.
+  useEffect(() => hidePushBanner, []);
 
   if (!notification) {
     return null;

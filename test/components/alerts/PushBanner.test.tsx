@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { rootNavigation } from '../../../src/navigation/rootNavigation';
 import { signOut } from '../../../src/services/signOut';
+import { usePushBannerStore } from '../../../src/stores/pushBannerStore';
 import { showToast } from '../../../src/stores/toastStore';
 import { buildNotification } from '../../support/alerts';
 import { buildUser } from '../../support/factories';
@@ -51,4 +52,10 @@ it('disappears at sign-out', async () => {
   await act(signOut);
 
   expect(queryBanner()).toBeNull();
+});
+
+it('is cleared when the app unmounts', () => {
+  screen.unmount();
+
+  expect(usePushBannerStore.getState().notification).toBeNull();
 });
