@@ -175,6 +175,9 @@ test('location step offline, without a map', async ({ page }) => {
   await completeMediaStep(page);
   await pressButton(page, 'Use my location');
   await captureScreen(page, 'location-no-map');
+  await setDevice(page, { locationPermission: 'blocked' });
+  await pressButton(page, 'Use my location');
+  await captureScreen(page, 'location-no-map-blocked');
 });
 
 test('details and review steps', async ({ page }) => {

@@ -50,11 +50,13 @@ export default function LocationPicker({ location, onChange }: Props) {
           <MapView {...picker.mapProps} style={StyleSheet.absoluteFill} />
         ) : (
           <View style={styles.mapPlaceholder}>
-            <Icon
-              name="map-marker-radius-outline"
-              size={40}
-              color="textMuted"
-            />
+            {!isShortScreen && (
+              <Icon
+                name="map-marker-radius-outline"
+                size={40}
+                color="textMuted"
+              />
+            )}
             <Text color="textSecondary" align="center">
               This version has no map. Use your location, or search for the
               place.
@@ -108,7 +110,7 @@ const useStyles = createThemedStyles(colors =>
       gap: spacing.sm,
       paddingHorizontal: spacing.xl,
       // Clears the search field.
-      paddingTop: sizes.touchTarget,
+      paddingTop: spacing.md + sizes.touchTarget,
     },
   }),
 );
