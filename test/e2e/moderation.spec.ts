@@ -13,9 +13,15 @@ import {
   pressButton,
   test,
 } from './support';
+import { openAccountTab } from './support/accountSteps';
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
+}
+
+async function openQueue(page: Page) {
+  await openApp(page, { account: await createModerator() });
+  await openScreen(page, 'Moderation');
 }
 
 test('acceptance check 11: a moderator hides a flagged report, which only its author still sees', async ({
@@ -32,7 +38,7 @@ test('acceptance check 11: a moderator hides a flagged report, which only its au
     reason: 'false_info',
   });
   await openApp(page, { account: moderator });
-  await page.getByRole('tab', { name: 'Account' }).click();
+  await openAccountTab(page);
   await getButton(page, /^Moderation/).click();
   await expect(page.getByText('False information · 1')).toBeVisible();
 
@@ -55,31 +61,44 @@ test('acceptance check 11: a moderator hides a flagged report, which only its au
   ).toBeInViewport();
 });
 
-test('a flag on a comment reaches the queue, and hiding removes the comment live', async ({
-  page,
-  secondPage,
-}) => {
-  const [author, neighbour, moderator] = await Promise.all([
-    createResident(),
-    createResident(),
-    createModerator(),
-  ]);
-  const report = await createReport(author);
+test.describe('a comment with personal data', () => {
   const text = 'Call the culprit on 024 000 0000.';
-  await createUpdate(author, report.id, { text });
-  await openReport(page, report.id, { account: neighbour });
-  await getButton(page, /, options$/).click();
-  await getButton(page, /^Flag comment/).click();
-  await page.getByRole('radio', { name: /^Personal data/ }).click();
-  await pressButton(page, 'Send flag');
-  await expect(page.getByText(text)).toBeVisible();
-  await openApp(secondPage, { account: moderator });
-  await openScreen(secondPage, 'Moderation');
+  let neighbour, comment;
 
-  await pressButton(secondPage, 'Hide');
-  await confirmDialog(secondPage, 'Hide');
+  test.beforeEach(async ({ page }) => {
+    const author = await createResident();
+    const report = await createReport(author);
+    comment = await createUpdate(author, report.id, { text });
+    neighbour = await createResident();
+    await openReport(page, report.id, { account: neighbour });
+    await expect(page.getByText(text)).toBeVisible();
+  });
 
-  await expect(page.getByText(text)).toBeHidden();
+  test('reaches the queue when it is flagged', async ({ page, secondPage }) => {
+    await getButton(page, /, options$/).click();
+    await getButton(page, /^Flag comment/).click();
+    await page.getByRole('radio', { name: /^Personal data/ }).click();
+    await Promise.all([
+      page.waitForResponse('**/flag'),
+      pressButton(page, 'Send flag'),
+    ]);
+
+    await openQueue(secondPage);
+
+    await expect(secondPage.getByText(text)).toBeVisible();
+  });
+
+  test('disappears live when it is hidden', async ({ page, secondPage }) => {
+    await callApi(neighbour, 'POST', `/updates/${comment.id}/flag`, {
+      reason: 'personal_data',
+    });
+    await openQueue(secondPage);
+
+    await pressButton(secondPage, 'Hide');
+    await confirmDialog(secondPage, 'Hide');
+
+    await expect(page.getByText(text)).toBeHidden();
+  });
 });
 
 test('a moderator finds the original by number, and the duplicate links to it', async ({
@@ -136,8 +155,7 @@ for (const [fileName, playerSelector] of [
       fileNames: [fileName],
     });
     await callApi(moderator, 'POST', `/moderation/reports/${report.id}/hide`);
-    await openApp(page, { account: moderator });
-    await openScreen(page, 'Moderation');
+    await openQueue(page);
     await page.getByRole('radio', { name: 'Handled' }).click();
     await getButton(page, /^Preview/).click();
 

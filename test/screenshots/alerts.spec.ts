@@ -10,6 +10,7 @@ import {
   generatePhone,
   getUrls,
   openApp,
+  openReport,
   openScreen,
   pressButton,
   setAirplaneMode,
@@ -176,8 +177,7 @@ test('notifications: empty, then a banner with the longest text', async ({
 
 test('offer after a first follow', async ({ page }) => {
   const report = await createReport(await createResident());
-  await openApp(page, { account: await createResident() });
-  await openScreen(page, 'ReportDetail', { reportId: report.id });
+  await openReport(page, report.id, { account: await createResident() });
   await page.getByRole('button', { name: /^Follow/ }).click();
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await captureScreen(page, 'alert-offer');

@@ -7,6 +7,7 @@ import {
   getUrls,
   openApp,
   openMediaStep,
+  openReport,
   openScreen,
   pressButton,
   setAirplaneMode,
@@ -18,8 +19,7 @@ const PHOTO_FILE_NAMES = ['road.jpg', 'flooding.jpg', 'water.jpg'];
 
 async function openReportWithFiles(page: Page, fileNames: string[]) {
   const report = await createReport(await createResident(), { fileNames });
-  await openApp(page);
-  await openScreen(page, 'ReportDetail', { reportId: report.id });
+  await openReport(page, report.id);
 }
 
 /** The preview's compressor reads its input by fetching a blob URL. */

@@ -11,7 +11,7 @@ const ICONS: Record<EventKind, { icon: IconName; tone: Tone }> = {
   comment: { icon: 'comment-outline', tone: 'neutral' },
   progress: { icon: 'progress-wrench', tone: 'info' },
   acknowledged: STATUS_METADATA.acknowledged_by_community,
-  resolved: { icon: 'check-bold', tone: 'success' },
+  resolved: STATUS_METADATA.resolved,
   reopened: { icon: 'refresh', tone: 'info' },
   hidden: STATUS_METADATA.hidden,
   duplicate: STATUS_METADATA.duplicate,

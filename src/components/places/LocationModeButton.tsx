@@ -28,6 +28,7 @@ export default function LocationModeButton({
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
+      // ARIA does not allow `aria-selected` on a button, but both phone platforms read it.
       accessibilityState={{ selected: isSelected }}
       onPress={() => onPress()}
       style={[styles.button, isSelected && styles.selected]}

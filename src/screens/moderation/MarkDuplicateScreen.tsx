@@ -35,7 +35,10 @@ export default function MarkDuplicateScreen({
       {reportQuery.data ? (
         <OriginalList duplicate={reportQuery.data} searchText={searchText} />
       ) : (
-        <ScrollView contentContainerStyle={styles.fallback}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.fallback}
+        >
           <QueryFallback
             query={reportQuery}
             skeleton={<ReportCardSkeleton />}

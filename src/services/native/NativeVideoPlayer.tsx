@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import Video from 'react-native-video';
-import { subscribeToBackground } from '../appState';
+import { useOnBackground } from '../../hooks/useOnBackground';
 import type { VideoPlayerProps } from '../mediaTypes';
 
 type Outcome = 'ended' | 'failed';
@@ -28,7 +28,7 @@ export default function NativeVideoPlayer({
   }, [outcome, isFullScreen]);
 
   // Android would resume on return, even after a pause from the player's controls.
-  useEffect(() => subscribeToBackground(() => setIsPaused(true)), []);
+  useOnBackground(true, () => setIsPaused(true));
 
   return (
     <Video

@@ -12,7 +12,7 @@ export const MANUAL_RETRY_ERRORS: OutboxItem['lastError'][] = [
   'unexpected_error',
 ];
 
-/** True if the failure is not retried automatically. */
+/** True if the failure is never retried automatically. */
 export function isRefusal({
   code,
   isTransient,

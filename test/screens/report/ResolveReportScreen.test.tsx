@@ -35,6 +35,19 @@ it('returns to the resolved report', async () => {
   expect(await screen.findByText('Resolved')).toBeOnTheScreen();
 });
 
+it('keeps the note when the account turns out to be suspended', async () => {
+  mockRoute(
+    'POST /reports/:id/resolve',
+    buildErrorResponse(403, 'account_suspended'),
+  );
+  await renderFormWithNote('Patched.');
+
+  await pressButton('Mark resolved');
+
+  await screen.findByText(/suspended your account/);
+  expect(screen.getByDisplayValue('Patched.')).toBeOnTheScreen();
+});
+
 it('keeps the note when there is no connection', async () => {
   mockRoute('POST /reports/:id/resolve', HttpResponse.error());
   await renderFormWithNote('Patched.');
