@@ -69,6 +69,10 @@ test('pin preview of a deleted report', async ({ page }) => {
 });
 
 test('opening a cluster', async ({ page }) => {
+  // A capture can outlast the request's timeout.
+  await page.addInitScript(() => {
+    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} });
+  });
   await page.route(/\/reports\?sort=newest$/, route =>
     route.fulfill({ json: EMPTY_PAGE }),
   );
@@ -78,7 +82,15 @@ test('opening a cluster', async ({ page }) => {
   await expect(page.getByText('Loading reports')).toBeVisible();
   await captureScreen(page, 'explore-cluster-loading');
 
+  const failSheetRequests = await suspendRequests(page, /\/reports\?.*bbox=/);
   failRequests();
+  await captureScreenAtText(
+    page,
+    'around here',
+    'explore-cluster-sheet-loading',
+  );
+
+  failSheetRequests();
   await captureScreenAtText(page, 'Could not load', 'explore-cluster-error');
 });
 

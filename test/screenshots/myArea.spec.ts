@@ -18,6 +18,13 @@ async function openHomeArea(page: Page) {
   await openScreen(page, 'MyArea');
 }
 
+async function overrideStatistics(page: Page, overrides: object) {
+  await page.route(`${getUrls().api}/statistics**`, async route => {
+    const statistics = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...statistics, ...overrides } });
+  });
+}
+
 test('figures', async ({ page }) => {
   await openHomeArea(page);
   await expect(page.getByText('Week by week')).toBeVisible();
@@ -46,11 +53,16 @@ test('long place name', async ({ page }) => {
   await captureScreen(page, 'my-area-longest');
 });
 
+test('large figures over 7 days', async ({ page }) => {
+  await overrideStatistics(page, { reportCount: 1284, resolvedCount: 470 });
+  await openHomeArea(page);
+  await page.getByRole('radio', { name: '7 days' }).click();
+  await expect(page.getByText('Day by day')).toBeVisible();
+  await captureScreen(page, 'my-area-large-figures');
+});
+
 test('over the export row limit', async ({ page }) => {
-  await page.route(`${getUrls().api}/statistics**`, async route => {
-    const statistics = await (await route.fetch()).json();
-    await route.fulfill({ json: { ...statistics, exportRowLimit: 2 } });
-  });
+  await overrideStatistics(page, { exportRowLimit: 2 });
   await openHomeArea(page);
   await captureScreenAtText(page, 'A download holds', 'my-area-export-limit');
 });

@@ -82,6 +82,8 @@ test('adding an update', async ({ page }) => {
   });
   await pressButton(page, 'Add a comment');
   await captureScreen(page, 'add-update');
+  await pressButton(page, 'Post');
+  await captureScreen(page, 'add-update-invalid');
   await page.getByLabel('Your comment').fill('It has grown since Monday.');
   await pressButton(page, 'Take a photo');
   await setAirplaneMode(page, true);

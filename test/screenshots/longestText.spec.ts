@@ -1,0 +1,44 @@
+import {
+  captureScreen,
+  createResident,
+  expect,
+  openApp,
+  openReport,
+  pressButton,
+  setAirplaneMode,
+  showList,
+  signIn,
+  test,
+} from '../e2e/support';
+import { createLongestReport } from './support';
+
+test('list card', async ({ page }) => {
+  await createLongestReport();
+  await openApp(page);
+  await showList(page);
+  await expect(page.getByText(/nobody can pass/).first()).toBeVisible();
+  await captureScreen(page, 'explore-list-longest');
+});
+
+test("a moderator's comment menu and its Block dialog", async ({ page }) => {
+  const { report } = await createLongestReport();
+  await openReport(page, report.id, {
+    account: await signIn('moderator@example.com'),
+  });
+  await page.getByRole('button', { name: /, options$/ }).click();
+  await captureScreen(page, 'comment-menu-moderator');
+  await page.getByRole('button', { name: /^Block/ }).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen(page, 'block-confirm');
+});
+
+test('unsent confirmation', async ({ page }) => {
+  const { report } = await createLongestReport();
+  await openReport(page, report.id, { account: await createResident() });
+  await setAirplaneMode(page, true);
+  await pressButton(page, 'Still an issue');
+  await pressButton(page, 'Back');
+  await page.getByRole('tab', { name: /^My Reports/ }).click();
+  await expect(page.getByText('Waiting to upload')).toBeVisible();
+  await captureScreen(page, 'my-reports-longest');
+});
