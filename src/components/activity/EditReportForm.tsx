@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import type { ReportDetail } from '../../api/generated';
 import { useEditReportForm } from '../../hooks/activity/useEditReportForm';
 import FormActionBar from '../form/FormActionBar';
@@ -24,17 +24,19 @@ export default function EditReportForm({ report }: Props) {
   return (
     <>
       <FormScrollView isLocked={form.isSaving}>
-        <SectionLabel>Location</SectionLabel>
-        <LocationRow
-          location={form.location}
-          trailing={
-            <TextLink
-              label="Change"
-              aria-label="Change location"
-              onPress={openLocationPicker}
-            />
-          }
-        />
+        <View>
+          <SectionLabel>Location</SectionLabel>
+          <LocationRow
+            location={form.location}
+            trailing={
+              <TextLink
+                label="Change"
+                aria-label="Change location"
+                onPress={openLocationPicker}
+              />
+            }
+          />
+        </View>
         <SectionLabel>Details</SectionLabel>
         <ReportDetailsFields control={form.control} />
       </FormScrollView>

@@ -24,12 +24,20 @@ export default function EmptyState({
   children,
 }: Props) {
   const styles = useStyles();
-  const size = useIsShortScreen() ? 56 : 112;
+  const isShortScreen = useIsShortScreen();
+  const size = isShortScreen ? 56 : 112;
+  const margin = isShortScreen ? spacing.sm : spacing.lg;
 
   return (
     <View style={styles.container}>
-      <View style={[styles.illustration, { width: size, height: size }]}>
-        <View style={[styles.tile, styles.backTile]} />
+      <View style={{ width: size, height: size, marginVertical: margin }}>
+        <View
+          style={[
+            styles.tile,
+            styles.backTile,
+            isShortScreen && styles.smallBackTile,
+          ]}
+        />
         <View style={[styles.tile, styles.frontTile]}>
           <Icon name={icon} size={size / 2} />
         </View>
@@ -42,7 +50,9 @@ export default function EmptyState({
           {message}
         </Text>
       ) : null}
-      {action && <Button {...action} style={styles.action} />}
+      {action && (
+        <Button {...action} style={[styles.action, { marginTop: margin }]} />
+      )}
       {children}
     </View>
   );
@@ -57,7 +67,6 @@ const useStyles = createThemedStyles(colors =>
       gap: spacing.sm,
       paddingHorizontal: spacing.lg,
     },
-    illustration: { marginVertical: spacing.sm },
     tile: {
       position: 'absolute',
       width: '100%',
@@ -68,6 +77,10 @@ const useStyles = createThemedStyles(colors =>
       backgroundColor: colors.warningSoft,
       transform: [{ rotate: '-8deg' }],
     },
+    smallBackTile: {
+      borderRadius: radii.media,
+      transform: [{ rotate: '-16deg' }],
+    },
     frontTile: {
       alignItems: 'center',
       justifyContent: 'center',
@@ -76,6 +89,6 @@ const useStyles = createThemedStyles(colors =>
       backgroundColor: colors.surface,
     },
     message: { maxWidth: 310 },
-    action: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },
+    action: { paddingHorizontal: spacing.xl },
   }),
 );

@@ -39,7 +39,10 @@ export default function SheetPanel({
       enablePanDownToClose
       onClose={onClose}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        style={isDetached && styles.detachedScrollView}
+      >
         <View
           style={[
             styles.content,
@@ -57,6 +60,8 @@ const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     content: { gap: spacing.md, paddingHorizontal: spacing.lg },
     detachedSheet: { marginHorizontal: spacing.sm },
+    // Keeps scrolled content off the background's border.
+    detachedScrollView: { marginBottom: 1 },
     detachedBackground: {
       borderWidth: 1,
       borderColor: colors.border,
