@@ -136,3 +136,9 @@ def test_out_of_range_parameter_is_refused(client, params):
     response = client.get("/statistics", params=KANESHIE | params)
 
     assert get_error(response) == (422, "validation_failed")
+
+
+def test_report_next_to_the_prime_meridian_is_counted(client):
+    create_report(lng=1e-200)
+
+    assert get_statistics(client, lng=0)["reportCount"] == 1
