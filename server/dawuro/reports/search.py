@@ -30,7 +30,7 @@ def matches_search_text(text: str, *facets: Sequence[str]) -> ColumnElement[bool
         return Report.id == UUID(text)
     if match := LABELLED_NUMBER.fullmatch(text) or SHARED_LINK.search(text):
         return Report.report_number == int(match[1])
-    # The query joins the normalized words into one lexeme too.
+    # The length of the normalized `text` is an upper bound for each of its lexemes.
     if len(unicodedata.normalize("NFKD", text).lower().encode()) > MAX_LEXEME_BYTES:
         return false()
 
