@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { isCancel } from 'axios';
 import { getFailureMessage } from '../../api/errorMessages';
-import { hasErrorCode } from '../../api/errors';
+import { hasErrorCode, type FailureCode } from '../../api/errors';
 import { getProfile } from '../../api/generated';
 import { moveReportToDraft } from '../../services/drafts';
 import { hasContent } from '../../services/outbox/actions';
@@ -10,16 +10,22 @@ import { discardOutboxItem, runIfUnposted } from '../../services/outbox/outbox';
 import type { OutboxItem } from '../../services/outbox/types';
 import { requestConfirmation } from '../../stores/dialogStore';
 import { getDraft, isDraftEmpty } from '../../stores/draftStore';
-import { getCurrentUser } from '../../stores/sessionStore';
+import { getCurrentUser, setCurrentUser } from '../../stores/sessionStore';
 import { showErrorToast, showToast } from '../../stores/toastStore';
 
-/** Asks the server whether a known suspension still holds. Without an answer, it does. */
-async function fetchIsSuspended({ lastError }: OutboxItem): Promise<boolean> {
+/** Asks the server whether a known suspension still holds, and returns the code that prevents editing. */
+async function fetchEditFailureCode({
+  lastError,
+}: OutboxItem): Promise<FailureCode | null> {
   if (lastError !== 'account_suspended' && !getCurrentUser()?.isSuspended) {
-    return false;
+    return null;
   }
   const { data } = await getProfile({ throwOnError: false });
-  return data?.isSuspended ?? true;
+  if (!data) {
+    return 'network_error';
+  }
+  setCurrentUser(data);
+  return data.isSuspended ? 'account_suspended' : null;
 }
 
 async function confirmDraftReplacement(userId: string): Promise<boolean> {
@@ -79,8 +85,12 @@ export function useOutboxItemActions(item: OutboxItem) {
 
   async function editItem() {
     // No editor opens for a suspended user, so the item must stay in the outbox.
-    if (await fetchIsSuspended(item)) {
-      showToast(getFailureMessage('account_suspended'), 'error');
+    const failureCode = await fetchEditFailureCode(item);
+    if (!navigation.isFocused()) {
+      return;
+    }
+    if (failureCode) {
+      showToast(getFailureMessage(failureCode), 'error');
       return;
     }
     if (action.kind === 'report' && !(await confirmDraftReplacement(userId))) {

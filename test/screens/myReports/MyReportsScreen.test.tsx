@@ -4,6 +4,7 @@ import { queryClient } from '../../../src/api/queryClient';
 import { lightColors } from '../../../src/config/theme';
 import { enqueueOutboxItem } from '../../../src/services/outbox/outbox';
 import { getOutboxItems } from '../../../src/stores/outboxStore';
+import { setCurrentUser } from '../../../src/stores/sessionStore';
 import { createFakeServices } from '../../fakes/services';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { createDeferred } from '../../support/deferred';
@@ -114,8 +115,20 @@ describe('Edit of a report that a suspension refused', () => {
     expect(getOutboxItems()).toHaveLength(1);
   });
 
+  it('needs a connection', async () => {
+    mockRoute('GET /me', Response.error());
+
+    await pressButton('Edit');
+
+    expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+  });
+
   it('opens the editor once the suspension is lifted', async () => {
-    mockRoute('GET /me', buildUser());
+    act(() => setCurrentUser(buildUser({ isSuspended: true })));
+    mockRoute(
+      'GET /me',
+      jest.fn(() => Response.error()).mockReturnValueOnce(buildUser()),
+    );
 
     await pressButton('Edit');
 
