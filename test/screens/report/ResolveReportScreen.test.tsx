@@ -3,6 +3,7 @@ import { HttpResponse } from 'msw';
 import { openSignIn } from '../../../src/navigation/signInFlow';
 import { renderReport } from '../../support/activity';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
+import { waitForRequests } from '../../support/clock';
 import { buildUser } from '../../support/factories';
 import { fillField, pressButton } from '../../support/userActions';
 
@@ -41,10 +42,12 @@ it('keeps the note when the account turns out to be suspended', async () => {
     buildErrorResponse(403, 'account_suspended'),
   );
   await renderFormWithNote('Patched.');
+  mockRoute('GET /me', buildUser({ isSuspended: true }));
 
   await pressButton('Mark resolved');
 
   await screen.findByText(/suspended your account/);
+  await act(waitForRequests);
   expect(screen.getByDisplayValue('Patched.')).toBeOnTheScreen();
 });
 
