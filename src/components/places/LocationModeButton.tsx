@@ -28,7 +28,7 @@ export default function LocationModeButton({
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      // ARIA does not allow `aria-selected` on a button, but both phone platforms read it.
+      // The same as `aria-selected` on a phone; a browser forbids that on a button.
       accessibilityState={{ selected: isSelected }}
       onPress={() => onPress()}
       style={[styles.button, isSelected && styles.selected]}

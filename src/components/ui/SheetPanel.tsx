@@ -60,8 +60,8 @@ const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     content: { gap: spacing.md, paddingHorizontal: spacing.lg },
     detachedSheet: { marginHorizontal: spacing.sm },
-    // Keeps scrolled content off the background's border.
-    detachedScrollView: { marginBottom: 1 },
+    // Keeps scrolled content off the background's border, at the same height.
+    detachedScrollView: { marginTop: -1, marginBottom: 1 },
     detachedBackground: {
       borderWidth: 1,
       borderColor: colors.border,
