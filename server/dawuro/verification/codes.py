@@ -13,7 +13,7 @@ from dawuro.clock import get_current_time
 from dawuro.errors import ApiError, ErrorCode
 from dawuro.messaging.channels import require_available_channel
 from dawuro.messaging.content import CODE_LIFETIME
-from dawuro.messaging.service import enforce_daily_code_limit, queue_message
+from dawuro.messaging.service import enforce_daily_code_limit, queue_message, skip_pending_codes
 from dawuro.settings import get_settings
 from dawuro.users.contacts import Contact, find_user_by_sign_in_contact, list_contacts
 from dawuro.users.models import User
@@ -51,6 +51,7 @@ def send_account_code(session: Session, scope: CodeScope, client_ip: str) -> Non
         queue_code(session, scope, code)
     else:
         enforce_daily_code_limit(session, get_settings(), scope.contact.channel)
+        skip_pending_codes(session, scope.contact.address)
 
 
 def verify_code(session: Session, scope: CodeScope, code: str) -> VerificationCode:

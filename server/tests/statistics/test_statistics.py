@@ -138,7 +138,7 @@ def test_out_of_range_parameter_is_refused(client, params):
     assert get_error(response) == (422, "validation_failed")
 
 
-def test_report_next_to_the_prime_meridian_is_counted(client):
+def test_longitude_whose_square_underflows_is_counted(client):
     create_report(lng=1e-200)
 
     assert get_statistics(client, lng=0)["reportCount"] == 1

@@ -1,6 +1,7 @@
 import pytest
 
 from dawuro.clock import get_current_time
+from dawuro.verification.codes import RESEND_INTERVAL
 from tests.auth.helpers import lock_account, sign_in
 from tests.factories import PASSWORD, create_auth_headers, create_user
 from tests.helpers import get_error, update_row
@@ -109,3 +110,19 @@ def test_deleted_account_cannot_be_reset(client, user, code):
     update_row(user, deletion_requested_at=get_current_time())
 
     assert get_error(submit_reset(client, user, code)) == (403, "account_deleted")
+
+
+def test_withheld_code_cancels_the_message_of_the_code_it_replaces(
+    client, run_tasks, sent_messages, time_machine
+):
+    user = create_user(phone_e164=PHONE, email_verified=False)
+    body = {"email": user.email}
+    client.post(
+        "/me/email/request", json=body, headers=create_auth_headers(user)
+    ).raise_for_status()
+    time_machine.move_to(get_current_time() + RESEND_INTERVAL)
+
+    request_reset(client, user.email).raise_for_status()
+    run_tasks()
+
+    assert sent_messages == []
