@@ -60,7 +60,7 @@ const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     content: { gap: spacing.md, paddingHorizontal: spacing.lg },
     detachedSheet: { marginHorizontal: spacing.sm },
-    // Keeps scrolled content off the background's border, at the same height.
+    // Keeps scrolled content off the background's border. `marginTop` restores the height.
     detachedScrollView: { marginTop: -1, marginBottom: 1 },
     detachedBackground: {
       borderWidth: 1,

@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { isCancel } from 'axios';
 import { getFailureMessage } from '../../api/errorMessages';
-import { hasErrorCode, type FailureCode } from '../../api/errors';
+import {
+  hasErrorCode,
+  parseApiError,
+  type FailureCode,
+} from '../../api/errors';
 import { getProfile } from '../../api/generated';
 import { moveReportToDraft } from '../../services/drafts';
 import { hasContent } from '../../services/outbox/actions';
@@ -20,12 +24,13 @@ async function fetchEditFailureCode({
   if (lastError !== 'account_suspended' && !getCurrentUser()?.isSuspended) {
     return null;
   }
-  const { data } = await getProfile({ throwOnError: false });
-  if (!data) {
-    return 'network_error';
+  try {
+    const { data } = await getProfile();
+    setCurrentUser(data);
+    return data.isSuspended ? 'account_suspended' : null;
+  } catch (error) {
+    return parseApiError(error).code;
   }
-  setCurrentUser(data);
-  return data.isSuspended ? 'account_suspended' : null;
 }
 
 async function confirmDraftReplacement(userId: string): Promise<boolean> {

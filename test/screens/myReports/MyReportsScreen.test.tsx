@@ -5,6 +5,7 @@ import { lightColors } from '../../../src/config/theme';
 import { enqueueOutboxItem } from '../../../src/services/outbox/outbox';
 import { getOutboxItems } from '../../../src/stores/outboxStore';
 import { setCurrentUser } from '../../../src/stores/sessionStore';
+import { useActiveToastStore } from '../../../src/stores/toastStore';
 import { createFakeServices } from '../../fakes/services';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { createDeferred } from '../../support/deferred';
@@ -115,16 +116,32 @@ describe('Edit of a report that a suspension refused', () => {
     expect(getOutboxItems()).toHaveLength(1);
   });
 
-  it('needs a connection', async () => {
-    mockRoute('GET /me', Response.error());
+  it.each([
+    [/needs a connection/, Response.error()],
+    [/busy right now/, buildErrorResponse(503, 'service_unavailable')],
+  ])('says %s when the check fails', async (expectedText, response) => {
+    mockRoute('GET /me', response);
 
     await pressButton('Edit');
 
-    expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('shows nothing if the user leaves during the check', async () => {
+    const response = createDeferred();
+    mockRoute('GET /me', () => response.promise);
+    await pressButton('Edit');
+    await pressElement(screen.getByLabelText('Explore'));
+
+    response.resolve(Response.error());
+
+    await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+    expect(useActiveToastStore.getState().toast).toBeNull();
   });
 
   it('opens the editor once the suspension is lifted', async () => {
     act(() => setCurrentUser(buildUser({ isSuspended: true })));
+    // The editor's own refetch fails, so only Edit's response can clear the suspension.
     mockRoute(
       'GET /me',
       jest.fn(() => Response.error()).mockReturnValueOnce(buildUser()),
