@@ -19,7 +19,7 @@ def is_in_area(lat: float, lng: float, radius_km: float) -> ColumnElement[bool]:
     reports are counted without visiting the table. In Ghana the error is under 0.1%.
     """
     north = Report.lat - lat
-    # The offset rounds a difference such as 1e-200 to 0; its square would be an underflow error.
+    # Adding 180 rounds a difference such as 1e-200 to 0; its square would be an underflow error.
     east = (Report.lng + 180) - (lng + 180)
     east_scale = math.cos(math.radians(lat))
     return north * north + east * east * east_scale**2 <= (radius_km / KM_PER_DEGREE) ** 2

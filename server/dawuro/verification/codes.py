@@ -51,6 +51,7 @@ def send_account_code(session: Session, scope: CodeScope, client_ip: str) -> Non
         queue_code(session, scope, code)
     else:
         enforce_daily_code_limit(session, get_settings(), scope.contact.channel)
+        # The unsent code still replaces the previous one.
         skip_pending_codes(session, scope.contact.address)
 
 

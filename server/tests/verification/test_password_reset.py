@@ -112,7 +112,7 @@ def test_deleted_account_cannot_be_reset(client, user, code):
     assert get_error(submit_reset(client, user, code)) == (403, "account_deleted")
 
 
-def test_withheld_code_cancels_the_message_of_the_code_it_replaces(
+def test_unsent_reset_code_cancels_the_pending_code_message(
     client, run_tasks, sent_messages, time_machine
 ):
     user = create_user(phone_e164=PHONE, email_verified=False)
