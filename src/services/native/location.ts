@@ -6,7 +6,10 @@ import { Platform } from 'react-native';
 import type { LocationService } from '../types';
 
 const PERMISSION_DENIED_CODE = 1;
+const POSITION_UNAVAILABLE_CODE = 2;
 const MAX_FIX_AGE_MS = 30_000;
+/** Android refreshes an approximate location this often. */
+const APPROXIMATE_FIX_INTERVAL_MS = 600_000;
 const NETWORK_FIX_TIMEOUT_MS = 15_000;
 
 // The default `distanceFilter` of 100 m would drop a better fix of the same spot.
@@ -14,7 +17,6 @@ const GPS_OPTIONS = { enableHighAccuracy: true, distanceFilter: 0 };
 const NETWORK_OPTIONS = {
   enableHighAccuracy: false,
   distanceFilter: 0,
-  maximumAge: MAX_FIX_AGE_MS,
   timeout: NETWORK_FIX_TIMEOUT_MS,
 };
 
@@ -67,7 +69,7 @@ export function createLocation(): LocationService {
       const failedProviders = new Set<Provider>();
       const listener: GpsListener = {
         onPosition: handlePosition,
-        onError: error => handleError('gps', error),
+        onError: handleGpsError,
       };
 
       function handlePosition(position: GeolocationResponse): void {
@@ -94,14 +96,29 @@ export function createLocation(): LocationService {
         }
       }
 
+      function handleGpsError(error: GeolocationError): void {
+        handleError('gps', error);
+        if (
+          Platform.OS === 'android' &&
+          error.code === POSITION_UNAVAILABLE_CODE
+        ) {
+          // Only approximate location may be granted, whose latest fix can be older.
+          requestNetworkFix(APPROXIMATE_FIX_INTERVAL_MS);
+        }
+      }
+
+      function requestNetworkFix(maximumAge: number): void {
+        Geolocation.getCurrentPosition(
+          handlePosition,
+          error => handleError('network', error),
+          { ...NETWORK_OPTIONS, maximumAge },
+        );
+      }
+
       gpsListeners.add(listener);
       // On Android the watch uses GPS alone, which yields nothing indoors and
       // fails when only approximate location is granted.
-      Geolocation.getCurrentPosition(
-        handlePosition,
-        error => handleError('network', error),
-        NETWORK_OPTIONS,
-      );
+      requestNetworkFix(MAX_FIX_AGE_MS);
       // Last, because on iOS `getCurrentPosition` ends a running watch.
       restartGpsWatch();
 

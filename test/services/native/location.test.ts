@@ -86,6 +86,26 @@ it('reports no error when only GPS fails, as with approximate location', () => {
   expect(onError).not.toHaveBeenCalled();
 });
 
+describe("the age of Android's network fix", () => {
+  const getMaximumAge = () =>
+    Geolocation.getCurrentPosition.mock.lastCall[2].maximumAge;
+
+  beforeEach(() => {
+    setPlatform('android');
+    watchPosition();
+  });
+
+  it('is at most 30 s while GPS works', () => {
+    expect(getMaximumAge()).toBe(30_000);
+  });
+
+  it('is at most 10 minutes with approximate location', () => {
+    getGpsWatch().onError(UNAVAILABLE);
+
+    expect(getMaximumAge()).toBe(600_000);
+  });
+});
+
 it('ignores a transient error on iOS', () => {
   setPlatform('ios');
   const { onError } = watchPosition();
