@@ -28,7 +28,7 @@
 <h2>Your choices</h2>
 <ul>
 <li><strong>See it.</strong> In the app, open Account, then Download my data.</li>
-<li><strong>Change it.</strong> Edit your name, area and alerts, hide your name on a report, or delete a report or comment, at any time.</li>
+<li><strong>Change it.</strong> Edit your name, area and alerts, hide your name on a report, or delete a report or comment. A suspended account cannot change its name.</li>
 <li><strong>Delete it.</strong> We keep your account until you use Delete my data, in the app or <a href="/delete-account">on this site</a>. Everything is hidden at once and erased after {{ purge_delay_days }} days, and it leaves our backups within 30. We cannot take back copies that other people have saved.</li>
 </ul>
 {% include "operator_contact.html" %}
