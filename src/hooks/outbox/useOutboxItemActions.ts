@@ -91,7 +91,7 @@ export function useOutboxItemActions(item: OutboxItem) {
   async function editItem() {
     // No editor opens for a suspended user, so the item must stay in the outbox.
     const failureCode = await fetchEditFailureCode(item);
-    if (!navigation.isFocused()) {
+    if (!navigation.isFocused() || getCurrentUser()?.id !== userId) {
       return;
     }
     if (failureCode) {

@@ -3,6 +3,7 @@ import { HttpResponse } from 'msw';
 import { queryClient } from '../../../src/api/queryClient';
 import { lightColors } from '../../../src/config/theme';
 import { enqueueOutboxItem } from '../../../src/services/outbox/outbox';
+import { signOut } from '../../../src/services/signOut';
 import { getOutboxItems } from '../../../src/stores/outboxStore';
 import { setCurrentUser } from '../../../src/stores/sessionStore';
 import { useActiveToastStore } from '../../../src/stores/toastStore';
@@ -119,25 +120,34 @@ describe('Edit of a report that a suspension refused', () => {
   it.each([
     [/needs a connection/, Response.error()],
     [/busy right now/, buildErrorResponse(503, 'service_unavailable')],
-  ])('says %s when the check fails', async (expectedText, response) => {
-    mockRoute('GET /me', response);
+  ])(
+    'says %s when the profile request fails',
+    async (expectedText, response) => {
+      mockRoute('GET /me', response);
 
-    await pressButton('Edit');
+      await pressButton('Edit');
 
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  });
+      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 
-  it('shows nothing if the user leaves during the check', async () => {
-    const response = createDeferred();
-    mockRoute('GET /me', () => response.promise);
-    await pressButton('Edit');
-    await pressElement(screen.getByLabelText('Explore'));
+  it.each([
+    ['leaves', () => pressElement(screen.getByLabelText('Explore'))],
+    ['signs out', () => act(signOut)],
+  ])(
+    'shows no toast if the user %s during the profile request',
+    async (_case, interruptEdit) => {
+      const response = createDeferred();
+      mockRoute('GET /me', () => response.promise);
+      await pressButton('Edit');
+      await interruptEdit();
 
-    response.resolve(Response.error());
+      response.resolve(Response.error());
 
-    await waitFor(() => expect(queryClient.isMutating()).toBe(0));
-    expect(useActiveToastStore.getState().toast).toBeNull();
-  });
+      await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+      expect(useActiveToastStore.getState().toast).toBeNull();
+    },
+  );
 
   it('opens the editor once the suspension is lifted', async () => {
     act(() => setCurrentUser(buildUser({ isSuspended: true })));
