@@ -108,3 +108,11 @@ test('editing a hidden report, offline', async ({ page }) => {
   await openScreen(page, 'EditReport', { reportId: report.id });
   await captureScreen(page, 'edit-report-hidden-offline');
 });
+
+test('flagging a report, offline', async ({ page }) => {
+  const { report } = await createPothole();
+  await openApp(page, { account: await signIn('kofi@example.com') });
+  await openScreen(page, 'Flag', { reportId: report.id });
+  await setAirplaneMode(page, true);
+  await captureScreen(page, 'flag-offline');
+});

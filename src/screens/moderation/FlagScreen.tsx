@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { FlagReason } from '../../api/generated';
 import SuspendedState from '../../components/account/SuspendedState';
+import FormActionBar from '../../components/form/FormActionBar';
 import FlagReasonPicker from '../../components/moderation/FlagReasonPicker';
-import BottomActionBar from '../../components/ui/BottomActionBar';
-import Button from '../../components/ui/Button';
 import FullHeightScrollView from '../../components/ui/FullHeightScrollView';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
@@ -54,15 +53,13 @@ export default function FlagScreen({ route }: ScreenProps<'Flag'>) {
         </View>
         <FlagReasonPicker value={reason} onChange={setReason} />
       </ScrollView>
-      <BottomActionBar>
-        <Button
-          label="Send flag"
-          icon="flag"
-          isDisabled={!reason}
-          isBusy={sendFlag.isPending}
-          onPress={submitFlag}
-        />
-      </BottomActionBar>
+      <FormActionBar
+        label="Send flag"
+        icon="flag"
+        isDisabled={!reason}
+        isBusy={sendFlag.isPending}
+        onPress={submitFlag}
+      />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import SuspendedState from '../../components/account/SuspendedState';
 import ReportFormLoader from '../../components/activity/ReportFormLoader';
+import ResolveFormSkeleton from '../../components/activity/ResolveFormSkeleton';
 import ResolveReportForm from '../../components/activity/ResolveReportForm';
 import FullHeightScrollView from '../../components/ui/FullHeightScrollView';
 import Screen from '../../components/ui/Screen';
@@ -22,6 +23,7 @@ export default function ResolveReportScreen({
       ) : (
         <ReportFormLoader
           reportId={route.params.reportId}
+          skeleton={<ResolveFormSkeleton />}
           renderForm={report => <ResolveReportForm report={report} />}
         />
       )}

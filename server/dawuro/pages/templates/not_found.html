@@ -9,7 +9,11 @@ main {
   justify-items: center;
   text-align: center;
 }
+main h1 {
+  margin-bottom: 0;
+}
 main svg {
+  margin: 16px 0;
   width: 96px;
   padding: 24px;
   border-radius: 50%;
