@@ -1,60 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import { queryClient } from '../../../src/api/queryClient';
-import { lightColors } from '../../../src/config/theme';
 import { enqueueOutboxItem } from '../../../src/services/outbox/outbox';
-import { signOut } from '../../../src/services/signOut';
-import { getOutboxItems } from '../../../src/stores/outboxStore';
-import { setCurrentUser } from '../../../src/stores/sessionStore';
-import { useActiveToastStore } from '../../../src/stores/toastStore';
-import { createFakeServices } from '../../fakes/services';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
-import { createDeferred } from '../../support/deferred';
-import {
-  buildPage,
-  buildReportDetail,
-  buildReportSummary,
-  buildUser,
-} from '../../support/factories';
-import {
-  buildOutboxItem,
-  createReportAction,
-  mockSubmitRoutes,
-} from '../../support/outbox';
-import { renderApp } from '../../support/renderApp';
-import { writeStoredState } from '../../support/storedState';
+import { buildPage, buildReportSummary } from '../../support/factories';
+import { createReportAction, mockSubmitRoutes } from '../../support/outbox';
 import { pressButton, pressElement } from '../../support/userActions';
-
-function renderSegment(segment = 'mine', services = createFakeServices()) {
-  return renderApp({
-    user: buildUser(),
-    route: 'Tabs',
-    params: { screen: 'MyReports', params: { segment } },
-    services,
-  });
-}
-
-function renderFailedReport(fields = {}) {
-  const services = createFakeServices();
-  const action = createReportAction(services);
-  writeStoredState(services.storage, 'dawuro.outbox', {
-    items: [
-      buildOutboxItem(action, {
-        state: 'failed',
-        lastError: 'validation_failed',
-        ...fields,
-      }),
-    ],
-    uploadedMediaIds: [action.media[0].id],
-  });
-  return renderSegment('mine', services);
-}
-
-async function discardItem() {
-  await pressButton('Discard');
-  await screen.findByText('Discard this report?');
-  await pressButton('Discard');
-}
+import { renderFailedReport, renderSegment } from './support';
 
 beforeEach(() => {
   mockRoute('GET /me/reports', buildPage([]));
@@ -92,75 +44,6 @@ it('lists a queued follow under Following', async () => {
   );
 
   expect(await screen.findByText('Follow “Burst pipe”')).toBeOnTheScreen();
-});
-
-it.each([
-  ['network_error', 'primary'],
-  ['outside_ghana', 'surface'],
-])('after %s, fills Retry with the %s colour', async (lastError, colorName) => {
-  await renderFailedReport({ lastError });
-
-  expect(screen.getByRole('button', { name: 'Retry' })).toHaveStyle({
-    backgroundColor: lightColors[colorName],
-  });
-});
-
-describe('Edit of a report that a suspension refused', () => {
-  beforeEach(() => renderFailedReport({ lastError: 'account_suspended' }));
-
-  it('keeps the report in the outbox during the suspension', async () => {
-    mockRoute('GET /me', buildUser({ isSuspended: true }));
-
-    await pressButton('Edit');
-
-    await screen.findByText(/so you cannot post\.$/);
-    expect(getOutboxItems()).toHaveLength(1);
-  });
-
-  it.each([
-    [/needs a connection/, Response.error()],
-    [/busy right now/, buildErrorResponse(503, 'service_unavailable')],
-  ])(
-    'says %s when the profile request fails',
-    async (expectedText, response) => {
-      mockRoute('GET /me', response);
-
-      await pressButton('Edit');
-
-      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-    },
-  );
-
-  it.each([
-    ['leaves', () => pressElement(screen.getByLabelText('Explore'))],
-    ['signs out', () => act(signOut)],
-  ])(
-    'shows no toast if the user %s during the profile request',
-    async (_case, interruptEdit) => {
-      const response = createDeferred();
-      mockRoute('GET /me', () => response.promise);
-      await pressButton('Edit');
-      await interruptEdit();
-
-      response.resolve(Response.error());
-
-      await waitFor(() => expect(queryClient.isMutating()).toBe(0));
-      expect(useActiveToastStore.getState().toast).toBeNull();
-    },
-  );
-
-  it('opens the editor once the suspension is lifted', async () => {
-    act(() => setCurrentUser(buildUser({ isSuspended: true })));
-    // The editor's own refetch fails, so only Edit's response can clear the suspension.
-    mockRoute(
-      'GET /me',
-      jest.fn(() => Response.error()).mockReturnValueOnce(buildUser()),
-    );
-
-    await pressButton('Edit');
-
-    expect(await screen.findByText('Draft saved')).toBeOnTheScreen();
-  });
 });
 
 it('counts unsent items on the tab', async () => {
@@ -201,32 +84,6 @@ describe('a posted report that a lost response keeps in the outbox', () => {
 
     expect(await screen.findByText('You have signed out.')).toBeOnTheScreen();
   });
-});
-
-it('keeps an item in the outbox if the user leaves while Edit asks the server', async () => {
-  const response = createDeferred();
-  await renderFailedReport({ wasSent: true });
-  const [{ action }] = getOutboxItems();
-  mockRoute(`GET /reports/${action.reportId}`, () => response.promise);
-  await pressButton('Edit');
-  await pressButton('New Report');
-
-  response.resolve(buildErrorResponse(404, 'not_found'));
-
-  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
-  expect(getOutboxItems()).toHaveLength(1);
-});
-
-it('disables Discard while Edit asks the server', async () => {
-  const response = createDeferred();
-  mockRoute('GET /reports/:id', () => response.promise);
-  await renderFailedReport({ wasSent: true });
-
-  await pressButton('Edit');
-
-  await waitFor(() => expect(screen.getByLabelText('Discard')).toBeDisabled());
-  response.resolve(Response.error());
-  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
 });
 
 it.each([
@@ -293,56 +150,4 @@ it('gives the reason for a refusal', async () => {
   expect(
     await screen.findByText(/Some details are not right/),
   ).toBeOnTheScreen();
-});
-
-it('posts an edited report without uploading its files again', async () => {
-  const { uploadRequests, reportRequests } = mockSubmitRoutes();
-  await renderFailedReport();
-
-  await pressButton('Edit');
-  await pressButton('Submit');
-
-  await waitFor(() => expect(reportRequests).toHaveLength(1));
-  expect(uploadRequests).toEqual([]);
-});
-
-it('deletes the files of a discarded report', async () => {
-  const services = await renderFailedReport();
-
-  await discardItem();
-
-  await waitFor(() => expect(services.files.bytesByUri.size).toBe(0));
-});
-
-it('says that a report has posted instead of editing it', async () => {
-  mockRoute('GET /reports/:id', buildReportDetail());
-  mockRoute('GET /reports/map', { pins: [], clusters: [] });
-  await renderFailedReport({ wasSent: true });
-
-  await pressButton('Edit');
-
-  expect(await screen.findByText('Your report is posted.')).toBeOnTheScreen();
-});
-
-it('lists a report that Edit finds to be posted', async () => {
-  mockRoute('GET /reports/:id', buildReportDetail());
-  await renderFailedReport({ wasSent: true });
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-  mockRoute('GET /me/reports', buildPage([buildReportSummary()]));
-
-  await pressButton('Edit');
-
-  expect(
-    await screen.findByRole('button', { name: /Deep pothole/ }),
-  ).toBeOnTheScreen();
-});
-
-it('keeps a sent report while the server cannot be asked about it', async () => {
-  mockRoute('GET /reports/:id', () => HttpResponse.error());
-  await renderFailedReport({ wasSent: true });
-
-  await discardItem();
-
-  expect(await screen.findByText(/may already be posted/)).toBeOnTheScreen();
-  expect(screen.getByText('Could not upload')).toBeOnTheScreen();
 });
