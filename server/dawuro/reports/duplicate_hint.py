@@ -10,7 +10,7 @@ from dawuro.geometry import is_within_radius, measure_distance_m
 from dawuro.reports.listing import NEWEST_FIRST
 from dawuro.reports.models import UNRESOLVED_STATUSES, Report
 from dawuro.reports.responses import build_report_summary, select_summaries
-from dawuro.reports.schemas import DuplicateCandidatesQuery, ReportSummary
+from dawuro.reports.schemas import DuplicateCandidate, DuplicateCandidatesQuery
 from dawuro.reports.visibility import is_report_listed
 from dawuro.users.models import User
 
@@ -21,6 +21,7 @@ MAX_CANDIDATE_COUNT = 3
 # Built once, because spatial expressions take longer to build than to run.
 SELECT_CANDIDATES = (
     select_summaries()
+    .add_columns(Report.author_id)
     .where(
         is_within_radius(Report.point, bindparam("lat"), bindparam("lng"), RADIUS_M),
         Report.category == bindparam("category"),
@@ -34,7 +35,13 @@ SELECT_CANDIDATES = (
 
 def list_candidates(
     session: Session, query: DuplicateCandidatesQuery, viewer: User | None
-) -> list[ReportSummary]:
+) -> list[DuplicateCandidate]:
     parameters = dict(query, created_after=get_current_time() - MAX_AGE)
     rows = session.execute(SELECT_CANDIDATES.where(is_report_listed(viewer)), parameters)
-    return [build_report_summary(row, viewer) for row in rows]
+    return [
+        DuplicateCandidate(
+            **dict(build_report_summary(row, viewer)),
+            is_author=viewer is not None and viewer.id == row.author_id,
+        )
+        for row in rows
+    ]

@@ -78,8 +78,12 @@ class DuplicateCandidatesQuery(Point):
     category: ReportCategory
 
 
+class DuplicateCandidate(ReportSummary):
+    is_author: bool
+
+
 class DuplicateCandidatesResponse(Schema):
-    items: list[ReportSummary]
+    items: list[DuplicateCandidate]
 
 
 class ReportPin(Schema):

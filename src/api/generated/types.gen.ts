@@ -396,13 +396,66 @@ export type DeletePushTokenRequest = {
 export type DeliveryState = 'pending' | 'sent' | 'failed' | 'skipped' | 'deferred';
 
 /**
+ * DuplicateCandidate
+ */
+export type DuplicateCandidate = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Reportnumber
+     */
+    reportNumber: number;
+    /**
+     * Title
+     */
+    title: string;
+    category: ReportCategory;
+    status: ReportStatus;
+    /**
+     * Areaname
+     */
+    areaName: string;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Confirmcount
+     */
+    confirmCount: number;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    mediaKind: MediaKind;
+    /**
+     * Thumburl
+     */
+    thumbUrl: string | null;
+    /**
+     * Durations
+     */
+    durationS: number | null;
+    /**
+     * Isauthor
+     */
+    isAuthor: boolean;
+};
+
+/**
  * DuplicateCandidatesResponse
  */
 export type DuplicateCandidatesResponse = {
     /**
      * Items
      */
-    items: Array<ReportSummary>;
+    items: Array<DuplicateCandidate>;
 };
 
 /**

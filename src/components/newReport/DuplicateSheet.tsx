@@ -1,4 +1,4 @@
-import type { ReportSummary } from '../../api/generated';
+import type { DuplicateCandidate } from '../../api/generated';
 import { openReport } from '../../navigation/openReport';
 import type { Coordinates } from '../../types/geo';
 import { formatDistance } from '../../utils/formatQuantity';
@@ -9,7 +9,7 @@ import Sheet from '../ui/Sheet';
 import Text from '../ui/Text';
 
 type Props = {
-  duplicate: ReportSummary;
+  duplicate: DuplicateCandidate;
   origin: Coordinates;
   isBusy: boolean;
   isFollowPending: boolean;
@@ -34,8 +34,8 @@ export default function DuplicateSheet({
   return (
     <Sheet isOpen title="Follow this instead?" onClose={onClose}>
       <Text color="textSecondary">
-        This was reported {distance} from your pin. If you follow it, your draft
-        is discarded.
+        {duplicate.isAuthor ? 'You already reported this' : 'This was reported'}{' '}
+        {distance} from your pin. If you follow it, your draft is discarded.
       </Text>
       <ReportCard report={duplicate} onPress={openReport} />
       <Button
@@ -46,7 +46,11 @@ export default function DuplicateSheet({
         onPress={onFollow}
       />
       <Button
-        label="Mine is different, submit it"
+        label={
+          duplicate.isAuthor
+            ? 'This is different, submit it'
+            : 'Mine is different, submit it'
+        }
         variant="secondary"
         isDisabled={isBusy || isFollowPending}
         onPress={onSubmit}

@@ -3,7 +3,7 @@ import { onlineManager, useMutation } from '@tanstack/react-query';
 import {
   getReport,
   listDuplicateCandidates,
-  type ReportSummary,
+  type DuplicateCandidate,
 } from '../../api/generated';
 import { discardDraft } from '../../services/drafts';
 import { enqueueOutboxItem } from '../../services/outbox/outbox';
@@ -17,7 +17,7 @@ const HINT_REQUEST_TIMEOUT_MS = 4000;
 async function findDuplicate({
   location,
   details,
-}: ReportAction): Promise<ReportSummary | null> {
+}: ReportAction): Promise<DuplicateCandidate | null> {
   if (!onlineManager.isOnline()) {
     return null;
   }
@@ -69,7 +69,7 @@ export function useSubmitReport(userId: string, action: ReportAction) {
   });
 
   const following = useMutation({
-    mutationFn: async ({ id: reportId, title }: ReportSummary) => {
+    mutationFn: async ({ id: reportId, title }: DuplicateCandidate) => {
       await enqueueOutboxItem({ kind: 'follow', reportId, reportTitle: title });
       replaceScreen('ReportDetail', reportId);
       await discardDraft(userId);
@@ -93,7 +93,7 @@ export function useSubmitReport(userId: string, action: ReportAction) {
     removalCheck.reset();
   }
 
-  function followDuplicate(duplicate: ReportSummary) {
+  function followDuplicate(duplicate: DuplicateCandidate) {
     removalCheck.mutate(duplicate.id, {
       onSuccess: isRemoved => {
         if (isRemoved) {

@@ -99,6 +99,19 @@ describe('review step', () => {
     expect(await screen.findByText('Your report is posted.')).toBeOnTheScreen();
   });
 
+  it("says that the duplicate is the user's own report", async () => {
+    mockRoute('GET /reports/duplicate-candidates', {
+      items: [{ ...buildReportSummary(), isAuthor: true }],
+    });
+    await renderStep('review');
+
+    await pressButton('Submit');
+
+    expect(
+      await screen.findByText(/You already reported this/),
+    ).toBeOnTheScreen();
+  });
+
   it('clears the draft of a submitted report', async () => {
     mockSubmitRoutes();
     await renderStep('review');
