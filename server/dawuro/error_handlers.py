@@ -1,6 +1,5 @@
-"""Turns every exception into an `ErrorResponse`, or into a page for a browser's 404."""
+"""Turns every exception into an `ErrorResponse`, or into a page for a browser's 404 or 5xx."""
 
-import errno
 import logging
 
 from fastapi import FastAPI, Request
@@ -10,16 +9,20 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from dawuro.errors import ApiError, ErrorCode, ErrorResponse
+from dawuro.errors import DISK_FULL_ERRNOS, ApiError, ErrorCode, ErrorResponse
 from dawuro.pages.rendering import render_page
 
 logger = logging.getLogger(__name__)
 
-DISK_FULL_ERRNOS = {errno.ENOSPC, errno.EDQUOT}
 CODE_BY_FRAMEWORK_STATUS = {
     404: ErrorCode.NOT_FOUND,
     405: ErrorCode.METHOD_NOT_ALLOWED,
     413: ErrorCode.REQUEST_TOO_LARGE,
+}
+TEMPLATE_BY_CODE = {
+    ErrorCode.NOT_FOUND: "not_found.html",
+    ErrorCode.SERVICE_UNAVAILABLE: "server_error.html",
+    ErrorCode.INTERNAL_ERROR: "server_error.html",
 }
 
 
@@ -42,8 +45,8 @@ def get_field_name(location: tuple[str | int, ...]) -> str:
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(request: Request, error: ApiError) -> Response:
-        if error.code == ErrorCode.NOT_FOUND and "text/html" in request.headers.get("Accept", ""):
-            return render_page("not_found.html", {}, error.status_code)
+        if error.code in TEMPLATE_BY_CODE and "text/html" in request.headers.get("Accept", ""):
+            return render_page(TEMPLATE_BY_CODE[error.code], {}, error.status_code)
         return build_error_response(error)
 
     @app.exception_handler(RequestValidationError)
@@ -70,9 +73,11 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)
-    async def handle_database_outage(request: Request, error: Exception) -> JSONResponse:
+    async def handle_database_outage(request: Request, error: Exception) -> Response:
         logger.error("database unavailable: %s", error)
-        return build_error_response(ApiError(ErrorCode.SERVICE_UNAVAILABLE, "database unavailable"))
+        return await handle_api_error(
+            request, ApiError(ErrorCode.SERVICE_UNAVAILABLE, "database unavailable")
+        )
 
     @app.exception_handler(OSError)
     async def handle_full_disk(request: Request, error: OSError) -> JSONResponse:
@@ -83,5 +88,7 @@ def add_error_handlers(app: FastAPI) -> None:
 
     # Starlette re-raises after this handler, so the server still logs the traceback.
     @app.exception_handler(Exception)
-    async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-        return build_error_response(ApiError(ErrorCode.INTERNAL_ERROR, "internal server error"))
+    async def handle_unexpected_error(request: Request, error: Exception) -> Response:
+        return await handle_api_error(
+            request, ApiError(ErrorCode.INTERNAL_ERROR, "internal server error")
+        )

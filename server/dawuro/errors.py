@@ -1,10 +1,13 @@
 """The API's error codes. The app maps each one to text for the user."""
 
+import errno
 import math
 from datetime import timedelta
 from enum import StrEnum, auto
 
 from dawuro.schemas import Schema
+
+DISK_FULL_ERRNOS = {errno.ENOSPC, errno.EDQUOT}
 
 
 class ErrorCode(StrEnum):

@@ -8,6 +8,7 @@ from uuid import UUID
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import event
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from dawuro.database import get_engine
 from dawuro.main import create_app
@@ -90,6 +91,16 @@ def test_connection_lost_at_commit_answers_503_and_stores_nothing(client):
 
     assert get_error(response) == (503, "service_unavailable")
     assert count_rows(User) == 0
+
+
+def test_browser_gets_a_page_during_a_database_outage(client, monkeypatch):
+    find_report = Mock(side_effect=PoolTimeoutError)
+    monkeypatch.setattr("dawuro.pages.shared_report.find_public_report", find_report)
+
+    response = client.get("/r/1", headers={"Accept": "text/html"})
+
+    assert response.status_code == 503
+    assert "<h1>Something went wrong</h1>" in response.text
 
 
 def test_full_disk_answers_503(client, monkeypatch):

@@ -10,8 +10,7 @@ from av.stream import Disposition, Stream
 from av.video.stream import VideoStream
 from PIL import Image
 
-from dawuro.error_handlers import DISK_FULL_ERRNOS
-from dawuro.errors import ApiError, ErrorCode
+from dawuro.errors import DISK_FULL_ERRNOS, ApiError, ErrorCode
 from dawuro.media.limits import check_byte_count, check_duration, check_pixel_count
 from dawuro.media.models import MediaKind
 
