@@ -44,6 +44,11 @@ def test_code_deletes_the_account(client, read_code, contact):
     assert is_deleted(user)
 
 
+@pytest.mark.parametrize(("contact", "expected"), [("ama@example.com", True), (PHONE, False)])
+def test_spam_advice_is_shown_only_for_an_email(client, contact, expected):
+    assert ("Look in spam" in request_code(client, contact).text) == expected
+
+
 def test_repeated_submission_shows_that_the_account_is_deleted(client, read_code):
     user = create_user()
     request_code(client, user.email)

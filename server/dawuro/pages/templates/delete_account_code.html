@@ -16,5 +16,7 @@
 <button class="button danger">Delete my account and data</button>
 <button class="button secondary" formaction="/delete-account" formnovalidate>Send a new code</button>
 </form>
+{% if "@" in contact %}
 <p class="caption">No email? Look in spam. If your account has a mobile number, <a href="/delete-account">start again</a> with that.</p>
+{% endif %}
 {% endblock %}
