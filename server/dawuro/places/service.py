@@ -86,7 +86,7 @@ def find_by_prefix(session: Session, text: str) -> Sequence[Place]:
     pattern = r"\m" + func.replace(folded_text, " ", r".*\m", type_=Text)
     return session.scalars(
         select(Place)
-        .where(Place.search_text.regexp_match(pattern))
+        .where(folded_text != "", Place.search_text.regexp_match(pattern))
         .order_by(
             Place.kind == PlaceKind.VILLAGE,
             (func.fold_text(Place.name) == folded_text).desc(),

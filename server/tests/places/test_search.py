@@ -36,7 +36,7 @@ def test_result_has_the_region_and_point(client):
     ]
 
 
-@pytest.mark.parametrize("text", ["", "%", ".*", "(", "zzzzq", "95, 200", "Report 67"])
+@pytest.mark.parametrize("text", ["", "%", ".*", "(", "\u037a", "zzzzq", "95, 200", "Report 67"])
 def test_text_that_names_no_place_has_no_results(client, text):
     assert search_places(client, text) == []
 
