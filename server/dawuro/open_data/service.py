@@ -41,10 +41,10 @@ def find_report_numbers(session: Session, query: ExportQuery) -> Sequence[int]:
 
 
 def build_area_conditions(query: ExportQuery) -> Conditions:
-    if query.radius_km is None:
+    if query.lat is None and query.lng is None and query.radius_km is None:
         return []
-    if query.lat is None or query.lng is None:
-        message = "radiusKm requires lat and lng"
+    if query.lat is None or query.lng is None or query.radius_km is None:
+        message = "lat, lng and radiusKm must be given together"
         raise ApiError(ErrorCode.VALIDATION_FAILED, message, field_errors={"radiusKm": message})
     return [is_in_area(query.lat, query.lng, query.radius_km)]
 

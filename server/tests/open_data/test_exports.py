@@ -53,8 +53,9 @@ def test_filter_selects_the_rows(client, params):
     assert [row["title"] for row in get_csv_rows(client, **params)] == ["Ɔdɔ Street flood"]
 
 
-def test_radius_without_a_point_is_refused(client):
-    assert get_error(client.get(CSV_PATH, params={"radiusKm": 5})) == (422, "validation_failed")
+@pytest.mark.parametrize("params", [{"radiusKm": 5}, KANESHIE])
+def test_incomplete_circle_is_refused(client, params):
+    assert get_error(client.get(CSV_PATH, params=params)) == (422, "validation_failed")
 
 
 @pytest.mark.parametrize("columns", [{"status": "hidden"}, {"is_author_deleted": True}])
