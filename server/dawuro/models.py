@@ -11,6 +11,7 @@ from sqlalchemy import Computed, DateTime, Enum, MetaData, Text
 from sqlalchemy.orm import DeclarativeBase, MappedColumn, mapped_column, registry
 
 from dawuro.clock import get_current_time
+from dawuro.geometry import WGS84_SRID
 
 NAMING_CONVENTION = {
     "pk": "pk_%(table_name)s",
@@ -43,8 +44,8 @@ def build_enum_type(enum_class: type[StrEnum]) -> Enum:
 def build_point_column(lat_column: str, lng_column: str) -> MappedColumn[WKBElement]:
     """Declare a geometry column that PostgreSQL derives from two coordinate columns."""
     return mapped_column(
-        Geometry("POINT", srid=4326, spatial_index=False),
-        Computed(f"ST_Point({lng_column}, {lat_column}, 4326)"),
+        Geometry("POINT", srid=WGS84_SRID, spatial_index=False),
+        Computed(f"ST_Point({lng_column}, {lat_column}, {WGS84_SRID})"),
         nullable=True,
         deferred=True,
     )

@@ -10,8 +10,7 @@ from dawuro.messaging.rendering import Message
 from dawuro.messaging.senders.base import SendError
 from dawuro.messaging.senders.factory import create_sender
 from dawuro.settings import get_settings
-
-PHONE = "+233241234567"
+from tests.verification.helpers import PHONE
 
 
 class Gateway:

@@ -14,10 +14,10 @@ from dawuro.messaging.senders.base import SendError
 from dawuro.messaging.service import queue_message
 from dawuro.settings import get_settings
 from tests.helpers import count_rows, run_concurrently
+from tests.verification.helpers import PHONE
 
 pytestmark = pytest.mark.usefixtures("clock_at_noon")
 
-PHONE = "+233241234567"
 NOTICE = MessageContent(subject="Deleted", heading="Deleted", short_text="Account deleted.")
 CODE = MessageContent(subject="Code", heading="Code", short_text="Code 482913", code="482913")
 NEW_CODE = MessageContent(subject="Code", heading="Code", short_text="Code 750164", code="750164")

@@ -117,12 +117,12 @@ class TestChangeBetweenFanOutAndSending:
 
         assert send_alerts() == []
 
-    def test_blocked_person_is_not_sent(self, send_alerts):
+    def test_comment_of_a_blocked_author_is_not_sent(self, send_alerts):
         create_block(self.follower, blocked_user_id=self.author.id)
 
         assert send_alerts() == []
 
-    def test_unfollowed_report_is_not_sent(self, send_alerts, session):
+    def test_former_follower_gets_no_alert(self, send_alerts, session):
         session.execute(delete(Follow))
         session.commit()
 
