@@ -2,26 +2,26 @@ import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useTheme } from '../hooks/theme/useTheme';
 import OnboardingScreen from '../screens/onboarding/OnboardingScreen';
-import { getServices } from '../services/registry';
 import { usePreferencesStore } from '../stores/preferencesStore';
-import { buildLinkingOptions } from './linking';
 import { rootNavigation } from './rootNavigation';
 import StackNavigator from './StackNavigator';
+import { useLinkingOptions } from './useLinkingOptions';
 
 export default function NavigationRoot() {
   const { colors, isDark } = useTheme();
+  const linkingOptions = useLinkingOptions();
   const hasAcceptedDisclaimer = usePreferencesStore(
     state => state.disclaimerAcceptedAt !== null,
   );
 
-  // The container reads the launch URL on mount, so a link outlasts onboarding.
+  // The container reads its initial URL on mount, so a link opens after onboarding.
   if (!hasAcceptedDisclaimer) {
     return <OnboardingScreen />;
   }
   return (
     <NavigationContainer
       ref={rootNavigation}
-      linking={buildLinkingOptions(getServices().deepLinkPrefixes)}
+      linking={linkingOptions}
       theme={{
         ...DefaultTheme,
         dark: isDark,
