@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { validate as isUuid } from 'uuid';
 import { queryClient } from '../../api/queryClient';
 import { addRealtimeListener } from '../../services/realtime/realtime';
 import { reportKeys } from '../reports/reportKeys';
@@ -6,6 +7,10 @@ import { reportKeys } from '../reports/reportKeys';
 /** Refetches a report and its timeline whenever they change on the server. */
 export function useLiveReport(reportId: string): void {
   useEffect(() => {
+    // A deep link can carry any id, and the server closes the socket on an invalid one.
+    if (!isUuid(reportId)) {
+      return;
+    }
     const queryKey = reportKeys.report(reportId);
     const removeListener = addRealtimeListener(
       event => {

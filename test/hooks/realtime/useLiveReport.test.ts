@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { renderHook } from '@testing-library/react-native';
 import { queryClient } from '../../../src/api/queryClient';
 import { useLiveReport } from '../../../src/hooks/realtime/useLiveReport';
@@ -5,11 +6,15 @@ import { reportKeys } from '../../../src/hooks/reports/reportKeys';
 import { FakeWebSocket } from '../../fakes/webSocket';
 import { setUpRealtime } from '../../support/setUpRealtime';
 
-const QUERY_KEYS = [reportKeys.detail('r1'), reportKeys.updates('r1')];
+const REPORT_ID = randomUUID();
+const QUERY_KEYS = [
+  reportKeys.detail(REPORT_ID),
+  reportKeys.updates(REPORT_ID),
+];
 
 function renderLiveReport() {
   QUERY_KEYS.forEach(key => queryClient.setQueryData(key, {}));
-  return renderHook(() => useLiveReport('r1'));
+  return renderHook(() => useLiveReport(REPORT_ID));
 }
 
 function getInvalidatedKeys() {
@@ -18,7 +23,7 @@ function getInvalidatedKeys() {
 
 setUpRealtime();
 
-it.each([{ type: 'report_changed', reportId: 'r1' }, { type: 'resync' }])(
+it.each([{ type: 'report_changed', reportId: REPORT_ID }, { type: 'resync' }])(
   'invalidates the report and its timeline on $type',
   event => {
     renderLiveReport();
@@ -32,7 +37,10 @@ it.each([{ type: 'report_changed', reportId: 'r1' }, { type: 'resync' }])(
 it('ignores a change to another report', () => {
   renderLiveReport();
 
-  FakeWebSocket.latest.emitEvent({ type: 'report_changed', reportId: 'r2' });
+  FakeWebSocket.latest.emitEvent({
+    type: 'report_changed',
+    reportId: randomUUID(),
+  });
 
   expect(getInvalidatedKeys()).toEqual([]);
 });
@@ -41,9 +49,17 @@ it('subscribes only while mounted', () => {
   renderLiveReport().unmount();
 
   expect(FakeWebSocket.latest.sentMessages.slice(-2)).toMatchObject([
-    { reportIds: ['r1'] },
+    { reportIds: [REPORT_ID] },
     { reportIds: [] },
   ]);
+});
+
+it('does not subscribe to a malformed id', () => {
+  renderHook(() => useLiveReport('4821'));
+
+  expect(FakeWebSocket.latest.sentMessages).not.toContainEqual(
+    expect.objectContaining({ reportIds: ['4821'] }),
+  );
 });
 
 it('marks the report stale on unmount', () => {
