@@ -116,8 +116,14 @@ export function useOutboxItemActions(item: OutboxItem) {
     }
   }
 
+  function handleError(error: unknown) {
+    if (getCurrentUser()?.id === userId) {
+      showActionError(error);
+    }
+  }
+
   return {
-    edit: useMutation({ mutationFn: editItem, onError: showActionError }),
-    discard: useMutation({ mutationFn: discardItem, onError: showActionError }),
+    edit: useMutation({ mutationFn: editItem, onError: handleError }),
+    discard: useMutation({ mutationFn: discardItem, onError: handleError }),
   };
 }

@@ -1,5 +1,4 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { HttpResponse } from 'msw';
 import { queryClient } from '../../../src/api/queryClient';
 import { lightColors } from '../../../src/config/theme';
 import { signOut } from '../../../src/services/signOut';
@@ -166,11 +165,24 @@ it('lists a report that Edit finds to be posted', async () => {
 });
 
 it('keeps a sent report while the server cannot be asked about it', async () => {
-  mockRoute('GET /reports/:id', () => HttpResponse.error());
+  mockRoute('GET /reports/:id', () => Response.error());
   await renderFailedReport({ wasSent: true });
 
   await discardItem();
 
   expect(await screen.findByText(/may already be posted/)).toBeOnTheScreen();
   expect(screen.getByText('Could not upload')).toBeOnTheScreen();
+});
+
+it('shows no toast if the user signs out while the server is asked', async () => {
+  const response = createDeferred();
+  mockRoute('GET /reports/:id', () => response.promise);
+  await renderFailedReport({ wasSent: true });
+  await discardItem();
+  await act(signOut);
+
+  response.resolve(Response.error());
+
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+  expect(useActiveToastStore.getState().toast).toBeNull();
 });
