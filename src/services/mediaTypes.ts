@@ -40,7 +40,7 @@ export type AudioRecorderService = {
   stopRecording(): Promise<string | null>;
 };
 
-export type PlaybackListeners = {
+type PlaybackListeners = {
   onProgress(positionMs: number): void;
   onEnd(): void;
 };
@@ -63,7 +63,7 @@ export type VideoPlayerProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export type UploadPart = Blob | { uri: string; name: string; type: string };
+type UploadPart = Blob | { uri: string; name: string; type: string };
 
 /**
  * `fileName` names a file in the app's media directory, which the OS never

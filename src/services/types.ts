@@ -49,7 +49,7 @@ export type KeyValueStorage = {
   removeItem(key: string): Promise<void>;
 };
 
-export type TextFile = { fileName: string; mimeType: string; text: string };
+type TextFile = { fileName: string; mimeType: string; text: string };
 
 /** Dismissing the share sheet is not an error. */
 export type SharingService = {

@@ -2,11 +2,10 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import type { ReportDetail } from '../../api/generated';
 import { useReport } from '../../hooks/reports/useReport';
 import ReportFallback from '../reportDetail/ReportFallback';
-import UpdateFormSkeleton from './UpdateFormSkeleton';
 
 type Props = {
   reportId: string;
-  skeleton?: ReactElement;
+  skeleton: ReactElement;
   renderForm(report: ReportDetail): ReactNode;
 };
 
@@ -16,7 +15,7 @@ type Props = {
  */
 export default function ReportFormLoader({
   reportId,
-  skeleton = <UpdateFormSkeleton />,
+  skeleton,
   renderForm,
 }: Props) {
   const query = useReport(reportId);

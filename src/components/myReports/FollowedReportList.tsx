@@ -1,27 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDevicePoint } from '../../hooks/device/useDevicePoint';
 import { useOutboxItems } from '../../hooks/outbox/useOutboxItems';
 import { useMyReports } from '../../hooks/reports/useMyReports';
-import ReportList from '../reports/ReportList';
 import EmptyState from '../ui/EmptyState';
-import UnsentSection from './UnsentSection';
+import MyReportList from './MyReportList';
 
 export default function FollowedReportList() {
   const navigation = useNavigation();
   const query = useMyReports('following');
-  const devicePoint = useDevicePoint();
   const unsentItems = useOutboxItems().filter(
     ({ action }) => action.kind === 'follow' || action.kind === 'unfollow',
   );
-  const hasUnsentItems = unsentItems.length > 0;
-  const isListEmpty = query.data?.pages[0].items.length === 0;
 
-  const unsentSection = (
-    <UnsentSection
-      items={unsentItems}
-      listLabel={isListEmpty ? null : 'Followed'}
-    />
-  );
   const emptyState = (
     <EmptyState
       icon="bell-plus-outline"
@@ -36,11 +25,11 @@ export default function FollowedReportList() {
   );
 
   return (
-    <ReportList
+    <MyReportList
       query={query}
-      origin={devicePoint}
-      header={hasUnsentItems ? unsentSection : null}
-      emptyState={hasUnsentItems ? null : emptyState}
+      unsentItems={unsentItems}
+      listLabel="Followed"
+      emptyState={emptyState}
     />
   );
 }

@@ -1,24 +1,13 @@
-import { useDevicePoint } from '../../hooks/device/useDevicePoint';
 import { useUnsentItems } from '../../hooks/outbox/useUnsentItems';
 import { useMyReports } from '../../hooks/reports/useMyReports';
 import { openNewReport } from '../../navigation/signInFlow';
-import ReportList from '../reports/ReportList';
 import EmptyState from '../ui/EmptyState';
-import UnsentSection from './UnsentSection';
+import MyReportList from './MyReportList';
 
 export default function OwnReportList() {
   const query = useMyReports('mine');
   const unsentItems = useUnsentItems();
-  const devicePoint = useDevicePoint();
-  const hasUnsentItems = unsentItems.length > 0;
-  const isListEmpty = query.data?.pages[0].items.length === 0;
 
-  const unsentSection = (
-    <UnsentSection
-      items={unsentItems}
-      listLabel={isListEmpty ? null : 'Posted'}
-    />
-  );
   const emptyState = (
     <EmptyState
       icon="clipboard-text-outline"
@@ -33,11 +22,11 @@ export default function OwnReportList() {
   );
 
   return (
-    <ReportList
+    <MyReportList
       query={query}
-      origin={devicePoint}
-      header={hasUnsentItems ? unsentSection : null}
-      emptyState={hasUnsentItems ? null : emptyState}
+      unsentItems={unsentItems}
+      listLabel="Posted"
+      emptyState={emptyState}
     />
   );
 }

@@ -1,9 +1,9 @@
 import Svg, { Path, Rect } from 'react-native-svg';
 import { fixedColors } from '../../config/theme';
 
-type Props = { size?: number };
+type Props = { size: number };
 
-export default function Logo({ size = 64 }: Props) {
+export default function Logo({ size }: Props) {
   return (
     <Svg width={size} height={size} viewBox="0 0 96 96" aria-hidden>
       <Rect width={96} height={96} rx={20} fill={fixedColors.primary} />

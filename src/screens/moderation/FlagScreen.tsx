@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { FlagReason } from '../../api/generated';
-import SuspendedState from '../../components/account/SuspendedState';
+import SuspendedScreen from '../../components/account/SuspendedScreen';
 import FormActionBar from '../../components/form/FormActionBar';
 import FlagReasonPicker from '../../components/moderation/FlagReasonPicker';
-import FullHeightScrollView from '../../components/ui/FullHeightScrollView';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import Text from '../../components/ui/Text';
@@ -29,14 +28,7 @@ export default function FlagScreen({ route }: ScreenProps<'Flag'>) {
   }
 
   if (user?.isSuspended) {
-    return (
-      <Screen background="surface">
-        <ScreenHeader title={title} leading="close" />
-        <FullHeightScrollView>
-          <SuspendedState />
-        </FullHeightScrollView>
-      </Screen>
-    );
+    return <SuspendedScreen title={title} />;
   }
   return (
     <Screen background="surface" hasBottomBar>

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import SuspendedState from '../../components/account/SuspendedState';
+import SuspendedScreen from '../../components/account/SuspendedScreen';
 import AddUpdateForm from '../../components/activity/AddUpdateForm';
 import ReportFormLoader from '../../components/activity/ReportFormLoader';
-import FullHeightScrollView from '../../components/ui/FullHeightScrollView';
+import UpdateFormSkeleton from '../../components/activity/UpdateFormSkeleton';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import { useProfile } from '../../hooks/account/useProfile';
@@ -23,14 +23,7 @@ export default function AddUpdateScreen({ route }: ScreenProps<'AddUpdate'>) {
   const user = useProfile();
 
   if (user?.isSuspended) {
-    return (
-      <Screen background="surface">
-        <ScreenHeader title="Add an update" leading="close" />
-        <FullHeightScrollView>
-          <SuspendedState />
-        </FullHeightScrollView>
-      </Screen>
-    );
+    return <SuspendedScreen title="Add an update" />;
   }
   return (
     <Screen background="surface" hasBottomBar>
@@ -50,6 +43,7 @@ export default function AddUpdateScreen({ route }: ScreenProps<'AddUpdate'>) {
       ) : (
         <ReportFormLoader
           reportId={reportId}
+          skeleton={<UpdateFormSkeleton />}
           renderForm={report => (
             <AddUpdateForm
               target={{ reportId, reportTitle: report.title }}

@@ -1,8 +1,7 @@
-import SuspendedState from '../../components/account/SuspendedState';
+import SuspendedScreen from '../../components/account/SuspendedScreen';
 import ReportFormLoader from '../../components/activity/ReportFormLoader';
 import ResolveFormSkeleton from '../../components/activity/ResolveFormSkeleton';
 import ResolveReportForm from '../../components/activity/ResolveReportForm';
-import FullHeightScrollView from '../../components/ui/FullHeightScrollView';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import { useProfile } from '../../hooks/account/useProfile';
@@ -13,20 +12,17 @@ export default function ResolveReportScreen({
 }: ScreenProps<'ResolveReport'>) {
   const user = useProfile();
 
+  if (user?.isSuspended) {
+    return <SuspendedScreen title="Mark resolved" />;
+  }
   return (
-    <Screen background="surface" hasBottomBar={!user?.isSuspended}>
+    <Screen background="surface" hasBottomBar>
       <ScreenHeader title="Mark resolved" leading="close" />
-      {user?.isSuspended ? (
-        <FullHeightScrollView>
-          <SuspendedState />
-        </FullHeightScrollView>
-      ) : (
-        <ReportFormLoader
-          reportId={route.params.reportId}
-          skeleton={<ResolveFormSkeleton />}
-          renderForm={report => <ResolveReportForm report={report} />}
-        />
-      )}
+      <ReportFormLoader
+        reportId={route.params.reportId}
+        skeleton={<ResolveFormSkeleton />}
+        renderForm={report => <ResolveReportForm report={report} />}
+      />
     </Screen>
   );
 }
