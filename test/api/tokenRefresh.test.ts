@@ -1,5 +1,4 @@
 import { act } from '@testing-library/react-native';
-import { HttpResponse } from 'msw';
 import { checkHealth } from '../../src/api/generated';
 import { rootNavigation } from '../../src/navigation/rootNavigation';
 import { getCurrentUser, startSession } from '../../src/stores/sessionStore';
@@ -62,7 +61,7 @@ it('repeats a request only once', async () => {
 });
 
 it.each([
-  ['a network error', () => HttpResponse.error()],
+  ['a network error', () => Response.error()],
   ['a 503', () => buildErrorResponse(503, 'service_unavailable')],
 ])('keeps the session when the refresh fails with %s', async (_, response) => {
   mockExpiredAccessToken();

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { HttpResponse } from 'msw';
 import { queryClient } from '../../../src/api/queryClient';
 import { createFakeServices } from '../../fakes/services';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
@@ -160,7 +159,7 @@ it('loads the list on Retry', async () => {
 it('marks the rows as saved when a connected phone reaches no server', async () => {
   mockReports(POTHOLE);
   const row = await renderList();
-  mockRoute('GET /reports', () => HttpResponse.error());
+  mockRoute('GET /reports', () => Response.error());
 
   fireEvent(row, 'refresh');
 

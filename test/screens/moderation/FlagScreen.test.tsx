@@ -18,6 +18,16 @@ it('disables Send flag until a reason is chosen', async () => {
   expect(screen.getByRole('button', { name: 'Send flag' })).toBeDisabled();
 });
 
+it('says offline that the flag will be sent later', async () => {
+  const { connectivity } = await openFlagScreen();
+
+  act(() => connectivity.setOnline(false));
+
+  expect(
+    screen.getByText(/^You are offline. This will be sent/),
+  ).toBeOnTheScreen();
+});
+
 it('sends a flag that was made offline after reconnecting', async () => {
   const requests = mockRoute(`POST /reports/${report.id}/flag`);
   const { connectivity } = await openFlagScreen();

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { HttpResponse } from 'msw';
 import { queryClient } from '../../../src/api/queryClient';
 import { enqueueOutboxItem } from '../../../src/services/outbox/outbox';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
@@ -57,7 +56,7 @@ describe('a posted report that a lost response keeps in the outbox', () => {
     const services = await renderSegment('following');
     const action = createReportAction(services);
     mockSubmitRoutes();
-    mockRoute('POST /reports', HttpResponse.error());
+    mockRoute('POST /reports', Response.error());
     mockRoute(
       'GET /me/reports',
       buildPage([buildReportSummary({ id: action.reportId })]),

@@ -1,5 +1,4 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { HttpResponse } from 'msw';
 import { getFailureMessage } from '../../../src/api/errorMessages';
 import { EDITABLE_FIELDS, renderReport } from '../../support/activity';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
@@ -63,7 +62,7 @@ it('does not accept a pin outside Ghana', async () => {
 });
 
 it.each([
-  [/needs a connection/, HttpResponse.error()],
+  [/needs a connection/, Response.error()],
   [/for 24 hours only/, buildErrorResponse(403, 'edit_window_closed')],
 ])(
   'keeps the typed text beside the error %s',
@@ -81,7 +80,7 @@ it.each([
 
 it('sends a field that is changed back after a lost response', async () => {
   await renderEditScreen({ anonymous: true });
-  const requests = mockRoute('PATCH /reports/:id', HttpResponse.error());
+  const requests = mockRoute('PATCH /reports/:id', Response.error());
   fireEvent.press(await screen.findByText('Hide my name'));
   await pressButton('Save changes');
   await screen.findByText(/needs a connection/);
@@ -119,7 +118,7 @@ it('restores a field that was changed back after a lost response', async () => {
     ...EDITABLE_FIELDS,
     anonymous: true,
   });
-  mockRoute('PATCH /reports/:id', HttpResponse.error());
+  mockRoute('PATCH /reports/:id', Response.error());
   await pressButton('Edit');
   await pressElement(screen.getByRole('switch'));
   await pressButton('Save changes');
@@ -150,7 +149,7 @@ it.each([
   ['resends', 'validation_failed', { title: 'One pothole', anonymous: true }],
 ])('%s an unconfirmed field after %s', async (_, code, expectedBody) => {
   await renderEditScreen({ title: 'One pothole' });
-  mockRoute('PATCH /reports/:id', HttpResponse.error());
+  mockRoute('PATCH /reports/:id', Response.error());
   await fillField('Title', 'Two potholes');
   await pressButton('Save changes');
   await screen.findByText(/needs a connection/);

@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { HttpResponse } from 'msw';
 import { enqueueOutboxItem } from '../../../src/services/outbox/outbox';
 import { getOutboxItems } from '../../../src/stores/outboxStore';
 import { createFakeServices } from '../../fakes/services';
@@ -209,7 +208,7 @@ describe('actions', () => {
   });
 
   it('says that deleting a report needs a connection', async () => {
-    mockRoute('DELETE /reports/:id', HttpResponse.error());
+    mockRoute('DELETE /reports/:id', Response.error());
     await renderReport({ isAuthor: true });
 
     await pressButton('More options');
@@ -220,7 +219,7 @@ describe('actions', () => {
   });
 
   it('drops the unsent items of a deleted report', async () => {
-    mockRoute('POST /reports/:id/follow', HttpResponse.error());
+    mockRoute('POST /reports/:id/follow', Response.error());
     mockRoute('DELETE /reports/:id');
     const { report } = await renderReport({ isAuthor: true });
     await enqueueOutboxItem({

@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { HttpResponse } from 'msw';
 import { openSignIn } from '../../../src/navigation/signInFlow';
 import { renderReport } from '../../support/activity';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
@@ -52,7 +51,7 @@ it('keeps the note when the account turns out to be suspended', async () => {
 });
 
 it('keeps the note when there is no connection', async () => {
-  mockRoute('POST /reports/:id/resolve', HttpResponse.error());
+  mockRoute('POST /reports/:id/resolve', Response.error());
   await renderFormWithNote('Patched.');
 
   await pressButton('Mark resolved');
@@ -65,7 +64,7 @@ it.each([
   ['finishes if the note is the same', 'Patched.', /^Marked resolved/],
   ['says that a changed note was not saved', 'Tarred.', /was not saved/],
 ])('after a lost response, a repeat %s', async (_, note, expectedMessage) => {
-  mockRoute('POST /reports/:id/resolve', HttpResponse.error());
+  mockRoute('POST /reports/:id/resolve', Response.error());
   const report = await renderFormWithNote('Patched.');
   await pressButton('Mark resolved');
   await screen.findByText(/needs a connection/);
@@ -92,7 +91,7 @@ it('asks before closing with a note', async () => {
 });
 
 it('warns that the note may be saved or lost after a failed request', async () => {
-  mockRoute('POST /reports/:id/resolve', HttpResponse.error());
+  mockRoute('POST /reports/:id/resolve', Response.error());
   await renderFormWithNote('Patched.');
   await pressButton('Mark resolved');
   await screen.findByText(/needs a connection/);

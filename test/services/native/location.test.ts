@@ -79,6 +79,7 @@ it('reports the network fix and then the GPS fix', () => {
 });
 
 it('reports no error when only GPS fails, as with approximate location', () => {
+  setPlatform('android');
   const { onError } = watchPosition();
 
   getGpsWatch().onError(UNAVAILABLE);
@@ -114,6 +115,15 @@ it('ignores a transient error on iOS', () => {
   getNetworkRequest().onError(UNAVAILABLE);
 
   expect(onError).not.toHaveBeenCalled();
+});
+
+it('keeps the watch after a transient error on iOS', () => {
+  setPlatform('ios');
+  watchPosition();
+
+  getGpsWatch().onError(UNAVAILABLE);
+
+  expect(mockWatches.size).toBe(1);
 });
 
 it('reports unavailable when both providers fail on Android', () => {

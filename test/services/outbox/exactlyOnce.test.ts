@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { HttpResponse } from 'msw';
 import { enqueueOutboxItem } from '../../../src/services/outbox/outbox';
 import { getOutboxItems } from '../../../src/stores/outboxStore';
 import {
@@ -54,7 +53,7 @@ function mockFaultyRoutes(faults: string[]) {
         return buildErrorResponse(503, 'service_unavailable');
       }
       const response = fault !== 'lostRequest' && applyRequest(body);
-      return fault === 'none' ? response : HttpResponse.error();
+      return fault === 'none' ? response : Response.error();
     };
   }
 

@@ -1,5 +1,4 @@
 import { focusManager } from '@tanstack/react-query';
-import { HttpResponse } from 'msw';
 import { retryOutboxItem } from '../../../src/services/outbox/outbox';
 import { getOutboxItems } from '../../../src/stores/outboxStore';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
@@ -116,7 +115,7 @@ it.each([
   ['reconnecting', value => services.connectivity.setOnline(value)],
   ['foregrounding', value => focusManager.setFocused(value)],
 ])('retries at once on %s', async (_, setState) => {
-  const requests = mockRoute('POST /reports', () => HttpResponse.error());
+  const requests = mockRoute('POST /reports', () => Response.error());
   await submitAction(createReportAction(services));
 
   setState(false);
@@ -150,26 +149,26 @@ describe('a request that spans a suspension of the app', () => {
   it('is repeated at once if a first attempt was lost', async () => {
     const requests = await resolveResponseAfterBackground(
       submitReport,
-      HttpResponse.error(),
+      Response.error(),
     );
 
     expect(requests).toHaveLength(1);
   });
 
   it('is repeated at once if an expedited retry was lost', async () => {
-    mockRoute('POST /reports', () => HttpResponse.error());
+    mockRoute('POST /reports', () => Response.error());
     await submitReport();
 
     const requests = await resolveResponseAfterBackground(
       toggleAppFocus,
-      HttpResponse.error(),
+      Response.error(),
     );
 
     expect(requests).toHaveLength(1);
   });
 
   it('does not shorten a longer backoff', async () => {
-    mockRoute('POST /reports', () => HttpResponse.error());
+    mockRoute('POST /reports', () => Response.error());
     await submitReport();
     await advanceTime(30_000);
     const [{ nextAttemptAt }] = getOutboxItems();
@@ -195,7 +194,7 @@ describe('in the background', () => {
   beforeEach(() => focusManager.setFocused(false));
 
   it('uses no attempt for lost requests', async () => {
-    mockRoute('POST /reports', () => HttpResponse.error());
+    mockRoute('POST /reports', () => Response.error());
 
     await submitAction(createReportAction(services));
     await advanceTime(30_000);
@@ -204,7 +203,7 @@ describe('in the background', () => {
   });
 
   it('waits before it repeats a lost request', async () => {
-    const requests = mockRoute('POST /reports', () => HttpResponse.error());
+    const requests = mockRoute('POST /reports', () => Response.error());
 
     await submitAction(createReportAction(services));
     await advanceTime(29_000);
@@ -214,7 +213,7 @@ describe('in the background', () => {
 });
 
 it('uses no attempt for an expedited retry', async () => {
-  mockRoute('POST /reports', () => HttpResponse.error());
+  mockRoute('POST /reports', () => Response.error());
   await submitAction(createReportAction(services));
 
   for (let launchIndex = 0; launchIndex < 4; launchIndex++) {

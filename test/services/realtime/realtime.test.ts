@@ -1,6 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
-import { HttpResponse } from 'msw';
 import { addRealtimeListener } from '../../../src/services/realtime/realtime';
 import { endSession, startSession } from '../../../src/stores/sessionStore';
 import { FakeWebSocket } from '../../fakes/webSocket';
@@ -65,7 +64,7 @@ it('refreshes a refused token and authenticates again', async () => {
 });
 
 it('drops the connection when the refresh fails with a network error', async () => {
-  mockRoute('POST /auth/refresh', () => HttpResponse.error());
+  mockRoute('POST /auth/refresh', () => Response.error());
   const socket = connectSignedIn();
 
   socket.emitEvent({ type: 'unauthenticated' });
