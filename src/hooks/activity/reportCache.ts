@@ -4,7 +4,7 @@ import type {
   ReportPage,
   ReportSummary,
 } from '../../api/generated';
-import { queryClient } from '../../api/queryClient';
+import { queryClient, refreshQueries } from '../../api/queryClient';
 import { notificationKeys } from '../notifications/notificationKeys';
 import { reportKeys } from '../reports/reportKeys';
 import { statisticsKeys } from '../statistics/statisticsKeys';
@@ -59,13 +59,13 @@ function patchLists(
 
 /** Refetches the lists, the map and the statistics. */
 export function refetchLists(): void {
-  queryClient.invalidateQueries({ queryKey: reportKeys.collections });
+  refreshQueries(reportKeys.collections);
 }
 
 /** Stores the result of a write, and refetches what the write also changed. */
 export async function cacheChangedReport(report: ReportDetail): Promise<void> {
   await cacheDetail(report);
-  queryClient.invalidateQueries({ queryKey: reportKeys.updates(report.id) });
+  refreshQueries(reportKeys.updates(report.id));
   refetchLists();
 }
 
@@ -89,15 +89,13 @@ export async function cacheReaction(report: ReportDetail): Promise<void> {
     queryKey: reportKeys.collections,
     refetchType: 'none',
   });
-  queryClient.invalidateQueries({ queryKey: reportKeys.following() });
-  queryClient.invalidateQueries({ queryKey: statisticsKeys.all });
+  refreshQueries(reportKeys.following());
+  refreshQueries(statisticsKeys.all);
 }
 
 /** Refetches the report's detail and its timeline. */
 export function refetchReport(reportId: string): Promise<void> {
-  return queryClient.invalidateQueries({
-    queryKey: reportKeys.report(reportId),
-  });
+  return refreshQueries(reportKeys.report(reportId));
 }
 
 /** Also edits the saved lists that are not shown, so the row cannot return offline. */
@@ -120,10 +118,10 @@ export function reconcileLists(
     removeFromLists(reportId);
   }
   if (!report) {
-    queryClient.invalidateQueries({ queryKey: notificationKeys.all });
-    queryClient.invalidateQueries({ queryKey: statisticsKeys.all });
+    refreshQueries(notificationKeys.all);
+    refreshQueries(statisticsKeys.all);
   } else if (report.anonymous && !findCachedDetail(reportId)?.anonymous) {
     // A cached notification may show the name that is now hidden.
-    queryClient.invalidateQueries({ queryKey: notificationKeys.list });
+    refreshQueries(notificationKeys.list);
   }
 }

@@ -1,9 +1,4 @@
-import {
-  useInfiniteQuery,
-  useMutation,
-  useQueryClient,
-  type QueryClient,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import {
   blockAuthor,
   deleteBlock,
@@ -11,6 +6,7 @@ import {
   type TargetRequest,
 } from '../../api/generated';
 import { PAGED_QUERY_OPTIONS } from '../../api/paging';
+import { refreshQueries } from '../../api/queryClient';
 import { showErrorToast, showToast } from '../../stores/toastStore';
 import { notificationKeys } from '../notifications/notificationKeys';
 import { reportKeys } from '../reports/reportKeys';
@@ -22,9 +18,9 @@ const AFFECTED_QUERY_KEYS = [
   notificationKeys.all,
 ];
 
-function refetchAffectedQueries(queryClient: QueryClient): void {
+function refetchAffectedQueries(): void {
   for (const queryKey of AFFECTED_QUERY_KEYS) {
-    queryClient.invalidateQueries({ queryKey });
+    refreshQueries(queryKey);
   }
 }
 
@@ -38,8 +34,6 @@ export function useBlocks() {
 }
 
 export function useBlockAuthor(onBlocked: () => void) {
-  const queryClient = useQueryClient();
-
   return useMutation({
     mutationFn: (body: TargetRequest) => blockAuthor({ body }),
     onSuccess: () => {
@@ -47,17 +41,15 @@ export function useBlockAuthor(onBlocked: () => void) {
       onBlocked();
     },
     onError: showErrorToast,
-    onSettled: () => refetchAffectedQueries(queryClient),
+    onSettled: refetchAffectedQueries,
   });
 }
 
 export function useDeleteBlock() {
-  const queryClient = useQueryClient();
-
   return useMutation({
     mutationFn: (id: string) => deleteBlock({ path: { id } }),
     onSuccess: () => showToast('Unblocked.'),
     onError: showErrorToast,
-    onSettled: () => refetchAffectedQueries(queryClient),
+    onSettled: refetchAffectedQueries,
   });
 }

@@ -1,4 +1,5 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
+import { refreshQueries } from '../../api/queryClient';
 import { requestConfirmation } from '../../stores/dialogStore';
 import { showErrorToast, showToast } from '../../stores/toastStore';
 import { reportKeys } from '../reports/reportKeys';
@@ -11,6 +12,11 @@ type Options = {
   onSuccess?(): void;
 };
 
+function refetchAffectedQueries(): Promise<void> {
+  refreshQueries(reportKeys.all);
+  return refreshQueries(moderationKeys.all);
+}
+
 /** Confirms, sends `request`, shows the result and refetches what it changes. */
 export function useModerationAction({
   request,
@@ -18,13 +24,6 @@ export function useModerationAction({
   confirmation,
   onSuccess,
 }: Options) {
-  const queryClient = useQueryClient();
-
-  function refetchAffectedQueries() {
-    queryClient.invalidateQueries({ queryKey: reportKeys.all });
-    return queryClient.invalidateQueries({ queryKey: moderationKeys.all });
-  }
-
   const mutation = useMutation({
     mutationFn: request,
     onSuccess: () => {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { validate as isUuid } from 'uuid';
-import { queryClient } from '../../api/queryClient';
+import { queryClient, refreshQueries } from '../../api/queryClient';
 import { addRealtimeListener } from '../../services/realtime/realtime';
 import { reportKeys } from '../reports/reportKeys';
 
@@ -18,7 +18,7 @@ export function useLiveReport(reportId: string): void {
           event.type === 'resync' ||
           (event.type === 'report_changed' && event.reportId === reportId)
         ) {
-          queryClient.invalidateQueries({ queryKey });
+          refreshQueries(queryKey);
         }
       },
       { reportId },

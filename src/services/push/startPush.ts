@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import type { EventKind } from '../../api/generated';
-import { queryClient } from '../../api/queryClient';
+import { refreshQueries } from '../../api/queryClient';
 import { notificationKeys } from '../../hooks/notifications/notificationKeys';
 import { reportKeys } from '../../hooks/reports/reportKeys';
 import { hidePushBanner, showPushBanner } from '../../stores/pushBannerStore';
@@ -19,13 +19,13 @@ const EVENTS_WITHOUT_STATUS_CHANGE: EventKind[] = [
 ];
 
 function refreshNotifications(): void {
-  queryClient.invalidateQueries({ queryKey: notificationKeys.all });
+  refreshQueries(notificationKeys.all);
 }
 
 function refreshOwnLists(kind: EventKind): void {
   if (!EVENTS_WITHOUT_STATUS_CHANGE.includes(kind)) {
-    queryClient.invalidateQueries({ queryKey: reportKeys.mine() });
-    queryClient.invalidateQueries({ queryKey: reportKeys.following() });
+    refreshQueries(reportKeys.mine());
+    refreshQueries(reportKeys.following());
   }
 }
 
