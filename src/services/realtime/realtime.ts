@@ -16,6 +16,7 @@ type Topics = { reportId?: string; newReports?: boolean };
 
 const topicsByListener = new Map<Listener, Topics>();
 let socket: ReconnectingSocket | undefined;
+let sentAccessToken: string | undefined;
 let hasRefreshedToken = false;
 
 function sendSubscriptions(): void {
@@ -30,10 +31,26 @@ function sendSubscriptions(): void {
   });
 }
 
+function getAccessToken(): string | undefined {
+  return useSessionStore.getState().session?.accessToken;
+}
+
 function sendAccessToken(): void {
-  const accessToken = useSessionStore.getState().session?.accessToken;
-  if (accessToken) {
-    socket?.sendMessage({ type: 'authenticate', accessToken });
+  sentAccessToken = getAccessToken();
+  if (sentAccessToken) {
+    socket?.sendMessage({ type: 'authenticate', accessToken: sentAccessToken });
+  }
+}
+
+function handleRefusedToken(): void {
+  if (getAccessToken() !== sentAccessToken) {
+    // An HTTP request has already refreshed it.
+    sendAccessToken();
+  } else if (!hasRefreshedToken) {
+    hasRefreshedToken = true;
+    refreshAccessToken().then(sendAccessToken, () =>
+      socket?.scheduleReconnect(),
+    );
   }
 }
 
@@ -44,11 +61,8 @@ function handleOpen(): void {
 }
 
 function handleEvent(event: RealtimeEvent): void {
-  if (event.type === 'unauthenticated' && !hasRefreshedToken) {
-    hasRefreshedToken = true;
-    refreshAccessToken().then(sendAccessToken, () =>
-      socket?.scheduleReconnect(),
-    );
+  if (event.type === 'unauthenticated') {
+    handleRefusedToken();
   }
   [...topicsByListener.keys()].forEach(listener => listener(event));
 }

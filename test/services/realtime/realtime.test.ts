@@ -63,6 +63,15 @@ it('refreshes a refused token and authenticates again', async () => {
   );
 });
 
+it('sends a token that was refreshed meanwhile without another refresh', () => {
+  const socket = connectSignedIn();
+  startSession(buildSession({ accessToken: 'new-token' }));
+
+  socket.emitEvent({ type: 'unauthenticated' });
+
+  expect(getSentTokens(socket)).toEqual(['first-token', 'new-token']);
+});
+
 it('drops the connection when the refresh fails with a network error', async () => {
   mockRoute('POST /auth/refresh', () => Response.error());
   const socket = connectSignedIn();
