@@ -1,26 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ContactKind, UserResponse } from '../../api/generated';
+import { useCodeChannels } from '../../hooks/config/useServerConfig';
 import { formatPhone } from '../../utils/phoneNumber';
 import ListRow from '../ui/ListRow';
 import RowSection from './RowSection';
 
 type Props = { user: UserResponse };
 
-function describeEmail({ email, emailVerified }: UserResponse): string {
+const UNAVAILABLE_TEXT = 'Not available at the moment';
+
+function describeEmail(
+  { email, emailVerified }: UserResponse,
+  canAdd: boolean,
+): string {
   if (!email) {
-    return 'Add one for email alerts';
+    return canAdd ? 'Add one for email alerts' : UNAVAILABLE_TEXT;
   }
   return `${email} · ${emailVerified ? 'verified' : 'not verified'}`;
 }
 
-function describePhone({ phoneE164 }: UserResponse): string {
-  return phoneE164
-    ? `${formatPhone(phoneE164)} · verified`
-    : 'Add one to sign in with a code';
+function describePhone({ phoneE164 }: UserResponse, canAdd: boolean): string {
+  if (!phoneE164) {
+    return canAdd ? 'Add one to sign in with a code' : UNAVAILABLE_TEXT;
+  }
+  return `${formatPhone(phoneE164)} · verified`;
 }
 
 export default function ContactRows({ user }: Props) {
   const navigation = useNavigation();
+  const { canSendSms, canSendEmail } = useCodeChannels();
 
   function openVerification(contactType: ContactKind) {
     navigation.navigate('VerifyContact', { contactType });
@@ -31,14 +39,14 @@ export default function ContactRows({ user }: Props) {
       <ListRow
         icon="cellphone"
         title="Mobile number"
-        subtitle={describePhone(user)}
-        onPress={() => openVerification('phone')}
+        subtitle={describePhone(user, canSendSms)}
+        onPress={canSendSms ? () => openVerification('phone') : undefined}
       />
       <ListRow
         icon="email-outline"
         title="Email"
-        subtitle={describeEmail(user)}
-        onPress={() => openVerification('email')}
+        subtitle={describeEmail(user, canSendEmail)}
+        onPress={canSendEmail ? () => openVerification('email') : undefined}
       />
     </RowSection>
   );

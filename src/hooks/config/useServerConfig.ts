@@ -13,3 +13,9 @@ export const serverConfigQuery = queryOptions({
 export function useServerConfig() {
   return useQuery(serverConfigQuery);
 }
+
+/** Where the server can send a code. Both are true until the configuration has loaded. */
+export function useCodeChannels() {
+  const { sms = true, email = true } = useServerConfig().data?.channels ?? {};
+  return { canSendSms: sms, canSendEmail: email };
+}

@@ -12,6 +12,11 @@ import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { showToast } from '../../stores/toastStore';
 
+const SUSPENDED_FIELD_PROPS = {
+  readOnly: true,
+  hint: 'You cannot change your name while your account is suspended.',
+};
+
 export default function EditProfileScreen() {
   const user = useCurrentUser();
   const { control, hasChanges, update, saveName } = useDisplayNameForm(
@@ -37,6 +42,7 @@ export default function EditProfileScreen() {
           control={control}
           name="displayName"
           {...DISPLAY_NAME_FIELD_PROPS}
+          {...(user?.isSuspended && SUSPENDED_FIELD_PROPS)}
           enterKeyHint="done"
         />
         {user && <HomeAreaRows homeArea={user.homeArea} />}

@@ -11,7 +11,7 @@ import SegmentedControl, {
 } from '../../components/ui/SegmentedControl';
 import TextLink from '../../components/ui/TextLink';
 import { spacing } from '../../config/theme';
-import { useServerConfig } from '../../hooks/config/useServerConfig';
+import { useCodeChannels } from '../../hooks/config/useServerConfig';
 import type { ScreenProps } from '../../navigation/types';
 
 const METHODS: SegmentOption<ContactKind>[] = [
@@ -21,9 +21,7 @@ const METHODS: SegmentOption<ContactKind>[] = [
 
 export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const [method, setMethod] = useState<ContactKind>('phone');
-  // The forms do not wait for the configuration on a slow connection.
-  const { sms: canSendSms = true, email: canSendEmail = true } =
-    useServerConfig().data?.channels ?? {};
+  const { canSendSms, canSendEmail } = useCodeChannels();
   const isPhoneShown = canSendSms && method === 'phone';
 
   return (

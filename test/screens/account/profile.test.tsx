@@ -66,6 +66,25 @@ it('refuses the name that anonymous reports show', async () => {
   ).toBeOnTheScreen();
 });
 
+it("makes a suspended user's name read-only", async () => {
+  await renderApp({
+    route: 'EditProfile',
+    user: buildUser({ isSuspended: true }),
+  });
+
+  expect(screen.getByLabelText('Display name')).toHaveProp('readOnly', true);
+  expect(screen.getByText(/while your account is suspended/)).toBeOnTheScreen();
+});
+
+it('does not offer a mobile number if the server cannot send SMS', async () => {
+  mockRoute('GET /config', { channels: { sms: false, email: true } });
+
+  await renderApp({ route: 'EditProfile', user });
+
+  await screen.findByText('Not available at the moment');
+  expect(screen.queryByRole('button', { name: /^Mobile number/ })).toBeNull();
+});
+
 it('asks before an unsaved name is discarded', async () => {
   await renderApp({ route: 'EditProfile', user });
   await fillField('Display name', 'Ama Ɔwusu');
