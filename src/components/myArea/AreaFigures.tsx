@@ -35,7 +35,7 @@ export default function AreaFigures({
       <EmptyState
         icon="chart-box-outline"
         title="Nothing reported here"
-        message={`There are no reports within ${params.radiusKm} km from the last ${params.days} days.`}
+        message={`There are no reports within ${params.radiusKm}\u00a0km from the last ${params.days} days.`}
         action={{
           label: 'Report an issue',
           icon: 'plus',

@@ -19,6 +19,6 @@ export function useAlertSummary(): string | undefined {
   const names = formatChannels(channels, 'and');
   const summary = names.charAt(0).toUpperCase() + names.slice(1);
   return preferences.nearbyRadiusKm > 0 && user?.homeArea
-    ? `${summary} · within ${preferences.nearbyRadiusKm} km`
+    ? `${summary} · within ${preferences.nearbyRadiusKm}\u00a0km`
     : summary;
 }
