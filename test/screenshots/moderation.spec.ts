@@ -34,7 +34,11 @@ async function openAsModerator(page: Page, screen: string, params?: object) {
   await openScreen(page, screen, params);
 }
 
-async function captureWithText(page: Page, text: string, name: string) {
+async function captureScreenWhenVisible(
+  page: Page,
+  text: string,
+  name: string,
+) {
   await expect(page.getByText(text).last()).toBeVisible();
   await captureScreen(page, name);
 }
@@ -50,14 +54,18 @@ async function findReportId(searchText: string): Promise<string> {
 
 test('queue', async ({ page }) => {
   await openAsModerator(page, 'Moderation');
-  await captureWithText(page, 'False information · 3', 'queue-waiting');
+  await captureScreenWhenVisible(
+    page,
+    'False information · 3',
+    'queue-waiting',
+  );
   await pressFirstButton(page, 'Preview');
   await captureScreen(page, 'queue-preview');
   await pressFirstButton(page, 'Hide');
   await captureScreen(page, 'queue-hide');
   await pressFirstButton(page, 'Cancel');
   await page.getByRole('radio', { name: 'Handled' }).click();
-  await captureWithText(page, 'Hidden by Nana Adjei', 'queue-handled');
+  await captureScreenWhenVisible(page, 'Hidden by Nana Adjei', 'queue-handled');
 });
 
 test('handled queue, empty and without a match', async ({ page }) => {
@@ -66,16 +74,20 @@ test('handled queue, empty and without a match', async ({ page }) => {
   );
   await openAsModerator(page, 'Moderation');
   await page.getByRole('radio', { name: 'Handled' }).click();
-  await captureWithText(page, 'Nothing handled yet', 'queue-handled-empty');
+  await captureScreenWhenVisible(
+    page,
+    'Nothing handled yet',
+    'queue-handled-empty',
+  );
   await page.getByRole('searchbox').fill('99999');
-  await captureWithText(page, 'No match', 'queue-handled-no-match');
+  await captureScreenWhenVisible(page, 'No match', 'queue-handled-no-match');
 });
 
 test('suspensions and action log', async ({ page }) => {
   await openAsModerator(page, 'Suspensions');
-  await captureWithText(page, 'Lift suspension', 'suspensions');
+  await captureScreenWhenVisible(page, 'Lift suspension', 'suspensions');
   await openScreen(page, 'ActionLog');
-  await captureWithText(page, 'Dismissed by', 'action-log');
+  await captureScreenWhenVisible(page, 'Dismissed by', 'action-log');
 });
 
 for (const { screen, path, name } of LISTS) {
@@ -94,43 +106,59 @@ for (const { screen, path, name } of LISTS) {
   test(`${name}, error and offline`, async ({ page }) => {
     await page.route(`${getUrls().api}${path}*`, route => route.abort());
     await openAsModerator(page, screen);
-    await captureWithText(page, 'Could not load this', `${name}-error`);
+    await captureScreenWhenVisible(
+      page,
+      'Could not load this',
+      `${name}-error`,
+    );
     await setAirplaneMode(page, true);
-    await captureWithText(page, 'You are offline', `${name}-offline`);
+    await captureScreenWhenVisible(page, 'You are offline', `${name}-offline`);
   });
 }
 
 test('mark duplicate', async ({ page }) => {
   const reportId = await findReportId('market road under water');
   await openAsModerator(page, 'MarkDuplicate', { reportId });
-  await captureWithText(page, 'Choose report', 'duplicate-nearby');
+  await captureScreenWhenVisible(page, 'Choose report', 'duplicate-nearby');
   await page.getByRole('searchbox').fill('99999');
-  await captureWithText(page, 'No other report matches', 'duplicate-empty');
+  await captureScreenWhenVisible(
+    page,
+    'No other report matches',
+    'duplicate-empty',
+  );
 });
 
 test('mark duplicate, loading, error and offline', async ({ page }) => {
   const reportId = await findReportId('market road under water');
   const failRequests = await suspendRequests(page, /\/reports\?/);
   await openAsModerator(page, 'MarkDuplicate', { reportId });
-  await captureWithText(page, 'Nearby reports', 'duplicate-loading');
+  await captureScreenWhenVisible(page, 'Nearby reports', 'duplicate-loading');
   failRequests();
-  await captureWithText(page, 'Could not load this', 'duplicate-error');
+  await captureScreenWhenVisible(
+    page,
+    'Could not load this',
+    'duplicate-error',
+  );
   await setAirplaneMode(page, true);
-  await captureWithText(page, 'You are offline', 'duplicate-offline');
+  await captureScreenWhenVisible(page, 'You are offline', 'duplicate-offline');
 });
 
 test('mark duplicate without nearby reports', async ({ page }) => {
   const reportId = await findReportId('market road under water');
   await page.route(/\/reports\?/, route => route.fulfill({ json: EMPTY_PAGE }));
   await openAsModerator(page, 'MarkDuplicate', { reportId });
-  await captureWithText(page, 'No reports nearby', 'duplicate-nearby-empty');
+  await captureScreenWhenVisible(
+    page,
+    'No reports nearby',
+    'duplicate-nearby-empty',
+  );
 });
 
 test('menu and flag', async ({ page }) => {
   const reportId = await findReportId('market road under water');
   await openAsModerator(page, 'ReportDetail', { reportId });
   await pressFirstButton(page, 'More options');
-  await captureWithText(page, 'Suspend author', 'moderator-menu');
+  await captureScreenWhenVisible(page, 'Suspend author', 'moderator-menu');
   await pressFirstButton(page, 'Flag report');
   await page.getByRole('radio', { name: 'Personal data' }).click();
   await captureScreen(page, 'flag');
@@ -174,9 +202,9 @@ test('longest text and blocked people', async ({ page }) => {
 
   await openAsModerator(page, 'Moderation');
   await page.getByRole('radio', { name: 'Handled' }).click();
-  await captureWithText(page, LONGEST_NAME, 'queue-longest');
+  await captureScreenWhenVisible(page, LONGEST_NAME, 'queue-longest');
   await openScreen(page, 'BlockedPeople');
-  await captureWithText(page, 'Anonymous report', 'blocked');
+  await captureScreenWhenVisible(page, 'Anonymous report', 'blocked');
 });
 
 for (const fileName of ['flooding.mp4', 'voice_note.m4a']) {

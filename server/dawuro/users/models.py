@@ -27,6 +27,7 @@ class User(Base):
         Index(None, "deletion_requested_at", postgresql_where="deletion_requested_at IS NOT NULL"),
     )
 
+    # Also the authentication subject: the `sub` claim of the user's access tokens.
     id: Mapped[UuidPrimaryKey]
     display_name: Mapped[str]
     sign_up_contact: Mapped[ContactKind] = mapped_column(build_enum_type(ContactKind))
