@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { getFailureMessage } from '../../api/errorMessages';
 import { spacing, type Tone } from '../../config/theme';
 import { useIsOffline } from '../../hooks/device/useIsOffline';
 import { useOutboxItems } from '../../hooks/outbox/useOutboxItems';
+import { describeFailure } from '../../services/outbox/actions';
 import { isFirstInQueue } from '../../services/outbox/scheduler';
 import type { OutboxItem } from '../../services/outbox/types';
 import { formatTimestamp } from '../../utils/ghanaTime';
@@ -33,13 +33,14 @@ function explainState(
   isOffline: boolean,
   isBlocked: boolean,
 ): string {
-  const { state, lastError } = item;
+  const { action, state, lastError } = item;
   const reason =
     lastError && lastError !== 'network_error'
-      ? `${getFailureMessage(lastError)}\n`
+      ? `${describeFailure(action, lastError)}\n`
       : '';
   if (state === 'failed') {
-    return `${reason}It is still saved on this phone.`;
+    const subject = action.kind === 'update' ? 'Your update' : 'It';
+    return `${reason}${subject} is still saved on this phone.`;
   }
   if (isOffline && !item.isRateLimited) {
     return 'Sends when you are back online.';

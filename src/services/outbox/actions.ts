@@ -1,3 +1,5 @@
+import { getFailureMessage } from '../../api/errorMessages';
+import type { FailureCode } from '../../api/errors';
 import type { LocalMedia } from '../../types/media';
 import type { OutboxAction, ReportAction, UpdateAction } from './types';
 
@@ -27,4 +29,14 @@ export function getTargetKey(action: OutboxAction): string {
     default:
       return `${action.kind}/${action.reportId}`;
   }
+}
+
+export function describeFailure(
+  action: OutboxAction,
+  code: FailureCode,
+): string {
+  const isOnComment = action.kind === 'flag' && action.updateId !== null;
+  return code === 'not_found' && !isOnComment
+    ? 'This report is no longer available.'
+    : getFailureMessage(code);
 }

@@ -1,5 +1,4 @@
 import { focusManager } from '@tanstack/react-query';
-import { getFailureMessage } from '../../api/errorMessages';
 import { parseApiError, type ApiFailure } from '../../api/errors';
 import type { ReportDetail } from '../../api/generated';
 import { uploadLocalMedia } from '../../api/upload';
@@ -20,7 +19,7 @@ import {
 import { showToast } from '../../stores/toastStore';
 import { getTotalBytes } from '../../utils/mediaSize';
 import { deleteLocalMedia } from '../media/localMedia';
-import { getActionMedia, hasContent } from './actions';
+import { describeFailure, getActionMedia, hasContent } from './actions';
 import { postAction } from './requests';
 import { isRefusal, planNextAttempt, planUncountedRetry } from './retryPolicy';
 import type { OutboxAction, OutboxItem } from './types';
@@ -86,7 +85,7 @@ async function recordFailure(
 ): Promise<void> {
   if (isRefusal(failure) && !hasContent(item.action)) {
     await removeOutboxItem(item.localId);
-    showToast(getFailureMessage(failure.code), 'error');
+    showToast(describeFailure(item.action, failure.code), 'error');
     return;
   }
   if (failure.code === 'media_not_found') {
