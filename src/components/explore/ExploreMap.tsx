@@ -101,7 +101,7 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
       <View style={styles.overlay}>
         <SavedResultsBanner
           query={{
-            data: query.data ?? savedReports,
+            data: hasMarkers ? query.data ?? savedReports : undefined,
             error: query.error,
             isRefetchError: query.isError,
           }}
