@@ -15,7 +15,8 @@ export function useSignOut() {
     const unsentWork = [
       unsentCount > 0 && formatCount(unsentCount, 'unsent item'),
       draft && !isDraftEmpty(draft) && 'your draft report',
-      listUpdateDraftKeys(userId).length > 0 && 'your unfinished update',
+      listUpdateDraftKeys(userId).length > 0 &&
+        'your unfinished update or edit',
     ]
       .filter(Boolean)
       .join(' and ');
