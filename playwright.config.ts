@@ -6,8 +6,8 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   globalSetup: './test/e2e/support/globalSetup.ts',
   metadata: { isSeeded: false },
-  // The tests share one database, which is emptied before each of them.
-  workers: 1,
+  // Each worker has its own backend and database.
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,

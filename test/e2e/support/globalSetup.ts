@@ -13,6 +13,8 @@ import {
 import { startPreviewServer } from './previewServer';
 import { startTestBackend } from './testBackend';
 
+const PORTS_PER_BACKEND = 3;
+
 async function findFreePorts(portCount: number): Promise<number[]> {
   const servers = Array.from({ length: portCount }, () =>
     createServer().listen(0, '127.0.0.1'),
@@ -23,10 +25,12 @@ async function findFreePorts(portCount: number): Promise<number[]> {
   return ports;
 }
 
-async function createBackendConfig(): Promise<BackendConfig> {
+function createBackendConfig(
+  [apiPort, sinkPort, smtpPort]: number[],
+  previewPort: number,
+): BackendConfig {
   const databaseUrl = new URL(DATABASE_URL);
   databaseUrl.pathname = `/dawuro_e2e_${randomBytes(6).toString('hex')}`;
-  const [apiPort, sinkPort, smtpPort, previewPort] = await findFreePorts(4);
   return {
     databaseUrl: databaseUrl.href,
     dataDirectory: mkdtempSync(path.join(tmpdir(), 'dawuro-e2e-')),
@@ -37,18 +41,30 @@ async function createBackendConfig(): Promise<BackendConfig> {
   };
 }
 
-export default async function startStack({ metadata, projects }: FullConfig) {
+/** Starts the preview, and one backend for each Playwright worker. */
+export default async function startStack({
+  metadata,
+  projects,
+  workers,
+}: FullConfig) {
   assertServerInstalled();
-  const config = await createBackendConfig();
+  const [previewPort, ...backendPorts] = await findFreePorts(
+    1 + workers * PORTS_PER_BACKEND,
+  );
+  const configs = Array.from({ length: workers }, () =>
+    createBackendConfig(backendPorts.splice(0, PORTS_PER_BACKEND), previewPort),
+  );
   const [{ outputDir }] = projects;
   mkdirSync(outputDir, { recursive: true });
   await Promise.all([
-    startPreviewServer(config.previewPort),
-    startTestBackend(config, {
-      isSeeded: metadata.isSeeded,
-      logPath: path.join(outputDir, 'backend.log'),
-    }),
+    startPreviewServer(previewPort),
+    ...configs.map((config, index) =>
+      startTestBackend(config, {
+        isSeeded: metadata.isSeeded,
+        logPath: path.join(outputDir, `backend-${index}.log`),
+      }),
+    ),
   ]);
   // The environment is how Playwright passes values to its worker processes.
-  process.env.E2E_BACKEND_CONFIG = JSON.stringify(config);
+  process.env.E2E_BACKEND_CONFIGS = JSON.stringify(configs);
 }
