@@ -71,6 +71,8 @@ export default function MapMarkers({
       })}
       {draggablePin && draggablePin.accuracyM !== null && (
         <Circle
+          // Android redraws a circle with its first values when the map is attached again.
+          key={`${draggablePin.lat}:${draggablePin.lng}:${draggablePin.accuracyM}`}
           center={convertToLatLng(draggablePin)}
           radius={draggablePin.accuracyM}
           fillColor={fixedColors.pinOpen + ACCURACY_FILL_ALPHA}

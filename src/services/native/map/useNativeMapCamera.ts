@@ -1,5 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { Platform } from 'react-native';
 import type MapView from 'react-native-maps';
 import type { Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -30,14 +37,29 @@ export function useNativeMapCamera(
 
   useImperativeHandle(ref, () => ({ moveCamera: setPendingTarget }), []);
 
+  function reportViewport(region: Region) {
+    // Android reports an empty region until its view is laid out.
+    if (size && region.longitudeDelta > 0) {
+      lastRegionRef.current = region;
+      onViewportChange?.(convertRegionToViewport(region, size));
+    }
+  }
+
+  const moveToRegion = useEffectEvent((region: Region) => {
+    mapRef.current?.animateToRegion(region, durationMs);
+    // MapKit does not animate a long move, and the library then drops its region event.
+    if (Platform.OS === 'ios') {
+      reportViewport(region);
+    }
+  });
+
   useEffect(() => {
     if (isReady && size && pendingTarget) {
-      const region = convertCameraToRegion(pendingTarget, size);
-      mapRef.current?.animateToRegion(region, durationMs);
+      moveToRegion(convertCameraToRegion(pendingTarget, size));
       unseenTargetRef.current = isFocused ? null : pendingTarget;
       setPendingTarget(null);
     }
-  }, [durationMs, isFocused, isReady, pendingTarget, size]);
+  }, [isFocused, isReady, pendingTarget, size]);
 
   // An Android map that is detached before it is ready never draws markers again.
   if (!size || !(isReady || isFocused)) {
@@ -45,14 +67,6 @@ export function useNativeMapCamera(
   }
 
   const initialRegion = convertCameraToRegion(firstCamera, size);
-
-  const reportViewport = (region: Region) => {
-    // Android reports an empty region until its view is laid out.
-    if (region.longitudeDelta > 0) {
-      lastRegionRef.current = region;
-      onViewportChange?.(convertRegionToViewport(region, size));
-    }
-  };
 
   return {
     ref: mapRef,

@@ -88,6 +88,19 @@ describe('camera', () => {
     expect(onViewportChange).not.toHaveBeenCalled();
   });
 
+  it('on iOS reports a move without waiting for the native event', () => {
+    setPlatform('ios');
+    const ref = createRef();
+    const onViewportChange = jest.fn();
+    const center = { lat: 9.4, lng: -0.85 };
+    renderMap({ ref, onViewportChange });
+    emitEvent(MapView, 'mapReady');
+
+    act(() => ref.current.moveCamera({ center, zoom: 13 }));
+
+    expect(onViewportChange.mock.lastCall[0].center).toEqual(center);
+  });
+
   it('defers a move until the map is ready', () => {
     const ref = createRef();
     const { animateToRegion } = renderMap({ ref });
