@@ -80,11 +80,13 @@ def add_error_handlers(app: FastAPI) -> None:
         )
 
     @app.exception_handler(OSError)
-    async def handle_full_disk(request: Request, error: OSError) -> JSONResponse:
+    async def handle_full_disk(request: Request, error: OSError) -> Response:
         if error.errno not in DISK_FULL_ERRNOS:
             raise error
         logger.error("storage is full: %s", error)
-        return build_error_response(ApiError(ErrorCode.SERVICE_UNAVAILABLE, "storage is full"))
+        return await handle_api_error(
+            request, ApiError(ErrorCode.SERVICE_UNAVAILABLE, "storage is full")
+        )
 
     # Starlette re-raises after this handler, so the server still logs the traceback.
     @app.exception_handler(Exception)

@@ -93,13 +93,17 @@ def test_connection_lost_at_commit_answers_503_and_stores_nothing(client):
     assert count_rows(User) == 0
 
 
-def test_browser_gets_a_page_during_a_database_outage(client, monkeypatch):
-    find_report = Mock(side_effect=PoolTimeoutError)
-    monkeypatch.setattr("dawuro.pages.shared_report.find_public_report", find_report)
+@pytest.mark.parametrize(
+    ("error", "expected_status"),
+    [(PoolTimeoutError(), 503), (OSError(errno.ENOSPC, ""), 503), (RuntimeError(), 500)],
+)
+def test_browser_gets_a_page_for_a_server_error(monkeypatch, error, expected_status):
+    monkeypatch.setattr("dawuro.pages.shared_report.find_public_report", Mock(side_effect=error))
+    client = TestClient(create_app(), raise_server_exceptions=False)
 
     response = client.get("/r/1", headers={"Accept": "text/html"})
 
-    assert response.status_code == 503
+    assert response.status_code == expected_status
     assert "<h1>Something went wrong</h1>" in response.text
 
 
