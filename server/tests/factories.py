@@ -15,6 +15,7 @@ from tests.helpers import insert_row, update_row
 
 PASSWORD = "correct horse battery"
 PASSWORD_HASH = hash_password(PASSWORD)
+PHONE = "+233241234567"
 KANESHIE = {"lat": 5.5717, "lng": -0.2369}
 
 user_numbers = count(1)

@@ -8,7 +8,7 @@ from pydantic import BaseModel, Field, StringConstraints, TypeAdapter, Validatio
 from sqlalchemy import text
 from sqlalchemy.orm import Session
 
-from dawuro.geometry import GHANA_BOUNDS, Latitude, Longitude
+from dawuro.geometry import GHANA_BOUNDS, WGS84_SRID, Latitude, Longitude
 from dawuro.schemas import Trimmed
 
 COLUMN_COUNT = 19
@@ -33,7 +33,7 @@ SAME_CITY_RADIUS_M = 5000
 # region, and the city of a section of a city (PPLX).
 UPSERT_PLACES = text("""
     WITH entries AS (
-        SELECT *, replace(alternate_names, ',', '|') AS aliases, ST_Point(lng, lat, 4326) AS point
+        SELECT *, replace(alternate_names, ',', '|') AS aliases, ST_Point(lng, lat, :srid) AS point
         FROM json_to_recordset(:entries) AS entry (
             geonames_id integer, name text, alternate_names text, lat float, lng float,
             feature_code text, population integer
@@ -149,6 +149,7 @@ def import_settlements(session: Session, settlements: list[GeoNamesEntry]) -> in
         UPSERT_PLACES,
         {
             "entries": TypeAdapter(list[GeoNamesEntry]).dump_json(settlements).decode(),
+            "srid": WGS84_SRID,
             "min_town_population": MIN_TOWN_POPULATION,
             "same_city_radius_m": SAME_CITY_RADIUS_M,
             "same_place_radius_m": SAME_PLACE_RADIUS_M,

@@ -10,7 +10,7 @@ from dawuro.messaging.rendering import Message
 from dawuro.messaging.senders.base import SendError
 from dawuro.messaging.senders.factory import create_sender
 from dawuro.settings import get_settings
-from tests.verification.helpers import PHONE
+from tests.factories import PHONE
 
 
 class Gateway:

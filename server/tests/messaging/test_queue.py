@@ -13,8 +13,8 @@ from dawuro.messaging.models import OutgoingMessage
 from dawuro.messaging.senders.base import SendError
 from dawuro.messaging.service import queue_message
 from dawuro.settings import get_settings
+from tests.factories import PHONE
 from tests.helpers import count_rows, run_concurrently
-from tests.verification.helpers import PHONE
 
 pytestmark = pytest.mark.usefixtures("clock_at_noon")
 

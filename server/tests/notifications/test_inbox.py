@@ -54,7 +54,7 @@ def test_hidden_comment_is_omitted(client, comment, follower):
     assert get_notifications(client, follower) == []
 
 
-def test_blocked_person_is_omitted(client, author, follower):
+def test_comment_of_a_blocked_author_is_omitted(client, author, follower):
     create_block(follower, blocked_user_id=author.id)
 
     assert get_notifications(client, follower) == []

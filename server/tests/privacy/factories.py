@@ -1,9 +1,15 @@
 from uuid import uuid4
 
-from tests.factories import KANESHIE, create_auth_headers, create_block, create_report, create_user
+from tests.factories import (
+    KANESHIE,
+    PHONE,
+    create_auth_headers,
+    create_block,
+    create_report,
+    create_user,
+)
 from tests.media.helpers import add_report_media, post_media
 from tests.notifications.factories import create_comment_with_event
-from tests.verification.helpers import PHONE
 
 
 def create_active_user(client, run_tasks, moderator):

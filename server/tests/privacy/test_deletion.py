@@ -5,11 +5,10 @@ import pytest
 from dawuro.users.models import ContactKind
 from tests.activity.helpers import post_action
 from tests.auth.helpers import sign_in
-from tests.factories import create_auth_headers, create_report, create_update, create_user
+from tests.factories import PHONE, create_auth_headers, create_report, create_update, create_user
 from tests.helpers import get_error, reload_row, run_concurrently
 from tests.media.helpers import add_report_media, post_media
 from tests.privacy.helpers import delete_account
-from tests.verification.helpers import PHONE
 
 
 def test_sign_in_fails_as_deleted(client):

@@ -3,9 +3,9 @@ from datetime import timedelta
 import pytest
 
 from dawuro.clock import get_current_time
-from tests.factories import create_user
+from tests.factories import PHONE, create_user
 from tests.helpers import reload_row, run_concurrently
-from tests.verification.helpers import PHONE, build_wrong_code, request_sign_in_code
+from tests.verification.helpers import build_wrong_code, request_sign_in_code
 
 
 def request_code(client, contact):

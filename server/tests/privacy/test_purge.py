@@ -5,7 +5,14 @@ from sqlalchemy import Text, cast, inspect, literal_column, table
 
 from dawuro.database import get_engine
 from dawuro.privacy.tasks import enqueue_due_purges, purge_account
-from tests.factories import PASSWORD, create_confirmation, create_follow, create_report, create_user
+from tests.factories import (
+    PASSWORD,
+    PHONE,
+    create_confirmation,
+    create_follow,
+    create_report,
+    create_user,
+)
 from tests.helpers import count_rows, reload_row, run_concurrently
 from tests.media.helpers import list_stored_files, publish_media
 from tests.moderation.helpers import (
@@ -16,7 +23,7 @@ from tests.moderation.helpers import (
     moderate_target,
 )
 from tests.privacy.helpers import delete_account, list_user_columns
-from tests.verification.helpers import PHONE, request_sign_in_code, submit_sign_in_code
+from tests.verification.helpers import request_sign_in_code, submit_sign_in_code
 
 
 @pytest.fixture

@@ -1,4 +1,4 @@
-PHONE = "+233241234567"
+from tests.factories import PHONE
 
 
 def request_sign_in_code(client, phone=PHONE):

@@ -1,9 +1,9 @@
 import pytest
 
 from dawuro.users.models import ContactKind
-from tests.factories import create_auth_headers, create_user
+from tests.factories import PHONE, create_auth_headers, create_user
 from tests.helpers import get_error, reload_row
-from tests.verification.helpers import PHONE, build_wrong_code, submit_sign_in_code
+from tests.verification.helpers import build_wrong_code, submit_sign_in_code
 
 EMAIL = "ama@example.com"
 CONTACTS = [("phone", PHONE), ("email", EMAIL)]

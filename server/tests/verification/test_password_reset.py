@@ -3,9 +3,9 @@ import pytest
 from dawuro.clock import get_current_time
 from dawuro.verification.codes import RESEND_INTERVAL
 from tests.auth.helpers import lock_account, sign_in
-from tests.factories import PASSWORD, create_auth_headers, create_user
+from tests.factories import PASSWORD, PHONE, create_auth_headers, create_user
 from tests.helpers import get_error, update_row
-from tests.verification.helpers import PHONE, build_wrong_code
+from tests.verification.helpers import build_wrong_code
 
 NEW_PASSWORD = "a brand new password"
 

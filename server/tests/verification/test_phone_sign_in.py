@@ -1,9 +1,9 @@
 import pytest
 
 from dawuro.clock import get_current_time
-from tests.factories import create_user
+from tests.factories import PHONE, create_user
 from tests.helpers import get_error
-from tests.verification.helpers import PHONE, request_sign_in_code, submit_sign_in_code
+from tests.verification.helpers import request_sign_in_code, submit_sign_in_code
 
 
 def test_code_is_sent_by_sms(client, run_tasks, sent_messages):
