@@ -1,13 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import type { QueueItem } from '../../api/generated';
-import { FLAG_REASONS, MODERATION_ACTIONS } from '../../config/moderation';
+import { FLAG_REASONS } from '../../config/moderation';
 import { spacing } from '../../config/theme';
-import { formatRelativeTime } from '../../utils/ghanaTime';
-import { describeAction } from '../../utils/moderation';
 import Badge from '../ui/Badge';
 import Divider from '../ui/Divider';
-import Icon from '../ui/Icon';
 import Text from '../ui/Text';
+import LastActionRow from './LastActionRow';
 
 type Props = { item: QueueItem };
 
@@ -34,21 +32,7 @@ export default function QueueCardHeader({ item }: Props) {
             : 'Comment'}
         </Text>
       </View>
-      {lastAction && (
-        <View style={styles.row}>
-          <Icon
-            name={MODERATION_ACTIONS[lastAction.kind].icon}
-            color={MODERATION_ACTIONS[lastAction.kind].tone}
-            size={18}
-          />
-          <Text variant="captionStrong" style={styles.action}>
-            {describeAction(lastAction)}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {formatRelativeTime(lastAction.createdAt)}
-          </Text>
-        </View>
-      )}
+      {lastAction && <LastActionRow action={lastAction} />}
       {lastAction && <Divider />}
     </View>
   );
@@ -59,5 +43,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   reasons: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   targetName: { marginTop: 2 },
-  action: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import type { QueueItem } from '../../api/generated';
 import { MODERATION_ACTIONS } from '../../config/moderation';
 import { sizes, spacing } from '../../config/theme';
 import { useTargetActions } from '../../hooks/moderation/useTargetActions';
-import { formatRelativeTime } from '../../utils/ghanaTime';
+import { useRelativeTime } from '../../hooks/useRelativeTime';
 import MediaCarousel from '../media/MediaCarousel';
 import Button from '../ui/Button';
 import Icon from '../ui/Icon';
@@ -13,17 +13,19 @@ import Touchable from '../ui/Touchable';
 
 type Props = { item: QueueItem };
 
-function describeAuthor({ targetType, preview }: QueueItem): string {
+function describeAuthor(
+  { targetType, preview }: QueueItem,
+  relativeTime: string,
+): string {
   const byline = `By ${preview.authorName ?? 'a moderator'}`;
-  return targetType === 'report'
-    ? byline
-    : `${byline} · ${formatRelativeTime(preview.createdAt)}`;
+  return targetType === 'report' ? byline : `${byline} · ${relativeTime}`;
 }
 
 /** Starts collapsed, so that scrolling the queue downloads only thumbnails. */
 export default function QueueCardPreview({ item }: Props) {
   const [isExpanded, setIsExpanded] = useState(false);
   const { suspend } = useTargetActions(item);
+  const relativeTime = useRelativeTime(item.preview.createdAt);
   const { authorName, isAuthor, media, text } = item.preview;
   const hasMedia = media.length > 0;
   const canSuspend = authorName !== null && !isAuthor;
@@ -32,7 +34,7 @@ export default function QueueCardPreview({ item }: Props) {
     <>
       <View style={styles.row}>
         <Text variant="caption" color="textMuted" style={styles.byline}>
-          {describeAuthor(item)}
+          {describeAuthor(item, relativeTime)}
         </Text>
         {(hasMedia || canSuspend) && (
           <Touchable
