@@ -1,6 +1,6 @@
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import type { FlagState, QueueItem } from '../../api/generated';
+import { refreshQueries } from '../../api/queryClient';
 import { moderationKeys } from '../../hooks/moderation/moderationKeys';
 import { useQueue } from '../../hooks/moderation/useModerationLists';
 import PagedList from '../ui/PagedList';
@@ -19,7 +19,6 @@ function getTargetId({ targetId }: QueueItem): string {
 
 export default function QueueList({ states, reportNumber, emptyState }: Props) {
   const query = useQueue({ state: states, reportNumber });
-  const queryClient = useQueryClient();
 
   return (
     <PagedList
@@ -29,9 +28,7 @@ export default function QueueList({ states, reportNumber, emptyState }: Props) {
       renderItem={item => <QueueCard key={item.targetId} item={item} />}
       skeleton={<QueueCardSkeleton />}
       emptyState={emptyState}
-      onRefresh={() =>
-        queryClient.invalidateQueries({ queryKey: moderationKeys.all })
-      }
+      onRefresh={() => refreshQueries(moderationKeys.all)}
     />
   );
 }

@@ -11,7 +11,7 @@ import {
   type UpdateProfileRequest,
   type UserResponse,
 } from '../../api/generated';
-import { queryClient } from '../../api/queryClient';
+import { refreshQueries } from '../../api/queryClient';
 import { setCurrentUser, useCurrentUser } from '../../stores/sessionStore';
 import { accountKeys } from './accountKeys';
 
@@ -19,7 +19,7 @@ const PROFILE_MUTATION_OPTIONS = {
   onSuccess: ({ data }: { data: UserResponse }) => setCurrentUser(data),
   // The server may have applied a request whose response was lost.
   onError() {
-    queryClient.invalidateQueries({ queryKey: accountKeys.profile });
+    refreshQueries(accountKeys.profile);
   },
 };
 

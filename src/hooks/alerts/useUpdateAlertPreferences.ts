@@ -3,6 +3,7 @@ import {
   updateAlertPreferences,
   type AlertPreferencesResponse,
 } from '../../api/generated';
+import { refreshQueries } from '../../api/queryClient';
 import { showErrorToast } from '../../stores/toastStore';
 import { alertKeys } from './alertKeys';
 
@@ -22,7 +23,7 @@ export function useUpdateAlertPreferences() {
     onError(error) {
       showErrorToast(error);
       // The server may have saved a change whose response was lost.
-      queryClient.invalidateQueries({ queryKey: alertKeys.preferences });
+      refreshQueries(alertKeys.preferences);
     },
   });
 }

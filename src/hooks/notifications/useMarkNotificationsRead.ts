@@ -8,6 +8,7 @@ import {
   type MarkNotificationsReadRequest,
   type NotificationPage,
 } from '../../api/generated';
+import { refreshQueries } from '../../api/queryClient';
 import { notificationKeys } from './notificationKeys';
 
 function markPageRead(
@@ -42,11 +43,9 @@ export function useMarkNotificationsRead() {
           },
       );
       if (wasFetching) {
-        queryClient.invalidateQueries(listFilter);
+        refreshQueries(notificationKeys.list);
       }
-      return queryClient.invalidateQueries({
-        queryKey: notificationKeys.unreadCount,
-      });
+      return refreshQueries(notificationKeys.unreadCount);
     },
   });
 }
