@@ -6,6 +6,7 @@ import {
   CONTACT_CHANNEL_VALUES,
   type ContactChannel,
 } from '../config/alertChannels';
+import { formatList } from './formatList';
 
 type AlertChannel = ContactChannel | 'push';
 
@@ -34,8 +35,5 @@ export function formatChannels(
   conjunction: 'and' | 'or',
 ): string {
   const names = channels.map(channel => CHANNEL_NAMES[channel]);
-  const lastName = names.pop() ?? '';
-  return names.length > 0
-    ? `${names.join(', ')} ${conjunction} ${lastName}`
-    : lastName;
+  return formatList(names, conjunction);
 }

@@ -3,6 +3,7 @@ import { requestConfirmation } from '../../stores/dialogStore';
 import { getDraft, isDraftEmpty } from '../../stores/draftStore';
 import { showToast } from '../../stores/toastStore';
 import { listUpdateDraftKeys } from '../../stores/updateDraftStore';
+import { formatList } from '../../utils/formatList';
 import { formatCount } from '../../utils/formatQuantity';
 import { useUnsentItems } from '../outbox/useUnsentItems';
 
@@ -17,14 +18,13 @@ export function useSignOut() {
       draft && !isDraftEmpty(draft) && 'your draft report',
       listUpdateDraftKeys(userId).length > 0 &&
         'your unfinished update or edit',
-    ]
-      .filter(Boolean)
-      .join(' and ');
+    ].filter(name => typeof name === 'string');
+    const description = formatList(unsentWork, 'and');
     const isConfirmed =
-      unsentWork === '' ||
+      unsentWork.length === 0 ||
       (await requestConfirmation({
         title: 'Sign out before sending?',
-        message: `Signing out deletes ${unsentWork} from this phone.`,
+        message: `Signing out deletes ${description} from this phone.`,
         confirmLabel: 'Delete and sign out',
         cancelLabel: 'Stay signed in',
         isDestructive: true,
