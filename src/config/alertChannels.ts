@@ -21,3 +21,5 @@ export const CONTACT_CHANNEL_VALUES: ContactChannel[] = [
   'sms',
   'email',
 ];
+
+export const CHANNEL_UNAVAILABLE_TEXT = 'Not available at the moment';

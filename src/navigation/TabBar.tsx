@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
-import { usePendingFlagCount } from '../hooks/moderation/usePendingFlagCount';
+import { usePendingItemCount } from '../hooks/moderation/usePendingItemCount';
 import { useUnsentItems } from '../hooks/outbox/useUnsentItems';
 import { createThemedStyles } from '../hooks/theme/createThemedStyles';
 import { useIsCovered } from '../hooks/useOverlayStack';
@@ -17,7 +17,7 @@ export default function TabBar({
   const styles = useStyles();
   const isCovered = useIsCovered();
   const unsentCount = useUnsentItems().length;
-  const pendingFlagCount = usePendingFlagCount();
+  const pendingItemCount = usePendingItemCount();
 
   function getRouteProps(routeName: keyof TabParamList) {
     return {
@@ -55,7 +55,7 @@ export default function TabBar({
         label="Account"
         icon="account-circle-outline"
         selectedIcon="account-circle"
-        badge={{ count: pendingFlagCount, description: 'to moderate' }}
+        badge={{ count: pendingItemCount, description: 'to moderate' }}
         {...getRouteProps('Account')}
       />
     </View>

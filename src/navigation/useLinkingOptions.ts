@@ -9,12 +9,12 @@ import type { RootStackParamList } from './types';
 
 export function useLinkingOptions(): LinkingOptions<RootStackParamList> {
   const prefixes = getServices().deepLinkPrefixes;
-  const latestUrl = useRef<string>(null);
+  const latestUrlRef = useRef<string>(null);
 
   // Keeps a link that arrives during onboarding, before the container is mounted.
   useEffect(() => {
     const subscription = Linking.addEventListener('url', ({ url }) => {
-      latestUrl.current = url;
+      latestUrlRef.current = url;
     });
     return () => subscription.remove();
   }, []);
@@ -27,7 +27,7 @@ export function useLinkingOptions(): LinkingOptions<RootStackParamList> {
       screens: { ReportDetail: 'reports/:reportId' },
     },
     // The default drops the launch URL if the native call takes over 150 ms.
-    getInitialURL: () => latestUrl.current ?? Linking.getInitialURL(),
+    getInitialURL: () => latestUrlRef.current ?? Linking.getInitialURL(),
     // Adds `pop` for the reason given at `openReport`.
     getActionFromState(state, config) {
       const action = getActionFromState(state, config);

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ContactKind, UserResponse } from '../../api/generated';
+import { CHANNEL_UNAVAILABLE_TEXT } from '../../config/alertChannels';
 import { useCodeChannels } from '../../hooks/config/useServerConfig';
 import { formatPhone } from '../../utils/phoneNumber';
 import ListRow from '../ui/ListRow';
@@ -7,21 +8,19 @@ import RowSection from './RowSection';
 
 type Props = { user: UserResponse };
 
-const UNAVAILABLE_TEXT = 'Not available at the moment';
-
 function describeEmail(
   { email, emailVerified }: UserResponse,
   canAdd: boolean,
 ): string {
   if (!email) {
-    return canAdd ? 'Add one for email alerts' : UNAVAILABLE_TEXT;
+    return canAdd ? 'Add one for email alerts' : CHANNEL_UNAVAILABLE_TEXT;
   }
   return `${email} · ${emailVerified ? 'verified' : 'not verified'}`;
 }
 
 function describePhone({ phoneE164 }: UserResponse, canAdd: boolean): string {
   if (!phoneE164) {
-    return canAdd ? 'Add one to sign in with a code' : UNAVAILABLE_TEXT;
+    return canAdd ? 'Add one to sign in with a code' : CHANNEL_UNAVAILABLE_TEXT;
   }
   return `${formatPhone(phoneE164)} · verified`;
 }

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { usePendingFlagCount } from '../../hooks/moderation/usePendingFlagCount';
+import { usePendingItemCount } from '../../hooks/moderation/usePendingItemCount';
 import CountPill from '../ui/CountPill';
 import ListRow from '../ui/ListRow';
 
 export default function ModerationRow() {
   const navigation = useNavigation();
-  const pendingCount = usePendingFlagCount();
+  const pendingCount = usePendingItemCount();
 
   return (
     <ListRow

@@ -1,6 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import {
+  CHANNEL_UNAVAILABLE_TEXT,
   CONTACT_CHANNELS,
   type ContactChannel,
 } from '../../config/alertChannels';
@@ -27,16 +28,16 @@ export default function ContactChannelRow({
 }: Props) {
   const navigation = useNavigation();
   const { mutate: updatePreferences } = useUpdateAlertPreferences();
-  const isAwaitingVerification = useRef(false);
+  const isAwaitingVerificationRef = useRef(false);
   const { label, icon, contactType } = CONTACT_CHANNELS[channel];
   const isVerified = verifiedContact !== null;
 
   useFocusEffect(
     useCallback(() => {
-      if (isAwaitingVerification.current && isVerified) {
+      if (isAwaitingVerificationRef.current && isVerified) {
         updatePreferences({ [channel]: true });
       }
-      isAwaitingVerification.current = false;
+      isAwaitingVerificationRef.current = false;
     }, [channel, isVerified, updatePreferences]),
   );
 
@@ -44,7 +45,7 @@ export default function ContactChannelRow({
     if (isVerified) {
       updatePreferences({ [channel]: value });
     } else {
-      isAwaitingVerification.current = true;
+      isAwaitingVerificationRef.current = true;
       navigation.navigate('VerifyContact', { contactType });
     }
   }
@@ -58,7 +59,7 @@ export default function ContactChannelRow({
     <SwitchRow
       icon={icon}
       title={label}
-      subtitle={isAvailable ? contactStatus : 'Not available at the moment'}
+      subtitle={isAvailable ? contactStatus : CHANNEL_UNAVAILABLE_TEXT}
       value={isOn && isVerified && isAvailable}
       onChange={handleChange}
       isDisabled={!isAvailable}

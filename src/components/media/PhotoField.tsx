@@ -10,7 +10,7 @@ type Props = {
   photo: LocalMedia | null;
   onChange(photo: LocalMedia | null): void;
   /** True while a photo is being picked or prepared. */
-  onBusyChange?(isBusy: boolean): void;
+  onBusyChange(isBusy: boolean): void;
 };
 
 /** One optional photo in a form. */

@@ -10,7 +10,7 @@ import Text from './Text';
 type Props = {
   icon: IconName;
   title: string;
-  message?: string;
+  message: string;
   action?: { label: string; icon?: IconName; onPress(): void };
   /** Secondary actions, shown under the button. */
   children?: ReactNode;
@@ -45,11 +45,9 @@ export default function EmptyState({
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>
-      {message ? (
-        <Text color="textSecondary" align="center" style={styles.message}>
-          {message}
-        </Text>
-      ) : null}
+      <Text color="textSecondary" align="center" style={styles.message}>
+        {message}
+      </Text>
       {action && (
         <Button {...action} style={[styles.action, { marginTop: margin }]} />
       )}

@@ -13,14 +13,14 @@ const MIN_INTERVAL_MS = 30_000;
 export function useOnNewReports(listener: () => void): void {
   const isFocused = useIsFocused();
   const announcedAt = useNewReportsSignal();
-  const handledAt = useRef(0);
+  const handledAtRef = useRef(0);
   const throttledListener = useThrottledCallback(listener, MIN_INTERVAL_MS);
 
   useEffect(() => throttledListener.cancel, [throttledListener]);
 
   useEffect(() => {
-    if (isFocused && announcedAt !== handledAt.current) {
-      handledAt.current = announcedAt;
+    if (isFocused && announcedAt !== handledAtRef.current) {
+      handledAtRef.current = announcedAt;
       throttledListener();
     }
   }, [announcedAt, isFocused, throttledListener]);

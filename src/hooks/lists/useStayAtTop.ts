@@ -8,10 +8,10 @@ import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
  */
 export function useStayAtTop<Item>(firstItemKey: string | undefined) {
   const listRef = useRef<FlashListRef<Item>>(null);
-  const isAtTop = useRef(true);
+  const isAtTopRef = useRef(true);
 
   useLayoutEffect(() => {
-    if (!isAtTop.current) {
+    if (!isAtTopRef.current) {
       return;
     }
     // FlashList corrects the offset in the current frame.
@@ -20,7 +20,7 @@ export function useStayAtTop<Item>(firstItemKey: string | undefined) {
   }, [firstItemKey]);
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>) {
-    isAtTop.current = event.nativeEvent.contentOffset.y <= 0;
+    isAtTopRef.current = event.nativeEvent.contentOffset.y <= 0;
   }
 
   return { listRef, handleScroll };

@@ -15,7 +15,7 @@ type Options = {
   media: LocalMedia[];
   maxPhotoCount: number;
   onChange(media: LocalMedia[]): void;
-  onBusyChange?(isBusy: boolean): void;
+  onBusyChange(isBusy: boolean): void;
 };
 
 /** `levels` holds the most recent loudness samples, oldest first. */
@@ -41,7 +41,7 @@ export function useMediaCapture({
   const [progress, setProgress] = useState<CaptureProgress>({});
   const { runTask, ...task } = useMediaTask(isBusy => {
     setProgress({});
-    onBusyChange?.(isBusy);
+    onBusyChange(isBusy);
   });
   const { abortTask } = task;
   // Other tasks continue under another screen, because aborting discards their file.

@@ -12,7 +12,7 @@ const PERMISSION_ERROR_PATTERN = /_(denied|blocked)$/;
  * Runs one capture task at a time, with the screen on, and keeps its error. Its
  * signal aborts on `abortTask` and on unmount.
  */
-export function useMediaTask(onBusyChange?: (isBusy: boolean) => void) {
+export function useMediaTask(onBusyChange: (isBusy: boolean) => void) {
   const controllerRef = useRef<AbortController | null>(null);
   const [isBusy, setIsBusy] = useState(false);
   const [errorCode, setErrorCode] = useState<MediaErrorCode | null>(null);
@@ -27,7 +27,7 @@ export function useMediaTask(onBusyChange?: (isBusy: boolean) => void) {
   function setController(controller: AbortController | null) {
     controllerRef.current = controller;
     setIsBusy(controller !== null);
-    onBusyChange?.(controller !== null);
+    onBusyChange(controller !== null);
   }
 
   async function runTask(

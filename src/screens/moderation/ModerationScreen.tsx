@@ -6,7 +6,7 @@ import EmptyState from '../../components/ui/EmptyState';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import SegmentedControl from '../../components/ui/SegmentedControl';
-import { usePendingFlagCount } from '../../hooks/moderation/usePendingFlagCount';
+import { usePendingItemCount } from '../../hooks/moderation/usePendingItemCount';
 import { SEARCH_DEBOUNCE_MS } from '../../config/search';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -17,7 +17,7 @@ const MAX_REPORT_NUMBER_DIGITS = 9;
 export default function ModerationScreen({
   navigation,
 }: ScreenProps<'Moderation'>) {
-  const pendingCount = usePendingFlagCount();
+  const pendingCount = usePendingItemCount();
   const [segment, setSegment] = useState<Segment>('waiting');
   const [digits, setDigits] = useState('');
   const [searchedDigits] = useDebounce(digits, SEARCH_DEBOUNCE_MS);

@@ -4,7 +4,7 @@ import { useCurrentUser } from '../../stores/sessionStore';
 import { moderationKeys } from './moderationKeys';
 
 /** The number of reports and comments in the queue; 0 for a non-moderator. */
-export function usePendingFlagCount(): number {
+export function usePendingItemCount(): number {
   const isModerator = useCurrentUser()?.isModerator ?? false;
   const { data } = useQuery({
     queryKey: moderationKeys.pendingCount,
