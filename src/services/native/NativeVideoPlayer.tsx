@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import Video from 'react-native-video';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import Video, { type VideoRef } from 'react-native-video';
 import { useOnBackground } from '../../hooks/useOnBackground';
 import type { VideoPlayerProps } from '../mediaTypes';
 
@@ -12,7 +12,7 @@ export default function NativeVideoPlayer({
   onError,
   style,
 }: VideoPlayerProps) {
-  const [isPaused, setIsPaused] = useState(false);
+  const videoRef = useRef<VideoRef>(null);
   const [isFullScreen, setIsFullScreen] = useState(false);
   const [outcome, setOutcome] = useState<Outcome>();
 
@@ -27,14 +27,22 @@ export default function NativeVideoPlayer({
     }
   }, [outcome, isFullScreen]);
 
-  // Android would resume on return, even after a pause from the player's controls.
-  useOnBackground(true, () => setIsPaused(true));
+  function pauseVideo() {
+    videoRef.current?.pause();
+  }
+
+  useOnBackground(true, () => {
+    // Android would resume on return, even after a pause from the player's controls.
+    pauseVideo();
+    // A link that reopens the app unmounts the player too.
+    videoRef.current?.setFullScreen(false);
+  });
 
   return (
     <Video
+      ref={videoRef}
       source={{ uri }}
       controls
-      paused={isPaused}
       resizeMode="contain"
       // The user pressed Play, so sound is expected with the ringer off too.
       ignoreSilentSwitch="ignore"
@@ -44,6 +52,13 @@ export default function NativeVideoPlayer({
       onPlaybackStateChanged={({ isPlaying }) => {
         if (isPlaying) {
           setOutcome(undefined);
+        }
+      }}
+      // Android's player does not pause itself for unplugged earphones or a ringing call.
+      onAudioBecomingNoisy={pauseVideo}
+      onAudioFocusChanged={({ hasAudioFocus }) => {
+        if (!hasAudioFocus) {
+          pauseVideo();
         }
       }}
       onFullscreenPlayerDidPresent={() => setIsFullScreen(true)}

@@ -56,12 +56,41 @@ describe('a video that ends in full screen', () => {
   });
 });
 
-it('stays paused on return from the background', () => {
-  render(<NativeVideoPlayer uri="file:///a.mp4" />);
-  const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+describe('an interruption', () => {
+  let player;
 
-  act(() => emitAppState('background'));
-  act(() => emitAppState('active'));
+  function enterBackground() {
+    const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+    act(() => emitAppState('background'));
+  }
 
-  expect(screen.root.props.paused).toBe(true);
+  beforeEach(() => {
+    player = { pause: jest.fn(), setFullScreen: jest.fn() };
+    render(<NativeVideoPlayer uri="file:///a.mp4" />, {
+      createNodeMock: () => player,
+    });
+  });
+
+  it.each([
+    ['in the background', enterBackground],
+    [
+      'when earphones are unplugged',
+      () => fireEvent(screen.root, 'audioBecomingNoisy'),
+    ],
+    [
+      'when audio focus is lost',
+      () =>
+        fireEvent(screen.root, 'audioFocusChanged', { hasAudioFocus: false }),
+    ],
+  ])('pauses %s', (_case, interruptPlayback) => {
+    interruptPlayback();
+
+    expect(player.pause).toHaveBeenCalledTimes(1);
+  });
+
+  it('closes full screen in the background', () => {
+    enterBackground();
+
+    expect(player.setFullScreen).toHaveBeenCalledWith(false);
+  });
 });
