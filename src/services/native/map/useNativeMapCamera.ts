@@ -18,6 +18,7 @@ import {
 } from './regions';
 
 const ANIMATION_DURATION_MS = 350;
+const REGION_EVENT_TIMEOUT_MS = 1000;
 
 /** Returns the camera props of the library's MapView, or null while it must not mount. */
 export function useNativeMapCamera(
@@ -29,6 +30,7 @@ export function useNativeMapCamera(
   const lastRegionRef = useRef<Region | null>(null);
   // Android restores its saved camera on return, which undoes a move made meanwhile.
   const unseenTargetRef = useRef<MapCamera | null>(null);
+  const fallbackTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [firstCamera] = useState(initialCamera);
   const [isReady, setIsReady] = useState(false);
   // The native map drops a move that is requested before it is ready.
@@ -40,6 +42,7 @@ export function useNativeMapCamera(
   function reportViewport(region: Region) {
     // Android reports an empty region until its view is laid out.
     if (size && region.longitudeDelta > 0) {
+      clearTimeout(fallbackTimerRef.current);
       lastRegionRef.current = region;
       onViewportChange?.(convertRegionToViewport(region, size));
     }
@@ -49,9 +52,15 @@ export function useNativeMapCamera(
     mapRef.current?.animateToRegion(region, durationMs);
     // MapKit does not animate a long move, and the library then drops its region event.
     if (Platform.OS === 'ios') {
-      reportViewport(region);
+      clearTimeout(fallbackTimerRef.current);
+      fallbackTimerRef.current = setTimeout(
+        () => reportViewport(region),
+        REGION_EVENT_TIMEOUT_MS,
+      );
     }
   });
+
+  useEffect(() => () => clearTimeout(fallbackTimerRef.current), []);
 
   useEffect(() => {
     if (isReady && size && pendingTarget) {
