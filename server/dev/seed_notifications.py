@@ -44,3 +44,4 @@ def seed_event(session: Session, report: Report, report_update: ReportUpdate | N
     session.add(event)
     session.flush()
     create_notifications(session, event)
+    event.actor_id = None

@@ -3,7 +3,7 @@ from typer.testing import CliRunner
 
 from dawuro.cli import app
 from dawuro.clock import get_current_time
-from tests.factories import create_auth_headers, create_user
+from tests.factories import PHONE, create_auth_headers, create_user
 from tests.helpers import get_error, reload_row
 
 
@@ -11,9 +11,9 @@ def run_command(*arguments):
     return CliRunner().invoke(app, arguments)
 
 
-@pytest.mark.parametrize("contact", [" Ama@Example.com ", "024 123 4567", "+233241234567"])
+@pytest.mark.parametrize("contact", [" Ama@Example.com ", "024 123 4567", PHONE])
 def test_grant_finds_the_account_by_any_spelling_of_its_contact(contact):
-    user = create_user(email="ama@example.com", phone_e164="+233241234567")
+    user = create_user(email="ama@example.com", phone_e164=PHONE)
 
     run_command("grant-moderator", contact)
 

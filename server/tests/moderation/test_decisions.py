@@ -62,7 +62,7 @@ def test_concurrent_hides_take_effect_once(client, report, moderator):
     assert (count_rows(ModerationAction), count_rows(ReportUpdate)) == (1, 1)
 
 
-def test_moderator_can_hide_content_of_someone_they_blocked(client, target, author, moderator):
+def test_moderator_can_hide_content_of_a_blocked_author(client, target, author, moderator):
     create_block(moderator, blocked_user_id=author.id)
 
     assert moderate_target(client, target, moderator, "hide").status_code == 204

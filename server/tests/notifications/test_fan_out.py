@@ -146,7 +146,7 @@ def test_deleted_account_is_not_notified(run_tasks):
     assert count_rows(Notification) == 0
 
 
-def test_blocked_author_causes_no_notification(run_tasks):
+def test_blocked_commenter_causes_no_notification(run_tasks):
     author, commenter = create_user(), create_user()
     create_block(author, blocked_user_id=commenter.id)
     create_comment_with_event(create_report(author), commenter)

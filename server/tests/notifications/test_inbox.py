@@ -76,7 +76,7 @@ def test_list_is_paged_newest_first(client, report, follower, run_tasks):
     assert [item["headline"] for item in response.json()["items"]] == ["Abena Owusu commented"]
 
 
-def test_notification_is_read_by_id(client, follower):
+def test_notification_is_fetched_by_id(client, follower):
     [expected] = get_notifications(client, follower)
 
     response = client.get(

@@ -30,7 +30,7 @@ def test_public_comment_is_found_at_every_path(client, markers, subscriber):
 
 
 @pytest.mark.parametrize("remove", REMOVALS)
-def test_removed_comment_is_absent_for_other_people(
+def test_removed_comment_is_absent_for_other_viewers(
     client, markers, comment, commenter, subscriber, reporter, remove
 ):
     remove(client, comment, commenter)
