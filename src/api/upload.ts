@@ -11,9 +11,9 @@ type UploadOptions = {
   reportId: string;
   order: number;
   /** The earlier attempts that failed. Each one lengthens the stall timeout. */
-  failedAttemptCount?: number;
+  failedAttemptCount: number;
   onProgress?(fraction: number): void;
-  signal?: AbortSignal;
+  signal: AbortSignal;
 };
 
 /** The generated serializer would send React Native's file part as JSON text. */
@@ -35,13 +35,7 @@ function getSentFraction({ event, progress = 0 }: AxiosProgressEvent): number {
 /** Uploads one file. It has no overall timeout, only one for a stall. */
 export async function uploadLocalMedia(
   media: LocalMedia,
-  {
-    reportId,
-    order,
-    failedAttemptCount = 0,
-    onProgress,
-    signal,
-  }: UploadOptions,
+  { reportId, order, failedAttemptCount, onProgress, signal }: UploadOptions,
 ): Promise<void> {
   // With an expired token the whole file would be sent only to be refused.
   await ensureFreshAccessToken();
@@ -52,8 +46,8 @@ export async function uploadLocalMedia(
   const controller = new AbortController();
   const abortUpload = () => controller.abort();
   let stallTimer = setTimeout(abortUpload, stallTimeoutMs);
-  signal?.addEventListener('abort', abortUpload);
-  if (signal?.aborted) {
+  signal.addEventListener('abort', abortUpload);
+  if (signal.aborted) {
     abortUpload();
   }
 
@@ -77,6 +71,6 @@ export async function uploadLocalMedia(
   } finally {
     releaseWakeLock();
     clearTimeout(stallTimer);
-    signal?.removeEventListener('abort', abortUpload);
+    signal.removeEventListener('abort', abortUpload);
   }
 }

@@ -8,7 +8,7 @@ import { measureDistanceM } from './geo';
 /** "Kaneshie, Accra", followed by the distance from `origin` if there is one. */
 export function describeReportLocation(
   report: ReportSummary,
-  origin?: Coordinates | null,
+  origin?: Coordinates,
 ): string {
   return origin
     ? `${report.areaName} · ${formatDistance(measureDistanceM(origin, report))}`
@@ -19,7 +19,7 @@ export function describeReportLocation(
 export function describeReport(
   report: ReportSummary,
   relativeTime: string,
-  origin?: Coordinates | null,
+  origin?: Coordinates,
 ): string {
   return [
     report.title,

@@ -34,6 +34,8 @@ async function startUpload(options = {}) {
   uploadLocalMedia(createLocalMedia(services), {
     reportId: 'report-1',
     order: 0,
+    failedAttemptCount: 0,
+    signal: new AbortController().signal,
     ...options,
   });
   await advanceTime();

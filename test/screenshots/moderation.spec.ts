@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import {
   callApi,
   captureScreen,
   createReport,
   createResident,
+  createUpdate,
   expect,
   getUrls,
   openApp,
@@ -170,17 +170,10 @@ test('longest text and blocked people', async ({ page }) => {
   const report = await createReport(author, {
     title: 'Ɛkwan no asɛe koraa between the lorry park and the polyclinic 🌊',
   });
-  const comment = await callApi(
-    author,
-    'POST',
-    `/reports/${report.id}/updates`,
-    {
-      id: randomUUID(),
-      kind: 'comment',
-      text: 'The water has entered every shop on the lane. '.repeat(10),
-      mediaId: await uploadMedia(author, report.id, 'drainage.jpg'),
-    },
-  );
+  const comment = await createUpdate(author, report.id, {
+    text: 'The water has entered every shop on the lane. '.repeat(10),
+    mediaId: await uploadMedia(author, report.id, 'drainage.jpg'),
+  });
   await callApi(moderator, 'POST', `/moderation/updates/${comment.id}/hide`);
   await callApi(
     moderator,

@@ -10,7 +10,7 @@ type Props = {
   report: ReportSummary;
   onPress(reportId: string): void;
   /** The point that the distance is measured from. */
-  origin?: Coordinates | null;
+  origin?: Coordinates;
   variant?: 'outlined' | 'plain';
 };
 

@@ -15,7 +15,7 @@ type Props = {
   report: ReportSummary;
   relativeTime: string;
   /** The point that the distance is measured from. */
-  origin?: Coordinates | null;
+  origin?: Coordinates;
 };
 
 export default function ReportCardContent({

@@ -11,7 +11,7 @@ type Props = {
   emptyState: ReactElement | null;
   header?: ReactElement | null;
   /** The point that distances are measured from. */
-  origin?: Coordinates | null;
+  origin?: Coordinates;
   scrollResetKey?: string;
   onRefresh?(): Promise<unknown>;
 };

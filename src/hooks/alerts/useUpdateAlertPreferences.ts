@@ -1,15 +1,13 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import {
   updateAlertPreferences,
   type AlertPreferencesResponse,
 } from '../../api/generated';
-import { refreshQueries } from '../../api/queryClient';
+import { queryClient, refreshQueries } from '../../api/queryClient';
 import { showErrorToast } from '../../stores/toastStore';
 import { alertKeys } from './alertKeys';
 
 export function useUpdateAlertPreferences() {
-  const queryClient = useQueryClient();
-
   return useMutation({
     mutationKey: alertKeys.preferences,
     // Quick toggles are saved one at a time, so that the last one wins.

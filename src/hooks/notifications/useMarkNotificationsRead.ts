@@ -1,14 +1,10 @@
-import {
-  useMutation,
-  useQueryClient,
-  type InfiniteData,
-} from '@tanstack/react-query';
+import { useMutation, type InfiniteData } from '@tanstack/react-query';
 import {
   markNotificationsRead,
   type MarkNotificationsReadRequest,
   type NotificationPage,
 } from '../../api/generated';
-import { refreshQueries } from '../../api/queryClient';
+import { queryClient, refreshQueries } from '../../api/queryClient';
 import { notificationKeys } from './notificationKeys';
 
 function markPageRead(
@@ -23,8 +19,6 @@ function markPageRead(
 
 /** Marks the notifications about `reportId`, or all of them without it. */
 export function useMarkNotificationsRead() {
-  const queryClient = useQueryClient();
-
   return useMutation({
     mutationFn: (body: MarkNotificationsReadRequest) =>
       markNotificationsRead({ body }),

@@ -126,7 +126,7 @@ export async function createReport(
 export function createUpdate(
   author: Account,
   reportId: string,
-  fields: { text: string; kind?: 'comment' | 'progress' },
+  fields: { text: string; kind?: 'comment' | 'progress'; mediaId?: string },
 ) {
   return callApi(author, 'POST', `/reports/${reportId}/updates`, {
     id: randomUUID(),
