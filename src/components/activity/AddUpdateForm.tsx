@@ -8,9 +8,9 @@ import FormActionBar from '../form/FormActionBar';
 import FormScrollView from '../form/FormScrollView';
 import FormTextField from '../form/FormTextField';
 import PhotoField from '../media/PhotoField';
-import Notice from '../ui/Notice';
 import SegmentedControl from '../ui/SegmentedControl';
 import Text from '../ui/Text';
+import PublicUpdateNotices from './PublicUpdateNotices';
 
 type Props = { target: AddUpdateTarget; isAnonymous?: boolean };
 
@@ -58,17 +58,7 @@ export default function AddUpdateForm({ target, isAnonymous = false }: Props) {
           onChange={form.setPhoto}
           onBusyChange={setIsPreparingPhoto}
         />
-        {isAnonymous ? (
-          <Notice
-            icon="incognito"
-            message="Your name stays hidden. Others will see “Community member”."
-          />
-        ) : (
-          <Notice
-            icon="shield-check-outline"
-            message="Everyone can read this. Leave out other people’s names, faces and phone numbers."
-          />
-        )}
+        <PublicUpdateNotices isAnonymous={isAnonymous} />
       </FormScrollView>
       <FormActionBar
         label="Post"

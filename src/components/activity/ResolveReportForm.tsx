@@ -14,6 +14,7 @@ import FormScrollView from '../form/FormScrollView';
 import FormTextField from '../form/FormTextField';
 import PhotoField from '../media/PhotoField';
 import Text from '../ui/Text';
+import PublicUpdateNotices from './PublicUpdateNotices';
 
 type Props = { report: ReportDetail };
 
@@ -79,6 +80,9 @@ export default function ResolveReportForm({ report }: Props) {
           maxCodePoints={MAX_UPDATE_CODE_POINTS}
           isOptional
           multiline
+        />
+        <PublicUpdateNotices
+          isAnonymous={report.isAuthor && report.anonymous}
         />
       </FormScrollView>
       <FormActionBar

@@ -13,6 +13,17 @@ async function renderFormWithNote(note: string) {
   return report;
 }
 
+it.each([/Everyone can read this/, /Your name stays hidden/])(
+  'tells an anonymous author %s',
+  async expectedText => {
+    await renderReport({ isAuthor: true, anonymous: true });
+
+    await pressButton('Mark resolved');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
 it('sends the trimmed note', async () => {
   const report = await renderFormWithNote('Patched. ');
   const requests = mockRoute('POST /reports/:id/resolve', report);
