@@ -170,6 +170,16 @@ test('home area that does not save', async ({ page }) => {
   await captureScreen(page, 'choose-area-failed');
 });
 
+test('home area, offline', async ({ page }) => {
+  await openApp(page, { account: await createResident() });
+  await setAirplaneMode(page, true);
+  await openScreen(page, 'ChooseArea');
+  await expect(
+    page.getByText('Choosing your area needs a connection'),
+  ).toBeVisible();
+  await captureScreen(page, 'choose-area-offline');
+});
+
 test('data export in progress', async ({ page }) => {
   await page.route(`${getUrls().api}/me/export**`, () => {});
   await openApp(page, { account: await createResident() });

@@ -9,11 +9,11 @@ import SearchField from '../form/SearchField';
 import PlaceResults from './PlaceResults';
 import PlaceSuggestions from './PlaceSuggestions';
 
-type Props = { onSelect(place: PlaceResult): void };
+type Props = { offlineMessage?: string; onSelect(place: PlaceResult): void };
 
 export const PLACE_SEARCH_LABEL = 'Search a town or neighbourhood';
 
-export default function PlaceSearch({ onSelect }: Props) {
+export default function PlaceSearch({ offlineMessage, onSelect }: Props) {
   const [text, setText] = useState('');
   const isOffline = useIsOffline();
 
@@ -39,7 +39,10 @@ export default function PlaceSearch({ onSelect }: Props) {
         {text.trim() && !isOffline ? (
           <PlaceResults text={text} onSelect={selectPlace} />
         ) : (
-          <PlaceSuggestions onSelect={selectPlace} />
+          <PlaceSuggestions
+            offlineMessage={offlineMessage}
+            onSelect={selectPlace}
+          />
         )}
       </ScrollView>
     </View>

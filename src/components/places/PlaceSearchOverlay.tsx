@@ -4,12 +4,20 @@ import Screen from '../ui/Screen';
 import ScreenHeader from '../ui/ScreenHeader';
 import PlaceSearch from './PlaceSearch';
 
-type Props = { onSelect(place: PlaceResult): void; onClose(): void };
+type Props = {
+  offlineMessage?: string;
+  onSelect(place: PlaceResult): void;
+  onClose(): void;
+};
 
 const TITLE = 'Find a place';
 
 /** Covers the screen: on a small phone the keyboard leaves no room for less. */
-export default function PlaceSearchOverlay({ onSelect, onClose }: Props) {
+export default function PlaceSearchOverlay({
+  offlineMessage,
+  onSelect,
+  onClose,
+}: Props) {
   return (
     <FullScreenOverlay label={TITLE} onClose={onClose}>
       <Screen background="surface">
@@ -20,6 +28,7 @@ export default function PlaceSearchOverlay({ onSelect, onClose }: Props) {
           hasBorder={false}
         />
         <PlaceSearch
+          offlineMessage={offlineMessage}
           onSelect={place => {
             onClose();
             onSelect(place);

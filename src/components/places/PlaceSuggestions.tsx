@@ -5,12 +5,20 @@ import { useCurrentUser } from '../../stores/sessionStore';
 import Notice from '../ui/Notice';
 import PlaceRow from './PlaceRow';
 
-type Props = { onSelect(place: PlaceResult): void };
+type Props = {
+  /** The default suits a report's location. */
+  offlineMessage?: string;
+  onSelect(place: PlaceResult): void;
+};
 
-export default function PlaceSuggestions({ onSelect }: Props) {
+export default function PlaceSuggestions({ offlineMessage, onSelect }: Props) {
   const homeArea = useCurrentUser()?.homeArea;
   const places = useSuggestedPlaces();
   const isOffline = useIsOffline();
+  const alternative =
+    places.length > 0
+      ? 'You can choose one of these places.'
+      : 'Go back and use your location instead.';
 
   return (
     <>
@@ -18,9 +26,7 @@ export default function PlaceSuggestions({ onSelect }: Props) {
         <Notice
           icon="cloud-off-outline"
           message={
-            places.length > 0
-              ? 'Search needs a connection. You can choose one of these places.'
-              : 'Search needs a connection. For a report, go back and use your location instead.'
+            offlineMessage ?? `Search needs a connection. ${alternative}`
           }
         />
       )}

@@ -61,7 +61,10 @@ export default function ChooseAreaScreen() {
           area, never your GPS position.
         </Text>
       )}
-      <PlaceSearch onSelect={saveArea} />
+      <PlaceSearch
+        offlineMessage="You are offline. Choosing your area needs a connection."
+        onSelect={saveArea}
+      />
     </Screen>
   );
 }

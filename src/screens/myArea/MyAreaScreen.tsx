@@ -70,6 +70,7 @@ export default function MyAreaScreen({ route }: ScreenProps<'MyArea'>) {
       )}
       {isSearchOpen && (
         <PlaceSearchOverlay
+          offlineMessage="You are offline. Search and new figures need a connection."
           onSelect={choosePlace}
           onClose={() => setIsSearchOpen(false)}
         />
