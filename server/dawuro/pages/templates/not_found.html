@@ -28,5 +28,7 @@ main svg {
 <h1>We cannot find this page</h1>
 <p>The link may be mistyped or incomplete. Check it, or ask the sender for it again.</p>
 {% endblock %}
+{% block action %}
 <a class="button" href="dawuro://">Open Dawuro</a>
+{% endblock %}
 {% endblock %}

@@ -30,7 +30,7 @@
 </div>
 <p class="tags">{{ render_status(report.status) }} {{ category }}</p>
 <h1>{{ report.title }}</h1>
-<p><strong>{{ report.area_name }}</strong><br><span class="caption">{{ report.author_name }} · {{ format_time(report.created_at) }}</span></p>
+<p><strong>{{ report.area_name }}</strong><br><span class="caption">{{ report.author_name }}<br>{{ format_time(report.created_at) }}</span></p>
 {% if report.duplicate_of %}
 <p class="notice">This was already reported: <a href="/r/{{ report.duplicate_of.report_number }}">{{ report.duplicate_of.title }}</a></p>
 {% endif %}

@@ -4,5 +4,9 @@
 
 {% block message %}
 <h1>Something went wrong</h1>
-<p>The problem is on our side. Reload this page in a few minutes.</p>
+<p>The problem is on our side. Please wait a few minutes.</p>
+{% endblock %}
+
+{% block action %}
+<a class="button" href="">Try again</a>
 {% endblock %}
