@@ -34,13 +34,18 @@ export function formatCalendarDate(timestamp: string): string {
     : `${formatDayAndMonth(timestamp)} ${year}`;
 }
 
+/** "Today", "Yesterday" or the date. */
+export function formatDay(timestamp: string): string {
+  return (
+    ['Today', 'Yesterday'][countCalendarDaysSince(timestamp)] ??
+    formatCalendarDate(timestamp)
+  );
+}
+
 /** "Today, 07:32 GMT" or "2 Jan, 07:32 GMT". */
 export function formatTimestamp(timestamp: string): string {
-  const day =
-    ['Today', 'Yesterday'][countCalendarDaysSince(timestamp)] ??
-    formatCalendarDate(timestamp);
   const time = new Date(timestamp).toISOString().slice(11, 16);
-  return `${day}, ${time} GMT`;
+  return `${formatDay(timestamp)}, ${time} GMT`;
 }
 
 /** "Just now", "25 min ago", "2 h ago", "Yesterday", "3 days ago" or the date. */

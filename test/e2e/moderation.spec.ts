@@ -119,7 +119,7 @@ test('a moderator finds the original by number, and the duplicate links to it', 
   await pressButton(page, `Choose report ${originalNumber}`);
   await confirmDialog(page, 'Mark duplicate');
 
-  await expect(getButton(page, `Open Report ${originalNumber}`)).toBeVisible();
+  await expect(getButton(page, `Open report ${originalNumber}`)).toBeVisible();
 });
 
 test('a blocked person’s report leaves Explore until they are unblocked', async ({

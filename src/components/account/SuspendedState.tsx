@@ -6,7 +6,7 @@ export default function SuspendedState() {
 
   return (
     <EmptyState
-      icon="account-cancel-outline"
+      icon="account-lock-outline"
       title="You cannot post"
       message={message}
     />

@@ -5,7 +5,7 @@ import type {
   TimelineEntry,
 } from '../../api/generated';
 import { ACKNOWLEDGEMENT_CONFIRM_COUNT } from '../../config/activity';
-import { formatCalendarDate, formatTimestamp } from '../../utils/ghanaTime';
+import { formatDay, formatTimestamp } from '../../utils/ghanaTime';
 import { formatTimeSpan } from '../../utils/formatQuantity';
 
 export function describeStatusChange(
@@ -28,10 +28,10 @@ export function describeStatusChange(
     return { title: 'Marked as a duplicate', caption: time };
   }
   if (newStatus === 'acknowledged_by_community') {
-    const date = formatCalendarDate(entry.createdAt);
+    const day = formatDay(entry.createdAt);
     return {
       title: 'Acknowledged by community',
-      caption: `${date} · ${ACKNOWLEDGEMENT_CONFIRM_COUNT}+ neighbours confirmed`,
+      caption: `${day} · ${ACKNOWLEDGEMENT_CONFIRM_COUNT}+ neighbours confirmed`,
     };
   }
   if (newStatus === 'resolved') {

@@ -61,6 +61,7 @@ export default function TextField({
       <View
         style={[
           styles.box,
+          inputProps.readOnly && styles.readOnly,
           isFocused && styles.focused,
           Boolean(error) && styles.invalid,
         ]}
@@ -121,6 +122,10 @@ const useStyles = createThemedStyles(colors =>
       borderColor: colors.inputBorder,
       borderRadius: radii.control,
       backgroundColor: colors.surface,
+    },
+    readOnly: {
+      borderColor: colors.border,
+      backgroundColor: colors.surfaceMuted,
     },
     focused: { padding: 0, borderWidth: 2, borderColor: colors.text },
     invalid: { borderColor: colors.danger },

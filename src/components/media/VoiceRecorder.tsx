@@ -102,7 +102,7 @@ export default function VoiceRecorder({ recording, onStart, onStop }: Props) {
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: spacing.lg, padding: spacing.xl },
   compactCard: { gap: spacing.md, padding: spacing.lg },
-  compactRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  compactRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   timer: { alignItems: 'center' },
   compactTimer: { flex: 1, alignItems: 'flex-start' },
   time: { marginTop: spacing.sm, fontVariant: ['tabular-nums'] },

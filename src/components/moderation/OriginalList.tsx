@@ -43,7 +43,7 @@ export default function OriginalList({ duplicate, searchText }: Props) {
         <EmptyState
           icon="magnify"
           title={searchText ? 'No other report matches' : 'No reports nearby'}
-          message="Search by the original’s number, ID or words. It cannot be hidden or a duplicate."
+          message="Search by the original’s number, ID or words. Hidden reports and duplicates are not listed."
         />
       }
     />

@@ -20,7 +20,7 @@ function getPrompt(status: LocationStatus, isManual: boolean) {
   if (isManual && getServices().MapView) {
     return {
       title: 'Place the pin',
-      subtitle: 'Tap the map, or hold and drag it.',
+      subtitle: 'Hold and drag it, or tap the map.',
     };
   }
   return {

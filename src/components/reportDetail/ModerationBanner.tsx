@@ -37,7 +37,7 @@ export default function ModerationBanner({ report }: Props) {
       >
         {original && (
           <Button
-            label={`Open Report ${original.reportNumber}`}
+            label={`Open report ${original.reportNumber}`}
             trailingIcon="arrow-right"
             variant="secondary"
             size="compact"

@@ -89,7 +89,7 @@ export default function ModerationScreen({
               message={
                 searchedDigits
                   ? 'Nothing on that report has been handled. Check the number.'
-                  : 'What moderators hide, dismiss or mark as a duplicate is kept here, so that it can be undone.'
+                  : 'What moderators hide, dismiss or mark as a duplicate is kept here, so that the decision can be changed.'
               }
             />
           }

@@ -21,7 +21,7 @@ export default function NewReportScreen() {
           <SuspendedState />
         ) : (
           <EmptyState
-            icon="account-lock-outline"
+            icon="login"
             title="Sign in to carry on"
             message="Your draft is saved on this phone."
             action={{ label: 'Sign in', onPress: openSignIn }}

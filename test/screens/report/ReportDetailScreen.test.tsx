@@ -50,7 +50,7 @@ describe('content', () => {
     mockRoute(`GET /reports/${original.id}`, original);
     await renderReport({ status: 'duplicate', duplicateOf: original });
 
-    await pressButton('Open Report 12');
+    await pressButton('Open report 12');
 
     expect(await screen.findByText('First report')).toBeOnTheScreen();
   });
