@@ -6,7 +6,11 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from dawuro.activity.schemas import EditReportRequest
-from dawuro.activity.status import require_not_hidden, restore_report_status
+from dawuro.activity.status import (
+    publish_duplicates_changed,
+    require_not_hidden,
+    restore_report_status,
+)
 from dawuro.clock import get_current_time
 from dawuro.errors import ApiError, ErrorCode
 from dawuro.geometry import require_inside_ghana
@@ -36,6 +40,7 @@ def edit_report(
 
     if request.title is not None:
         report.title = request.title
+        publish_duplicates_changed(session, report)
     if request.description is not None:
         report.description = request.description
     if request.category is not None:

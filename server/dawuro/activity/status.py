@@ -2,6 +2,7 @@
 
 from datetime import datetime
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dawuro.activity.models import ReportUpdate, UpdateKind
@@ -47,7 +48,17 @@ def change_report_status(
     session.flush()
     record_report_event(session, report, actor, update)
     publish_report_changed(session, report.id)
+    if ReportStatus.HIDDEN in (update.previous_status, new_status):
+        publish_duplicates_changed(session, report)
     return update
+
+
+def publish_duplicates_changed(session: Session, original: Report) -> None:
+    """Announce the duplicates of `original`, which show its title while it is visible."""
+    for report_id in session.scalars(
+        select(Report.id).where(Report.duplicate_of_id == original.id)
+    ):
+        publish_report_changed(session, report_id)
 
 
 def restore_report_status(session: Session, report: Report, *, actor: User | None) -> None:

@@ -1,7 +1,7 @@
 import pytest
 
 from dawuro.reports.models import Report, ReportStatus
-from tests.factories import create_follow, create_report, create_user
+from tests.factories import create_auth_headers, create_follow, create_report, create_user
 from tests.helpers import count_rows, get_error, reload_row, run_concurrently
 from tests.moderation.helpers import (
     flag_target,
@@ -10,6 +10,7 @@ from tests.moderation.helpers import (
     mark_duplicate,
     moderate_target,
 )
+from tests.realtime.sockets import record_events
 
 
 @pytest.fixture
@@ -22,6 +23,31 @@ def test_duplicate_links_to_its_original(client, report, original, moderator):
 
     detail = client.get(f"/reports/{report.id}").json()
     assert (detail["status"], detail["duplicateOf"]["id"]) == ("duplicate", str(original.id))
+
+
+def test_hiding_an_original_announces_its_duplicate(client, socket, report, original, moderator):
+    mark_duplicate(client, report, original, moderator)
+
+    with record_events(socket, [report.id]) as events:
+        moderate_target(client, original, moderator, "hide")
+
+    assert events == [{"type": "report_changed", "reportId": str(report.id)}]
+
+
+def test_editing_an_originals_title_announces_its_duplicate(
+    client, socket, report, neighbour, moderator
+):
+    original = create_report(neighbour)
+    mark_duplicate(client, report, original, moderator)
+
+    with record_events(socket, [report.id]) as events:
+        client.patch(
+            f"/reports/{original.id}",
+            json={"title": "Market flood"},
+            headers=create_auth_headers(neighbour),
+        )
+
+    assert events == [{"type": "report_changed", "reportId": str(report.id)}]
 
 
 def test_duplicate_is_removed_from_the_queue(client, report, original, moderator):
