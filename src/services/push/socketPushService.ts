@@ -11,6 +11,7 @@ function receiveMessages(
   const controller = new AbortController();
   const options = { signal: controller.signal, throwOnError: false } as const;
   let isTokenSaved = false;
+  let lastDelivery = Promise.resolve();
 
   async function saveToken() {
     const { error } = await savePushToken({
@@ -32,7 +33,10 @@ function receiveMessages(
   saveToken();
   const removeListener = addRealtimeListener(event => {
     if (event.type === 'notification') {
-      deliverMessage(event.notificationId);
+      // In order, so that a slow response cannot replace a newer message's banner.
+      lastDelivery = lastDelivery.then(() =>
+        deliverMessage(event.notificationId),
+      );
     } else if (event.type === 'resync' && !isTokenSaved) {
       saveToken();
     }

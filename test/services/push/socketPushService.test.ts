@@ -5,12 +5,23 @@ import { FakeWebSocket } from '../../fakes/webSocket';
 import { buildNotification } from '../../support/alerts';
 import { mockRoute } from '../../support/apiServer';
 import { buildUser } from '../../support/factories';
-import { advanceTime, installFakeClock } from '../../support/clock';
+import {
+  advanceTime,
+  installFakeClock,
+  waitForRequests,
+} from '../../support/clock';
+import { createDeferred } from '../../support/deferred';
 import { renderApp } from '../../support/renderApp';
 
 function renderWithSocketPush() {
   const services = { ...createFakeServices(), push: createSocketPushService() };
   return renderApp({ user: buildUser(), services });
+}
+
+function announceNotification(notificationId: string) {
+  act(() =>
+    FakeWebSocket.latest.emitEvent({ type: 'notification', notificationId }),
+  );
 }
 
 it('stores its token on the server', async () => {
@@ -45,12 +56,32 @@ it('delivers the notification that the socket announces', async () => {
   mockRoute('GET /me/notifications/notification-1', buildNotification());
   await renderWithSocketPush();
 
-  act(() =>
-    FakeWebSocket.latest.emitEvent({
-      type: 'notification',
-      notificationId: 'notification-1',
-    }),
-  );
+  announceNotification('notification-1');
 
   expect(await screen.findByText('Kofi A. commented')).toBeOnTheScreen();
 });
+
+it.each([
+  ['succeeds', buildNotification({ id: 'first' }), ['first', 'second']],
+  ['fails', Response.error(), ['second']],
+])(
+  'keeps the order of messages when a slow request %s',
+  async (_case, response, expectedIds) => {
+    const slowResponse = createDeferred();
+    mockRoute('GET /me/notifications/first', () => slowResponse.promise);
+    mockRoute(
+      'GET /me/notifications/second',
+      buildNotification({ id: 'second' }),
+    );
+    const { push } = await renderWithSocketPush();
+    const deliveredIds = [];
+    push.onMessage(({ id }) => deliveredIds.push(id));
+    announceNotification('first');
+    announceNotification('second');
+    await waitForRequests();
+
+    slowResponse.resolve(response);
+
+    await waitFor(() => expect(deliveredIds).toEqual(expectedIds));
+  },
+);
