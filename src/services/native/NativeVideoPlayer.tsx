@@ -34,7 +34,7 @@ export default function NativeVideoPlayer({
   useOnBackground(true, () => {
     // Android would resume on return, even after a pause from the player's controls.
     pauseVideo();
-    // A link that reopens the app unmounts the player too.
+    // A link that reopens the app unmounts the player, which would leave Android's full screen open.
     videoRef.current?.setFullScreen(false);
   });
 

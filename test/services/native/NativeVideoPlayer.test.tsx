@@ -88,7 +88,7 @@ describe('an interruption', () => {
     expect(player.pause).toHaveBeenCalledTimes(1);
   });
 
-  it('closes full screen in the background', () => {
+  it('asks the player to leave full screen in the background', () => {
     enterBackground();
 
     expect(player.setFullScreen).toHaveBeenCalledWith(false);

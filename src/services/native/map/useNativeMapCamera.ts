@@ -18,6 +18,7 @@ import {
 } from './regions';
 
 const ANIMATION_DURATION_MS = 350;
+/** Longer than MapKit's animation, which ignores `ANIMATION_DURATION_MS`. */
 const REGION_EVENT_TIMEOUT_MS = 1000;
 
 /** Returns the camera props of the library's MapView, or null while it must not mount. */
