@@ -12,7 +12,7 @@ import SegmentedControl from '../ui/SegmentedControl';
 import Text from '../ui/Text';
 import PublicUpdateNotices from './PublicUpdateNotices';
 
-type Props = { target: AddUpdateTarget; isAnonymous?: boolean };
+type Props = { target: AddUpdateTarget; isAnonymous: boolean };
 
 const KIND_OPTIONS = [
   { value: 'comment', label: 'Comment', icon: 'comment-outline' },
@@ -30,7 +30,7 @@ const TEXT_FIELD_PROPS = {
   },
 };
 
-export default function AddUpdateForm({ target, isAnonymous = false }: Props) {
+export default function AddUpdateForm({ target, isAnonymous }: Props) {
   const form = useAddUpdateForm(target);
   const [isPreparingPhoto, setIsPreparingPhoto] = useState(false);
 

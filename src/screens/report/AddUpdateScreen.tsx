@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import SuspendedScreen from '../../components/account/SuspendedScreen';
 import AddUpdateForm from '../../components/activity/AddUpdateForm';
+import FailedUpdateForm from '../../components/activity/FailedUpdateForm';
 import ReportFormLoader from '../../components/activity/ReportFormLoader';
 import UpdateFormSkeleton from '../../components/activity/UpdateFormSkeleton';
 import Screen from '../../components/ui/Screen';
@@ -32,14 +33,7 @@ export default function AddUpdateScreen({ route }: ScreenProps<'AddUpdate'>) {
         leading="close"
       />
       {failedUpdate ? (
-        // Its text stays reachable even if the report is gone.
-        <AddUpdateForm
-          target={{
-            reportId,
-            reportTitle: failedUpdate.reportTitle,
-            failedUpdate,
-          }}
-        />
+        <FailedUpdateForm failedUpdate={failedUpdate} />
       ) : (
         <ReportFormLoader
           reportId={reportId}

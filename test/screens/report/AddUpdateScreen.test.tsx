@@ -13,8 +13,8 @@ import {
   pressDialogButton,
 } from '../../support/userActions';
 
-async function renderFormWithText(text: string) {
-  const result = await renderReport();
+async function renderFormWithText(text: string, reportFields = {}) {
+  const result = await renderReport(reportFields);
   await pressButton('Add a comment');
   await fillField('Your comment', text);
   return result;
@@ -113,6 +113,28 @@ it('posts an edited update under the id of the refused one', async () => {
   expect(requests).toMatchObject([
     { body: { id: refusedRequests[0].body.id, text: 'Second attempt' } },
   ]);
+});
+
+it('shows an anonymous author their notice when they edit a refused update', async () => {
+  mockRoute(
+    'POST /reports/:id/updates',
+    buildErrorResponse(422, 'validation_failed'),
+  );
+  await renderFormWithText('First attempt', {
+    isAuthor: true,
+    anonymous: true,
+  });
+  await pressButton('Post');
+  await screen.findByText('Could not upload');
+  const [{ action, localId }] = getOutboxItems();
+
+  await openRoute('AddUpdate', {
+    reportId: action.reportId,
+    outboxItemId: localId,
+  });
+
+  await screen.findByText('Edit update');
+  expect(screen.getByText(/Your name stays hidden/)).toBeOnTheScreen();
 });
 
 it('deletes the edit draft of a discarded update', async () => {
