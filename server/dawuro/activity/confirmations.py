@@ -17,7 +17,7 @@ def confirm_report(session: Session, report_id: UUID, user: User) -> Report:
     report = get_visible_report(session, report_id, user, for_update=True)
     if report.author_id == user.id:
         raise ApiError(ErrorCode.OWN_REPORT, "the author cannot confirm their own report")
-    # Checked before the status, so that a retry after a lost response learns that it succeeded.
+    # Checked before the status, so that a retry after a lost response gets `already_confirmed`.
     if session.get(Confirmation, (report.id, user.id)) is not None:
         raise ApiError(ErrorCode.ALREADY_CONFIRMED, f"user already confirmed report {report.id}")
     require_status(report, *UNRESOLVED_STATUSES)

@@ -8,13 +8,13 @@ from sqlalchemy.orm import Session
 from dawuro.activity.timeline import list_latest_entries
 from dawuro.reports.models import Report
 from dawuro.reports.responses import build_report_detail
-from dawuro.reports.search import NUMBER_PATTERN
+from dawuro.reports.search import REPORT_NUMBER_PATTERN
 from dawuro.reports.visibility import is_report_visible
 from dawuro.settings import get_settings
 
 # Some apps include a sentence's punctuation in a link.
-REPORT_NUMBER = re.compile(rf"({NUMBER_PATTERN})[.,;:!)]*")
-# Keeps the page under 15 KB.
+REPORT_NUMBER = re.compile(rf"({REPORT_NUMBER_PATTERN})[.,;:!)]*")
+# Keeps a page of ordinary text under 15 KB before compression.
 MAX_ENTRY_COUNT = 6
 
 

@@ -12,11 +12,11 @@ from dawuro.reports.models import Report
 
 REPORT_ID = re.compile(r"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}", re.IGNORECASE)
 # Nine digits always fit the integer column.
-NUMBER_PATTERN = "[0-9]{1,9}"
-BARE_NUMBER = re.compile(NUMBER_PATTERN)
+REPORT_NUMBER_PATTERN = "[0-9]{1,9}"
+BARE_NUMBER = re.compile(REPORT_NUMBER_PATTERN)
 # "Report 4821" or "#4821".
-LABELLED_NUMBER = re.compile(rf"(?:report\s*#?|#)\s*({NUMBER_PATTERN})", re.IGNORECASE)
-SHARED_LINK = re.compile(rf"/r/({NUMBER_PATTERN})\b")
+LABELLED_NUMBER = re.compile(rf"(?:report\s*#?|#)\s*({REPORT_NUMBER_PATTERN})", re.IGNORECASE)
+SHARED_LINK = re.compile(rf"/r/({REPORT_NUMBER_PATTERN})\b")
 # PostgreSQL raises an error for a longer word.
 MAX_LEXEME_BYTES = 2046
 

@@ -3,6 +3,7 @@ import pytest
 from tests.factories import create_auth_headers, create_report, create_update, create_user
 from tests.helpers import get_error, run_concurrently
 from tests.moderation.helpers import build_target_body, list_items
+from tests.privacy.helpers import delete_account
 
 
 @pytest.fixture
@@ -78,7 +79,7 @@ def test_listed_block_has_no_user_or_report_id(client, report, blocker):
 def test_list_omits_a_deleted_account(client, author, blocker):
     block_author(client, create_report(author), blocker).raise_for_status()
 
-    client.delete("/me", headers=create_auth_headers(author))
+    delete_account(client, author)
 
     assert list_items(client, "/me/blocks", blocker) == []
 

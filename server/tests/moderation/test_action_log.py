@@ -1,3 +1,4 @@
+from tests.activity.helpers import delete_report
 from tests.factories import create_auth_headers, create_report, create_user
 from tests.moderation.helpers import (
     flag_target,
@@ -6,6 +7,7 @@ from tests.moderation.helpers import (
     moderate_target,
     suspend_author,
 )
+from tests.privacy.helpers import delete_account
 
 
 def list_actions(client, moderator):
@@ -45,7 +47,7 @@ def test_refused_action_is_not_logged(client, report, moderator):
 def test_entry_keeps_only_the_number_of_a_deleted_report(client, report, author, moderator):
     moderate_target(client, report, moderator, "hide")
 
-    client.delete(f"/reports/{report.id}", headers=create_auth_headers(author))
+    delete_report(client, report, author)
 
     [entry] = list_actions(client, moderator)
     assert entry["reportNumber"] == report.report_number
@@ -55,7 +57,7 @@ def test_entry_keeps_only_the_number_of_a_deleted_report(client, report, author,
 def test_entry_does_not_name_a_deleted_moderator(client, report, moderator):
     moderate_target(client, report, moderator, "hide")
 
-    client.delete("/me", headers=create_auth_headers(moderator))
+    delete_account(client, moderator)
 
     [entry] = list_actions(client, create_user(is_moderator=True))
     assert entry["moderatorName"] is None

@@ -1,7 +1,8 @@
 import pytest
 
 from dawuro.reports.models import Report, ReportStatus
-from tests.factories import create_auth_headers, create_follow, create_report, create_user
+from tests.activity.helpers import patch_report
+from tests.factories import create_follow, create_report, create_user
 from tests.helpers import count_rows, get_error, reload_row, run_concurrently
 from tests.moderation.helpers import (
     flag_target,
@@ -25,29 +26,25 @@ def test_duplicate_links_to_its_original(client, report, original, moderator):
     assert (detail["status"], detail["duplicateOf"]["id"]) == ("duplicate", str(original.id))
 
 
-def test_hiding_an_original_announces_its_duplicate(client, socket, report, original, moderator):
-    mark_duplicate(client, report, original, moderator)
+@pytest.mark.parametrize(("status", "action"), [("open", "hide"), ("hidden", "restore")])
+def test_moderating_an_original_announces_its_duplicate(client, socket, moderator, status, action):
+    original = create_report(status=status)
+    duplicate = create_report(status="duplicate", duplicate_of_id=original.id)
 
-    with record_events(socket, [report.id]) as events:
-        moderate_target(client, original, moderator, "hide")
+    with record_events(socket, [duplicate.id]) as events:
+        moderate_target(client, original, moderator, action)
 
-    assert events == [{"type": "report_changed", "reportId": str(report.id)}]
+    assert events == [{"type": "report_changed", "reportId": str(duplicate.id)}]
 
 
-def test_editing_an_originals_title_announces_its_duplicate(
-    client, socket, report, neighbour, moderator
-):
-    original = create_report(neighbour)
-    mark_duplicate(client, report, original, moderator)
+def test_editing_an_originals_title_announces_its_duplicate(client, socket, author):
+    original = create_report(author)
+    duplicate = create_report(status="duplicate", duplicate_of_id=original.id)
 
-    with record_events(socket, [report.id]) as events:
-        client.patch(
-            f"/reports/{original.id}",
-            json={"title": "Market flood"},
-            headers=create_auth_headers(neighbour),
-        )
+    with record_events(socket, [duplicate.id]) as events:
+        patch_report(client, original, author, title="Market flood")
 
-    assert events == [{"type": "report_changed", "reportId": str(report.id)}]
+    assert events == [{"type": "report_changed", "reportId": str(duplicate.id)}]
 
 
 def test_duplicate_is_removed_from_the_queue(client, report, original, moderator):

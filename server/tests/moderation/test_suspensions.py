@@ -1,5 +1,6 @@
 from dawuro.activity.models import UpdateKind
 from dawuro.reports.models import ReportStatus
+from tests.activity.helpers import delete_report
 from tests.factories import create_auth_headers, create_report, create_update, create_user
 from tests.helpers import get_error, run_concurrently
 from tests.moderation.helpers import list_items, suspend_author
@@ -91,7 +92,7 @@ def test_deleting_the_target_keeps_the_suspension(client, comment, author, moder
 
 def test_suspension_of_a_deleted_report_can_be_lifted(client, report, author, moderator):
     suspension = suspend_author(client, report, moderator).json()
-    client.delete(f"/reports/{report.id}", headers=create_auth_headers(author))
+    delete_report(client, report, author)
 
     lift_suspension(client, suspension, moderator)
 

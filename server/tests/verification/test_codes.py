@@ -8,9 +8,9 @@ from dawuro.clock import get_current_time
 from dawuro.verification.codes import hash_text
 from dawuro.verification.models import VerificationCode
 from dawuro.verification.tasks import delete_expired_codes
+from tests.factories import PHONE
 from tests.helpers import count_rows, get_error, run_concurrently
 from tests.verification.helpers import (
-    PHONE,
     build_wrong_code,
     request_sign_in_code,
     submit_sign_in_code,

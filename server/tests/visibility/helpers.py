@@ -1,5 +1,6 @@
 from tests.factories import create_auth_headers, create_user
 from tests.moderation.helpers import get_target_type, moderate_target
+from tests.privacy.helpers import delete_account
 
 
 def hide_content(client, target, author):
@@ -11,11 +12,11 @@ def delete_content(client, target, author):
     client.delete(path, headers=create_auth_headers(author)).raise_for_status()
 
 
-def delete_account(client, target, author):
-    client.delete("/me", headers=create_auth_headers(author)).raise_for_status()
+def delete_author_account(client, target, author):
+    delete_account(client, author).raise_for_status()
 
 
-DELETIONS = [delete_content, delete_account]
+DELETIONS = [delete_content, delete_author_account]
 REMOVALS = [hide_content, *DELETIONS]
 # The marker of a path at which any successful response exposes the content.
 ANY_CONTENT = ""
