@@ -16,8 +16,8 @@ const FAIL_FAST = { networkMode: 'always', retry: false } as const;
 
 async function fetchChannelsToOffer(): Promise<ContactChannel[]> {
   const [preferences, { alertChannels }] = await Promise.all([
-    queryClient.fetchQuery({ ...alertPreferencesQuery, ...FAIL_FAST }),
-    queryClient.fetchQuery({ ...serverConfigQuery, ...FAIL_FAST }),
+    queryClient.query({ ...alertPreferencesQuery, ...FAIL_FAST }),
+    queryClient.query({ ...serverConfigQuery, ...FAIL_FAST }),
   ]);
   const channels = CONTACT_CHANNEL_VALUES.filter(
     channel => alertChannels[channel],

@@ -90,7 +90,7 @@ it('keeps a report whose refetch failed', async () => {
   expect(await readAfterRestart()).toEqual(report);
 });
 
-it('drops a report that is gone', async () => {
+it('drops a report that is not found', async () => {
   await fetchDetail(report);
 
   await fetchDetail(buildErrorResponse(404, 'not_found'));

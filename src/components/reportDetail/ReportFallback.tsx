@@ -8,7 +8,7 @@ import QueryFallback from '../ui/QueryFallback';
 
 type Props = { query: UseQueryResult<unknown>; skeleton: ReactNode };
 
-/** Stands in for a report that is loading, failed to load or is gone. */
+/** The loading, offline, error or unavailable state of a report. */
 export default function ReportFallback({ query, skeleton }: Props) {
   const navigation = useNavigation();
 

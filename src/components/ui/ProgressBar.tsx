@@ -1,4 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { radii, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
 
@@ -12,7 +13,7 @@ type Props = {
 };
 
 function convertToPercent(fraction: number): number {
-  return Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
+  return Math.round(clamp(fraction, 0, 1) * 100);
 }
 
 export default function ProgressBar({

@@ -104,7 +104,7 @@ export function removeFromLists(reportId: string): void {
   refetchLists();
 }
 
-/** Refetches the lists and the map if they contradict `report`; null means that it is gone. */
+/** Refetches the lists and the map if they contradict `report`; null means `not_found`. */
 export function reconcileLists(
   reportId: string,
   report: ReportDetail | null,

@@ -2,7 +2,6 @@ import {
   infiniteQueryOptions,
   useInfiniteQuery,
   useMutation,
-  useQueryClient,
   type InfiniteData,
 } from '@tanstack/react-query';
 import {
@@ -11,6 +10,7 @@ import {
   type ReportSummary,
 } from '../../api/generated';
 import { PAGED_QUERY_OPTIONS } from '../../api/paging';
+import { queryClient } from '../../api/queryClient';
 import {
   useExploreStore,
   type ExploreFilters,
@@ -75,7 +75,6 @@ export function useClusterReports(cluster: MergedCluster) {
 /** Loads the first page of `useClusterReports` on demand. It fails at once offline. */
 export function useLoadClusterReports() {
   const filters = useExploreStore(state => state.filters);
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (cluster: MergedCluster) =>
       queryClient.infiniteQuery({

@@ -1,16 +1,12 @@
-import {
-  useInfiniteQuery,
-  useQueryClient,
-  type InfiniteData,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 import { listReports, type ReportPage } from '../../api/generated';
 import { SAVED_QUERY_OPTIONS } from '../../api/offlineCache';
 import { keepFirstPage, PAGED_QUERY_OPTIONS } from '../../api/paging';
+import { queryClient } from '../../api/queryClient';
 import { reportKeys } from '../reports/reportKeys';
 import { useExploreParams } from './useExploreParams';
 
 export function useExploreReports() {
-  const queryClient = useQueryClient();
   const { params, originParams, isAwaitingOrigin } = useExploreParams();
   // The key omits the position, so that the next launch finds the saved page.
   const queryKey = reportKeys.list(params);

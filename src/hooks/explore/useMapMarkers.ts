@@ -1,11 +1,7 @@
-import {
-  keepPreviousData,
-  skipToken,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { getReportMap, type ReportPin } from '../../api/generated';
+import { queryClient } from '../../api/queryClient';
 import { CATEGORY_METADATA } from '../../config/categories';
 import { STATUS_METADATA } from '../../config/statuses';
 import type { MapCluster, MapPin, MapViewport } from '../../services/mapTypes';
@@ -43,7 +39,6 @@ export function useMapMarkers(
   savedReports: ReportPin[] | undefined,
 ) {
   const filters = useExploreStore(state => state.filters);
-  const queryClient = useQueryClient();
   const isOffline = useIsOffline();
   const zoom = Math.round(viewport?.zoom ?? CITY_ZOOM);
   const params = viewport && {

@@ -12,7 +12,7 @@ const MAX_FIX_AGE_MS = 30_000;
 const APPROXIMATE_FIX_INTERVAL_MS = 600_000;
 const NETWORK_FIX_TIMEOUT_MS = 15_000;
 
-// The default `distanceFilter` of 100 m would drop a better fix of the same spot.
+// The default `distanceFilter` of 100 m would drop a better fix of the same position.
 const GPS_OPTIONS = { enableHighAccuracy: true, distanceFilter: 0 };
 const NETWORK_OPTIONS = {
   enableHighAccuracy: false,

@@ -44,7 +44,7 @@ export type OutboxItem = {
   userId: string;
   action: OutboxAction;
   state: 'queued' | 'uploading' | 'failed';
-  /** Failed attempts since the item was queued or retried by hand. */
+  /** Failed attempts since the item was queued or retried manually. */
   attempts: number;
   lastError: FailureCode | null;
   /** Epoch milliseconds. Stored, because timers stop in the background. */

@@ -57,7 +57,7 @@ it('refetches the Following list after a follow', async () => {
   expect(queryFn).toHaveBeenCalledTimes(1);
 });
 
-it('removes a report that is gone from a list that is not shown', async () => {
+it('removes a report that is not found from a list that is not shown', async () => {
   const queryKey = reportKeys.list({ sort: 'nearest' });
   await queryClient.prefetchInfiniteQuery({
     ...PAGED_QUERY_OPTIONS,

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { selectPlace } from '../../../src/stores/exploreStore';
 import { formatBbox } from '../../../src/utils/bbox';
 import { ACCRA } from '../../../src/utils/geo';
@@ -13,6 +13,7 @@ import {
   getLastQuery,
   mockMarkers,
   mockReports,
+  panMap,
   POTHOLE,
   renderExplore,
 } from './renderExplore';
@@ -28,14 +29,6 @@ async function renderEmptyMap(initialFix, permission = 'granted') {
   await renderExplore({}, services);
   await screen.findByText('No reports here yet');
   return { ...services, requests };
-}
-
-function panMap(center) {
-  fireEvent(
-    screen.getByTestId('map'),
-    'viewportChange',
-    createViewport({ center, zoom: 13 }),
-  );
 }
 
 it('centres on the device', async () => {

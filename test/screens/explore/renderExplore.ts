@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createViewport } from '../../fakes/map';
 import { createFakeServices } from '../../fakes/services';
 import { FakeWebSocket } from '../../fakes/webSocket';
 import { mockRoute } from '../../support/apiServer';
@@ -34,6 +35,14 @@ export function mockMarkers(markers = {}) {
 
 export async function selectOption(label: string) {
   await pressElement(await screen.findByLabelText(label));
+}
+
+export function panMap(center) {
+  fireEvent(
+    screen.getByTestId('map'),
+    'viewportChange',
+    createViewport({ center, zoom: 13 }),
+  );
 }
 
 export function announceNewReports() {

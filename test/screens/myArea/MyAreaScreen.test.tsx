@@ -1,12 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { removeFromLists } from '../../../src/hooks/activity/reportCache';
 import { addRecentPlace } from '../../../src/stores/recentPlacesStore';
-import { createViewport } from '../../fakes/map';
 import { API_BASE_URL, mockRoute } from '../../support/apiServer';
 import { buildReportSummary, buildUser } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
-import { renderExplore } from '../explore/renderExplore';
+import { panMap, renderExplore } from '../explore/renderExplore';
 import {
   fillField,
   pressButton,
@@ -82,11 +81,7 @@ it.each([
   async (_case, place) => {
     const requests = mockRoute('GET /statistics', STATISTICS);
     await renderExplore({ place });
-    fireEvent(
-      screen.getByTestId('map'),
-      'viewportChange',
-      createViewport({ center: KUMASI, zoom: 13 }),
-    );
+    panMap(KUMASI);
 
     await pressButton('Area figures');
 
