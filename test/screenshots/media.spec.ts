@@ -85,6 +85,8 @@ test('picker: video', async ({ page }) => {
   await suspendCompressor(page);
   await pressButton(page, 'Record a video');
   await captureScreen(page, 'picker-video-compressing');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'picker-video-close');
 });
 
 test('picker: voice note', async ({ page }) => {

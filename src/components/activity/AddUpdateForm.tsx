@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { MAX_UPDATE_CODE_POINTS } from '../../config/activity';
 import {
   useAddUpdateForm,
@@ -32,7 +31,6 @@ const TEXT_FIELD_PROPS = {
 
 export default function AddUpdateForm({ target, isAnonymous }: Props) {
   const form = useAddUpdateForm(target);
-  const [isPreparingPhoto, setIsPreparingPhoto] = useState(false);
 
   return (
     <>
@@ -56,7 +54,7 @@ export default function AddUpdateForm({ target, isAnonymous }: Props) {
         <PhotoField
           photo={form.photo}
           onChange={form.setPhoto}
-          onBusyChange={setIsPreparingPhoto}
+          onBusyChange={form.setIsPreparingPhoto}
         />
         <PublicUpdateNotices isAnonymous={isAnonymous} />
       </FormScrollView>
@@ -64,7 +62,7 @@ export default function AddUpdateForm({ target, isAnonymous }: Props) {
         label="Post"
         icon="send"
         isBusy={form.isPosting}
-        isDisabled={isPreparingPhoto}
+        isDisabled={form.isPreparingPhoto}
         onPress={form.postUpdate}
         error={form.error}
       />

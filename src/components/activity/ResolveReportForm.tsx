@@ -31,7 +31,7 @@ export default function ResolveReportForm({ report }: Props) {
   }
 
   const closeAfterSave = useDiscardConfirmation(
-    form.hasChangedText || photo !== null,
+    form.hasChangedText || photo !== null || isPreparingPhoto,
     {
       title: 'Leave without marking resolved?',
       message: 'What you have added here will be lost.',

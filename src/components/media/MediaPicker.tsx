@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { MediaKind } from '../../api/generated';
 import { spacing } from '../../config/theme';
 import { useMediaCapture } from '../../hooks/media/useMediaCapture';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import {
   MAX_PHOTO_COUNT,
   MAX_VIDEO_DURATION_S,
@@ -70,6 +71,12 @@ export default function MediaPicker({ media, onChange, onBusyChange }: Props) {
   const errorTitle =
     capture.errorCode && MEDIA_ERROR_TEXT[capture.errorCode].title;
   const hasMedia = media.length > 0;
+
+  // Closing the screen keeps a voice note that is being recorded.
+  useDiscardConfirmation(capture.isBusy && kind !== 'audio', {
+    title: `Leave before your ${text.noun} is ready?`,
+    message: 'It is saved in your draft only once it is ready.',
+  });
 
   // Above a grid of photos, the notice may be scrolled out of view.
   useEffect(() => {

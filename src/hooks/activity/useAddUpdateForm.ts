@@ -25,6 +25,7 @@ export function useAddUpdateForm({
     failedUpdate?.updateKind ?? 'comment',
   );
   const [photo, setPhoto] = useState(failedUpdate?.photo ?? null);
+  const [isPreparingPhoto, setIsPreparingPhoto] = useState(false);
   const form = useUpdateForm({
     targetId: failedUpdate?.updateId ?? reportId,
     isTextRequired: true,
@@ -34,7 +35,7 @@ export function useAddUpdateForm({
   const hasChangedPhoto = photo?.id !== failedUpdate?.photo?.id;
   const unsavedPhotos = photo && hasChangedPhoto ? [photo] : [];
   const closeAfterSave = useDiscardConfirmation(
-    form.hasChangedText || hasChangedPhoto,
+    form.hasChangedText || hasChangedPhoto || isPreparingPhoto,
     {
       title: failedUpdate ? 'Discard your changes?' : 'Discard this update?',
       message: 'What you have added here will be lost.',
@@ -65,6 +66,8 @@ export function useAddUpdateForm({
     setUpdateKind,
     photo,
     setPhoto,
+    isPreparingPhoto,
+    setIsPreparingPhoto,
     isPosting: posting.isPending,
     error: posting.error,
     postUpdate: form.handleSubmit(({ text }) =>
