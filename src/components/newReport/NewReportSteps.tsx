@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useDraft } from '../../hooks/newReport/useDraft';
-import { useBackHandler } from '../../hooks/useBackHandler';
+import { usePreviousStep } from '../../hooks/usePreviousStep';
 import { buildReportAction } from '../../services/drafts';
 import { isDraftEmpty } from '../../stores/draftStore';
 import Screen from '../ui/Screen';
@@ -23,7 +22,7 @@ export default function NewReportSteps({ userId }: Props) {
   function showPreviousStep() {
     updateDraft({ step: DRAFT_STEPS[stepIndex - 1] });
   }
-  useBackHandler(useIsFocused() && !isFirstStep, showPreviousStep);
+  usePreviousStep(!isFirstStep, showPreviousStep);
 
   return (
     <Screen background="surface" hasBottomBar>

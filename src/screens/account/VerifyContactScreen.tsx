@@ -1,11 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import AuthLayout from '../../components/auth/AuthLayout';
 import CodeForm from '../../components/auth/CodeForm';
 import CodeRequestForm from '../../components/auth/CodeRequestForm';
 import CodeSentMessage from '../../components/auth/CodeSentMessage';
 import { useContactVerification } from '../../hooks/account/useProfile';
-import { useBackHandler } from '../../hooks/useBackHandler';
+import { usePreviousStep } from '../../hooks/usePreviousStep';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { ScreenProps } from '../../navigation/types';
 import { useCurrentUser } from '../../stores/sessionStore';
@@ -47,7 +46,7 @@ export default function VerifyContactScreen({
   const [isCodeSent, setIsCodeSent] = useState(false);
   const [isEarlierCode, setIsEarlierCode] = useState(false);
   const verification = useContactVerification(contactType);
-  useBackHandler(useIsFocused() && isCodeSent, showAddressStep);
+  usePreviousStep(isCodeSent, showAddressStep);
 
   function showAddressStep() {
     verification.reset();

@@ -173,3 +173,14 @@ it('tells a suspended user why they cannot post', async () => {
 
   expect(screen.getByText(/suspended your account/)).toBeOnTheScreen();
 });
+
+it.each([
+  ['media', true],
+  ['details', false],
+])("on the %s step, sets iOS's back swipe to %s", async (step, isEnabled) => {
+  await renderStep(step);
+
+  expect(rootNavigation.getCurrentOptions()).toMatchObject({
+    gestureEnabled: isEnabled,
+  });
+});
