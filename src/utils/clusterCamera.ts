@@ -1,3 +1,4 @@
+import { clamp } from 'react-native-reanimated';
 import { PIN_SIZE } from '../assets/pins/sizes';
 import type { MapCamera, MapViewport } from '../services/mapTypes';
 import type { Coordinates } from '../types/geo';
@@ -32,6 +33,6 @@ export function getClusterCamera(
   return {
     center: { lat: (south + north) / 2, lng: (west + east) / 2 },
     // A merged cluster can fill the view already, and the same zoom would merge it again.
-    zoom: Math.min(Math.max(fittedZoom, zoom + 1), MAX_TARGET_ZOOM),
+    zoom: clamp(fittedZoom, zoom + 1, MAX_TARGET_ZOOM),
   };
 }

@@ -1,4 +1,5 @@
 import { createSound } from 'react-native-nitro-sound';
+import { clamp } from 'react-native-reanimated';
 import type { AudioRecorderService } from '../mediaTypes';
 import { createTemporaryPath } from './filePaths';
 
@@ -12,7 +13,7 @@ type Recording = {
 };
 
 function convertDecibelsToLevel(decibels = SILENCE_DBFS): number {
-  return Math.min(1, Math.max(0, 1 - decibels / SILENCE_DBFS));
+  return clamp(1 - decibels / SILENCE_DBFS, 0, 1);
 }
 
 export function createAudioRecorder(): AudioRecorderService {
