@@ -5,6 +5,7 @@ import {
   getOutboxItems,
   removeOutboxItem,
   updateOutboxItem,
+  useOutboxStore,
 } from '../../stores/outboxStore';
 import { getCurrentUser } from '../../stores/sessionStore';
 import type { LocalMedia } from '../../types/media';
@@ -25,7 +26,9 @@ const FIRST_ATTEMPT = {
 
 /** Deletes the files of `media`, except those that an outbox item uses. */
 export function deleteUnqueuedMedia(media: LocalMedia[]): Promise<void> {
-  const queuedIds = getOutboxItems()
+  // A form can outlive its session, so this reads the items of every account.
+  const { items } = useOutboxStore.getState();
+  const queuedIds = items
     .flatMap(item => getActionMedia(item.action))
     .map(({ id }) => id);
   return deleteLocalMedia(media.filter(({ id }) => !queuedIds.includes(id)));

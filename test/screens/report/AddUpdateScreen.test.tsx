@@ -20,6 +20,16 @@ async function renderFormWithText(text: string, reportFields = {}) {
   return result;
 }
 
+async function postRefusedUpdate(reportFields = {}) {
+  const refusedRequests = mockRoute(
+    'POST /reports/:id/updates',
+    buildErrorResponse(422, 'validation_failed'),
+  );
+  const result = await renderFormWithText('First attempt', reportFields);
+  await pressButton('Post');
+  return { ...result, refusedRequests };
+}
+
 it('posts trimmed text as the chosen kind', async () => {
   const requests = mockRoute('POST /reports/:id/updates', buildTimelineEntry());
   await renderFormWithText(' Work has started.\n');
@@ -94,12 +104,7 @@ it('keeps the text when the session ends', async () => {
 });
 
 it('posts an edited update under the id of the refused one', async () => {
-  const refusedRequests = mockRoute(
-    'POST /reports/:id/updates',
-    buildErrorResponse(422, 'validation_failed'),
-  );
-  await renderFormWithText('First attempt');
-  await pressButton('Post');
+  const { refusedRequests } = await postRefusedUpdate();
   await pressButton('Edit');
   const requests = mockRoute('POST /reports/:id/updates', buildTimelineEntry());
 
@@ -116,15 +121,10 @@ it('posts an edited update under the id of the refused one', async () => {
 });
 
 it('shows an anonymous author their notice when they edit a refused update', async () => {
-  mockRoute(
-    'POST /reports/:id/updates',
-    buildErrorResponse(422, 'validation_failed'),
-  );
-  await renderFormWithText('First attempt', {
+  await postRefusedUpdate({
     isAuthor: true,
     anonymous: true,
   });
-  await pressButton('Post');
   await screen.findByText('Could not upload');
   const [{ action, localId }] = getOutboxItems();
 
@@ -138,12 +138,7 @@ it('shows an anonymous author their notice when they edit a refused update', asy
 });
 
 it('deletes the edit draft of a discarded update', async () => {
-  mockRoute(
-    'POST /reports/:id/updates',
-    buildErrorResponse(422, 'validation_failed'),
-  );
-  const { report, services } = await renderFormWithText('First attempt');
-  await pressButton('Post');
+  const { report, services } = await postRefusedUpdate();
   await pressButton('Edit');
   await fillField('Your comment', 'Second attempt');
   await restartApp(services);
@@ -157,12 +152,7 @@ it('deletes the edit draft of a discarded update', async () => {
 });
 
 it('keeps the edit draft when the edited update cannot be stored', async () => {
-  mockRoute(
-    'POST /reports/:id/updates',
-    buildErrorResponse(422, 'validation_failed'),
-  );
-  const { services } = await renderFormWithText('First attempt');
-  await pressButton('Post');
+  const { services } = await postRefusedUpdate();
   await pressButton('Edit');
   await fillField('Your comment', 'Second attempt');
   services.storage.setItem.mockImplementation(async key => {
@@ -178,7 +168,7 @@ it('keeps the edit draft when the edited update cannot be stored', async () => {
 });
 
 describe('removing the photo of a refused update', () => {
-  async function removePhotoInEditor() {
+  async function openEditorWithPhoto() {
     mockRoute('POST /media', buildErrorResponse(422, 'validation_failed'));
     const { services } = await renderFormWithText('Still flooded.');
     stubPickedPhotos(services);
@@ -186,12 +176,12 @@ describe('removing the photo of a refused update', () => {
     await screen.findByLabelText(/^Remove photo/);
     await pressButton('Post');
     await pressButton('Edit');
-    await pressButton(/^Remove photo/);
     return services;
   }
 
   it('is undone by Discard', async () => {
-    const services = await removePhotoInEditor();
+    const services = await openEditorWithPhoto();
+    await pressButton(/^Remove photo/);
 
     await pressButton('Close');
     await pressDialogButton('Discard your changes?', 'Discard');
@@ -203,8 +193,18 @@ describe('removing the photo of a refused update', () => {
     ]);
   });
 
+  it('keeps its file after the session has ended', async () => {
+    const services = await openEditorWithPhoto();
+    await act(async () => endSession());
+
+    await pressButton(/^Remove photo/);
+
+    expect(await services.files.listFileNames()).toHaveLength(1);
+  });
+
   it('deletes its file on Post', async () => {
-    const services = await removePhotoInEditor();
+    const services = await openEditorWithPhoto();
+    await pressButton(/^Remove photo/);
 
     await pressButton('Post');
 
