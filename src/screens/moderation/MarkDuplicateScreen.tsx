@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import SearchField from '../../components/form/SearchField';
 import OriginalList from '../../components/moderation/OriginalList';
+import ReportFallback from '../../components/reportDetail/ReportFallback';
 import ReportCardSkeleton from '../../components/reports/ReportCardSkeleton';
-import QueryFallback from '../../components/ui/QueryFallback';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import {
@@ -12,7 +12,7 @@ import {
   SEARCH_DEBOUNCE_MS,
 } from '../../config/search';
 import { spacing } from '../../config/theme';
-import { useReport } from '../../hooks/reports/useReport';
+import { isReportUnavailable, useReport } from '../../hooks/reports/useReport';
 import type { ScreenProps } from '../../navigation/types';
 
 export default function MarkDuplicateScreen({
@@ -32,23 +32,22 @@ export default function MarkDuplicateScreen({
           onChangeText={setText}
         />
       </ScreenHeader>
-      {reportQuery.data ? (
+      {reportQuery.data && !isReportUnavailable(reportQuery.error) ? (
         <OriginalList duplicate={reportQuery.data} searchText={searchText} />
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.fallback}
-        >
-          <QueryFallback
-            query={reportQuery}
-            skeleton={<ReportCardSkeleton />}
-          />
-        </ScrollView>
+        <ReportFallback
+          query={reportQuery}
+          skeleton={
+            <View style={styles.skeleton}>
+              <ReportCardSkeleton />
+            </View>
+          }
+        />
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  fallback: { flexGrow: 1, padding: spacing.lg },
+  skeleton: { padding: spacing.lg },
 });

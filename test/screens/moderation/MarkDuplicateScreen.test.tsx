@@ -6,7 +6,7 @@ import {
   buildReportSummary,
 } from '../../support/factories';
 import { MODERATOR } from '../../support/moderation';
-import { renderApp } from '../../support/renderApp';
+import { openRoute, renderApp } from '../../support/renderApp';
 import { pressButton, pressDialogButton } from '../../support/userActions';
 
 const duplicate = buildReportDetail({ reportNumber: 2 });
@@ -39,4 +39,12 @@ it('stays open if the server refuses the original', async () => {
 
   await screen.findByText(/^Choose a different report/);
   expect(screen.getByText('Nearby reports')).toBeOnTheScreen();
+});
+
+it('says when the report has been deleted', async () => {
+  await openRoute('MarkDuplicate', { reportId: 'deleted-report' });
+
+  expect(
+    await screen.findByText('This report is no longer available'),
+  ).toBeOnTheScreen();
 });
