@@ -11,7 +11,8 @@
 <li><strong>What you do:</strong> the reports you confirm, follow or flag, the people you block, and any action that moderators take on your posts or account.</li>
 <li><strong>Your alerts:</strong> your settings, the notifications we sent you, and your area if you choose one. We keep the centre of that area, not your GPS position.</li>
 <li><strong>Your phones:</strong> for each phone you sign in on, a random ID, whether it is an Android or an iPhone, and when you signed in and last used it. We keep this until you sign out while online, or for 60 days after its last use.</li>
-<li><strong>Sign-in codes:</strong> when a code is requested, we keep the number or email and the internet address in a scrambled form for a day, to stop abuse.</li>
+<li><strong>Sign-in codes:</strong> when a code is requested, we keep the number or email and the internet address in a scrambled form for about a day, to stop abuse.</li>
+<li><strong>Limits:</strong> also to stop abuse, we count your reports, updates and flags for about a day, and wrong passwords for about an hour.</li>
 </ul>
 <p>Media and location are used only to give reports context. If you allow it, the app uses your position while it is open to show what is near you. We store a position only when you put it on a report.</p>
 
