@@ -13,10 +13,10 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from dawuro.database import get_engine
 from dawuro.main import create_app
 from dawuro.users.models import User
-from tests.factories import PASSWORD, create_auth_headers, create_report, create_user
+from tests.auth.helpers import SIGN_UP_BODY, sign_up
+from tests.factories import create_auth_headers, create_report, create_user
 from tests.helpers import count_rows, get_error, run_concurrently
 
-SIGN_UP_BODY = {"email": "ama@example.com", "password": PASSWORD, "displayName": "Ama"}
 OVERSIZED_BODY = b" " * (64 * 1024 + 1)
 
 
@@ -87,7 +87,7 @@ def test_connection_lost_at_commit_answers_503_and_stores_nothing(client):
 
     event.listen(get_engine(), "commit", drop_connection, once=True)
 
-    response = client.post("/auth/signup", json=SIGN_UP_BODY)
+    response = sign_up(client)
 
     assert get_error(response) == (503, "service_unavailable")
     assert count_rows(User) == 0
@@ -110,7 +110,7 @@ def test_browser_gets_a_page_for_a_server_error(monkeypatch, error, expected_sta
 def test_full_disk_answers_503(client, monkeypatch):
     monkeypatch.setattr("dawuro.auth.service.sign_up", Mock(side_effect=OSError(errno.ENOSPC, "")))
 
-    assert get_error(client.post("/auth/signup", json=SIGN_UP_BODY)) == (503, "service_unavailable")
+    assert get_error(sign_up(client)) == (503, "service_unavailable")
 
 
 def test_more_requests_than_threads_and_connections_all_complete(client):

@@ -27,3 +27,7 @@ def get_timeline(client, report, viewer=None):
     headers = create_auth_headers(viewer) if viewer else None
     response = client.get(f"/reports/{report.id}/updates", headers=headers)
     return response.raise_for_status().json()["items"]
+
+
+def delete_update(client, update_id, user):
+    return client.delete(f"/updates/{update_id}", headers=create_auth_headers(user))

@@ -5,7 +5,7 @@ import pytest
 
 from dawuro.activity.updates import UPDATE_LIMIT
 from dawuro.limits.service import consume_limit
-from tests.activity.helpers import post_action, post_update
+from tests.activity.helpers import delete_update, post_action, post_update
 from tests.factories import create_auth_headers
 from tests.helpers import get_error, run_concurrently
 
@@ -40,7 +40,7 @@ def test_repeat_of_50th_update_succeeds(client, report, author):
 
 def test_deleted_update_still_counts(client, report, author):
     update_id = post_update(client, report, author).json()["id"]
-    client.delete(f"/updates/{update_id}", headers=create_auth_headers(author)).raise_for_status()
+    delete_update(client, update_id, author).raise_for_status()
 
     assert get_error(post_update(client, report, author)) == LIMIT_ERROR
 

@@ -6,7 +6,7 @@ from dawuro.activity.models import ReportUpdate, UpdateKind
 from dawuro.activity.updates import erase_note_and_photo
 from dawuro.database import open_transaction
 from dawuro.reports.models import ReportStatus
-from tests.activity.helpers import get_timeline, post_action, post_update
+from tests.activity.helpers import delete_update, get_timeline, post_action, post_update
 from tests.factories import (
     create_auth_headers,
     create_block,
@@ -16,10 +16,6 @@ from tests.factories import (
 )
 from tests.helpers import get_error, reload_row, run_concurrently, update_row
 from tests.media.helpers import add_report_media, list_stored_files
-
-
-def delete_update(client, update_id, user):
-    return client.delete(f"/updates/{update_id}", headers=create_auth_headers(user))
 
 
 @pytest.mark.parametrize("kind", ["comment", "progress"])

@@ -4,14 +4,9 @@ from datetime import timedelta
 import pytest
 
 from dawuro.clock import get_current_time
-from tests.auth.helpers import lock_account, sign_in
+from tests.auth.helpers import lock_account, sign_in, sign_up
 from tests.factories import PASSWORD, create_user
 from tests.helpers import get_error, run_concurrently
-
-
-def sign_up(client, **overrides):
-    body = {"email": "ama@example.com", "password": PASSWORD, "displayName": "Ama"}
-    return client.post("/auth/signup", json=body | overrides)
 
 
 def test_sign_up_returns_the_new_account(client):

@@ -4,6 +4,7 @@ import pytest
 
 from dawuro.auth.models import AuthSession
 from dawuro.auth.tasks import delete_expired_sessions
+from tests.auth.helpers import refresh_session, sign_out
 from tests.factories import create_tokens, create_user
 from tests.helpers import count_rows, get_error
 
@@ -17,14 +18,6 @@ def tokens():
 
 def call_protected_route(client, access_token):
     return client.get("/me/reports", headers={"Authorization": f"Bearer {access_token}"})
-
-
-def refresh_session(client, refresh_token):
-    return client.post("/auth/refresh", json={"refreshToken": refresh_token})
-
-
-def sign_out(client, refresh_token):
-    return client.post("/auth/logout", json={"refreshToken": refresh_token})
 
 
 @pytest.mark.parametrize(("minutes", "expected_status"), [(14, 200), (15, 401)])

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.activity.helpers import get_timeline
 from tests.factories import create_auth_headers, create_report, create_update, create_user
 from tests.helpers import get_error, run_concurrently
 from tests.moderation.helpers import build_target_body, list_items
@@ -37,7 +38,7 @@ def test_block_from_a_comment_hides_the_authors_comments(client, author, blocker
 
     block_author(client, comment, blocker)
 
-    entries = list_items(client, f"/reports/{report.id}/updates", blocker)
+    entries = get_timeline(client, report, blocker)
     assert [entry["id"] for entry in entries] == [str(other_comment.id)]
 
 

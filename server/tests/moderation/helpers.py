@@ -54,3 +54,8 @@ def list_waiting(client, moderator):
 def list_handled(client, moderator, **query):
     states = ["actioned", "dismissed"]
     return list_items(client, "/moderation/flags", moderator, state=states, **query)
+
+
+def lift_suspension(client, suspension, moderator):
+    path = f"/moderation/suspensions/{suspension['id']}"
+    return client.delete(path, headers=create_auth_headers(moderator))

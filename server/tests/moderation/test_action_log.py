@@ -1,7 +1,8 @@
-from tests.activity.helpers import delete_report
-from tests.factories import create_auth_headers, create_report, create_user
+from tests.activity.helpers import delete_report, post_action
+from tests.factories import create_report, create_user
 from tests.moderation.helpers import (
     flag_target,
+    lift_suspension,
     list_items,
     mark_duplicate,
     moderate_target,
@@ -15,14 +16,13 @@ def list_actions(client, moderator):
 
 
 def test_every_action_is_logged_with_its_moderator(client, report, moderator):
-    headers = create_auth_headers(moderator)
     flag_target(client, report)
     for action in ("dismiss", "hide", "restore"):
         moderate_target(client, report, moderator, action)
-    client.post(f"/reports/{report.id}/resolve", headers=headers)
+    post_action(client, report, moderator, "resolve")
     mark_duplicate(client, report, create_report(), moderator)
     suspension = suspend_author(client, report, moderator).json()
-    client.delete(f"/moderation/suspensions/{suspension['id']}", headers=headers)
+    lift_suspension(client, suspension, moderator)
 
     entries = list_actions(client, moderator)
 

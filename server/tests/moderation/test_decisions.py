@@ -5,6 +5,7 @@ import pytest
 from dawuro.activity.models import ReportUpdate
 from dawuro.moderation.models import Flag, ModerationAction
 from dawuro.reports.models import ReportStatus
+from tests.activity.helpers import get_timeline
 from tests.factories import create_block, create_report
 from tests.helpers import count_rows, get_error, reload_row, run_concurrently
 from tests.moderation.helpers import (
@@ -49,7 +50,7 @@ def test_author_is_notified_of_hiding_and_restoring(client, report, author, mode
 def test_timeline_does_not_name_the_moderator(client, report, author, moderator):
     moderate_target(client, report, moderator, "hide")
 
-    [entry] = list_items(client, f"/reports/{report.id}/updates", author)
+    [entry] = get_timeline(client, report, author)
     assert (entry["newStatus"], entry["authorName"]) == ("hidden", None)
 
 

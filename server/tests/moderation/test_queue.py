@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 from dawuro.paging import PAGE_SIZE
+from tests.activity.helpers import delete_update
 from tests.factories import (
     create_auth_headers,
     create_block,
@@ -154,6 +155,6 @@ def test_deleted_resolution_note_is_removed_from_the_queue(client, report, autho
     note = create_update(report, author, kind="status_change", new_status="resolved")
     flag_target(client, note).raise_for_status()
 
-    client.delete(f"/updates/{note.id}", headers=create_auth_headers(author))
+    delete_update(client, note.id, author)
 
     assert list_waiting(client, moderator) == []

@@ -1,14 +1,9 @@
 from dawuro.activity.models import UpdateKind
 from dawuro.reports.models import ReportStatus
-from tests.activity.helpers import delete_report
+from tests.activity.helpers import delete_report, delete_update
 from tests.factories import create_auth_headers, create_report, create_update, create_user
 from tests.helpers import get_error, run_concurrently
-from tests.moderation.helpers import list_items, suspend_author
-
-
-def lift_suspension(client, suspension, moderator):
-    path = f"/moderation/suspensions/{suspension['id']}"
-    return client.delete(path, headers=create_auth_headers(moderator))
+from tests.moderation.helpers import lift_suspension, list_items, suspend_author
 
 
 def list_suspensions(client, moderator):
@@ -83,7 +78,7 @@ def test_author_stays_suspended_until_each_suspension_is_lifted(
 def test_deleting_the_target_keeps_the_suspension(client, comment, author, moderator):
     suspend_author(client, comment, moderator)
 
-    client.delete(f"/updates/{comment.id}", headers=create_auth_headers(author))
+    delete_update(client, comment.id, author)
 
     [suspension] = list_suspensions(client, moderator)
     assert (suspension["targetId"], suspension["text"]) == (None, None)

@@ -1,6 +1,7 @@
 import pytest
 
 from dawuro.notifications.models import PushToken
+from tests.auth.helpers import sign_out
 from tests.factories import create_auth_headers, create_report, create_tokens, create_user
 from tests.helpers import count_rows
 from tests.notifications.factories import create_comment_with_event, create_subscriber
@@ -74,6 +75,6 @@ def test_sign_out_removes_the_token(client):
     headers = {"Authorization": f"Bearer {tokens.access_token}"}
     client.post("/me/push-token", json=PUSH_TOKEN_BODY, headers=headers).raise_for_status()
 
-    client.post("/auth/logout", json={"refreshToken": tokens.refresh_token})
+    sign_out(client, tokens.refresh_token)
 
     assert count_rows(PushToken) == 0

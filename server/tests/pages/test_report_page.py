@@ -138,7 +138,7 @@ def test_page_references_no_other_host(client):
     assert re.findall(r'(?:src="|href="|url\()(?:https?:)?//', html) == []
 
 
-def test_longest_page_is_under_15_kb(client):
+def test_full_page_of_ascii_text_is_under_15_kb(client):
     author = create_user(display_name="n" * 40)
     report = create_report(author, title="t" * 80, description="d" * 1000, confirm_count=1000)
     for order in range(1, 4):

@@ -3,8 +3,8 @@ from datetime import UTC, datetime
 import pytest
 
 from dawuro.users.models import ContactKind
-from tests.activity.helpers import post_action
-from tests.auth.helpers import sign_in
+from tests.activity.helpers import get_timeline, post_action
+from tests.auth.helpers import refresh_session, sign_in
 from tests.factories import PHONE, create_auth_headers, create_report, create_update, create_user
 from tests.helpers import get_error, reload_row, run_concurrently
 from tests.media.helpers import add_report_media, post_media
@@ -34,7 +34,7 @@ def test_refresh_on_another_phone_fails_as_deleted(client):
     tokens = sign_in(client, user.email).json()
     delete_account(client, user)
 
-    response = client.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})
+    response = refresh_session(client, tokens["refreshToken"])
 
     assert get_error(response) == (403, "account_deleted")
 
@@ -56,7 +56,7 @@ def test_deletion_hides_comments_on_other_reports(client):
 
     delete_account(client, user)
 
-    assert client.get(f"/reports/{report.id}/updates").json()["items"] == []
+    assert get_timeline(client, report) == []
 
 
 def test_deletion_hides_the_media_of_reports(client):
@@ -86,7 +86,7 @@ def test_deletion_erases_the_note_and_photo_of_a_moderator_resolution(client):
 
     delete_account(client, moderator)
 
-    [entry] = client.get(f"/reports/{report.id}/updates").json()["items"]
+    [entry] = get_timeline(client, report)
     assert (entry["newStatus"], entry["text"], entry["media"]) == ("resolved", None, None)
 
 

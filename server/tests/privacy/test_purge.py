@@ -5,8 +5,8 @@ from sqlalchemy import Text, cast, inspect, literal_column, table
 
 from dawuro.database import get_engine
 from dawuro.privacy.tasks import enqueue_due_purges, purge_account
+from tests.auth.helpers import sign_up
 from tests.factories import (
-    PASSWORD,
     PHONE,
     create_confirmation,
     create_follow,
@@ -166,9 +166,7 @@ def test_purge_frees_the_email(client, delete_and_purge):
     user = create_user()
     delete_and_purge(user)
 
-    body = {"email": user.email, "password": PASSWORD, "displayName": "Ama"}
-
-    assert client.post("/auth/signup", json=body).status_code == 201
+    assert sign_up(client, email=user.email).status_code == 201
 
 
 def test_purge_frees_the_phone_number(client, read_code, delete_and_purge):

@@ -3,6 +3,7 @@ from uuid import uuid4
 
 from dawuro.database import open_transaction
 from dawuro.realtime.publishing import publish_notifications
+from tests.auth.helpers import sign_out
 from tests.factories import create_tokens, create_user
 from tests.realtime.sockets import authenticate_socket, record_events
 
@@ -43,7 +44,7 @@ def test_sign_out_stops_notifications_on_an_open_socket(client, socket):
     tokens = create_tokens(user)
     authenticate_socket(socket, tokens.access_token)
 
-    client.post("/auth/logout", json={"refreshToken": tokens.refresh_token})
+    sign_out(client, tokens.refresh_token)
 
     assert record_notification_events(socket, user) == []
 
