@@ -11,6 +11,13 @@ export function isEditable(
   return status !== 'hidden' && timeMs <= Date.parse(editableUntil);
 }
 
+export function isAnonymousAuthor({
+  isAuthor,
+  anonymous,
+}: ReportDetail): boolean {
+  return isAuthor && anonymous;
+}
+
 /** False for a status change without a note or a photo. */
 export function hasUserContent({ text, media }: TimelineEntry): boolean {
   return text !== null || media !== null;

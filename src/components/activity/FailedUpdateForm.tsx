@@ -1,5 +1,6 @@
 import { useReport } from '../../hooks/reports/useReport';
 import type { UpdateAction } from '../../services/outbox/types';
+import { isAnonymousAuthor } from '../../utils/reportRules';
 import AddUpdateForm from './AddUpdateForm';
 
 type Props = { failedUpdate: UpdateAction };
@@ -12,7 +13,7 @@ export default function FailedUpdateForm({ failedUpdate }: Props) {
   return (
     <AddUpdateForm
       target={{ reportId, reportTitle, failedUpdate }}
-      isAnonymous={Boolean(report?.isAuthor && report.anonymous)}
+      isAnonymous={report !== undefined && isAnonymousAuthor(report)}
     />
   );
 }

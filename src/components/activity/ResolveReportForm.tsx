@@ -9,6 +9,7 @@ import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { requireSignIn } from '../../navigation/signInFlow';
 import { deleteLocalMedia } from '../../services/media/localMedia';
 import type { LocalMedia } from '../../types/media';
+import { isAnonymousAuthor } from '../../utils/reportRules';
 import FormActionBar from '../form/FormActionBar';
 import FormScrollView from '../form/FormScrollView';
 import FormTextField from '../form/FormTextField';
@@ -81,9 +82,7 @@ export default function ResolveReportForm({ report }: Props) {
           isOptional
           multiline
         />
-        <PublicUpdateNotices
-          isAnonymous={report.isAuthor && report.anonymous}
-        />
+        <PublicUpdateNotices isAnonymous={isAnonymousAuthor(report)} />
       </FormScrollView>
       <FormActionBar
         label="Mark resolved"

@@ -62,6 +62,14 @@ export function refetchLists(): void {
   refreshQueries(reportKeys.collections);
 }
 
+/** Has the lists, the map and the statistics load when they are next shown. */
+export function markListsStale(): void {
+  queryClient.invalidateQueries({
+    queryKey: reportKeys.collections,
+    refetchType: 'none',
+  });
+}
+
 /** Stores the result of a write, and refetches what the write also changed. */
 export async function cacheChangedReport(report: ReportDetail): Promise<void> {
   await cacheDetail(report);
@@ -85,10 +93,7 @@ export async function cacheReaction(report: ReportDetail): Promise<void> {
     ),
   );
   // Patching clears a list's stale mark, which its next mount needs.
-  queryClient.invalidateQueries({
-    queryKey: reportKeys.collections,
-    refetchType: 'none',
-  });
+  markListsStale();
   refreshQueries(reportKeys.following());
   refreshQueries(statisticsKeys.all);
 }

@@ -13,6 +13,7 @@ import {
   mergeOverlappingMarkers,
   type MergedCluster,
 } from '../../utils/mergeMarkers';
+import { markListsStale } from '../activity/reportCache';
 import { useIsOffline } from '../device/useIsOffline';
 import { reportKeys } from '../reports/reportKeys';
 import { useOnNewReports } from './useOnNewReports';
@@ -61,11 +62,7 @@ export function useMapMarkers(
   });
 
   useOnNewReports(() => {
-    // The list is only marked as stale, and loads when it is next shown.
-    queryClient.invalidateQueries({
-      queryKey: reportKeys.collections,
-      refetchType: 'none',
-    });
+    markListsStale();
     queryClient.refetchQueries({ queryKey, type: 'active' });
   });
 

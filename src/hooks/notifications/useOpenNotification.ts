@@ -1,7 +1,6 @@
 import type { NotificationResponse } from '../../api/generated';
-import { refreshQueries } from '../../api/queryClient';
 import { openReport } from '../../navigation/openReport';
-import { reportKeys } from '../reports/reportKeys';
+import { refetchReport } from '../activity/reportCache';
 import { useMarkNotificationsRead } from './useMarkNotificationsRead';
 
 export function useOpenNotification() {
@@ -11,7 +10,7 @@ export function useOpenNotification() {
     if (!isRead) {
       markRead({ reportId });
       // A cached copy of the report may predate the event.
-      refreshQueries(reportKeys.report(reportId));
+      refetchReport(reportId);
     }
     openReport(reportId);
   };

@@ -10,6 +10,7 @@ import { useProfile } from '../../hooks/account/useProfile';
 import type { ScreenProps } from '../../navigation/types';
 import type { UpdateAction } from '../../services/outbox/types';
 import { findOutboxItem } from '../../stores/outboxStore';
+import { isAnonymousAuthor } from '../../utils/reportRules';
 
 function findFailedUpdate(
   localId: string | undefined,
@@ -41,7 +42,7 @@ export default function AddUpdateScreen({ route }: ScreenProps<'AddUpdate'>) {
           renderForm={report => (
             <AddUpdateForm
               target={{ reportId, reportTitle: report.title }}
-              isAnonymous={report.isAuthor && report.anonymous}
+              isAnonymous={isAnonymousAuthor(report)}
             />
           )}
         />

@@ -59,7 +59,7 @@ it('refetches the Following list after a follow', async () => {
 
 it('removes a report that is not found from a list that is not shown', async () => {
   const queryKey = reportKeys.list({ sort: 'nearest' });
-  await queryClient.prefetchInfiniteQuery({
+  await queryClient.infiniteQuery({
     ...PAGED_QUERY_OPTIONS,
     queryKey,
     queryFn: () => buildPage([report]),
