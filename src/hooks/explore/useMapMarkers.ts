@@ -1,4 +1,4 @@
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { hashKey, skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { getReportMap, type ReportPin } from '../../api/generated';
 import { queryClient } from '../../api/queryClient';
@@ -8,7 +8,7 @@ import type { MapCluster, MapPin, MapViewport } from '../../services/mapTypes';
 import { useExploreStore } from '../../stores/exploreStore';
 import { formatBbox } from '../../utils/bbox';
 import { formatCompactCount, formatCount } from '../../utils/formatQuantity';
-import { CITY_ZOOM } from '../../utils/geo';
+import { CITY_ZOOM, isInsideBounds } from '../../utils/geo';
 import {
   mergeOverlappingMarkers,
   type MergedCluster,
@@ -19,6 +19,12 @@ import { reportKeys } from '../reports/reportKeys';
 import { useOnNewReports } from './useOnNewReports';
 
 export type ClusterMarker = MapCluster & MergedCluster;
+
+type LoadedMarkers = {
+  bounds: MapViewport['bounds'];
+  pins: ReportPin[];
+  clusters: MergedCluster[];
+};
 
 function buildPinMarker({ id, lat, lng, category, status }: ReportPin): MapPin {
   const accessibilityLabel = `${CATEGORY_METADATA[category].label}, ${STATUS_METADATA[status].label}`;
@@ -34,7 +40,25 @@ function buildClusterMarker(cluster: MergedCluster): ClusterMarker {
   };
 }
 
-/** Until the server has answered, `savedReports` are the markers. */
+/** The server also returns markers just outside the requested `bounds`. */
+function isCovered(
+  report: ReportPin,
+  { bounds, pins, clusters }: LoadedMarkers,
+): boolean {
+  const coveredBounds = [
+    bounds,
+    ...clusters.flatMap(({ memberBounds }) => memberBounds),
+  ];
+  return (
+    pins.some(({ id }) => id === report.id) ||
+    coveredBounds.some(area => isInsideBounds(report, area))
+  );
+}
+
+/**
+ * Until the server has answered, `savedReports` are the markers. After an
+ * offline pan, they fill the area around the markers that are already loaded.
+ */
 export function useMapMarkers(
   viewport: MapViewport | undefined,
   savedReports: ReportPin[] | undefined,
@@ -48,16 +72,23 @@ export function useMapMarkers(
     zoom,
   };
   const queryKey = reportKeys.map(params ?? {});
+  const layerKey = hashKey([filters, zoom]);
   const query = useQuery({
     queryKey,
     // Reading `signal` makes React Query cancel the request when the key changes.
     queryFn: params
       ? async ({ signal }) => {
-          const { data } = await getReportMap({ query: params, signal });
-          return mergeOverlappingMarkers(data, zoom);
+          const response = await getReportMap({ query: params, signal });
+          const { bounds } = viewport;
+          return {
+            ...mergeOverlappingMarkers(response.data, zoom),
+            bounds,
+            layerKey,
+          };
         }
       : skipToken,
-    placeholderData: isOffline ? undefined : keepPreviousData,
+    placeholderData: previous =>
+      !isOffline || previous?.layerKey === layerKey ? previous : undefined,
     staleTime: 0,
   });
 
@@ -66,15 +97,23 @@ export function useMapMarkers(
     queryClient.refetchQueries({ queryKey, type: 'active' });
   });
 
+  const { data } = query;
+  const isPannedOffline = isOffline && query.isPlaceholderData;
   const markers = useMemo(() => {
-    const { pins, clusters } =
-      query.data ??
-      mergeOverlappingMarkers({ pins: savedReports ?? [], clusters: [] }, zoom);
+    const savedPins = (savedReports ?? []).filter(
+      report => !data || (isPannedOffline && !isCovered(report, data)),
+    );
+    const saved = mergeOverlappingMarkers(
+      { pins: savedPins, clusters: [] },
+      zoom,
+    );
     return {
-      pins: pins.map(buildPinMarker),
-      clusters: clusters.map(buildClusterMarker),
+      pins: [...(data?.pins ?? []), ...saved.pins].map(buildPinMarker),
+      clusters: [...(data?.clusters ?? []), ...saved.clusters].map(
+        buildClusterMarker,
+      ),
     };
-  }, [query.data, savedReports, zoom]);
+  }, [data, isPannedOffline, savedReports, zoom]);
 
   return { query, ...markers };
 }

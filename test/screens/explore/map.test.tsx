@@ -1,5 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { selectPlace } from '../../../src/stores/exploreStore';
+import { queryClient } from '../../../src/api/queryClient';
+import {
+  NO_FILTERS,
+  selectPlace,
+  setFilters,
+} from '../../../src/stores/exploreStore';
 import { formatBbox } from '../../../src/utils/bbox';
 import { ACCRA } from '../../../src/utils/geo';
 import { createViewport } from '../../fakes/map';
@@ -11,6 +16,7 @@ import { pressButton } from '../../support/userActions';
 import {
   announceNewReports,
   getLastQuery,
+  GUTTER,
   mockMarkers,
   mockReports,
   panMap,
@@ -178,4 +184,46 @@ it('draws the saved page as pins after an offline pan', async () => {
   await pressButton('Road, Open');
 
   expect(await screen.findByText(POTHOLE.title)).toBeOnTheScreen();
+});
+
+describe('a loaded pin, offline', () => {
+  const loadedPin = { ...GUTTER, ...KUMASI };
+
+  async function renderOfflineMap(savedReports) {
+    const services = createFakeServices();
+    mockReports(...savedReports);
+    mockMarkers({ pins: [loadedPin] });
+    await renderExplore({}, services);
+    panMap(ACCRA);
+    await screen.findByLabelText('Drainage, Open');
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    act(() => services.connectivity.setOnline(false));
+  }
+
+  it.each([
+    ['is not on the saved page', []],
+    ['is also on the saved page', [loadedPin]],
+  ])('is drawn once after a pan if it %s', async (_case, savedReports) => {
+    await renderOfflineMap(savedReports);
+
+    panMap(KUMASI);
+
+    expect(screen.getAllByLabelText('Drainage, Open')).toHaveLength(1);
+  });
+
+  it('is joined by a saved report from outside the loaded area', async () => {
+    await renderOfflineMap([{ ...POTHOLE, lat: 9.4 }]);
+
+    panMap(KUMASI);
+
+    expect(screen.getByLabelText('Road, Open')).toBeOnTheScreen();
+  });
+
+  it('is removed when the filters change', async () => {
+    await renderOfflineMap([]);
+
+    act(() => setFilters({ ...NO_FILTERS, category: ['road'] }));
+
+    expect(screen.queryByLabelText('Drainage, Open')).toBeNull();
+  });
 });
