@@ -41,8 +41,7 @@ const MESSAGES: Record<FailureCode, string> = {
   own_report: 'You cannot confirm your own report.',
   own_content: 'You cannot do this to your own post.',
   already_confirmed: 'You have already confirmed this report.',
-  invalid_status:
-    'The report’s status has changed already, so this was not saved.',
+  invalid_status: 'The report’s status has changed, so this was not accepted.',
   invalid_duplicate_target:
     'Choose a different report that is not hidden or a duplicate.',
   export_too_large: 'Too many reports to download. Choose a shorter period.',

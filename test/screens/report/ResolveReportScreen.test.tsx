@@ -73,7 +73,7 @@ it('keeps the note when there is no connection', async () => {
 
 it.each([
   ['finishes if the note is the same', 'Patched.', /^Marked resolved/],
-  ['says that a changed note was not saved', 'Tarred.', /was not saved/],
+  ['says that a changed note was not accepted', 'Tarred.', /was not accepted/],
 ])('after a lost response, a repeat %s', async (_, note, expectedMessage) => {
   mockRoute('POST /reports/:id/resolve', Response.error());
   const report = await renderFormWithNote('Patched.');
