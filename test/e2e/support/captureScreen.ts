@@ -90,6 +90,8 @@ export async function captureScreen(
     await page.emulateMedia({ colorScheme });
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
+      // A sheet can start to follow the resize only after the first idle interval.
+      await waitForLayout(page);
       await waitForLayout(page);
       await target?.evaluate(element =>
         element.scrollIntoView({ container: 'nearest' }),
