@@ -18,5 +18,6 @@ export default function FigureCard({ value, label }: Props) {
 }
 
 const styles = StyleSheet.create({
+  // The widths follow the content, so that "12 days" fits on a narrow phone.
   card: { flexGrow: 1, minWidth: '27%' },
 });

@@ -18,7 +18,7 @@ export default function PlaceSuggestions({ offlineMessage, onSelect }: Props) {
   const alternative =
     places.length > 0
       ? 'You can choose one of these places.'
-      : 'Go back and use your location instead.';
+      : 'Go back and set the location another way.';
 
   return (
     <>

@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../../config/theme';
+import { sizes, spacing } from '../../config/theme';
 import type { ReportMenuAction } from '../../hooks/activity/useOwnerActions';
 import BottomActionBar from '../ui/BottomActionBar';
 import Button from '../ui/Button';
@@ -38,7 +38,12 @@ export default function ReportActionBar({ actions }: Props) {
                 style={[styles.button, index === 0 && styles.primaryButton]}
               />
             ) : (
-              <IconButton key={index} {...action} variant="outlined" />
+              <IconButton
+                key={index}
+                {...action}
+                variant="outlined"
+                style={labelCount === 1 && styles.narrowIconButton}
+              />
             ),
           )}
         </View>
@@ -60,4 +65,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   button: { flexGrow: 1, paddingHorizontal: spacing.sm },
   primaryButton: { flexGrow: 2, flexShrink: 1, paddingHorizontal: spacing.xs },
+  narrowIconButton: { width: sizes.touchTarget },
 });

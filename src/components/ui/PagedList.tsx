@@ -30,6 +30,7 @@ type Props<Item> = {
   emptyState: ReactElement | null;
   /** The skeleton of one row. */
   skeleton: ReactNode;
+  skeletonHeader?: ReactElement;
   /** Scrolls with the rows, and is shown in every state. */
   header?: ReactElement | null;
   /** The list scrolls to its top when this changes. */
@@ -46,6 +47,7 @@ export default function PagedList<Item>({
   getItemKey,
   emptyState,
   skeleton,
+  skeletonHeader,
   header,
   scrollResetKey,
   onRefresh = query.refetch,
@@ -67,9 +69,14 @@ export default function PagedList<Item>({
   const fallback = (
     <QueryFallback
       query={query}
-      skeleton={SKELETON_ROW_KEYS.map(key => (
-        <Fragment key={key}>{skeleton}</Fragment>
-      ))}
+      skeleton={
+        <>
+          {skeletonHeader}
+          {SKELETON_ROW_KEYS.map(key => (
+            <Fragment key={key}>{skeleton}</Fragment>
+          ))}
+        </>
+      }
     />
   );
 

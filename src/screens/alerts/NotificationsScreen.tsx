@@ -7,6 +7,7 @@ import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import SectionLabel from '../../components/ui/SectionLabel';
+import Skeleton from '../../components/ui/Skeleton';
 import TextLink from '../../components/ui/TextLink';
 import { spacing } from '../../config/theme';
 import { useMarkNotificationsRead } from '../../hooks/notifications/useMarkNotificationsRead';
@@ -80,6 +81,9 @@ export default function NotificationsScreen({
         renderItem={renderNotification}
         getItemKey={getNotificationKey}
         skeleton={<NotificationCardSkeleton />}
+        skeletonHeader={
+          <Skeleton width={64} height={16} style={styles.labelSkeleton} />
+        }
         emptyState={
           <EmptyState
             icon="bell-outline"
@@ -98,4 +102,5 @@ export default function NotificationsScreen({
 
 const styles = StyleSheet.create({
   sectionLabel: { marginTop: spacing.sm, marginBottom: spacing.md },
+  labelSkeleton: { marginTop: spacing.sm },
 });

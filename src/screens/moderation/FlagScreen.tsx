@@ -39,8 +39,8 @@ export default function FlagScreen({ route }: ScreenProps<'Flag'>) {
             What is wrong with it?
           </Text>
           <Text color="textSecondary">
-            Moderators see only your first flag on a post. Nobody is told who
-            flagged it.
+            Moderators will look at it, and nobody is told who flagged it. Only
+            your first flag counts.
           </Text>
         </View>
         <FlagReasonPicker value={reason} onChange={setReason} />
