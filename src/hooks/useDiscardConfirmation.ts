@@ -29,6 +29,7 @@ export function useDiscardConfirmation(
   const closeScreen = useCloseScreen();
   const isSavedRef = useRef(false);
   const isConfirmationOpenRef = useRef(false);
+  const onDiscardRef = useRef(onDiscard);
   const [ownerId] = useState(() => getCurrentUser()?.id);
   const mayBeSaved =
     submission?.isPending || parseApiError(submission?.error).isTransient;
@@ -44,6 +45,14 @@ export function useDiscardConfirmation(
     () => navigation.addListener('blur', dismissConfirmation),
     [navigation, dismissConfirmation],
   );
+
+  // Media can finish preparing while the confirmation is open.
+  useEffect(() => {
+    onDiscardRef.current = onDiscard;
+    if (!hasUnsavedChanges) {
+      dismissConfirmation();
+    }
+  }, [onDiscard, hasUnsavedChanges, dismissConfirmation]);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     // Another person must not be offered to keep editing this user's text.
@@ -63,7 +72,7 @@ export function useDiscardConfirmation(
     });
     isConfirmationOpenRef.current = false;
     if (isConfirmed) {
-      onDiscard?.();
+      onDiscardRef.current?.();
       navigation.dispatch(data.action);
     }
   });

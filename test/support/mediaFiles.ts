@@ -1,4 +1,5 @@
 import type { FakeServices } from '../fakes/services';
+import { createDeferred } from './deferred';
 
 export const GPS_TEXT = '+05.5717-000.2369/';
 
@@ -122,4 +123,14 @@ export function stubRecordedVoiceNote(services: FakeServices) {
   services.audioRecorder.stopRecording.mockImplementation(async () =>
     createTemporaryFile(services, 'recording.m4a'),
   );
+}
+
+/** Holds the next photo's compression, and returns a function that finishes it. */
+export function deferPhotoCompression({ compressor }: FakeServices) {
+  const compressPhoto = compressor.compressPhoto.getMockImplementation();
+  const { promise, resolve } = createDeferred();
+  compressor.compressPhoto.mockImplementationOnce((...args) =>
+    promise.then(() => compressPhoto(...args)),
+  );
+  return resolve;
 }

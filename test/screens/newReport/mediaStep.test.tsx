@@ -1,8 +1,12 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { rootNavigation } from '../../../src/navigation/rootNavigation';
 import { selectKind } from '../../components/media/support';
 import { createDeferred } from '../../support/deferred';
-import { stubPickedVideo } from '../../support/mediaFiles';
+import {
+  deferPhotoCompression,
+  stubPickedPhotos,
+  stubPickedVideo,
+} from '../../support/mediaFiles';
 import { pressButton, pressDialogButton } from '../../support/userActions';
 import { renderStep } from './support';
 
@@ -33,4 +37,17 @@ describe('Close while a video compresses', () => {
 
     await waitFor(() => expect(signal.aborted).toBe(true));
   });
+});
+
+it('dismisses the confirmation of Close once the photo is ready', async () => {
+  const services = await renderStep('media', { media: [] });
+  stubPickedPhotos(services);
+  const finishCompression = deferPhotoCompression(services);
+  await pressButton('From gallery');
+  await pressButton('Close');
+  const title = await screen.findByText('Leave before your photo is ready?');
+
+  finishCompression();
+
+  await waitFor(() => expect(title).not.toBeOnTheScreen());
 });
