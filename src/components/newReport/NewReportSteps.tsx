@@ -1,5 +1,5 @@
 import { useDraft } from '../../hooks/newReport/useDraft';
-import { usePreviousStep } from '../../hooks/usePreviousStep';
+import { useStepBackHandler } from '../../hooks/useStepBackHandler';
 import { buildReportAction } from '../../services/drafts';
 import { isDraftEmpty } from '../../stores/draftStore';
 import Screen from '../ui/Screen';
@@ -22,7 +22,7 @@ export default function NewReportSteps({ userId }: Props) {
   function showPreviousStep() {
     updateDraft({ step: DRAFT_STEPS[stepIndex - 1] });
   }
-  usePreviousStep(!isFirstStep, showPreviousStep);
+  useStepBackHandler(!isFirstStep, showPreviousStep);
 
   return (
     <Screen background="surface" hasBottomBar>

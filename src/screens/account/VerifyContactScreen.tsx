@@ -4,7 +4,7 @@ import CodeForm from '../../components/auth/CodeForm';
 import CodeRequestForm from '../../components/auth/CodeRequestForm';
 import CodeSentMessage from '../../components/auth/CodeSentMessage';
 import { useContactVerification } from '../../hooks/account/useProfile';
-import { usePreviousStep } from '../../hooks/usePreviousStep';
+import { useStepBackHandler } from '../../hooks/useStepBackHandler';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { ScreenProps } from '../../navigation/types';
 import { useCurrentUser } from '../../stores/sessionStore';
@@ -46,7 +46,7 @@ export default function VerifyContactScreen({
   const [isCodeSent, setIsCodeSent] = useState(false);
   const [isEarlierCode, setIsEarlierCode] = useState(false);
   const verification = useContactVerification(contactType);
-  usePreviousStep(isCodeSent, showAddressStep);
+  useStepBackHandler(isCodeSent, showAddressStep);
 
   function showAddressStep() {
     verification.reset();

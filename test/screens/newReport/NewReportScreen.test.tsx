@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { queryClient } from '../../../src/api/queryClient';
 import { rootNavigation } from '../../../src/navigation/rootNavigation';
 import { getDraft } from '../../../src/stores/draftStore';
+import { endSession } from '../../../src/stores/sessionStore';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { createDeferred } from '../../support/deferred';
 import { buildReportSummary, buildUser } from '../../support/factories';
@@ -183,4 +184,12 @@ it.each([
   expect(rootNavigation.getCurrentOptions()).toMatchObject({
     gestureEnabled: isEnabled,
   });
+});
+
+it("enables iOS's back swipe when the session ends on a later step", async () => {
+  await renderStep('details');
+
+  await act(async () => endSession());
+
+  expect(rootNavigation.getCurrentOptions().gestureEnabled).toBe(true);
 });

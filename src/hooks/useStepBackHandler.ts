@@ -6,7 +6,7 @@ import { useBackHandler } from './useBackHandler';
  * While `hasPreviousStep`, Android's back shows that step, and iOS's swipe,
  * which would close the whole screen, is disabled.
  */
-export function usePreviousStep(
+export function useStepBackHandler(
   hasPreviousStep: boolean,
   showPreviousStep: () => void,
 ): void {
@@ -15,5 +15,6 @@ export function usePreviousStep(
 
   useEffect(() => {
     navigation.setOptions({ gestureEnabled: !hasPreviousStep });
+    return () => navigation.setOptions({ gestureEnabled: true });
   }, [navigation, hasPreviousStep]);
 }
