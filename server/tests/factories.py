@@ -37,9 +37,13 @@ def create_tokens(user):
         return start_session(session, session.get(User, user.id))
 
 
+def build_auth_headers(access_token):
+    return {"Authorization": f"Bearer {access_token}"}
+
+
 def create_auth_headers(user):
     """Sign `user` in at the current time. The token expires after 15 minutes."""
-    return {"Authorization": f"Bearer {create_tokens(user).access_token}"}
+    return build_auth_headers(create_tokens(user).access_token)
 
 
 def create_media(uploader, target_report_id, **overrides):

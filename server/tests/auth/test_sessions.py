@@ -5,7 +5,7 @@ import pytest
 from dawuro.auth.models import AuthSession
 from dawuro.auth.tasks import delete_expired_sessions
 from tests.auth.helpers import refresh_session, sign_out
-from tests.factories import create_tokens, create_user
+from tests.factories import build_auth_headers, create_tokens, create_user
 from tests.helpers import count_rows, get_error
 
 INVALID_REFRESH_TOKEN = (401, "invalid_refresh_token")
@@ -17,7 +17,7 @@ def tokens():
 
 
 def call_protected_route(client, access_token):
-    return client.get("/me/reports", headers={"Authorization": f"Bearer {access_token}"})
+    return client.get("/me/reports", headers=build_auth_headers(access_token))
 
 
 @pytest.mark.parametrize(("minutes", "expected_status"), [(14, 200), (15, 401)])

@@ -6,7 +6,7 @@ from dawuro.activity.models import ReportUpdate
 from dawuro.moderation.models import Flag, ModerationAction
 from dawuro.reports.models import ReportStatus
 from tests.activity.helpers import get_timeline
-from tests.factories import create_block, create_report
+from tests.factories import create_block, create_report, create_update
 from tests.helpers import count_rows, get_error, reload_row, run_concurrently
 from tests.moderation.helpers import (
     flag_target,
@@ -15,10 +15,6 @@ from tests.moderation.helpers import (
     list_waiting,
     moderate_target,
 )
-
-
-def count_timeline_entries(client, comment):
-    return len(list_items(client, f"/reports/{comment.report_id}/updates", None))
 
 
 @pytest.mark.parametrize(("action", "state"), [("hide", "actioned"), ("dismiss", "dismissed")])
@@ -80,13 +76,14 @@ def test_report_hidden_last_week_is_restored_to_its_status(client, moderator, ti
     assert client.get(f"/reports/{report.id}").json()["status"] == status
 
 
-def test_restored_comment_returns_to_the_timeline(client, comment, moderator):
+def test_restored_comment_returns_to_the_timeline(client, report, moderator):
+    comment = create_update(report)
     moderate_target(client, comment, moderator, "hide")
-    count_while_hidden = count_timeline_entries(client, comment)
+    count_while_hidden = len(get_timeline(client, report))
 
     moderate_target(client, comment, moderator, "restore")
 
-    assert (count_while_hidden, count_timeline_entries(client, comment)) == (0, 1)
+    assert (count_while_hidden, len(get_timeline(client, report))) == (0, 1)
 
 
 def test_visible_content_cannot_be_restored(client, target, moderator):

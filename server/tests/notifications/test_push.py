@@ -2,7 +2,13 @@ import pytest
 
 from dawuro.notifications.models import PushToken
 from tests.auth.helpers import sign_out
-from tests.factories import create_auth_headers, create_report, create_tokens, create_user
+from tests.factories import (
+    build_auth_headers,
+    create_auth_headers,
+    create_report,
+    create_tokens,
+    create_user,
+)
 from tests.helpers import count_rows
 from tests.notifications.factories import create_comment_with_event, create_subscriber
 from tests.notifications.helpers import PUSH_TOKEN_BODY, get_notifications, register_device
@@ -72,7 +78,7 @@ def test_user_cannot_delete_the_token_of_another_user(client):
 
 def test_sign_out_removes_the_token(client):
     tokens = create_tokens(create_user())
-    headers = {"Authorization": f"Bearer {tokens.access_token}"}
+    headers = build_auth_headers(tokens.access_token)
     client.post("/me/push-token", json=PUSH_TOKEN_BODY, headers=headers).raise_for_status()
 
     sign_out(client, tokens.refresh_token)

@@ -3,7 +3,7 @@ import pytest
 from dawuro.clock import get_current_time
 from dawuro.verification.codes import RESEND_INTERVAL
 from tests.auth.helpers import lock_account, sign_in
-from tests.factories import PASSWORD, PHONE, create_auth_headers, create_user
+from tests.factories import PASSWORD, PHONE, build_auth_headers, create_auth_headers, create_user
 from tests.helpers import get_error, update_row
 from tests.verification.helpers import build_wrong_code
 
@@ -52,7 +52,7 @@ def test_reset_ends_earlier_sessions(client, user, code):
 def test_reset_starts_a_session(client, user, code):
     access_token = submit_reset(client, user, code).json()["accessToken"]
 
-    assert client.get("/me", headers={"Authorization": f"Bearer {access_token}"}).status_code == 200
+    assert client.get("/me", headers=build_auth_headers(access_token)).status_code == 200
 
 
 def test_reset_clears_the_failed_password_lock(client, user, code):

@@ -1,7 +1,7 @@
 import pytest
 
 from dawuro.clock import get_current_time
-from tests.factories import PHONE, create_user
+from tests.factories import PHONE, build_auth_headers, create_user
 from tests.helpers import get_error
 from tests.verification.helpers import request_sign_in_code, submit_sign_in_code
 
@@ -26,7 +26,7 @@ def test_sign_in_returns_a_working_access_token(client, read_code):
     request_sign_in_code(client)
     access_token = submit_sign_in_code(client, read_code()).json()["accessToken"]
 
-    profile = client.get("/me", headers={"Authorization": f"Bearer {access_token}"}).json()
+    profile = client.get("/me", headers=build_auth_headers(access_token)).json()
 
     assert (profile["phoneE164"], profile["phoneVerified"]) == (PHONE, True)
 

@@ -62,7 +62,7 @@ export function refetchLists(): void {
   refreshQueries(reportKeys.collections);
 }
 
-/** Has the lists, the map and the statistics load when they are next shown. */
+/** Marks the lists, the map and the statistics stale, without refetching them. */
 export function markListsStale(): void {
   queryClient.invalidateQueries({
     queryKey: reportKeys.collections,

@@ -41,17 +41,17 @@ function buildClusterMarker(cluster: MergedCluster): ClusterMarker {
 }
 
 /** The server also returns markers just outside the requested `bounds`. */
-function isCovered(
+function isInLoadedArea(
   report: ReportPin,
   { bounds, pins, clusters }: LoadedMarkers,
 ): boolean {
-  const coveredBounds = [
+  const loadedAreas = [
     bounds,
     ...clusters.flatMap(({ memberBounds }) => memberBounds),
   ];
   return (
     pins.some(({ id }) => id === report.id) ||
-    coveredBounds.some(area => isInsideBounds(report, area))
+    loadedAreas.some(area => isInsideBounds(report, area))
   );
 }
 
@@ -72,7 +72,7 @@ export function useMapMarkers(
     zoom,
   };
   const queryKey = reportKeys.map(params ?? {});
-  const layerKey = hashKey([filters, zoom]);
+  const filtersAndZoomKey = hashKey([filters, zoom]);
   const query = useQuery({
     queryKey,
     // Reading `signal` makes React Query cancel the request when the key changes.
@@ -83,12 +83,14 @@ export function useMapMarkers(
           return {
             ...mergeOverlappingMarkers(response.data, zoom),
             bounds,
-            layerKey,
+            filtersAndZoomKey,
           };
         }
       : skipToken,
     placeholderData: previous =>
-      !isOffline || previous?.layerKey === layerKey ? previous : undefined,
+      !isOffline || previous?.filtersAndZoomKey === filtersAndZoomKey
+        ? previous
+        : undefined,
     staleTime: 0,
   });
 
@@ -101,7 +103,7 @@ export function useMapMarkers(
   const isPannedOffline = isOffline && query.isPlaceholderData;
   const markers = useMemo(() => {
     const savedPins = (savedReports ?? []).filter(
-      report => !data || (isPannedOffline && !isCovered(report, data)),
+      report => !data || (isPannedOffline && !isInLoadedArea(report, data)),
     );
     const saved = mergeOverlappingMarkers(
       { pins: savedPins, clusters: [] },

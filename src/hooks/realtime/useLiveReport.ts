@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { validate as isUuid } from 'uuid';
-import { queryClient, refreshQueries } from '../../api/queryClient';
+import { queryClient } from '../../api/queryClient';
 import { addRealtimeListener } from '../../services/realtime/realtime';
+import { refetchReport } from '../activity/reportCache';
 import { reportKeys } from '../reports/reportKeys';
 
 /** Refetches a report and its timeline whenever they change on the server. */
@@ -11,14 +12,13 @@ export function useLiveReport(reportId: string): void {
     if (!isUuid(reportId)) {
       return;
     }
-    const queryKey = reportKeys.report(reportId);
     const removeListener = addRealtimeListener(
       event => {
         if (
           event.type === 'resync' ||
           (event.type === 'report_changed' && event.reportId === reportId)
         ) {
-          refreshQueries(queryKey);
+          refetchReport(reportId);
         }
       },
       { reportId },
@@ -26,7 +26,10 @@ export function useLiveReport(reportId: string): void {
     return () => {
       removeListener();
       // Changes from now on go unnoticed, so the next visit must refetch.
-      queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+      queryClient.invalidateQueries({
+        queryKey: reportKeys.report(reportId),
+        refetchType: 'none',
+      });
     };
   }, [reportId]);
 }

@@ -40,7 +40,7 @@ export default function FlagScreen({ route }: ScreenProps<'Flag'>) {
           </Text>
           <Text color="textSecondary">
             Moderators will look at it, and nobody is told who flagged it. Only
-            your first flag counts.
+            your first flag on it counts.
           </Text>
         </View>
         <FlagReasonPicker value={reason} onChange={setReason} />

@@ -168,7 +168,7 @@ it('keeps the edit draft when the edited update cannot be stored', async () => {
 });
 
 describe('removing the photo of a refused update', () => {
-  async function openEditorWithPhoto() {
+  async function editRefusedUpdateWithPhoto() {
     mockRoute('POST /media', buildErrorResponse(422, 'validation_failed'));
     const { services } = await renderFormWithText('Still flooded.');
     stubPickedPhotos(services);
@@ -180,7 +180,7 @@ describe('removing the photo of a refused update', () => {
   }
 
   it('is undone by Discard', async () => {
-    const services = await openEditorWithPhoto();
+    const services = await editRefusedUpdateWithPhoto();
     await pressButton(/^Remove photo/);
 
     await pressButton('Close');
@@ -194,7 +194,7 @@ describe('removing the photo of a refused update', () => {
   });
 
   it('keeps its file after the session has ended', async () => {
-    const services = await openEditorWithPhoto();
+    const services = await editRefusedUpdateWithPhoto();
     await act(async () => endSession());
 
     await pressButton(/^Remove photo/);
@@ -203,7 +203,7 @@ describe('removing the photo of a refused update', () => {
   });
 
   it('deletes its file on Post', async () => {
-    const services = await openEditorWithPhoto();
+    const services = await editRefusedUpdateWithPhoto();
     await pressButton(/^Remove photo/);
 
     await pressButton('Post');
