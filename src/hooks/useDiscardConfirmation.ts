@@ -28,14 +28,15 @@ export function useDiscardConfirmation(
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const isSavedRef = useRef(false);
-  const isConfirmationOpenRef = useRef(false);
+  // A count, because a second attempt to leave starts before the first one's dialog resolves.
+  const pendingConfirmationCountRef = useRef(0);
   const onDiscardRef = useRef(onDiscard);
   const [ownerId] = useState(() => getCurrentUser()?.id);
   const mayBeSaved =
     submission?.isPending || parseApiError(submission?.error).isTransient;
 
   const dismissConfirmation = useCallback(() => {
-    if (isConfirmationOpenRef.current) {
+    if (pendingConfirmationCountRef.current > 0) {
       resolveConfirmation(false);
     }
   }, []);
@@ -45,6 +46,9 @@ export function useDiscardConfirmation(
     () => navigation.addListener('blur', dismissConfirmation),
     [navigation, dismissConfirmation],
   );
+
+  // The end of a session can unmount the form without a blur.
+  useEffect(() => dismissConfirmation, [dismissConfirmation]);
 
   // Media can finish preparing while the confirmation is open.
   useEffect(() => {
@@ -60,7 +64,7 @@ export function useDiscardConfirmation(
       navigation.dispatch(data.action);
       return;
     }
-    isConfirmationOpenRef.current = true;
+    pendingConfirmationCountRef.current++;
     const isConfirmed = await requestConfirmation({
       title,
       message: mayBeSaved
@@ -70,7 +74,7 @@ export function useDiscardConfirmation(
       cancelLabel: 'Keep editing',
       isDestructive: true,
     });
-    isConfirmationOpenRef.current = false;
+    pendingConfirmationCountRef.current--;
     if (isConfirmed) {
       onDiscardRef.current?.();
       navigation.dispatch(data.action);

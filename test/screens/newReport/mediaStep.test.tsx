@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { rootNavigation } from '../../../src/navigation/rootNavigation';
+import { endSession } from '../../../src/stores/sessionStore';
 import { selectKind } from '../../components/media/support';
 import { createDeferred } from '../../support/deferred';
 import {
@@ -39,15 +40,40 @@ describe('Close while a video compresses', () => {
   });
 });
 
-it('dismisses the confirmation of Close once the photo is ready', async () => {
-  const services = await renderStep('media', { media: [] });
-  stubPickedPhotos(services);
-  const finishCompression = deferPhotoCompression(services);
-  await pressButton('From gallery');
-  await pressButton('Close');
-  const title = await screen.findByText('Leave before your photo is ready?');
+describe('the confirmation of Close while a photo is prepared', () => {
+  const DIALOG_TITLE = 'Leave before your photo is ready?';
+  let finishCompression;
 
-  finishCompression();
+  beforeEach(async () => {
+    const services = await renderStep('media', { media: [] });
+    stubPickedPhotos(services);
+    finishCompression = deferPhotoCompression(services);
+    await pressButton('From gallery');
+    await pressButton('Close');
+    await screen.findByText(DIALOG_TITLE);
+  });
 
-  await waitFor(() => expect(title).not.toBeOnTheScreen());
+  it('is dismissed once the photo is ready', async () => {
+    finishCompression();
+
+    await waitFor(() =>
+      expect(screen.queryByText(DIALOG_TITLE)).not.toBeOnTheScreen(),
+    );
+  });
+
+  it('is also dismissed after a second attempt to leave', async () => {
+    await act(async () => rootNavigation.goBack());
+
+    finishCompression();
+
+    await waitFor(() =>
+      expect(screen.queryByText(DIALOG_TITLE)).not.toBeOnTheScreen(),
+    );
+  });
+
+  it('is dismissed when the session ends', async () => {
+    await act(async () => endSession());
+
+    expect(screen.queryByText(DIALOG_TITLE)).not.toBeOnTheScreen();
+  });
 });
