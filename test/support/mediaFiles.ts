@@ -125,7 +125,7 @@ export function stubRecordedVoiceNote(services: FakeServices) {
   );
 }
 
-/** Holds the next photo's compression, and returns a function that finishes it. */
+/** Defers the next photo's compression, and returns a function that finishes it. */
 export function deferPhotoCompression({ compressor }: FakeServices) {
   const compressPhoto = compressor.compressPhoto.getMockImplementation();
   const { promise, resolve } = createDeferred();

@@ -55,7 +55,7 @@ def load_search_results(
     flooding category, it would scan the whole table in sort order and find nothing.
     """
     if query.sort == ReportSort.MOST_CONFIRMED and query.status:
-        # No open report is among the most confirmed, and this order's index can skip by status.
+        # Open reports are rarely among the most confirmed; this order's index can skip by status.
         statement = statement.where(Report.status.in_(query.status))
     leading_rows = select_leading_rows(
         statement.add_columns(is_match.label("is_match")),

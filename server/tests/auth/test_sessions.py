@@ -28,7 +28,7 @@ def test_access_token_lasts_15_minutes(client, tokens, time_machine, minutes, ex
 
 
 def test_invalid_token_is_refused_on_a_public_route(client):
-    response = client.get("/reports", headers={"Authorization": "Bearer invalid"})
+    response = client.get("/reports", headers=build_auth_headers("invalid"))
 
     assert get_error(response) == (401, "unauthenticated")
 

@@ -23,7 +23,7 @@ const ACTIONS: Record<
   flag: { label: 'Flag on', icon: 'flag-outline' },
 };
 
-function describeAction(action: OutboxAction): string {
+function describeOutboxAction(action: OutboxAction): string {
   if (action.kind === 'report') {
     return action.details.title;
   }
@@ -46,7 +46,7 @@ export default function OutboxCard({ item }: Props) {
         )}
         <View style={styles.text}>
           <Text variant="cardTitle" numberOfLines={2}>
-            {describeAction(action)}
+            {describeOutboxAction(action)}
           </Text>
           <OutboxItemStatus item={item} />
         </View>
