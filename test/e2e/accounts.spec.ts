@@ -9,7 +9,6 @@ import {
   createResident,
   expect,
   generatePhone,
-  getButton,
   getUrls,
   openApp,
   PASSWORD,
@@ -30,7 +29,7 @@ test('acceptance check 12: Delete my data signs out, and a new sign-in fails as 
   await pressButton(page, 'Delete my data');
   await pressButton(page, 'Delete my account and data');
   await pressButton(page, 'Delete everything');
-  await expect(getButton(page, 'Sign in or sign up')).toBeVisible();
+  await expect(page.getByText('Sign in or sign up')).toBeVisible();
   await openEmailSignIn(page, account.user.email);
   await fillField(page, 'Password', PASSWORD);
   await pressButton(page, 'Sign in');
