@@ -10,8 +10,6 @@ export const UPLOAD_STALL_TIMEOUT_MS = 30_000;
 type UploadOptions = {
   reportId: string;
   order: number;
-  /** The earlier attempts that failed. Each one lengthens the stall timeout. */
-  failedAttemptCount: number;
   onProgress?(fraction: number): void;
   signal: AbortSignal;
 };
@@ -35,17 +33,14 @@ function getSentFraction({ event, progress = 0 }: AxiosProgressEvent): number {
 /** Uploads one file. It has no overall timeout, only one for a stall. */
 export async function uploadLocalMedia(
   media: LocalMedia,
-  { reportId, order, failedAttemptCount, onProgress, signal }: UploadOptions,
+  { reportId, order, onProgress, signal }: UploadOptions,
 ): Promise<void> {
   // With an expired token the whole file would be sent only to be refused.
   await ensureFreshAccessToken();
 
-  // Progress events stop once the file is in the socket's send buffer, which a
-  // slow connection can take longer than one timeout to drain.
-  const stallTimeoutMs = UPLOAD_STALL_TIMEOUT_MS * (failedAttemptCount + 1);
   const controller = new AbortController();
   const abortUpload = () => controller.abort();
-  let stallTimer = setTimeout(abortUpload, stallTimeoutMs);
+  let stallTimer = setTimeout(abortUpload, UPLOAD_STALL_TIMEOUT_MS);
   signal.addEventListener('abort', abortUpload);
   if (signal.aborted) {
     abortUpload();
@@ -64,7 +59,7 @@ export async function uploadLocalMedia(
       signal: controller.signal,
       onUploadProgress: progressEvent => {
         clearTimeout(stallTimer);
-        stallTimer = setTimeout(abortUpload, stallTimeoutMs);
+        stallTimer = setTimeout(abortUpload, UPLOAD_STALL_TIMEOUT_MS);
         onProgress?.(getSentFraction(progressEvent));
       },
     });

@@ -34,7 +34,6 @@ async function startUpload(options = {}) {
   uploadLocalMedia(createLocalMedia(services), {
     reportId: 'report-1',
     order: 0,
-    failedAttemptCount: 0,
     signal: new AbortController().signal,
     ...options,
   });

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { hasErrorCode } from '../../api/errors';
 import {
   deleteReport,
@@ -80,17 +79,10 @@ export function useEditReport(id: string) {
 
 export function useResolveReport(id: string) {
   const sendStatusChange = useStatusChange(id, 'resolved');
-  const attemptCountRef = useRef(0);
   return useMutation({
     mutationFn: async ({ text, photo, signal }: Resolution) => {
       if (photo) {
-        const failedAttemptCount = attemptCountRef.current++;
-        await uploadLocalMedia(photo, {
-          reportId: id,
-          order: 0,
-          failedAttemptCount,
-          signal,
-        });
+        await uploadLocalMedia(photo, { reportId: id, order: 0, signal });
       }
       return sendStatusChange({ text, mediaId: photo?.id });
     },

@@ -25,7 +25,7 @@ import { isRefusal, planNextAttempt, planUncountedRetry } from './retryPolicy';
 import type { OutboxAction, OutboxItem } from './types';
 
 async function uploadMissingMedia(
-  { localId, action, attempts }: OutboxItem,
+  { localId, action }: OutboxItem,
   signal: AbortSignal,
 ): Promise<void> {
   const allMedia = getActionMedia(action);
@@ -41,7 +41,6 @@ async function uploadMissingMedia(
       await uploadLocalMedia(media, {
         reportId: action.reportId,
         order,
-        failedAttemptCount: attempts,
         onProgress,
         signal,
       });
