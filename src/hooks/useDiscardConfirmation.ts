@@ -47,7 +47,7 @@ export function useDiscardConfirmation(
     [navigation, dismissConfirmation],
   );
 
-  // The end of a session can unmount the form without a blur.
+  // A suspension can unmount the form without a blur.
   useEffect(() => dismissConfirmation, [dismissConfirmation]);
 
   // Media can finish preparing while the confirmation is open.

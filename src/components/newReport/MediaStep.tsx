@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import type { StepProps } from '../../hooks/newReport/useDraft';
@@ -12,11 +11,19 @@ import Button from '../ui/Button';
 import Text from '../ui/Text';
 import TextLink from '../ui/TextLink';
 
-type Props = StepProps & { userId: string };
+type Props = StepProps & {
+  userId: string;
+  isPreparingMedia: boolean;
+  onPreparingMediaChange(isPreparing: boolean): void;
+};
 
-export default function MediaStep({ userId, draft, onChange }: Props) {
-  const [isPreparingMedia, setIsPreparingMedia] = useState(false);
-
+export default function MediaStep({
+  userId,
+  draft,
+  onChange,
+  isPreparingMedia,
+  onPreparingMediaChange,
+}: Props) {
   async function confirmDiscard() {
     const isConfirmed = await requestConfirmation({
       title: 'Discard this draft?',
@@ -39,7 +46,7 @@ export default function MediaStep({ userId, draft, onChange }: Props) {
           <MediaPicker
             media={draft.media}
             onChange={media => onChange({ media })}
-            onBusyChange={setIsPreparingMedia}
+            onBusyChange={onPreparingMediaChange}
           />
         </View>
         {!isDraftEmpty(draft) && !isPreparingMedia && (

@@ -11,9 +11,17 @@ import MediaStep from './MediaStep';
 import ReviewStep from './ReviewStep';
 import StepIndicator, { DRAFT_STEPS } from './StepIndicator';
 
-type Props = { userId: string };
+type Props = {
+  userId: string;
+  isPreparingMedia: boolean;
+  onPreparingMediaChange(isPreparing: boolean): void;
+};
 
-export default function NewReportSteps({ userId }: Props) {
+export default function NewReportSteps({
+  userId,
+  isPreparingMedia,
+  onPreparingMediaChange,
+}: Props) {
   const { draft, updateDraft, hasSaveFailed } = useDraft(userId);
   const action = buildReportAction(draft);
   const stepIndex = DRAFT_STEPS.indexOf(draft.step);
@@ -37,7 +45,13 @@ export default function NewReportSteps({ userId }: Props) {
       />
       <StepIndicator step={draft.step} />
       {draft.step === 'media' && (
-        <MediaStep userId={userId} draft={draft} onChange={updateDraft} />
+        <MediaStep
+          userId={userId}
+          draft={draft}
+          onChange={updateDraft}
+          isPreparingMedia={isPreparingMedia}
+          onPreparingMediaChange={onPreparingMediaChange}
+        />
       )}
       {draft.step === 'location' && (
         <LocationStep draft={draft} onChange={updateDraft} />

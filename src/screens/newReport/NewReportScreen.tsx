@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import SuspendedState from '../../components/account/SuspendedState';
 import NewReportSteps from '../../components/newReport/NewReportSteps';
 import EmptyState from '../../components/ui/EmptyState';
@@ -9,9 +10,21 @@ import { openSignIn } from '../../navigation/signInFlow';
 
 export default function NewReportScreen() {
   const user = useProfile();
+  const [preparingUserId, setPreparingUserId] = useState<string | null>(null);
+  // Unmounting the steps would discard the media that is being prepared.
+  const userId = user && !user.isSuspended ? user.id : preparingUserId;
 
-  if (user && !user.isSuspended) {
-    return <NewReportSteps userId={user.id} />;
+  if (userId) {
+    return (
+      <NewReportSteps
+        key={userId}
+        userId={userId}
+        isPreparingMedia={preparingUserId === userId}
+        onPreparingMediaChange={isPreparing =>
+          setPreparingUserId(isPreparing ? userId : null)
+        }
+      />
+    );
   }
   return (
     <Screen background="surface">

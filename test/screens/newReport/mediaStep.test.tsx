@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { rootNavigation } from '../../../src/navigation/rootNavigation';
-import { endSession } from '../../../src/stores/sessionStore';
+import { getDraft } from '../../../src/stores/draftStore';
+import { endSession, getCurrentUser } from '../../../src/stores/sessionStore';
 import { selectKind } from '../../components/media/support';
 import { createDeferred } from '../../support/deferred';
 import {
@@ -71,9 +72,27 @@ describe('the confirmation of Close while a photo is prepared', () => {
     );
   });
 
-  it('is dismissed when the session ends', async () => {
+  it('is dismissed when the steps unmount', async () => {
     await act(async () => endSession());
 
-    expect(screen.queryByText(DIALOG_TITLE)).not.toBeOnTheScreen();
+    finishCompression();
+
+    await waitFor(() =>
+      expect(screen.queryByText(DIALOG_TITLE)).not.toBeOnTheScreen(),
+    );
   });
+});
+
+it('saves a photo that is being prepared when the session ends', async () => {
+  const services = await renderStep('media', { media: [] });
+  const userId = getCurrentUser().id;
+  stubPickedPhotos(services);
+  const finishCompression = deferPhotoCompression(services);
+  await pressButton('From gallery');
+
+  await act(async () => endSession());
+  finishCompression();
+  await screen.findByText('Sign in to carry on');
+
+  expect(getDraft(userId).media).toHaveLength(1);
 });
