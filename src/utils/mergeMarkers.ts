@@ -17,9 +17,14 @@ export type MergedCluster = Coordinates & {
 /** Keeps a pin inside a `bbox` whose edges are rounded. */
 const PIN_MARGIN_DEGREES = 0.000001;
 
-function convertCluster({ bbox, ...cluster }: ReportCluster): MergedCluster {
+export function getClusterBounds({ bbox }: ReportCluster): Bounds {
   const [west, south, east, north] = bbox;
-  return { ...cluster, memberBounds: [{ west, south, east, north }] };
+  return { west, south, east, north };
+}
+
+function convertCluster(cluster: ReportCluster): MergedCluster {
+  const { lat, lng, reportCount } = cluster;
+  return { lat, lng, reportCount, memberBounds: [getClusterBounds(cluster)] };
 }
 
 function convertPins(pins: ReportPin[]): MergedCluster {

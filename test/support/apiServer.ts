@@ -44,24 +44,31 @@ export function mockRoute(
   const [method, path] = route.split(' ');
   const requests: RecordedRequest[] = [];
   apiServer.use(
-    http[method.toLowerCase()](API_BASE_URL + path, async ({ request }) => {
-      const recordedRequest = {
-        query: new URL(request.url).searchParams,
-        headers: request.headers,
-        body: await readBody(request),
-      };
-      requests.push(recordedRequest);
-      const result =
-        typeof response === 'function'
-          ? await response(recordedRequest)
-          : response;
-      if (result instanceof Response) {
-        return result.clone();
-      }
-      return result
-        ? HttpResponse.json(result)
-        : new HttpResponse(null, { status: 204 });
-    }),
+    http[method.toLowerCase()](
+      API_BASE_URL + path,
+      async ({ request, params }) => {
+        // As on the server, "/reports/:id" does not answer "/reports/map".
+        if (params.id === 'map') {
+          return undefined;
+        }
+        const recordedRequest = {
+          query: new URL(request.url).searchParams,
+          headers: request.headers,
+          body: await readBody(request),
+        };
+        requests.push(recordedRequest);
+        const result =
+          typeof response === 'function'
+            ? await response(recordedRequest)
+            : response;
+        if (result instanceof Response) {
+          return result.clone();
+        }
+        return result
+          ? HttpResponse.json(result)
+          : new HttpResponse(null, { status: 204 });
+      },
+    ),
   );
   return requests;
 }

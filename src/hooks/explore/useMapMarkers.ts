@@ -1,6 +1,10 @@
 import { hashKey, skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { getReportMap, type ReportPin } from '../../api/generated';
+import {
+  getReportMap,
+  type ReportMapResponse,
+  type ReportPin,
+} from '../../api/generated';
 import { queryClient } from '../../api/queryClient';
 import { CATEGORY_METADATA } from '../../config/categories';
 import { STATUS_METADATA } from '../../config/statuses';
@@ -10,6 +14,7 @@ import { formatBbox } from '../../utils/bbox';
 import { formatCompactCount, formatCount } from '../../utils/formatQuantity';
 import { CITY_ZOOM, isInsideBounds } from '../../utils/geo';
 import {
+  getClusterBounds,
   mergeOverlappingMarkers,
   type MergedCluster,
 } from '../../utils/mergeMarkers';
@@ -20,11 +25,9 @@ import { useOnNewReports } from './useOnNewReports';
 
 export type ClusterMarker = MapCluster & MergedCluster;
 
-type LoadedMarkers = {
-  bounds: MapViewport['bounds'];
-  pins: ReportPin[];
-  clusters: MergedCluster[];
-};
+type LoadedMarkers = ReportMapResponse & Pick<MapViewport, 'bounds' | 'zoom'>;
+
+const NO_REPORTS: ReportPin[] = [];
 
 function buildPinMarker({ id, lat, lng, category, status }: ReportPin): MapPin {
   const accessibilityLabel = `${CATEGORY_METADATA[category].label}, ${STATUS_METADATA[status].label}`;
@@ -43,25 +46,39 @@ function buildClusterMarker(cluster: MergedCluster): ClusterMarker {
 /** The server also returns markers just outside the requested `bounds`. */
 function isInLoadedArea(
   report: ReportPin,
-  { bounds, pins, clusters }: LoadedMarkers,
+  { bounds, clusters }: LoadedMarkers,
 ): boolean {
-  const loadedAreas = [
-    bounds,
-    ...clusters.flatMap(({ memberBounds }) => memberBounds),
-  ];
-  return (
-    pins.some(({ id }) => id === report.id) ||
-    loadedAreas.some(area => isInsideBounds(report, area))
+  return [bounds, ...clusters.map(getClusterBounds)].some(area =>
+    isInsideBounds(report, area),
   );
+}
+
+/** Fills what `loaded` lacks at `zoom` with `savedReports`. */
+function addSavedReports(
+  loaded: LoadedMarkers,
+  savedReports: ReportPin[],
+  zoom: number,
+): ReportMapResponse {
+  // Only the server can split its clusters, so zooming in replaces them.
+  const isZoomedIn = zoom > loaded.zoom;
+  const savedPins = savedReports.filter(
+    report =>
+      !loaded.pins.some(({ id }) => id === report.id) &&
+      (isZoomedIn || !isInLoadedArea(report, loaded)),
+  );
+  return {
+    pins: [...loaded.pins, ...savedPins],
+    clusters: isZoomedIn ? [] : loaded.clusters,
+  };
 }
 
 /**
  * Until the server has answered, `savedReports` are the markers. After an
- * offline pan, they fill the area around the markers that are already loaded.
+ * offline pan or zoom, they join the markers that are already loaded.
  */
 export function useMapMarkers(
   viewport: MapViewport | undefined,
-  savedReports: ReportPin[] | undefined,
+  savedReports: ReportPin[] = NO_REPORTS,
 ) {
   const filters = useExploreStore(state => state.filters);
   const isOffline = useIsOffline();
@@ -72,25 +89,18 @@ export function useMapMarkers(
     zoom,
   };
   const queryKey = reportKeys.map(params ?? {});
-  const filtersAndZoomKey = hashKey([filters, zoom]);
+  const filtersKey = hashKey([filters]);
   const query = useQuery({
     queryKey,
     // Reading `signal` makes React Query cancel the request when the key changes.
     queryFn: params
       ? async ({ signal }) => {
-          const response = await getReportMap({ query: params, signal });
-          const { bounds } = viewport;
-          return {
-            ...mergeOverlappingMarkers(response.data, zoom),
-            bounds,
-            filtersAndZoomKey,
-          };
+          const { data } = await getReportMap({ query: params, signal });
+          return { ...data, bounds: viewport.bounds, zoom, filtersKey };
         }
       : skipToken,
     placeholderData: previous =>
-      !isOffline || previous?.filtersAndZoomKey === filtersAndZoomKey
-        ? previous
-        : undefined,
+      !isOffline || previous?.filtersKey === filtersKey ? previous : undefined,
     staleTime: 0,
   });
 
@@ -100,22 +110,20 @@ export function useMapMarkers(
   });
 
   const { data } = query;
-  const isPannedOffline = isOffline && query.isPlaceholderData;
+  const isMovedOffline = isOffline && query.isPlaceholderData;
+  // Online, the previous markers keep their groups until the next response.
+  const mergeZoom = data && !isMovedOffline ? data.zoom : zoom;
   const markers = useMemo(() => {
-    const savedPins = (savedReports ?? []).filter(
-      report => !data || (isPannedOffline && !isInLoadedArea(report, data)),
-    );
-    const saved = mergeOverlappingMarkers(
-      { pins: savedPins, clusters: [] },
-      zoom,
-    );
+    const unmerged =
+      data && isMovedOffline
+        ? addSavedReports(data, savedReports, mergeZoom)
+        : data ?? { pins: savedReports, clusters: [] };
+    const { pins, clusters } = mergeOverlappingMarkers(unmerged, mergeZoom);
     return {
-      pins: [...(data?.pins ?? []), ...saved.pins].map(buildPinMarker),
-      clusters: [...(data?.clusters ?? []), ...saved.clusters].map(
-        buildClusterMarker,
-      ),
+      pins: pins.map(buildPinMarker),
+      clusters: clusters.map(buildClusterMarker),
     };
-  }, [data, isPannedOffline, savedReports, zoom]);
+  }, [data, isMovedOffline, savedReports, mergeZoom]);
 
   return { query, ...markers };
 }

@@ -211,6 +211,14 @@ describe('a loaded pin, offline', () => {
     expect(screen.getAllByLabelText('Drainage, Open')).toHaveLength(1);
   });
 
+  it.each([11, 16])('is still drawn at zoom %d', async zoom => {
+    await renderOfflineMap([]);
+
+    panMap(KUMASI, zoom);
+
+    expect(screen.getByLabelText('Drainage, Open')).toBeOnTheScreen();
+  });
+
   it('is joined by a saved report from outside the loaded area', async () => {
     await renderOfflineMap([{ ...POTHOLE, lat: 9.4 }]);
 

@@ -37,11 +37,11 @@ export async function selectOption(label: string) {
   await pressElement(await screen.findByLabelText(label));
 }
 
-export function panMap(center) {
+export function panMap(center, zoom = 13) {
   fireEvent(
     screen.getByTestId('map'),
     'viewportChange',
-    createViewport({ center, zoom: 13 }),
+    createViewport({ center, zoom }),
   );
 }
 

@@ -143,7 +143,6 @@ it('deletes the files of a discarded report', async () => {
 
 it('says that a report has posted instead of editing it', async () => {
   mockRoute('GET /reports/:id', buildReportDetail());
-  mockRoute('GET /reports/map', { pins: [], clusters: [] });
   await renderFailedReport({ wasSent: true });
 
   await pressButton('Edit');
