@@ -2,7 +2,11 @@ import { isAxiosError } from 'axios';
 import type { ErrorCode, ErrorResponse } from './generated';
 
 /** The API's codes, and the failures that have no API response. */
-export type FailureCode = ErrorCode | 'network_error' | 'unexpected_error';
+export type FailureCode =
+  | ErrorCode
+  | 'network_error'
+  | 'storage_error'
+  | 'unexpected_error';
 
 export type ApiFailure = Pick<ErrorResponse, 'fieldErrors' | 'retryAfterS'> & {
   code: FailureCode;
@@ -10,7 +14,13 @@ export type ApiFailure = Pick<ErrorResponse, 'fieldErrors' | 'retryAfterS'> & {
   isTransient: boolean;
 };
 
+/** A write to the phone's storage failed. */
+export class StorageError extends Error {}
+
 export function parseApiError(error: unknown): ApiFailure {
+  if (error instanceof StorageError) {
+    return { code: 'storage_error', isTransient: false };
+  }
   if (!isAxiosError<Partial<ErrorResponse> | null>(error)) {
     return { code: 'unexpected_error', isTransient: false };
   }

@@ -9,7 +9,7 @@ import { discardDraft } from '../../services/drafts';
 import { enqueueOutboxItem } from '../../services/outbox/outbox';
 import type { ReportAction } from '../../services/outbox/types';
 import { setDraft } from '../../stores/draftStore';
-import { showToast } from '../../stores/toastStore';
+import { showErrorToast, showToast } from '../../stores/toastStore';
 
 const HINT_REQUEST_TIMEOUT_MS = 4000;
 
@@ -39,10 +39,6 @@ async function fetchIsRemoved(reportId: string): Promise<boolean> {
   return error?.code === 'not_found';
 }
 
-function showStorageError(): void {
-  showToast('Your phone is out of space. Free some and try again.', 'error');
-}
-
 export function useSubmitReport(userId: string, action: ReportAction) {
   const navigation = useNavigation();
   const duplicateSearch = useMutation({ mutationFn: findDuplicate });
@@ -65,7 +61,7 @@ export function useSubmitReport(userId: string, action: ReportAction) {
       replaceScreen('SendingReport', action.reportId);
       await setDraft(userId, undefined);
     },
-    onError: showStorageError,
+    onError: showErrorToast,
   });
 
   const following = useMutation({
@@ -74,7 +70,7 @@ export function useSubmitReport(userId: string, action: ReportAction) {
       replaceScreen('ReportDetail', reportId);
       await discardDraft(userId);
     },
-    onError: showStorageError,
+    onError: showErrorToast,
   });
 
   function submitUnlessDuplicate() {

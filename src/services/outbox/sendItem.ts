@@ -84,7 +84,8 @@ async function recordFailure(
 ): Promise<void> {
   if (isRefusal(failure) && !hasContent(item.action)) {
     await removeOutboxItem(item.localId);
-    showToast(describeFailure(item.action, failure.code), 'error');
+    const reason = describeFailure(item.action, failure.code);
+    showToast(`“${item.action.reportTitle}”\n${reason}`, 'error');
     return;
   }
   if (failure.code === 'media_not_found') {

@@ -163,7 +163,7 @@ it('keeps the edit draft when the edited update cannot be stored', async () => {
 
   await pressButton('Post');
 
-  await screen.findByText(getFailureMessage('unexpected_error'));
+  await screen.findByText(getFailureMessage('storage_error'));
   expect(listUpdateDraftKeys('user-1')).toHaveLength(1);
 });
 

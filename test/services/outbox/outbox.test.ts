@@ -106,7 +106,7 @@ describe('refusals', () => {
     ]);
   });
 
-  it('drops a refused confirmation with a message', async () => {
+  it('drops a refused confirmation with a message that names its report', async () => {
     mockRoute(
       'POST /reports/:id/confirm',
       buildErrorResponse(403, 'own_report'),
@@ -116,7 +116,7 @@ describe('refusals', () => {
 
     expect(getOutboxItems()).toEqual([]);
     expect(useActiveToastStore.getState().toast?.message).toBe(
-      'You cannot confirm your own report.',
+      `“${REPORT.reportTitle}”\nYou cannot confirm your own report.`,
     );
   });
 
