@@ -6,6 +6,8 @@ import { hideToast } from '../../src/stores/toastStore';
 import { apiServer } from './apiServer';
 
 configure({ asyncUtilTimeout: 15_000 });
+// The default 1 s delay before a retry would outlive the test file.
+queryClient.setQueryDefaults([], { retryDelay: 0 });
 
 beforeAll(() => {
   apiServer.listen();
