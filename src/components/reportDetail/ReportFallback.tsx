@@ -1,16 +1,29 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import type { ReportSummary } from '../../api/generated';
+import { useIsOffline } from '../../hooks/device/useIsOffline';
 import { isReportUnavailable } from '../../hooks/reports/useReport';
 import EmptyState from '../ui/EmptyState';
 import FullHeightScrollView from '../ui/FullHeightScrollView';
 import QueryFallback from '../ui/QueryFallback';
+import SavedReportCard from './SavedReportCard';
 
-type Props = { query: UseQueryResult<unknown>; skeleton: ReactNode };
+type Props = {
+  query: UseQueryResult<unknown>;
+  skeleton: ReactNode;
+  /** The report's row from a saved list, shown while offline. */
+  savedReport?: ReportSummary;
+};
 
 /** The loading, offline, error or unavailable state of a report. */
-export default function ReportFallback({ query, skeleton }: Props) {
+export default function ReportFallback({
+  query,
+  skeleton,
+  savedReport,
+}: Props) {
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
 
   function openExplore() {
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Explore' }));
@@ -26,7 +39,10 @@ export default function ReportFallback({ query, skeleton }: Props) {
           action={{ label: 'See other reports', onPress: openExplore }}
         />
       ) : (
-        <QueryFallback query={query} skeleton={skeleton} />
+        <>
+          {isOffline && savedReport && <SavedReportCard report={savedReport} />}
+          <QueryFallback query={query} skeleton={skeleton} />
+        </>
       )}
     </FullHeightScrollView>
   );

@@ -28,7 +28,7 @@ function findListQueries() {
 }
 
 /** Returns the report's cached detail and its rows in the cached lists. */
-function findCachedCopies(reportId: string): ReportSummary[] {
+export function findCachedCopies(reportId: string): ReportSummary[] {
   const detail = findCachedDetail(reportId);
   const rows = findListQueries()
     .flatMap(

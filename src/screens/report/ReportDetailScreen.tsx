@@ -4,6 +4,7 @@ import ReportView from '../../components/reportDetail/ReportView';
 import SavedResultsBanner from '../../components/ui/SavedResultsBanner';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
+import { findCachedCopies } from '../../hooks/activity/reportCache';
 import { useOutboxItems } from '../../hooks/outbox/useOutboxItems';
 import { useLiveReport } from '../../hooks/realtime/useLiveReport';
 import { isReportUnavailable, useReport } from '../../hooks/reports/useReport';
@@ -22,7 +23,11 @@ export default function ReportDetailScreen({
     return (
       <Screen background="surface">
         <ScreenHeader title="Report" />
-        <ReportFallback query={query} skeleton={<ReportDetailSkeleton />} />
+        <ReportFallback
+          query={query}
+          skeleton={<ReportDetailSkeleton />}
+          savedReport={findCachedCopies(reportId)[0]}
+        />
       </Screen>
     );
   }

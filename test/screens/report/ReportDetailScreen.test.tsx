@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { enqueueOutboxItem } from '../../../src/services/outbox/outbox';
 import { getOutboxItems } from '../../../src/stores/outboxStore';
 import { createFakeServices } from '../../fakes/services';
@@ -8,6 +8,7 @@ import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { buildReportDetail, buildUser } from '../../support/factories';
 import { openRoute, restartApp } from '../../support/renderApp';
 import { pressButton, pressDialogButton } from '../../support/userActions';
+import { mockReports, POTHOLE, renderList } from '../explore/renderExplore';
 
 const ACTION_LABELS = [
   'Still an issue',
@@ -97,6 +98,18 @@ describe('content', () => {
     expect(
       screen.getByText('Offline, showing saved results'),
     ).toBeOnTheScreen();
+  });
+
+  it('shows the list row of a report that is first opened offline', async () => {
+    const services = createFakeServices();
+    mockReports(POTHOLE);
+    await renderList(services);
+    act(() => services.connectivity.setOnline(false));
+
+    await openRoute('ReportDetail', { reportId: POTHOLE.id });
+
+    await screen.findByText('You are offline');
+    expect(screen.getByText(POTHOLE.title)).toBeOnTheScreen();
   });
 });
 
