@@ -21,7 +21,7 @@ import {
   test,
   waitForCode,
 } from '../e2e/support';
-import { captureScreenAtText, suspendRequests } from './support';
+import { captureScreenAtText, LONGEST_NAME, suspendRequests } from './support';
 
 async function requestPhoneCode(page: Page): Promise<string> {
   const phone = generatePhone();
@@ -130,7 +130,7 @@ test('account of a moderator', async ({ page }) => {
 
 test('suspended account with the longest text', async ({ page }) => {
   const account = await createResident({
-    displayName: 'Nana Akosua Agyeiwaa Ɔwusu-Ansah Boateng',
+    displayName: LONGEST_NAME,
     email: `nana.akosua.agyeiwaa.owusu.${generateEmail()}`,
   });
   await callApi(account, 'PATCH', '/me', {

@@ -18,11 +18,13 @@ import {
   test,
   waitForMessage,
 } from '../e2e/support';
-import { addReactions, createPothole } from './support';
+import {
+  addReactions,
+  createPothole,
+  LONGEST_NAME,
+  LONGEST_TITLE,
+} from './support';
 
-const LONGEST_NAME = 'Nana Akua Owusu-Ansah Boatemaa Agyekum-K';
-const LONGEST_TITLE =
-  'Ɛkwan no asɛe: the whole road between the lorry park and the clinic is flooded';
 const YENDI = { lat: 9.4427, lng: -0.0099 };
 const SCREENS = [
   { screen: 'AlertSettings', name: 'alert-settings', path: '/me/alerts' },

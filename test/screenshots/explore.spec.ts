@@ -10,20 +10,23 @@ import {
   showList,
   test,
 } from '../e2e/support';
-import { captureScreenAtText, EMPTY_PAGE, suspendRequests } from './support';
+import {
+  captureScreenAtText,
+  EMPTY_PAGE,
+  LONGEST_TITLE,
+  suspendRequests,
+} from './support';
 
 const TUMU = { lat: 10.8767, lng: -1.9833, accuracyM: 10 };
 const WA = { lat: 10.0601, lng: -2.5099, accuracyM: 10 };
 const BOLE = { lat: 9.0333, lng: -2.4833, accuracyM: 10 };
-const LONGEST_TITLE =
-  'Ɛkwan no asɛe: the whole road from the lorry station to the clinic is washed out';
 
-function getButton(page: Page, name: string | RegExp) {
+function getFirstButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).first();
 }
 
 function getCard(page: Page) {
-  return getButton(page, /confirmations?$/);
+  return getFirstButton(page, /confirmations?$/);
 }
 
 /** Waits for the markers of the view that is centred on the device. */
@@ -36,7 +39,7 @@ async function openMapAtDevice(page: Page) {
 
 test('map', async ({ page }) => {
   await openMapAtDevice(page);
-  await getButton(page, 'Water, Open').click();
+  await getFirstButton(page, 'Water, Open').click();
   await expect(getCard(page)).toBeVisible();
   await captureScreen(page, 'explore-map');
 });
@@ -48,7 +51,7 @@ test('pin preview that does not load', async ({ page }) => {
     /\/reports(\?|\/[\da-f-]{36}$)/,
   );
   await openMapAtDevice(page);
-  await getButton(page, 'Water, Open').click();
+  await getFirstButton(page, 'Water, Open').click();
   await captureScreen(page, 'explore-pin-loading');
   failRequests();
   await expect(page.getByText('Could not load this')).toBeVisible();
@@ -63,7 +66,7 @@ test('pin preview of a deleted report', async ({ page }) => {
     route.fulfill({ status: 404, json: { code: 'not_found' } }),
   );
   await openMapAtDevice(page);
-  await getButton(page, 'Water, Open').click();
+  await getFirstButton(page, 'Water, Open').click();
   await expect(page.getByText('no longer available')).toBeVisible();
   await captureScreen(page, 'explore-pin-unavailable');
 });
@@ -78,7 +81,7 @@ test('opening a cluster', async ({ page }) => {
   );
   await openMapAtDevice(page);
   const failRequests = await suspendRequests(page, /\/reports\?.*bbox=/);
-  await getButton(page, /^\d reports$/).dispatchEvent('click');
+  await getFirstButton(page, /^\d reports$/).dispatchEvent('click');
   await expect(page.getByText('Loading reports')).toBeVisible();
   await captureScreen(page, 'explore-cluster-loading');
 
@@ -100,15 +103,15 @@ test('list, filters and sort', async ({ page }) => {
   await expect(getCard(page)).toBeVisible();
   await captureScreen(page, 'explore-list');
 
-  await getButton(page, 'Filters').click();
+  await getFirstButton(page, 'Filters').click();
   await page.getByRole('checkbox', { name: 'Flooding' }).click();
   await page.getByRole('checkbox', { name: 'Drainage' }).click();
   await page.getByRole('radio', { name: '30 days' }).click();
   await captureScreen(page, 'explore-filters');
   await captureScreenAtText(page, 'Any time', 'explore-filters-period');
 
-  await getButton(page, 'Show reports').click();
-  await getButton(page, 'Sort').click();
+  await getFirstButton(page, 'Show reports').click();
+  await getFirstButton(page, 'Sort').click();
   await captureScreen(page, 'explore-sort');
 });
 
@@ -149,20 +152,20 @@ test('search loading and error', async ({ page }) => {
   await captureScreen(page, 'explore-search-loading');
 
   failRequests();
-  await expect(getButton(page, 'Retry')).toBeVisible();
+  await expect(getFirstButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'explore-search-error');
 });
 
 test('empty', async ({ page }) => {
   await openApp(page);
   await page.getByRole('searchbox').fill(`${TUMU.lat}, ${TUMU.lng}`);
-  await getButton(page, 'Tumu').click();
+  await getFirstButton(page, 'Tumu').click();
   await expect(page.getByText('No reports here yet')).toBeVisible();
   await captureScreen(page, 'explore-map-empty');
 
-  await getButton(page, 'Filters').click();
+  await getFirstButton(page, 'Filters').click();
   await page.getByRole('checkbox', { name: 'Flooding' }).click();
-  await getButton(page, 'Show reports').click();
+  await getFirstButton(page, 'Show reports').click();
   await expect(page.getByText('Clear filters')).toBeVisible();
   await captureScreen(page, 'explore-map-empty-filtered');
 
@@ -200,11 +203,11 @@ test('error', async ({ page }) => {
     route.fulfill({ status: 400, json: { code: 'internal_error' } }),
   );
   await openApp(page);
-  await expect(getButton(page, 'Retry')).toBeVisible();
+  await expect(getFirstButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'explore-map-error');
 
   await showList(page);
-  await expect(getButton(page, 'Retry')).toBeVisible();
+  await expect(getFirstButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'explore-list-error');
 });
 
@@ -215,6 +218,11 @@ test('offline', async ({ page }) => {
   await page.waitForLoadState('networkidle');
   await setAirplaneMode(page, true);
   await captureScreen(page, 'explore-list-offline');
+
+  await getCard(page).click();
+  await expect(page.getByText('This will load when')).toBeVisible();
+  await captureScreen(page, 'report-offline-listed');
+  await getFirstButton(page, 'Back').click();
 
   await page.getByRole('radio', { name: 'Map' }).click();
   await captureScreen(page, 'explore-map-offline');
@@ -227,9 +235,9 @@ test('without a map or a location', async ({ page }) => {
   await openApp(page, {
     device: { hasMap: false, locationPermission: 'blocked' },
   });
-  await getButton(page, 'Sort').click();
+  await getFirstButton(page, 'Sort').click();
   await page.getByRole('radio', { name: 'Nearest' }).click();
-  await expect(getButton(page, 'Open Settings')).toBeVisible();
+  await expect(getFirstButton(page, 'Open Settings')).toBeVisible();
   await captureScreen(page, 'explore-location-blocked');
 });
 
@@ -245,11 +253,11 @@ test('new reports, then several at one point', async ({ page }) => {
     title: LONGEST_TITLE,
     category: 'waste_dumping',
   });
-  await getButton(page, 'New reports').waitFor();
+  await getFirstButton(page, 'New reports').waitFor();
   await captureScreen(page, 'explore-new-reports');
 
   await page.getByRole('radio', { name: 'Map' }).click();
-  await getButton(page, '3 reports').click();
+  await getFirstButton(page, '3 reports').click();
   await expect(getCard(page)).toBeVisible();
   await captureScreen(page, 'explore-cluster');
 });
@@ -260,10 +268,10 @@ test('several saved reports at one point, offline', async ({ page }) => {
   await createReport(author, BOLE);
   await page.route(`${getUrls().api}/reports/map**`, () => {});
   await openApp(page, { device: { location: BOLE } });
-  await getButton(page, '2 reports').waitFor();
+  await getFirstButton(page, '2 reports').waitFor();
   await setAirplaneMode(page, true);
 
-  await getButton(page, '2 reports').click();
+  await getFirstButton(page, '2 reports').click();
   await expect(getCard(page)).toBeVisible();
   await captureScreen(page, 'explore-cluster-offline');
 });

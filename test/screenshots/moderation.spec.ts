@@ -15,9 +15,8 @@ import {
   uploadMedia,
 } from '../e2e/support';
 import { createDeferred } from '../support/deferred';
-import { EMPTY_PAGE, suspendRequests } from './support';
+import { EMPTY_PAGE, LONGEST_NAME, suspendRequests } from './support';
 
-const LONGEST_NAME = 'Nana Akosua Serwaa Frimpong-Boatemaa III';
 const LISTS = [
   { screen: 'Moderation', path: '/moderation/flags', name: 'queue' },
   {

@@ -13,7 +13,7 @@ import {
   setAirplaneMode,
   test,
 } from '../e2e/support';
-import { LONGEST_TEXT } from './support';
+import { LONGEST_TEXT, LONGEST_TITLE } from './support';
 
 const TITLE = 'Market road under water';
 
@@ -57,7 +57,7 @@ test('longest text', async ({ page }) => {
   await page
     .getByRole('textbox', { name: 'Description' })
     .fill(LONGEST_TEXT.slice(0, 1000));
-  await completeDetailsStep(page, LONGEST_TEXT.slice(0, 80));
+  await completeDetailsStep(page, LONGEST_TITLE);
   await captureScreen(page, 'review-longest', page.getByLabel('Edit location'));
 });
 

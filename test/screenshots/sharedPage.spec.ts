@@ -1,4 +1,4 @@
-import { captureScreen, getUrls, test } from '../e2e/support';
+import { captureScreen, executeSql, getUrls, test } from '../e2e/support';
 import {
   captureScreenAtText,
   createLongestReport,
@@ -26,6 +26,16 @@ test('longest text', async ({ page }) => {
 test('unknown report', async ({ page }) => {
   await page.goto(`${getUrls().api}/r/999999`);
   await captureScreen(page, 'shared-page-not-found');
+});
+
+test('server error', async ({ page }) => {
+  await executeSql('ALTER TABLE reports RENAME TO renamed_reports');
+  try {
+    await page.goto(`${getUrls().api}/r/1`);
+  } finally {
+    await executeSql('ALTER TABLE renamed_reports RENAME TO reports');
+  }
+  await captureScreen(page, 'shared-page-error');
 });
 
 for (const { name, fileName } of [

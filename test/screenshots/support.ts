@@ -19,6 +19,9 @@ export const POTHOLE = {
   fileNames: ['road.jpg', 'drainage.jpg', 'flooding.jpg'],
 };
 export const EMPTY_PAGE = { items: [], nextPage: null };
+export const LONGEST_NAME = 'Nana Akosua Frimpomaa Owusu-Ansah Boakye';
+export const LONGEST_TITLE =
+  'Ɛkwan no asɛe: the whole road from the lorry station to the clinic is washed out';
 export const LONGEST_TEXT = 'Ɛkwan no asɛe, and nobody can pass. '.repeat(30);
 
 export async function createPothole(fields = {}, displayName = 'Akua Darko') {
@@ -55,12 +58,12 @@ export async function createResolvedPothole() {
 export async function createLongestReport() {
   const { author, report } = await createPothole(
     {
-      title: LONGEST_TEXT.slice(0, 80),
+      title: LONGEST_TITLE,
       description: LONGEST_TEXT.slice(0, 1000),
       category: 'waste_dumping',
       fileNames: ['voice_note.m4a'],
     },
-    'Nana Akosua Frimpomaa Owusu-Ansah Boakye',
+    LONGEST_NAME,
   );
   await executeSql(
     `UPDATE reports SET status = 'acknowledged_by_community', confirm_count = 12345, follower_count = 6789 WHERE id = '${report.id}'`,
