@@ -1,3 +1,4 @@
+import { StorageError } from '../api/errors';
 import type { KeyValueStorage, Services } from './types';
 
 let currentServices: Services | undefined;
@@ -19,7 +20,12 @@ export type StorageName = 'storage' | 'secureStorage';
 export function selectStorage(name: StorageName): KeyValueStorage {
   return {
     getItem: key => getServices()[name].getItem(key),
-    setItem: (key, value) => getServices()[name].setItem(key, value),
+    setItem: (key, value) =>
+      getServices()
+        [name].setItem(key, value)
+        .catch(error => {
+          throw new StorageError(`cannot write key ${key}: ${error}`);
+        }),
     removeItem: key => getServices()[name].removeItem(key),
   };
 }

@@ -1,5 +1,4 @@
 import { v4 as createUuid } from 'uuid';
-import { StorageError } from '../../api/errors';
 import {
   addOutboxItem,
   findOutboxItem,
@@ -59,9 +58,8 @@ export async function enqueueOutboxItem(action: OutboxAction): Promise<void> {
       ...FIRST_ATTEMPT,
     });
   } catch (error) {
-    // The item is in memory only, so it is removed even if this write fails too.
-    await removeOutboxItem(localId).catch(() => {});
-    throw new StorageError(`cannot store action ${action.kind}: ${error}`);
+    await removeOutboxItem(localId);
+    throw error;
   }
   if (replacedItem) {
     await removeOutboxItem(replacedItem.localId);
