@@ -14,6 +14,8 @@ type Options = {
   message: string;
   /** The request that saves the form. Discarding cannot cancel it. */
   submission?: Pick<UseMutationResult, 'isPending' | 'error'>;
+  /** Also asks after the session has ended, for work that no draft holds. */
+  asksWithoutSession?: boolean;
   onDiscard?(): void;
 };
 
@@ -23,7 +25,7 @@ type Options = {
  */
 export function useDiscardConfirmation(
   hasUnsavedChanges: boolean,
-  { title, message, submission, onDiscard }: Options,
+  { title, message, submission, asksWithoutSession, onDiscard }: Options,
 ): () => void {
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
@@ -60,7 +62,8 @@ export function useDiscardConfirmation(
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     // Another person must not be offered to keep editing this user's text.
-    if (isSavedRef.current || getCurrentUser()?.id !== ownerId) {
+    const canAsk = asksWithoutSession || getCurrentUser()?.id === ownerId;
+    if (isSavedRef.current || !canAsk) {
       navigation.dispatch(data.action);
       return;
     }

@@ -76,6 +76,7 @@ export default function MediaPicker({ media, onChange, onBusyChange }: Props) {
   useDiscardConfirmation(capture.isBusy && kind !== 'audio', {
     title: `Leave before your ${text.noun} is ready?`,
     message: 'It is saved in your draft only once it is ready.',
+    asksWithoutSession: true,
   });
 
   // Above a grid of photos, the notice may be scrolled out of view.

@@ -34,6 +34,16 @@ describe('Close while a video compresses', () => {
     expect(rootNavigation.getCurrentRoute().name).toBe('NewReport');
   });
 
+  it('asks again after the session has ended', async () => {
+    await pressDialogButton(DIALOG_TITLE, 'Keep editing');
+    await act(async () => endSession());
+
+    await pressButton('Close');
+    await pressDialogButton(DIALOG_TITLE, 'Keep editing');
+
+    expect(signal.aborted).toBe(false);
+  });
+
   it('stops compressing if the user discards it', async () => {
     await pressDialogButton(DIALOG_TITLE, 'Discard');
 
