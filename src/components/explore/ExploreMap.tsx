@@ -124,12 +124,7 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
                     setPinPreviewHeight(event.nativeEvent.layout.height)
                   }
                 >
-                  <PinPreview
-                    reportId={selection.pinId}
-                    savedReport={savedReports?.find(
-                      ({ id }) => id === selection.pinId,
-                    )}
-                  />
+                  <PinPreview reportId={selection.pinId} />
                 </View>
               )}
             </SheetPanel>

@@ -1,5 +1,5 @@
 import { hasErrorCode } from '../../api/errors';
-import type { ReportSummary } from '../../api/generated';
+import { findCachedRows } from '../../hooks/activity/reportCache';
 import { useExploreParams } from '../../hooks/explore/useExploreParams';
 import { openReport } from '../../navigation/openReport';
 import { useLiveReport } from '../../hooks/realtime/useLiveReport';
@@ -8,17 +8,13 @@ import ReportCard from '../reports/ReportCard';
 import Notice from '../ui/Notice';
 import PreviewFallback from './PreviewFallback';
 
-type Props = {
-  reportId: string;
-  /** Shown until the report has loaded. */
-  savedReport?: ReportSummary;
-};
+type Props = { reportId: string };
 
-export default function PinPreview({ reportId, savedReport }: Props) {
+export default function PinPreview({ reportId }: Props) {
   const query = useReport(reportId);
   useLiveReport(reportId);
   const { origin } = useExploreParams();
-  const report = query.data ?? savedReport;
+  const report = query.data ?? findCachedRows(reportId)[0];
 
   if (hasErrorCode(query.error, 'not_found')) {
     return <Notice message="This report is no longer available" />;

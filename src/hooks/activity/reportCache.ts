@@ -1,8 +1,9 @@
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, Query } from '@tanstack/react-query';
 import type {
   ReportDetail,
   ReportPage,
   ReportSummary,
+  StatisticsResponse,
 } from '../../api/generated';
 import { queryClient, refreshQueries } from '../../api/queryClient';
 import { notificationKeys } from '../notifications/notificationKeys';
@@ -27,17 +28,23 @@ function findListQueries() {
   });
 }
 
-/** Returns the report's cached detail and its rows in the cached lists. */
-export function findCachedCopies(reportId: string): ReportSummary[] {
-  const detail = findCachedDetail(reportId);
-  const rows = findListQueries()
-    .flatMap(
-      ({ queryKey }) =>
-        queryClient.getQueryData<InfiniteData<ReportPage>>(queryKey)?.pages ??
-        [],
-    )
-    .flatMap(page => page.items.filter(item => item.id === reportId));
-  return detail ? [detail, ...rows] : rows;
+/** Returns the reports in the data of a list or of the statistics. */
+function getRows({ queryType, state }: Query): ReportSummary[] {
+  if (queryType === 'infinite') {
+    const list = state.data as InfiniteData<ReportPage> | undefined;
+    return list?.pages.flatMap(page => page.items) ?? [];
+  }
+  return (state.data as Partial<StatisticsResponse>)?.mostConfirmed ?? [];
+}
+
+/** Returns the report's rows in the cached collections, newest response first. */
+export function findCachedRows(reportId: string): ReportSummary[] {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey: reportKeys.collections })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .flatMap(getRows)
+    .filter(row => row.id === reportId);
 }
 
 function patchLists(
@@ -114,8 +121,10 @@ export function reconcileLists(
   reportId: string,
   report: ReportDetail | null,
 ): void {
-  const isOutdated = findCachedCopies(reportId).some(copy =>
-    LISTED_FIELDS.some(field => copy[field] !== report?.[field]),
+  const copies = [findCachedDetail(reportId), ...findCachedRows(reportId)];
+  const isOutdated = copies.some(
+    copy =>
+      copy && LISTED_FIELDS.some(field => copy[field] !== report?.[field]),
   );
   if (isOutdated && report) {
     refetchLists();

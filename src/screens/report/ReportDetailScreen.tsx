@@ -4,7 +4,7 @@ import ReportView from '../../components/reportDetail/ReportView';
 import SavedResultsBanner from '../../components/ui/SavedResultsBanner';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
-import { findCachedCopies } from '../../hooks/activity/reportCache';
+import { findCachedRows } from '../../hooks/activity/reportCache';
 import { useOutboxItems } from '../../hooks/outbox/useOutboxItems';
 import { useLiveReport } from '../../hooks/realtime/useLiveReport';
 import { isReportUnavailable, useReport } from '../../hooks/reports/useReport';
@@ -26,7 +26,7 @@ export default function ReportDetailScreen({
         <ReportFallback
           query={query}
           skeleton={<ReportDetailSkeleton />}
-          savedReport={findCachedCopies(reportId)[0]}
+          savedReport={findCachedRows(reportId)[0]}
         />
       </Screen>
     );

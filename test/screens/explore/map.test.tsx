@@ -175,16 +175,40 @@ it('adds the pin of an announced report', async () => {
   expect(await screen.findByLabelText('Road, Open')).toBeOnTheScreen();
 });
 
-it('draws the saved page as pins after an offline pan', async () => {
+it('draws the saved page as pins after an offline zoom in', async () => {
   mockReports(POTHOLE);
   const { connectivity } = await renderEmptyMap(null);
 
   act(() => connectivity.setOnline(false));
-  panMap(POTHOLE);
+  panMap(POTHOLE, 16);
   await pressButton('Road, Open');
 
   expect(await screen.findByText(POTHOLE.title)).toBeOnTheScreen();
 });
+
+it.each([
+  ['its loaded cluster', 11, '2 reports'],
+  ['a pin', 16, 'Road, Open'],
+])(
+  'draws a saved report only as %s after an offline zoom to %d',
+  async (_case, zoom, expectedLabel) => {
+    const { lat, lng } = POTHOLE;
+    mockReports(POTHOLE);
+    mockMarkers({
+      clusters: [{ lat, lng, reportCount: 2, bbox: [-1, 5, 0, 6] }],
+    });
+    const { connectivity } = await renderExplore();
+    await screen.findByLabelText('2 reports');
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+    act(() => connectivity.setOnline(false));
+    panMap(POTHOLE, zoom);
+
+    expect(
+      screen.getByLabelText(/^(2 reports|Road, Open)$/),
+    ).toHaveAccessibleName(expectedLabel);
+  },
+);
 
 describe('a loaded pin, offline', () => {
   const loadedPin = { ...GUTTER, ...KUMASI };

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { enqueueOutboxItem } from '../../../src/services/outbox/outbox';
+import { NO_FILTERS, setFilters } from '../../../src/stores/exploreStore';
 import { getOutboxItems } from '../../../src/stores/outboxStore';
 import { createFakeServices } from '../../fakes/services';
 import { FakeWebSocket } from '../../fakes/webSocket';
@@ -100,16 +101,19 @@ describe('content', () => {
     ).toBeOnTheScreen();
   });
 
-  it('shows the list row of a report that is first opened offline', async () => {
+  it('shows the newest list row of a report that is first opened offline', async () => {
     const services = createFakeServices();
     mockReports(POTHOLE);
     await renderList(services);
+    mockReports({ ...POTHOLE, title: 'Edited title' });
+    act(() => setFilters({ ...NO_FILTERS, category: ['road'] }));
+    await screen.findByText('Edited title');
     act(() => services.connectivity.setOnline(false));
 
     await openRoute('ReportDetail', { reportId: POTHOLE.id });
 
     await screen.findByText('You are offline');
-    expect(screen.getByText(POTHOLE.title)).toBeOnTheScreen();
+    expect(screen.getByText('Edited title')).toBeOnTheScreen();
   });
 });
 
