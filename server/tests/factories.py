@@ -42,8 +42,8 @@ def build_auth_headers(access_token):
 
 
 def create_auth_headers(user):
-    """Sign `user` in at the current time. The token expires after 15 minutes."""
-    return build_auth_headers(create_tokens(user).access_token)
+    """Sign `user` in with a token that expires after 15 minutes. None is a guest."""
+    return build_auth_headers(create_tokens(user).access_token) if user else {}
 
 
 def create_media(uploader, target_report_id, **overrides):

@@ -24,7 +24,7 @@ def delete_report(client, report, user):
 
 
 def get_timeline(client, report, viewer=None):
-    headers = create_auth_headers(viewer) if viewer else None
+    headers = create_auth_headers(viewer)
     response = client.get(f"/reports/{report.id}/updates", headers=headers)
     return response.raise_for_status().json()["items"]
 

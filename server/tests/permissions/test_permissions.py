@@ -12,7 +12,7 @@ def call_route(client, route_name, caller, owner):
         path = path.format(id=route.create_resource(owner).id, extension="jpg")
     body = route.body(owner) if callable(route.body) else route.body
     content = {"data": body, "files": route.files} if route.files else {"json": body}
-    headers = create_auth_headers(caller) if caller else None
+    headers = create_auth_headers(caller)
 
     response = client.request(method, path, params=route.query, headers=headers, **content)
 

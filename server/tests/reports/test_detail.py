@@ -17,7 +17,7 @@ from tests.helpers import get_error
 
 
 def get_report(client, report, viewer=None):
-    return client.get(f"/reports/{report.id}", headers=viewer and create_auth_headers(viewer))
+    return client.get(f"/reports/{report.id}", headers=create_auth_headers(viewer))
 
 
 def create_resolution(report, **overrides):

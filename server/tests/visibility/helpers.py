@@ -24,7 +24,7 @@ ANY_CONTENT = ""
 
 def find_exposing_paths(client, markers_by_path, viewer):
     """Return the paths whose response to `viewer` succeeds and contains the path's marker."""
-    headers = create_auth_headers(viewer) if viewer else None
+    headers = create_auth_headers(viewer)
     responses_by_path = {path: client.get(path, headers=headers) for path in markers_by_path}
     return {
         path
