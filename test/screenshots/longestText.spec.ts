@@ -10,13 +10,13 @@ import {
   signIn,
   test,
 } from '../e2e/support';
-import { createLongestReport } from './support';
+import { createLongestReport, LONGEST_TITLE } from './support';
 
 test('list card', async ({ page }) => {
   await createLongestReport();
   await openApp(page);
   await showList(page);
-  await expect(page.getByText(/nobody can pass/).first()).toBeVisible();
+  await expect(page.getByText(LONGEST_TITLE).first()).toBeVisible();
   await captureScreen(page, 'explore-list-longest');
 });
 
