@@ -20,12 +20,16 @@ export type StorageName = 'storage' | 'secureStorage';
 export function selectStorage(name: StorageName): KeyValueStorage {
   return {
     getItem: key => getServices()[name].getItem(key),
-    setItem: (key, value) =>
-      getServices()
+    setItem(key, value) {
+      const write = getServices()
         [name].setItem(key, value)
         .catch(error => {
           throw new StorageError(`cannot write key ${key}: ${error}`);
-        }),
+        });
+      // A write that nothing awaits, as for a filter, is no unhandled rejection.
+      write.catch(() => {});
+      return write;
+    },
     removeItem: key => getServices()[name].removeItem(key),
   };
 }

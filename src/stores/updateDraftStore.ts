@@ -1,4 +1,5 @@
 import { createPersistedStore } from './createPersistedStore';
+import { showErrorToast } from './toastStore';
 
 type UpdateDraftState = { textByKey: Record<string, string | undefined> };
 
@@ -13,11 +14,15 @@ export function getUpdateDraft(key: string): string | undefined {
   return useUpdateDraftStore.getState().textByKey[key];
 }
 
-/** An undefined `text` deletes the draft. */
+/** An undefined `text` deletes the draft. A failed write is shown in a toast. */
 export function setUpdateDraft(key: string, text: string | undefined): void {
-  useUpdateDraftStore.setState(({ textByKey }) => ({
+  if (text === getUpdateDraft(key)) {
+    return;
+  }
+  const write = useUpdateDraftStore.setState(({ textByKey }) => ({
     textByKey: { ...textByKey, [key]: text },
   }));
+  Promise.resolve(write).catch(showErrorToast);
 }
 
 /** `ownerId` is the id of a user, a report or an unsent update. */

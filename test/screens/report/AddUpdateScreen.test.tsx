@@ -167,6 +167,18 @@ it('keeps the edit draft when the edited update cannot be stored', async () => {
   expect(listUpdateDraftKeys('user-1')).toHaveLength(1);
 });
 
+it('says when the typed text cannot be stored', async () => {
+  const { services } = await postRefusedUpdate();
+  await pressButton('Edit');
+  services.storage.setItem.mockRejectedValue(new Error('disk full'));
+
+  await fillField('Your comment', 'Second attempt');
+
+  expect(
+    await screen.findByText(getFailureMessage('storage_error')),
+  ).toBeOnTheScreen();
+});
+
 describe('removing the photo of a refused update', () => {
   async function editRefusedUpdateWithPhoto() {
     mockRoute('POST /media', buildErrorResponse(422, 'validation_failed'));
