@@ -211,6 +211,15 @@ test('error', async ({ page }) => {
   await captureScreen(page, 'explore-list-error');
 });
 
+test('a listed report that does not load', async ({ page }) => {
+  await openApp(page);
+  await showList(page);
+  await page.route(/\/reports\/[\da-f-]{36}$/, route => route.abort());
+  await getCard(page).click();
+  await expect(getFirstButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'report-error-listed');
+});
+
 test('offline', async ({ page }) => {
   await openApp(page);
   await showList(page);

@@ -101,7 +101,7 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
       <View style={styles.overlay}>
         <SavedResultsBanner
           query={{
-            data: hasMarkers ? query.data ?? savedReports : undefined,
+            data: hasMarkers ? { pins, clusters } : undefined,
             error: query.error,
             isRefetchError: query.isError,
           }}

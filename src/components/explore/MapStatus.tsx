@@ -60,7 +60,7 @@ export default function MapStatus({
       </Card>
     );
   }
-  if (query.isPending || query.isPlaceholderData || isOpeningCluster) {
+  if (query.isPending || isOpeningCluster) {
     return (
       <Card variant="floating" style={styles.loading}>
         <ActivityIndicator color={colors.text} aria-hidden />

@@ -12,7 +12,7 @@ import SavedReportCard from './SavedReportCard';
 type Props = {
   query: UseQueryResult<unknown>;
   skeleton: ReactNode;
-  /** The report's row from a saved list, shown while offline. */
+  /** The report's row from a saved list, shown if the report cannot load. */
   savedReport?: ReportSummary;
 };
 
@@ -40,7 +40,9 @@ export default function ReportFallback({
         />
       ) : (
         <>
-          {isOffline && savedReport && <SavedReportCard report={savedReport} />}
+          {(isOffline || query.isError) && savedReport && (
+            <SavedReportCard report={savedReport} />
+          )}
           <QueryFallback query={query} skeleton={skeleton} />
         </>
       )}

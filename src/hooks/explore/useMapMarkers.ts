@@ -1,5 +1,5 @@
 import { hashKey, skipToken, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import {
   getReportMap,
   type ReportMapResponse,
@@ -73,8 +73,8 @@ function addSavedReports(
 }
 
 /**
- * Until the server has answered, `savedReports` are the markers. After an
- * offline pan or zoom, they join the markers that are already loaded.
+ * Until the server has answered, `savedReports` are the markers. If it cannot
+ * answer after a pan or zoom, they join the markers that are already loaded.
  */
 export function useMapMarkers(
   viewport: MapViewport | undefined,
@@ -99,8 +99,6 @@ export function useMapMarkers(
           return { ...data, bounds: viewport.bounds, zoom, filtersKey };
         }
       : skipToken,
-    placeholderData: previous =>
-      !isOffline || previous?.filtersKey === filtersKey ? previous : undefined,
     staleTime: 0,
   });
 
@@ -109,21 +107,29 @@ export function useMapMarkers(
     queryClient.refetchQueries({ queryKey, type: 'active' });
   });
 
-  const { data } = query;
-  const isMovedOffline = isOffline && query.isPlaceholderData;
-  // Online, the previous markers keep their groups until the next response.
-  const mergeZoom = data && !isMovedOffline ? data.zoom : zoom;
+  // Unlike `placeholderData`, this outlasts a failed request.
+  const [lastLoaded, setLastLoaded] = useState(query.data);
+  if (query.data && query.data !== lastLoaded) {
+    setLastLoaded(query.data);
+  }
+  const isUnavailable = !query.data && (isOffline || query.isError);
+  const loaded =
+    isUnavailable && lastLoaded?.filtersKey !== filtersKey
+      ? undefined
+      : lastLoaded;
+  // While a request is pending, the previous markers keep their groups.
+  const mergeZoom = loaded && !isUnavailable ? loaded.zoom : zoom;
   const markers = useMemo(() => {
     const unmerged =
-      data && isMovedOffline
-        ? addSavedReports(data, savedReports, mergeZoom)
-        : data ?? { pins: savedReports, clusters: [] };
+      loaded && isUnavailable
+        ? addSavedReports(loaded, savedReports, mergeZoom)
+        : loaded ?? { pins: savedReports, clusters: [] };
     const { pins, clusters } = mergeOverlappingMarkers(unmerged, mergeZoom);
     return {
       pins: pins.map(buildPinMarker),
       clusters: clusters.map(buildClusterMarker),
     };
-  }, [data, isMovedOffline, savedReports, mergeZoom]);
+  }, [loaded, isUnavailable, savedReports, mergeZoom]);
 
   return { query, ...markers };
 }

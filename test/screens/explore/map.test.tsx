@@ -210,6 +210,18 @@ it.each([
   },
 );
 
+it('keeps a loaded pin when the request after a pan fails', async () => {
+  mockMarkers({ pins: [GUTTER] });
+  await renderExplore();
+  await screen.findByLabelText('Drainage, Open');
+  mockRoute('GET /reports/map', () => Response.error());
+
+  panMap(GUTTER);
+  await screen.findByText('Offline, showing saved results');
+
+  expect(screen.getByLabelText('Drainage, Open')).toBeOnTheScreen();
+});
+
 describe('a loaded pin, offline', () => {
   const loadedPin = { ...GUTTER, ...KUMASI };
 

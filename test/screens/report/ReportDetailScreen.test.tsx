@@ -115,6 +115,17 @@ describe('content', () => {
     await screen.findByText('You are offline');
     expect(screen.getByText('Edited title')).toBeOnTheScreen();
   });
+
+  it('shows the list row of a report whose request fails', async () => {
+    mockReports(POTHOLE);
+    await renderList();
+    mockRoute('GET /reports/:id', () => Response.error());
+
+    await openRoute('ReportDetail', { reportId: POTHOLE.id });
+
+    await screen.findByText('Could not load this');
+    expect(screen.getByText(POTHOLE.title)).toBeOnTheScreen();
+  });
 });
 
 describe('actions', () => {
