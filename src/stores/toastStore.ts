@@ -4,14 +4,20 @@ import { getErrorMessage } from '../api/errorMessages';
 
 export type ToastKind = 'success' | 'error' | 'info';
 
-type ActiveToastState = { toast: { message: string; kind: ToastKind } | null };
+type Toast = { message: string; kind: ToastKind; caption?: string };
+
+type ActiveToastState = { toast: Toast | null };
 
 export const useActiveToastStore = create<ActiveToastState>(() => ({
   toast: null,
 }));
 
-export function showToast(message: string, kind: ToastKind = 'success'): void {
-  useActiveToastStore.setState({ toast: { message, kind } });
+export function showToast(
+  message: string,
+  kind: ToastKind = 'success',
+  caption?: string,
+): void {
+  useActiveToastStore.setState({ toast: { message, kind, caption } });
 }
 
 export function showErrorToast(error: unknown): void {

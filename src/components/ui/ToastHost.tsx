@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, type Tone } from '../../config/theme';
@@ -57,9 +57,14 @@ export default function ToastHost() {
         style={[styles.toast, { borderColor: colors[tone] }]}
       >
         <IconTile icon={icon} tone={tone} shape="circle" />
-        <Text variant="bodyStrong" style={styles.message}>
-          {toast.message}
-        </Text>
+        <View style={styles.text}>
+          <Text variant="bodyStrong">{toast.message}</Text>
+          {toast.caption ? (
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {toast.caption}
+            </Text>
+          ) : null}
+        </View>
       </Card>
     </Animated.View>
   );
@@ -68,5 +73,5 @@ export default function ToastHost() {
 const styles = StyleSheet.create({
   container: { position: 'absolute', left: spacing.lg, right: spacing.lg },
   toast: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  message: { flex: 1 },
+  text: { flex: 1 },
 });

@@ -85,7 +85,7 @@ async function recordFailure(
   if (isRefusal(failure) && !hasContent(item.action)) {
     await removeOutboxItem(item.localId);
     const reason = describeFailure(item.action, failure.code);
-    showToast(`“${item.action.reportTitle}”\n${reason}`, 'error');
+    showToast(reason, 'error', item.action.reportTitle);
     return;
   }
   if (failure.code === 'media_not_found') {

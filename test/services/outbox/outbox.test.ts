@@ -115,9 +115,10 @@ describe('refusals', () => {
     await submitAction({ kind: 'confirm', ...REPORT });
 
     expect(getOutboxItems()).toEqual([]);
-    expect(useActiveToastStore.getState().toast?.message).toBe(
-      `“${REPORT.reportTitle}”\nYou cannot confirm your own report.`,
-    );
+    expect(useActiveToastStore.getState().toast).toMatchObject({
+      message: 'You cannot confirm your own report.',
+      caption: REPORT.reportTitle,
+    });
   });
 
   it('counts "already confirmed" as success', async () => {
