@@ -15,7 +15,7 @@ function describeEmail(
   if (!email) {
     return canAdd ? 'Add one for email alerts' : CHANNEL_UNAVAILABLE_TEXT;
   }
-  return `${email} · ${emailVerified ? 'verified' : 'not verified'}`;
+  return `${email} · ${emailVerified ? 'verified' : 'not\u00a0verified'}`;
 }
 
 function describePhone({ phoneE164 }: UserResponse, canAdd: boolean): string {
