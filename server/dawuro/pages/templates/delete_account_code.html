@@ -10,7 +10,7 @@
 <form method="post" action="/delete-account/confirm">
 <input type="hidden" name="contact" value="{{ contact }}">
 <label for="code">6-digit code</label>
-<input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" required{% if error %} aria-invalid="true" aria-describedby="error"{% endif %}>
+<input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" required{% if error %} aria-describedby="error"{% endif %}{% if error and error.code == "invalid_code" %} aria-invalid="true"{% endif %}>
 {% include "delete_account_error.html" %}
 <p class="notice warning">You will lose your account, reports and comments. This cannot be undone.</p>
 <button class="button danger">Delete my account and data</button>
