@@ -20,6 +20,7 @@ import {
   signIn,
   test,
   waitForCode,
+  waitForMessage,
 } from '../e2e/support';
 import { captureScreenAtText, LONGEST_NAME, suspendRequests } from './support';
 
@@ -84,13 +85,25 @@ test('phone verification with wrong codes', async ({ page }) => {
   }
 });
 
-test('email verification', async ({ page }) => {
-  await openApp(page, { account: await createResident() });
+test('email verification', async ({ page, secondPage }) => {
+  const account = await createResident();
+  await openApp(page, { account });
   await openScreen(page, 'VerifyContact', { contactType: 'email' });
   await captureScreen(page, 'verify-email');
   await pressButton(page, 'Send code');
   await expect(page.getByText('Enter your code')).toBeVisible();
   await captureScreen(page, 'verify-email-code');
+  await secondPage.setContent((await waitForMessage(account.user.email)).html);
+  await captureScreen(secondPage, 'code-email');
+});
+
+test('a server that cannot send messages', async ({ page }) => {
+  const config = await callApi(null, 'GET', '/config');
+  config.channels = { email: false, sms: false, whatsapp: false };
+  await page.route('**/config', route => route.fulfill({ json: config }));
+  await openApp(page, { account: await createResident() });
+  await openScreen(page, 'EditProfile');
+  await captureScreen(page, 'edit-profile-unavailable');
 });
 
 test('email sign-in and password reset', async ({ page }) => {

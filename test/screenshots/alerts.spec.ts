@@ -21,6 +21,7 @@ import {
 import {
   addReactions,
   createPothole,
+  extendTimeouts,
   LONGEST_NAME,
   LONGEST_TITLE,
 } from './support';
@@ -172,6 +173,7 @@ test('notifications: empty, then a banner with the longest text', async ({
   await openScreen(page, 'Notifications');
   await expect(page.getByText('No notifications yet')).toBeVisible();
   await captureScreen(page, 'notifications-empty');
+  await extendTimeouts(page);
   await postComment(report.id, LONGEST_NAME);
   await expect(page.getByRole('button', { name: /^New alert/ })).toBeVisible();
   await captureScreen(page, 'notifications-banner');

@@ -42,3 +42,11 @@ test('unsent confirmation', async ({ page }) => {
   await expect(page.getByText('Waiting to upload')).toBeVisible();
   await captureScreen(page, 'my-reports-longest');
 });
+
+test('progress update', async ({ page }) => {
+  const { author, report } = await createLongestReport();
+  await openReport(page, report.id, { account: author });
+  await pressButton(page, 'Add a comment');
+  await page.getByRole('radio', { name: 'Progress' }).click();
+  await captureScreen(page, 'add-update-longest');
+});

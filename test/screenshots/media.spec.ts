@@ -13,24 +13,13 @@ import {
   setAirplaneMode,
   test,
 } from '../e2e/support';
-import { suspendRequests } from './support';
+import { suspendCompressor, suspendRequests } from './support';
 
 const PHOTO_FILE_NAMES = ['road.jpg', 'flooding.jpg', 'water.jpg'];
 
 async function openReportWithFiles(page: Page, fileNames: string[]) {
   const report = await createReport(await createResident(), { fileNames });
   await openReport(page, report.id);
-}
-
-/** The preview's compressor reads its input by fetching a blob URL. */
-async function suspendCompressor(page: Page) {
-  await page.evaluate(() => {
-    const { fetch } = window;
-    window.fetch = (url, options) =>
-      String(url).startsWith('blob:')
-        ? new Promise(() => {})
-        : fetch(url, options);
-  });
 }
 
 /** A page that renders continuously can miss a change of colour scheme. */
@@ -119,6 +108,14 @@ test('carousel: photos and viewer', async ({ page }) => {
   await pressButton(page, 'View photo 1 of 3');
   await pressButton(page, 'Next photo');
   await captureScreen(page, 'viewer');
+});
+
+test('carousel: a video that is playing', async ({ page }) => {
+  await openReportWithFiles(page, ['flooding.mp4']);
+  await page.getByRole('button', { name: 'Play video' }).click();
+  await expect(page.locator('video')).not.toHaveJSProperty('currentTime', 0);
+  await page.locator('video').evaluate(video => (video.loop = true));
+  await captureScreen(page, 'carousel-video-playing');
 });
 
 test('viewer on a failing network', async ({ page }) => {

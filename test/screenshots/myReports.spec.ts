@@ -6,11 +6,13 @@ import {
   expect,
   getUrls,
   openApp,
+  openReport,
   pressButton,
   setAirplaneMode,
   signIn,
   test,
 } from '../e2e/support';
+import { createPothole } from './support';
 
 function openMyReports(page) {
   return page.getByRole('tab', { name: 'My Reports' }).click();
@@ -128,4 +130,21 @@ test('an uploading and a rate-limited report', async ({ page }) => {
   });
   await expect(page.getByText('Next try')).toBeVisible();
   await captureScreen(page, 'my-reports-rate-limited');
+});
+
+test('a refused update and its editor', async ({ page }) => {
+  const { author, report } = await createPothole({ anonymous: true });
+  await openReport(page, report.id, { account: author });
+  await pressButton(page, 'Add a comment');
+  await page.getByLabel('Your comment').fill('It has grown since Monday.');
+  await page.route('**/updates', route =>
+    route.fulfill({ status: 422, json: { code: 'validation_failed' } }),
+  );
+  await pressButton(page, 'Post');
+  await expect(page.getByText('Could not')).toBeVisible();
+  await pressButton(page, 'Back');
+  await openMyReports(page);
+  await captureScreen(page, 'my-reports-failed-update');
+  await pressButton(page, 'Edit');
+  await captureScreen(page, 'edit-update');
 });

@@ -202,6 +202,17 @@ test('details and review steps', async ({ page }) => {
   await captureScreen(page, 'duplicate-hint');
 });
 
+test("duplicate hint for the user's own report", async ({ page }) => {
+  const account = await createResident();
+  const location = { ...TAMALE_FIX, lat: 9.46 };
+  await createReport(account, location);
+  await openApp(page, { account, device: { location } });
+  await draftReport(page, 'Market road under water');
+  await pressButton(page, 'Submit');
+  await expect(page.getByText('You already reported this')).toBeVisible();
+  await captureScreen(page, 'duplicate-hint-own');
+});
+
 test('sending', async ({ page }) => {
   await openApp(page, {
     account: await createResident(),

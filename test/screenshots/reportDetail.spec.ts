@@ -128,16 +128,26 @@ test('unsaved report, offline', async ({ page }) => {
   await captureScreen(page, 'report-offline-unsaved');
 });
 
-test('success toast', async ({ page }) => {
-  const { report } = await createPothole();
+test('reopened report', async ({ page }) => {
+  const { author, report } = await createPothole();
+  await callApi(author, 'POST', `/reports/${report.id}/resolve`, {});
+  await callApi(author, 'POST', `/reports/${report.id}/reopen`, {});
   await openReport(page, report.id);
-  await pressButton(page, 'More options');
-  // The toast's timeout is shorter than four captures.
-  await page.evaluate(() => {
-    const { setTimeout } = window;
-    window.setTimeout = (callback, delayMs) =>
-      setTimeout(callback, delayMs >= 3000 ? 60_000 : delayMs);
-  });
-  await pressButton(page, 'Copy text and link');
-  await captureScreenAtText(page, 'Copied.', 'toast-success');
+  await captureScreenAtText(page, 'Reopened', 'report-reopened');
+});
+
+test('duplicate of a hidden report', async ({ page }) => {
+  const { author, report } = await createPothole();
+  const duplicate = await createReport(author, POTHOLE);
+  const moderator = await signIn('moderator@example.com');
+  await callApi(
+    moderator,
+    'POST',
+    `/moderation/reports/${duplicate.id}/duplicate`,
+    { duplicateOfId: report.id },
+  );
+  await callApi(moderator, 'POST', `/moderation/reports/${report.id}/hide`);
+  await openReport(page, duplicate.id);
+  await expect(page.getByText('The original report is no')).toBeVisible();
+  await captureScreen(page, 'report-duplicate-no-original');
 });

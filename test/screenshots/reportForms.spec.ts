@@ -34,6 +34,16 @@ for (const { screen, name } of FORMS) {
     await setAirplaneMode(page, true);
     await captureScreen(page, `${name}-offline-unsaved`);
   });
+
+  test(`${name}: unavailable report`, async ({ page }) => {
+    await openApp(page, { account: await signIn('moderator@example.com') });
+    await openScreen(page, screen, { reportId: randomUUID() });
+    await captureScreenAtText(
+      page,
+      'no longer available',
+      `${name}-unavailable`,
+    );
+  });
 }
 
 test('edit-report: offline, saving and a failed save', async ({ page }) => {

@@ -13,9 +13,20 @@ import {
   setAirplaneMode,
   test,
 } from '../e2e/support';
-import { LONGEST_TEXT, LONGEST_TITLE } from './support';
+import {
+  LONGEST_TEXT,
+  LONGEST_TITLE,
+  recordVoiceNote,
+  suspendRequests,
+} from './support';
 
 const TITLE = 'Market road under water';
+
+async function takePhotos(page: Page, photoCount: number) {
+  for (let index = 0; index < photoCount; index++) {
+    await pressButton(page, 'Take a photo');
+  }
+}
 
 /** Starts on the media step, with its media chosen. */
 async function advanceToReview(page: Page) {
@@ -27,11 +38,24 @@ async function advanceToReview(page: Page) {
 
 test('several photos', async ({ page }) => {
   await openMediaStep(page, 'Photos');
-  for (let photoCount = 0; photoCount < 3; photoCount++) {
-    await pressButton(page, 'Take a photo');
-  }
+  await takePhotos(page, 3);
   await advanceToReview(page);
   await captureScreen(page, 'review-photos');
+});
+
+test('the most photos, and their upload', async ({ page }) => {
+  await openMediaStep(page, 'Photos');
+  await takePhotos(page, 4);
+  await captureScreen(page, 'picker-photos-full');
+  await advanceToReview(page);
+  await captureScreen(page, 'review-photos-full');
+
+  await page.route('**/duplicate-candidates?*', route => route.abort());
+  await suspendRequests(page, '**/media');
+  await page.route('**/media', route => route.continue(), { times: 2 });
+  await pressButton(page, 'Submit');
+  await expect(page.getByText('Sending your report')).toBeVisible();
+  await captureScreen(page, 'sending-progress');
 });
 
 test('video', async ({ page }) => {
@@ -43,9 +67,7 @@ test('video', async ({ page }) => {
 
 test('voice note', async ({ page }) => {
   await openMediaStep(page, 'Voice note');
-  await pressButton(page, 'Start recording');
-  await expect(page.getByRole('timer')).not.toHaveText(/0:0[0-2]/);
-  await pressButton(page, 'Stop recording');
+  await recordVoiceNote(page);
   await advanceToReview(page);
   await captureScreen(page, 'review-voice');
 });

@@ -6,6 +6,8 @@ import {
   createResident,
   createUpdate,
   executeSql,
+  expect,
+  pressButton,
   signIn,
   uploadMedia,
 } from '../e2e/support';
@@ -91,4 +93,30 @@ export async function suspendRequests(page: Page, url: string | RegExp) {
     await route.abort();
   });
   return failure.resolve;
+}
+
+/** Keeps later toasts and banners on the screen, since four captures outlast them. */
+export async function extendTimeouts(page: Page) {
+  await page.evaluate(() => {
+    const { setTimeout } = window;
+    window.setTimeout = (callback, delayMs) =>
+      setTimeout(callback, delayMs >= 3000 ? 60_000 : delayMs);
+  });
+}
+
+/** The preview's compressor reads its input by fetching a blob URL. */
+export async function suspendCompressor(page: Page) {
+  await page.evaluate(() => {
+    const { fetch } = window;
+    window.fetch = (url, options) =>
+      String(url).startsWith('blob:')
+        ? new Promise(() => {})
+        : fetch(url, options);
+  });
+}
+
+export async function recordVoiceNote(page: Page) {
+  await pressButton(page, 'Start recording');
+  await expect(page.getByRole('timer')).not.toHaveText(/0:0[0-2]/);
+  await pressButton(page, 'Stop recording');
 }
