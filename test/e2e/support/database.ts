@@ -8,7 +8,9 @@ import { getUrls } from './urls';
 const EXECUTE_SQL_SCRIPT =
   'import psycopg, sys; psycopg.connect(sys.argv[1], autocommit=True).execute(sys.argv[2])';
 
+// Events go first: deleting users deadlocks with a worker that is handling one.
 const CLEAR_TABLES_SQL = `
+  DELETE FROM report_events;
   DELETE FROM users;
   DO $$
   DECLARE table_name text;
