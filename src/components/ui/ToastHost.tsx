@@ -32,7 +32,9 @@ export default function ToastHost() {
     if (!toast) {
       return;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    AccessibilityInfo.announceForAccessibility(
+      toast.caption ? `${toast.message} ${toast.caption}` : toast.message,
+    );
     const timeout = setTimeout(hideToast, TOAST_KINDS[toast.kind].durationMs);
     return () => clearTimeout(timeout);
   }, [toast]);
