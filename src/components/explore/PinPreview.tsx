@@ -1,8 +1,8 @@
 import { hasErrorCode } from '../../api/errors';
-import { findCachedRows } from '../../hooks/activity/reportCache';
 import { useExploreParams } from '../../hooks/explore/useExploreParams';
 import { openReport } from '../../navigation/openReport';
 import { useLiveReport } from '../../hooks/realtime/useLiveReport';
+import { findCachedRows } from '../../hooks/reports/cachedRows';
 import { useReport } from '../../hooks/reports/useReport';
 import ReportCard from '../reports/ReportCard';
 import Notice from '../ui/Notice';

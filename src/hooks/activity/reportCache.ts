@@ -1,12 +1,7 @@
-import type { InfiniteData, Query } from '@tanstack/react-query';
-import type {
-  ReportDetail,
-  ReportPage,
-  ReportSummary,
-  StatisticsResponse,
-} from '../../api/generated';
+import type { ReportDetail } from '../../api/generated';
 import { queryClient, refreshQueries } from '../../api/queryClient';
 import { notificationKeys } from '../notifications/notificationKeys';
+import { findCachedRows, patchCachedRows } from '../reports/cachedRows';
 import { reportKeys } from '../reports/reportKeys';
 import { statisticsKeys } from '../statistics/statisticsKeys';
 
@@ -19,49 +14,6 @@ async function cacheDetail(report: ReportDetail): Promise<void> {
 
 function findCachedDetail(reportId: string): ReportDetail | undefined {
   return queryClient.getQueryData(reportKeys.detail(reportId));
-}
-
-function findListQueries() {
-  return queryClient.getQueryCache().findAll({
-    queryKey: reportKeys.collections,
-    predicate: query => query.queryType === 'infinite',
-  });
-}
-
-/** Returns the reports in the data of a list or of the statistics. */
-function getRows({ queryType, state }: Query): ReportSummary[] {
-  if (queryType === 'infinite') {
-    const list = state.data as InfiniteData<ReportPage> | undefined;
-    return list?.pages.flatMap(page => page.items) ?? [];
-  }
-  return (state.data as Partial<StatisticsResponse>)?.mostConfirmed ?? [];
-}
-
-/** Returns the report's rows in the cached collections, newest response first. */
-export function findCachedRows(reportId: string): ReportSummary[] {
-  return queryClient
-    .getQueryCache()
-    .findAll({ queryKey: reportKeys.collections })
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .flatMap(getRows)
-    .filter(row => row.id === reportId);
-}
-
-function patchLists(
-  patchItems: (items: ReportSummary[]) => ReportSummary[],
-): void {
-  const patchPage = (page: ReportPage): ReportPage => ({
-    ...page,
-    items: patchItems(page.items),
-  });
-  for (const { queryKey, state } of findListQueries()) {
-    queryClient.setQueryData<InfiniteData<ReportPage>>(
-      queryKey,
-      data => data && { ...data, pages: data.pages.map(patchPage) },
-      // The other rows are no newer than they were.
-      { updatedAt: state.dataUpdatedAt },
-    );
-  }
 }
 
 /** Refetches the lists, the map and the statistics. */
@@ -94,7 +46,7 @@ export async function cacheReaction(report: ReportDetail): Promise<void> {
   }
   await cacheDetail(report);
   const { id, status, confirmCount } = report;
-  patchLists(items =>
+  patchCachedRows(items =>
     items.map(item =>
       item.id === id ? { ...item, status, confirmCount } : item,
     ),
@@ -112,7 +64,7 @@ export function refetchReport(reportId: string): Promise<void> {
 
 /** Also edits the saved lists that are not shown, so the row cannot return offline. */
 export function removeFromLists(reportId: string): void {
-  patchLists(items => items.filter(item => item.id !== reportId));
+  patchCachedRows(items => items.filter(item => item.id !== reportId));
   refetchLists();
 }
 

@@ -7,6 +7,7 @@ import {
 } from '../../../src/hooks/activity/reportCache';
 import { notificationKeys } from '../../../src/hooks/notifications/notificationKeys';
 import { reportKeys } from '../../../src/hooks/reports/reportKeys';
+import { statisticsKeys } from '../../../src/hooks/statistics/statisticsKeys';
 import { buildPage, buildReportDetail } from '../../support/factories';
 
 const report = buildReportDetail({ confirmCount: 1 });
@@ -68,6 +69,15 @@ it('removes a report that is not found from a list that is not shown', async () 
   reconcileLists(report.id, null);
 
   expect(queryClient.getQueryData(queryKey).pages[0].items).toEqual([]);
+});
+
+it('removes a report that is not found from saved statistics', () => {
+  const queryKey = statisticsKeys.area({ days: 7 });
+  queryClient.setQueryData(queryKey, { mostConfirmed: [report] });
+
+  reconcileLists(report.id, null);
+
+  expect(queryClient.getQueryData(queryKey).mostConfirmed).toEqual([]);
 });
 
 it('refetches notifications when an author hides their name', async () => {
