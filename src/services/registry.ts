@@ -21,12 +21,11 @@ export function selectStorage(name: StorageName): KeyValueStorage {
   return {
     getItem: key => getServices()[name].getItem(key),
     setItem(key, value) {
-      const write = getServices()
-        [name].setItem(key, value)
-        .catch(error => {
-          throw new StorageError(`cannot write key ${key}: ${error}`);
-        });
-      // A write that nothing awaits, as for a filter, is no unhandled rejection.
+      const storage = getServices()[name];
+      const write = storage.setItem(key, value).catch(error => {
+        throw new StorageError(`cannot write key ${key}: ${error}`);
+      });
+      // Prevents an unhandled rejection when no caller awaits `write`.
       write.catch(() => {});
       return write;
     },

@@ -1,5 +1,4 @@
 import { createPersistedStore } from './createPersistedStore';
-import { showErrorToast } from './toastStore';
 
 type UpdateDraftState = { textByKey: Record<string, string | undefined> };
 
@@ -14,15 +13,19 @@ export function getUpdateDraft(key: string): string | undefined {
   return useUpdateDraftStore.getState().textByKey[key];
 }
 
-/** An undefined `text` deletes the draft. A failed write is shown in a toast. */
-export function setUpdateDraft(key: string, text: string | undefined): void {
-  if (text === getUpdateDraft(key)) {
-    return;
+/** An undefined `text` deletes the draft. Resolves false if the write fails. */
+export async function setUpdateDraft(
+  key: string,
+  text: string | undefined,
+): Promise<boolean> {
+  try {
+    await useUpdateDraftStore.setState(({ textByKey }) => ({
+      textByKey: { ...textByKey, [key]: text },
+    }));
+    return true;
+  } catch {
+    return false;
   }
-  const write = useUpdateDraftStore.setState(({ textByKey }) => ({
-    textByKey: { ...textByKey, [key]: text },
-  }));
-  Promise.resolve(write).catch(showErrorToast);
 }
 
 /** `ownerId` is the id of a user, a report or an unsent update. */

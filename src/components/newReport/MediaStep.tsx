@@ -4,6 +4,7 @@ import type { StepProps } from '../../hooks/newReport/useDraft';
 import { discardDraft } from '../../services/drafts';
 import { requestConfirmation } from '../../stores/dialogStore';
 import { isDraftEmpty } from '../../stores/draftStore';
+import { showErrorToast } from '../../stores/toastStore';
 import FormScrollView from '../form/FormScrollView';
 import MediaPicker from '../media/MediaPicker';
 import BottomActionBar from '../ui/BottomActionBar';
@@ -32,7 +33,7 @@ export default function MediaStep({
       isDestructive: true,
     });
     if (isConfirmed) {
-      await discardDraft(userId);
+      await discardDraft(userId).catch(showErrorToast);
     }
   }
 

@@ -9,6 +9,7 @@ export const MANUAL_RETRY_ERRORS: OutboxItem['lastError'][] = [
   'internal_error',
   'service_unavailable',
   'media_not_found',
+  'storage_error',
   'unexpected_error',
 ];
 

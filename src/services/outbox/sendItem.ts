@@ -93,11 +93,12 @@ async function recordFailure(
       getActionMedia(item.action).map(({ id }) => id),
     );
   }
+  const isLocalFailure =
+    failure.code === 'storage_error' || failure.code === 'unexpected_error';
   await updateOutboxItem(item.localId, {
     ...planNextAttempt(item, failure),
     // The server answered this attempt with a 4xx, so it applied nothing.
-    ...(!failure.isTransient &&
-      failure.code !== 'unexpected_error' && { wasSent: item.wasSent }),
+    ...(!failure.isTransient && !isLocalFailure && { wasSent: item.wasSent }),
   });
 }
 

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getFailureMessage } from '../../../src/api/errorMessages';
 import { getOutboxItems } from '../../../src/stores/outboxStore';
 import { endSession } from '../../../src/stores/sessionStore';
+import { useActiveToastStore } from '../../../src/stores/toastStore';
 import { listUpdateDraftKeys } from '../../../src/stores/updateDraftStore';
 import { buildTimelineEntry, renderReport } from '../../support/activity';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
@@ -167,16 +168,18 @@ it('keeps the edit draft when the edited update cannot be stored', async () => {
   expect(listUpdateDraftKeys('user-1')).toHaveLength(1);
 });
 
-it('says when the typed text cannot be stored', async () => {
+it('says only once that the typed text cannot be stored', async () => {
   const { services } = await postRefusedUpdate();
   await pressButton('Edit');
   services.storage.setItem.mockRejectedValue(new Error('disk full'));
+  await fillField('Your comment', 'Second');
+  await screen.findByText(getFailureMessage('storage_error'));
+  const { toast } = useActiveToastStore.getState();
 
   await fillField('Your comment', 'Second attempt');
+  await screen.findByDisplayValue('Second attempt');
 
-  expect(
-    await screen.findByText(getFailureMessage('storage_error')),
-  ).toBeOnTheScreen();
+  expect(useActiveToastStore.getState().toast).toBe(toast);
 });
 
 describe('removing the photo of a refused update', () => {
