@@ -49,6 +49,15 @@ def test_spam_advice_is_shown_only_for_an_email(client, contact, expected):
     assert ("Look in spam" in request_code(client, contact).text) == expected
 
 
+@pytest.mark.parametrize(("contact", "expected"), [("024", True), ("ama@example.com", False)])
+def test_repeated_request_marks_only_an_invalid_field(client, contact, expected):
+    request_code(client, contact)
+
+    response = request_code(client, contact)
+
+    assert (' aria-invalid="true"' in response.text) == expected
+
+
 def test_repeated_submission_shows_that_the_account_is_deleted(client, read_code):
     user = create_user()
     request_code(client, user.email)

@@ -5,7 +5,7 @@
 <p>You do not need the app for this. We will send you a 6-digit code to check that the account is yours.</p>
 <form method="post" action="/delete-account">
 <label for="contact">Mobile number or email</label>
-<input id="contact" name="contact" value="{{ contact }}" autocomplete="username" autocapitalize="none" spellcheck="false" required{% if error %} aria-invalid="true" aria-describedby="error"{% endif %}>
+<input id="contact" name="contact" value="{{ contact }}" autocomplete="username" autocapitalize="none" spellcheck="false" required{% if error %} aria-describedby="error"{% endif %}{% if error and error.code == "validation_failed" %} aria-invalid="true"{% endif %}>
 {% include "delete_account_error.html" %}
 <button class="button">Send code</button>
 </form>
