@@ -1,4 +1,4 @@
-import type { ReportDetail } from '../../api/generated';
+import type { ReportDetail, ReportMapResponse } from '../../api/generated';
 import { queryClient, refreshQueries } from '../../api/queryClient';
 import { notificationKeys } from '../notifications/notificationKeys';
 import { findCachedRows, patchCachedRows } from '../reports/cachedRows';
@@ -62,9 +62,13 @@ export function refetchReport(reportId: string): Promise<void> {
   return refreshQueries(reportKeys.report(reportId));
 }
 
-/** Also edits the saved lists that are not shown, so the row cannot return offline. */
+/** Also edits the cached lists and maps that are not shown, so the report cannot return offline. */
 export function removeFromLists(reportId: string): void {
   patchCachedRows(items => items.filter(item => item.id !== reportId));
+  queryClient.setQueriesData<ReportMapResponse>(
+    { queryKey: reportKeys.map({}) },
+    map => map && { ...map, pins: map.pins.filter(pin => pin.id !== reportId) },
+  );
   refetchLists();
 }
 
@@ -73,20 +77,19 @@ export function reconcileLists(
   reportId: string,
   report: ReportDetail | null,
 ): void {
-  const copies = [findCachedDetail(reportId), ...findCachedRows(reportId)];
-  const isOutdated = copies.some(
-    copy =>
-      copy && LISTED_FIELDS.some(field => copy[field] !== report?.[field]),
-  );
-  if (isOutdated && report) {
-    refetchLists();
-  } else if (isOutdated) {
-    removeFromLists(reportId);
-  }
   if (!report) {
+    removeFromLists(reportId);
     refreshQueries(notificationKeys.all);
-    refreshQueries(statisticsKeys.all);
-  } else if (report.anonymous && !findCachedDetail(reportId)?.anonymous) {
+    return;
+  }
+  const detail = findCachedDetail(reportId);
+  const isOutdated = [detail, ...findCachedRows(reportId)].some(
+    copy => copy && LISTED_FIELDS.some(field => copy[field] !== report[field]),
+  );
+  if (isOutdated) {
+    refetchLists();
+  }
+  if (report.anonymous && !detail?.anonymous) {
     // A cached notification may show the name that is now hidden.
     refreshQueries(notificationKeys.list);
   }

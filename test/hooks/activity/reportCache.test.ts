@@ -71,13 +71,15 @@ it('removes a report that is not found from a list that is not shown', async () 
   expect(queryClient.getQueryData(queryKey).pages[0].items).toEqual([]);
 });
 
-it('removes a report that is not found from saved statistics', () => {
-  const queryKey = statisticsKeys.area({ days: 7 });
-  queryClient.setQueryData(queryKey, { mostConfirmed: [report] });
+it.each([
+  ['mostConfirmed', statisticsKeys.area({ days: 7 })],
+  ['pins', reportKeys.map({ zoom: 13 })],
+])('removes a report that is not found from cached %s', (field, queryKey) => {
+  queryClient.setQueryData(queryKey, { [field]: [report] });
 
   reconcileLists(report.id, null);
 
-  expect(queryClient.getQueryData(queryKey).mostConfirmed).toEqual([]);
+  expect(queryClient.getQueryData(queryKey)[field]).toEqual([]);
 });
 
 it('refetches notifications when an author hides their name', async () => {
