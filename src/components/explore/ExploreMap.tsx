@@ -44,7 +44,10 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
     centerMap(point);
   });
   const savedReports = useExploreReports().query.data?.pages[0].items;
-  const { query, pins, clusters } = useMapMarkers(viewport, savedReports);
+  const { query, lastError, pins, clusters } = useMapMarkers(
+    viewport,
+    savedReports,
+  );
   const hasMarkers = pins.length + clusters.length > 0;
   const {
     selection,
@@ -102,8 +105,8 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
         <SavedResultsBanner
           query={{
             data: hasMarkers ? { pins, clusters } : undefined,
-            error: query.error,
-            isRefetchError: query.isError,
+            error: lastError,
+            isRefetchError: lastError !== null,
           }}
         />
         {selection && (

@@ -35,7 +35,17 @@ export default function MapStatus({
   );
 
   if (query.isError && !isOffline) {
-    return (
+    // With markers, the saved results banner gives the reason.
+    return hasMarkers ? (
+      <Button
+        label="Retry"
+        icon="refresh"
+        variant="secondary"
+        size="compact"
+        onPress={query.refetch}
+        style={styles.centered}
+      />
+    ) : (
       <Card variant="floating" style={styles.card}>
         <RetryNotice
           title="Could not load the reports"
@@ -62,7 +72,7 @@ export default function MapStatus({
   }
   if (query.isPending || isOpeningCluster) {
     return (
-      <Card variant="floating" style={styles.loading}>
+      <Card variant="floating" style={[styles.centered, styles.loading]}>
         <ActivityIndicator color={colors.text} aria-hidden />
         <Text variant="label">Loading reports</Text>
       </Card>
@@ -101,10 +111,8 @@ export default function MapStatus({
 const styles = StyleSheet.create({
   // The parent's padding is the rest of the attribution's height.
   card: { marginBottom: sizes.mapAttribution - spacing.lg },
+  centered: { position: 'absolute', bottom: spacing.lg, alignSelf: 'center' },
   loading: {
-    position: 'absolute',
-    bottom: spacing.lg,
-    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

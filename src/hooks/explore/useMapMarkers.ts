@@ -1,5 +1,5 @@
 import { hashKey, skipToken, useQuery } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import {
   getReportMap,
   type ReportMapResponse,
@@ -21,6 +21,7 @@ import {
 import { markListsStale } from '../activity/reportCache';
 import { useIsOffline } from '../device/useIsOffline';
 import { reportKeys } from '../reports/reportKeys';
+import { useLastResult } from '../useLastResult';
 import { useOnNewReports } from './useOnNewReports';
 
 export type ClusterMarker = MapCluster & MergedCluster;
@@ -40,6 +41,14 @@ function buildClusterMarker(cluster: MergedCluster): ClusterMarker {
     id: formatBbox(cluster.memberBounds[0]),
     label: formatCompactCount(cluster.reportCount),
     accessibilityLabel: formatCount(cluster.reportCount, 'report'),
+  };
+}
+
+function buildMarkers(response: ReportMapResponse, zoom: number) {
+  const { pins, clusters } = mergeOverlappingMarkers(response, zoom);
+  return {
+    pins: pins.map(buildPinMarker),
+    clusters: clusters.map(buildClusterMarker),
   };
 }
 
@@ -107,29 +116,17 @@ export function useMapMarkers(
     queryClient.refetchQueries({ queryKey, type: 'active' });
   });
 
-  // Unlike `placeholderData`, this outlasts a failed request.
-  const [lastLoaded, setLastLoaded] = useState(query.data);
-  if (query.data && query.data !== lastLoaded) {
-    setLastLoaded(query.data);
-  }
-  const isUnavailable = !query.data && (isOffline || query.isError);
-  const loaded =
-    isUnavailable && lastLoaded?.filtersKey !== filtersKey
-      ? undefined
-      : lastLoaded;
-  // While a request is pending, the previous markers keep their groups.
-  const mergeZoom = loaded && !isUnavailable ? loaded.zoom : zoom;
+  const { data: loaded, error: lastError } = useLastResult(query);
+  const isUnavailable = !query.data && (isOffline || lastError !== null);
   const markers = useMemo(() => {
-    const unmerged =
-      loaded && isUnavailable
-        ? addSavedReports(loaded, savedReports, mergeZoom)
-        : loaded ?? { pins: savedReports, clusters: [] };
-    const { pins, clusters } = mergeOverlappingMarkers(unmerged, mergeZoom);
-    return {
-      pins: pins.map(buildPinMarker),
-      clusters: clusters.map(buildClusterMarker),
-    };
-  }, [loaded, isUnavailable, savedReports, mergeZoom]);
+    if (loaded && !isUnavailable) {
+      return buildMarkers(loaded, loaded.zoom);
+    }
+    if (loaded?.filtersKey === filtersKey) {
+      return buildMarkers(addSavedReports(loaded, savedReports, zoom), zoom);
+    }
+    return buildMarkers({ pins: savedReports, clusters: [] }, zoom);
+  }, [loaded, isUnavailable, filtersKey, savedReports, zoom]);
 
-  return { query, ...markers };
+  return { query, lastError, ...markers };
 }

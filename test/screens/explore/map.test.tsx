@@ -222,6 +222,18 @@ it('keeps a loaded pin when the request after a pan fails', async () => {
   expect(screen.getByLabelText('Drainage, Open')).toBeOnTheScreen();
 });
 
+it('keeps a saved pin through a pan that follows a failed request', async () => {
+  mockReports({ ...POTHOLE, ...KUMASI });
+  await renderEmptyMap(null);
+  mockRoute('GET /reports/map', () => Response.error());
+  panMap(KUMASI);
+  await screen.findByLabelText('Road, Open');
+
+  panMap({ ...KUMASI, lat: 6.69 });
+
+  expect(screen.getByLabelText('Road, Open')).toBeOnTheScreen();
+});
+
 describe('a loaded pin, offline', () => {
   const loadedPin = { ...GUTTER, ...KUMASI };
 
