@@ -12,8 +12,8 @@ import ReportDetailsFields from './ReportDetailsFields';
 
 /** The grid cannot take focus as a field does, and may be scrolled out of view. */
 function showCategoryError({ category }: FieldErrors<ReportDetails>): void {
-  if (category) {
-    showToast('Choose what kind of problem this is.', 'error');
+  if (category?.message) {
+    showToast(category.message, 'error');
   }
 }
 

@@ -16,7 +16,7 @@ export function useMarkDuplicate(
       }),
     successMessage: `Marked as a duplicate of report ${original.reportNumber}.`,
     confirmation: {
-      title: `Duplicate of report ${original.reportNumber}?`,
+      title: `Duplicate of report\u00a0${original.reportNumber}?`,
       message: `Report ${report.reportNumber} will leave Explore and link to “${original.title}”. Its author and followers will follow that one.`,
       confirmLabel: 'Mark duplicate',
     },

@@ -34,7 +34,9 @@ describe('details step', () => {
 
     await pressButton('Review');
 
-    expect(await screen.findByText('Choose a category.')).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('alert', { name: /Choose a category/ }),
+    ).toBeOnTheScreen();
   });
 
   it('restores half-typed text after the process ends', async () => {
