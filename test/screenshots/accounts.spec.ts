@@ -22,7 +22,12 @@ import {
   waitForCode,
   waitForMessage,
 } from '../e2e/support';
-import { captureScreenAtText, LONGEST_NAME, suspendRequests } from './support';
+import {
+  captureScreenAtText,
+  createVerifiedResident,
+  LONGEST_NAME,
+  suspendRequests,
+} from './support';
 
 async function requestPhoneCode(page: Page): Promise<string> {
   const phone = generatePhone();
@@ -95,6 +100,17 @@ test('email verification', async ({ page, secondPage }) => {
   await captureScreen(page, 'verify-email-code');
   await secondPage.setContent((await waitForMessage(account.user.email)).html);
   await captureScreen(secondPage, 'code-email');
+});
+
+test('changing a contact or the area', async ({ page }) => {
+  await openApp(page, { account: await createVerifiedResident() });
+  for (const contactType of ['email', 'phone']) {
+    await openScreen(page, 'VerifyContact', { contactType });
+    await captureScreen(page, `change-${contactType}`);
+    await pressButton(page, 'Back');
+  }
+  await openScreen(page, 'ChooseArea');
+  await captureScreen(page, 'choose-area-initial');
 });
 
 test('a server that cannot send messages', async ({ page }) => {
@@ -229,6 +245,9 @@ test('web pages', async ({ page }) => {
     await page.goto(`${getUrls().api}/${path}`);
     await captureScreen(page, `page-${path || 'home'}`);
   }
+  await fillField(page, 'Mobile number or email', '024');
+  await pressButton(page, 'Send code');
+  await captureScreen(page, 'page-delete-account-invalid');
   const { user } = await createResident();
   await fillField(page, 'Mobile number or email', user.email);
   await pressButton(page, 'Send code');

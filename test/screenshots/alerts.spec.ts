@@ -7,20 +7,19 @@ import {
   createUpdate,
   executeSql,
   expect,
-  generatePhone,
   getUrls,
   openApp,
   openReport,
   openScreen,
   pressButton,
   setAirplaneMode,
-  signIn,
   test,
   waitForMessage,
 } from '../e2e/support';
 import {
   addReactions,
   createPothole,
+  createVerifiedResident,
   extendTimeouts,
   LONGEST_NAME,
   LONGEST_TITLE,
@@ -31,16 +30,6 @@ const SCREENS = [
   { screen: 'AlertSettings', name: 'alert-settings', path: '/me/alerts' },
   { screen: 'Notifications', name: 'notifications', path: '/me/notifications' },
 ];
-
-async function createVerifiedResident(overrides = {}) {
-  const { user } = await createResident(overrides);
-  await executeSql(
-    `UPDATE users SET email_verified = true, phone_e164 = '${generatePhone()}',
-      home_area = 'Kaneshie, Accra', home_lat = 5.57, home_lng = -0.23
-    WHERE id = '${user.id}'`,
-  );
-  return signIn(user.email);
-}
 
 async function postComment(reportId: string, displayName: string) {
   await createUpdate(await createResident({ displayName }), reportId, {

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import {
   callApi,
   captureScreen,
+  confirmDialog,
   createResident,
   createUpdate,
   draftReport,
@@ -20,7 +21,7 @@ import { createLongestReport, createPothole, recordVoiceNote } from './support';
 /** Presses the button named `buttonName`, and captures the question that it asks. */
 async function captureConfirmation(
   page: Page,
-  buttonName: string,
+  buttonName: string | RegExp,
   name: string,
 ) {
   await page.getByRole('button', { name: buttonName }).last().click();
@@ -50,13 +51,20 @@ test('deleting an update', async ({ page }) => {
   await captureConfirmation(page, 'Delete', 'delete-update');
 });
 
-test('leaving a form with text', async ({ page }) => {
-  const { author, report } = await createPothole();
-  await openReport(page, report.id, { account: author });
-  await pressButton(page, 'Add a comment');
-  await page.getByLabel('Your comment').fill('It has grown.');
-  await captureConfirmation(page, 'Close', 'discard-update');
-});
+for (const { screen, name } of [
+  { screen: 'AddUpdate', name: 'discard-update' },
+  { screen: 'EditReport', name: 'discard-edit' },
+  { screen: 'ResolveReport', name: 'discard-resolution' },
+  { screen: 'EditProfile', name: 'discard-name' },
+]) {
+  test(`leaving ${screen} with text`, async ({ page }) => {
+    const { author, report } = await createPothole();
+    await openReport(page, report.id, { account: author });
+    await openScreen(page, screen, { reportId: report.id });
+    await page.getByRole('textbox').first().fill('Changed text');
+    await captureConfirmation(page, /^(Back|Close)$/, name);
+  });
+}
 
 test('discarding a draft', async ({ page }) => {
   await openMediaStep(page, 'Photos');
@@ -109,4 +117,29 @@ test('marking a duplicate with the longest title', async ({ page }) => {
     `Choose report ${original.reportNumber}`,
     'duplicate',
   );
+});
+
+test('suspending an author and lifting the suspension', async ({ page }) => {
+  const { report } = await createPothole();
+  await openReport(page, report.id, {
+    account: await signIn('moderator@example.com'),
+  });
+  await pressButton(page, 'More options');
+  await captureConfirmation(page, 'Suspend author', 'suspend');
+  await Promise.all([
+    page.waitForResponse(/suspensions/),
+    confirmDialog(page, 'Suspend'),
+  ]);
+  await openScreen(page, 'Suspensions');
+  await captureConfirmation(page, 'Lift suspension', 'lift-suspension');
+  await confirmDialog(page, 'Lift');
+});
+
+test('restoring a report', async ({ page }) => {
+  const { report } = await createPothole();
+  const moderator = await signIn('moderator@example.com');
+  await callApi(moderator, 'POST', `/moderation/reports/${report.id}/hide`);
+  await openReport(page, report.id, { account: moderator });
+  await pressButton(page, 'More options');
+  await captureConfirmation(page, 'Restore', 'restore');
 });

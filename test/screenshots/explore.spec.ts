@@ -13,6 +13,7 @@ import {
 import {
   captureScreenAtText,
   EMPTY_PAGE,
+  getFirstButton,
   LONGEST_TITLE,
   suspendRequests,
 } from './support';
@@ -20,10 +21,6 @@ import {
 const TUMU = { lat: 10.8767, lng: -1.9833, accuracyM: 10 };
 const WA = { lat: 10.0601, lng: -2.5099, accuracyM: 10 };
 const BOLE = { lat: 9.0333, lng: -2.4833, accuracyM: 10 };
-
-function getFirstButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).first();
-}
 
 function getCard(page: Page) {
   return getFirstButton(page, /confirmations?$/);
@@ -42,6 +39,15 @@ test('map', async ({ page }) => {
   await getFirstButton(page, 'Water, Open').click();
   await expect(getCard(page)).toBeVisible();
   await captureScreen(page, 'explore-map');
+});
+
+test('map that does not refresh', async ({ page }) => {
+  await openMapAtDevice(page);
+  await page.route(/reports\/map/, route =>
+    route.fulfill({ status: 400, json: { code: 'validation_failed' } }),
+  );
+  // Each resize for a capture requests the map again.
+  await captureScreen(page, 'explore-map-error-pins');
 });
 
 test('pin preview that does not load', async ({ page }) => {
@@ -244,6 +250,7 @@ test('without a map or a location', async ({ page }) => {
   await openApp(page, {
     device: { hasMap: false, locationPermission: 'blocked' },
   });
+  await captureScreen(page, 'explore-no-map');
   await getFirstButton(page, 'Sort').click();
   await page.getByRole('radio', { name: 'Nearest' }).click();
   await expect(getFirstButton(page, 'Open Settings')).toBeVisible();

@@ -15,7 +15,13 @@ import {
   uploadMedia,
 } from '../e2e/support';
 import { createDeferred } from '../support/deferred';
-import { EMPTY_PAGE, LONGEST_NAME, suspendRequests } from './support';
+import {
+  EMPTY_PAGE,
+  getFirstButton,
+  LONGEST_NAME,
+  LONGEST_TITLE,
+  suspendRequests,
+} from './support';
 
 const LISTS = [
   { screen: 'Moderation', path: '/moderation/flags', name: 'queue' },
@@ -42,10 +48,6 @@ async function captureScreenWhenVisible(
   await captureScreen(page, name);
 }
 
-function pressFirstButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).first().click();
-}
-
 async function findReportId(searchText: string): Promise<string> {
   const { items } = await callApi(null, 'GET', `/reports?q=${searchText}`);
   return items[0].id;
@@ -58,11 +60,11 @@ test('queue', async ({ page }) => {
     'False information · 3',
     'queue-waiting',
   );
-  await pressFirstButton(page, 'Preview');
+  await getFirstButton(page, 'Preview').click();
   await captureScreen(page, 'queue-preview');
-  await pressFirstButton(page, 'Hide');
+  await getFirstButton(page, 'Hide').click();
   await captureScreen(page, 'queue-hide');
-  await pressFirstButton(page, 'Cancel');
+  await getFirstButton(page, 'Cancel').click();
   await page.getByRole('radio', { name: 'Handled' }).click();
   await captureScreenWhenVisible(page, 'Hidden by Nana Adjei', 'queue-handled');
 });
@@ -156,9 +158,9 @@ test('mark duplicate without nearby reports', async ({ page }) => {
 test('menu and flag', async ({ page }) => {
   const reportId = await findReportId('market road under water');
   await openAsModerator(page, 'ReportDetail', { reportId });
-  await pressFirstButton(page, 'More options');
+  await getFirstButton(page, 'More options').click();
   await captureScreenWhenVisible(page, 'Suspend author', 'moderator-menu');
-  await pressFirstButton(page, 'Flag report');
+  await getFirstButton(page, 'Flag report').click();
   await page.getByRole('radio', { name: 'Personal data' }).click();
   await captureScreen(page, 'flag');
 });
@@ -167,7 +169,7 @@ test('longest text and blocked people', async ({ page }) => {
   const author = await createResident({ displayName: LONGEST_NAME });
   const moderator = await signIn('moderator@example.com');
   const report = await createReport(author, {
-    title: 'Ɛkwan no asɛe koraa between the lorry park and the polyclinic 🌊',
+    title: LONGEST_TITLE,
   });
   const comment = await createUpdate(author, report.id, {
     text: 'The water has entered every shop on the lane. '.repeat(10),
@@ -207,7 +209,7 @@ for (const fileName of ['flooding.mp4', 'voice_note.m4a']) {
     await callApi(moderator, 'POST', `/moderation/reports/${report.id}/hide`);
     await openAsModerator(page, 'Moderation');
     await page.getByRole('radio', { name: 'Handled' }).click();
-    await pressFirstButton(page, 'Preview');
+    await getFirstButton(page, 'Preview').click();
     await captureScreen(page, `queue-${report.mediaKind}`);
   });
 }

@@ -12,7 +12,7 @@ import {
   signIn,
   test,
 } from '../e2e/support';
-import { createPothole } from './support';
+import { createPothole, suspendRequests } from './support';
 
 function openMyReports(page) {
   return page.getByRole('tab', { name: 'My Reports' }).click();
@@ -35,10 +35,12 @@ test('empty', async ({ page }) => {
 test('loading and error', async ({ page }) => {
   await openApp(page, { account: await createResident() });
   await page.route(`${getUrls().api}/me/reports`, () => {});
-  await page.route(`${getUrls().api}/me/following`, route => route.abort());
+  const failRequests = await suspendRequests(page, '**/me/following');
   await openMyReports(page);
   await captureScreen(page, 'my-reports-loading');
   await page.getByRole('radio', { name: 'Following' }).click();
+  await captureScreen(page, 'following-loading');
+  failRequests();
   await expect(page.getByText('Could not load this')).toBeVisible();
   await captureScreen(page, 'following-error');
 });
@@ -71,6 +73,7 @@ test('offline, with an unsent unfollow', async ({ page }) => {
   await openApp(page, { account: await signIn('ama@example.com') });
   await openMyReports(page);
   await page.getByRole('radio', { name: 'Following' }).click();
+  await captureScreen(page, 'following');
   await page
     .getByRole('button', { name: /confirmation/ })
     .first()

@@ -7,6 +7,7 @@ import {
   createUpdate,
   executeSql,
   expect,
+  generatePhone,
   pressButton,
   signIn,
   uploadMedia,
@@ -119,4 +120,18 @@ export async function recordVoiceNote(page: Page) {
   await pressButton(page, 'Start recording');
   await expect(page.getByRole('timer')).not.toHaveText(/0:0[0-2]/);
   await pressButton(page, 'Stop recording');
+}
+
+export function getFirstButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name }).first();
+}
+
+export async function createVerifiedResident(overrides = {}) {
+  const { user } = await createResident(overrides);
+  await executeSql(
+    `UPDATE users SET email_verified = true, phone_e164 = '${generatePhone()}',
+      home_area = 'Kaneshie, Accra', home_lat = 5.57, home_lng = -0.23
+    WHERE id = '${user.id}'`,
+  );
+  return signIn(user.email);
 }
