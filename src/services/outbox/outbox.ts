@@ -69,7 +69,8 @@ export async function enqueueOutboxItem(action: OutboxAction): Promise<void> {
 }
 
 export async function retryOutboxItem({ localId }: OutboxItem): Promise<void> {
-  await updateOutboxItem(localId, FIRST_ATTEMPT);
+  // If this write fails, so does the attempt's own, which records the reason.
+  await Promise.allSettled([updateOutboxItem(localId, FIRST_ATTEMPT)]);
   sendDueItems();
 }
 

@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { getOutboxItems, useOutboxStore } from '../../stores/outboxStore';
 import { subscribeToUserChange } from '../../stores/sessionStore';
+import { showErrorToast } from '../../stores/toastStore';
 import type { Unsubscribe } from '../types';
 import { sendItem } from './sendItem';
 import type { OutboxItem } from './types';
@@ -68,7 +69,10 @@ export function sendDueItems(): void {
     if (delayMs > 0 && !isExpedited) {
       delaysMs.push(delayMs);
     } else {
-      runWithReportLock(item.action.reportId, signal => sendItem(item, signal));
+      // `sendItem` rejects only if it cannot store the attempt's outcome.
+      runWithReportLock(item.action.reportId, signal =>
+        sendItem(item, signal),
+      ).catch(showErrorToast);
     }
   }
   if (delaysMs.length > 0) {

@@ -82,7 +82,11 @@ async function recordFailure(
   item: OutboxItem,
   failure: ApiFailure,
 ): Promise<void> {
-  if (isRefusal(failure) && !hasContent(item.action)) {
+  if (
+    isRefusal(failure) &&
+    failure.code !== 'storage_error' &&
+    !hasContent(item.action)
+  ) {
     await removeOutboxItem(item.localId);
     const reason = describeFailure(item.action, failure.code);
     showToast(reason, 'error', item.action.reportTitle);

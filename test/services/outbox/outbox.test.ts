@@ -1,4 +1,5 @@
 import { capturePhotos } from '../../../src/services/media/capture';
+import { retryOutboxItem } from '../../../src/services/outbox/outbox';
 import { getOutboxItems } from '../../../src/stores/outboxStore';
 import { endSession, startSession } from '../../../src/stores/sessionStore';
 import { useActiveToastStore } from '../../../src/stores/toastStore';
@@ -140,6 +141,29 @@ describe('refusals', () => {
       'disk full',
     );
     expect(getOutboxItems()).toEqual([]);
+  });
+});
+
+describe('a queued confirmation on a full disk', () => {
+  const FAILED_ITEM = { state: 'failed', lastError: 'storage_error' };
+
+  beforeEach(async () => {
+    services.connectivity.setOnline(false);
+    await submitAction({ kind: 'confirm', ...REPORT });
+    services.storage.setItem.mockRejectedValue(new Error('disk full'));
+    services.connectivity.setOnline(true);
+    await advanceTime();
+  });
+
+  it('stays in the outbox with the reason', () => {
+    expect(getOutboxItems()).toMatchObject([FAILED_ITEM]);
+  });
+
+  it('fails again on Retry instead of waiting', async () => {
+    await retryOutboxItem(getOutboxItems()[0]);
+    await advanceTime();
+
+    expect(getOutboxItems()).toMatchObject([FAILED_ITEM]);
   });
 });
 
