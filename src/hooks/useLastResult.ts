@@ -1,21 +1,32 @@
+import type { QueryKey } from '@tanstack/react-query';
 import { useState } from 'react';
+import { queryClient } from '../api/queryClient';
 
-type Result<Data> = { data: Data | undefined; error: Error | null };
+type Result<Data> = { data?: Data; error: Error | null };
 
 /**
  * Follows a query across changes of its key. Returns the last data that it
  * loaded, and the error of the last request that ended, if that one failed.
  */
-export function useLastResult<Data>(query: Result<Data>): Result<Data> {
-  const [last, setLast] = useState<Result<Data>>({
-    data: undefined,
-    error: null,
-  });
-  const data = query.data ?? last.data;
-  const error = query.data || query.error ? query.error : last.error;
+export function useLastResult<Data>(
+  { data, error }: Result<Data>,
+  queryKey: QueryKey,
+): Result<Data> {
+  const [loaded, setLoaded] = useState<{ data: Data; queryKey: QueryKey }>();
+  const [lastError, setLastError] = useState(error);
+  const hasSettled = data !== undefined || error !== null;
 
-  if (data !== last.data || error !== last.error) {
-    setLast({ data, error });
+  if (data !== undefined && data !== loaded?.data) {
+    setLoaded({ data, queryKey });
   }
-  return { data, error };
+  if (hasSettled && error !== lastError) {
+    setLastError(error);
+  }
+  return {
+    // The cache has any later edit, until the query is garbage collected.
+    data:
+      loaded &&
+      (queryClient.getQueryData<Data>(loaded.queryKey) ?? loaded.data),
+    error: lastError,
+  };
 }

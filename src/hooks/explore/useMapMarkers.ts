@@ -116,7 +116,7 @@ export function useMapMarkers(
     queryClient.refetchQueries({ queryKey, type: 'active' });
   });
 
-  const { data: loaded, error: lastError } = useLastResult(query);
+  const { data: loaded, error: lastError } = useLastResult(query, queryKey);
   const isUnavailable = !query.data && (isOffline || lastError !== null);
   const markers = useMemo(() => {
     if (loaded && !isUnavailable) {

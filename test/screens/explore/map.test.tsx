@@ -210,16 +210,35 @@ it.each([
   },
 );
 
-it('keeps a loaded pin when the request after a pan fails', async () => {
-  mockMarkers({ pins: [GUTTER] });
-  await renderExplore();
-  await screen.findByLabelText('Drainage, Open');
-  mockRoute('GET /reports/map', () => Response.error());
+describe('after a pan whose request fails', () => {
+  beforeEach(async () => {
+    mockMarkers({ pins: [GUTTER] });
+    await renderExplore();
+    await screen.findByLabelText('Drainage, Open');
+    mockRoute('GET /reports/map', () => Response.error());
+    panMap(GUTTER);
+    await screen.findByText('Offline, showing saved results');
+  });
 
-  panMap(GUTTER);
-  await screen.findByText('Offline, showing saved results');
+  it('keeps a loaded pin', () => {
+    expect(screen.getByLabelText('Drainage, Open')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByLabelText('Drainage, Open')).toBeOnTheScreen();
+  it('removes the pin of a report that is not found', async () => {
+    await pressButton('Drainage, Open');
+
+    await waitFor(() =>
+      expect(screen.queryByLabelText('Drainage, Open')).not.toBeOnTheScreen(),
+    );
+  });
+
+  it('loads the markers on Retry', async () => {
+    mockMarkers({ pins: [POTHOLE] });
+
+    await pressButton('Retry');
+
+    expect(await screen.findByLabelText('Road, Open')).toBeOnTheScreen();
+  });
 });
 
 it('keeps a saved pin through a pan that follows a failed request', async () => {
