@@ -58,6 +58,15 @@ def test_repeated_request_marks_only_an_invalid_field(client, contact, expected)
     assert (' aria-invalid="true"' in response.text) == expected
 
 
+def test_unavailable_channel_does_not_mark_the_contact(client, settings):
+    settings.smtp_host = None
+
+    response = request_code(client, "ama@example.com")
+
+    assert response.status_code == 409
+    assert ' aria-invalid="true"' not in response.text
+
+
 def test_repeated_submission_shows_that_the_account_is_deleted(client, read_code):
     user = create_user()
     request_code(client, user.email)
