@@ -14,7 +14,7 @@ export const MANUAL_RETRY_ERRORS: OutboxItem['lastError'][] = [
 ];
 
 /** True if the failure is never retried automatically. */
-export function isRefusal({
+export function isPermanentFailure({
   code,
   isTransient,
   retryAfterS,
@@ -39,7 +39,7 @@ export function planNextAttempt(
   }
 
   const attempts = item.attempts + 1;
-  if (isRefusal(failure) || attempts > RETRY_DELAYS_MS.length) {
+  if (isPermanentFailure(failure) || attempts > RETRY_DELAYS_MS.length) {
     return { state: 'failed', lastError, attempts };
   }
 

@@ -21,7 +21,11 @@ import { getTotalBytes } from '../../utils/mediaSize';
 import { deleteLocalMedia } from '../media/localMedia';
 import { describeFailure, getActionMedia, hasContent } from './actions';
 import { postAction } from './requests';
-import { isRefusal, planNextAttempt, planUncountedRetry } from './retryPolicy';
+import {
+  isPermanentFailure,
+  planNextAttempt,
+  planUncountedRetry,
+} from './retryPolicy';
 import type { OutboxAction, OutboxItem } from './types';
 
 async function uploadMissingMedia(
@@ -71,7 +75,8 @@ export async function completeItem(
 ): Promise<void> {
   // Screens overlay pending items on cached data, so the cache changes first.
   await updateQueryCache(action, report);
-  await removeOutboxItem(localId);
+  // If this write fails, a later launch repeats the item, which is idempotent.
+  await Promise.allSettled([removeOutboxItem(localId)]);
   await deleteLocalMedia(getActionMedia(action));
   if (hasContent(action)) {
     showToast(`Your ${action.kind} is posted.`, 'success');
@@ -83,7 +88,7 @@ async function recordFailure(
   failure: ApiFailure,
 ): Promise<void> {
   if (
-    isRefusal(failure) &&
+    isPermanentFailure(failure) &&
     failure.code !== 'storage_error' &&
     !hasContent(item.action)
   ) {

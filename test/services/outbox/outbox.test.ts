@@ -144,6 +144,19 @@ describe('refusals', () => {
   });
 });
 
+it('announces a posted report although the disk has filled meanwhile', async () => {
+  mockRoute('POST /reports', () => {
+    services.storage.setItem.mockRejectedValue(new Error('disk full'));
+    return buildReportDetail();
+  });
+
+  await submitAction(createReportAction(services));
+
+  expect(useActiveToastStore.getState().toast?.message).toBe(
+    'Your report is posted.',
+  );
+});
+
 describe('a queued confirmation on a full disk', () => {
   const FAILED_ITEM = { state: 'failed', lastError: 'storage_error' };
 
