@@ -15,18 +15,15 @@ export function useLastResult<Data>(
   const [loaded, setLoaded] = useState<{ data: Data; queryKey: QueryKey }>();
   const [lastError, setLastError] = useState(error);
   const hasSettled = data !== undefined || error !== null;
+  const dataKey = data === undefined && loaded ? loaded.queryKey : queryKey;
+  // The cache has any later edit; the copy in state outlasts garbage collection.
+  const cachedData = queryClient.getQueryData<Data>(dataKey);
 
-  if (data !== undefined && data !== loaded?.data) {
-    setLoaded({ data, queryKey });
+  if (cachedData !== undefined && cachedData !== loaded?.data) {
+    setLoaded({ data: cachedData, queryKey: dataKey });
   }
   if (hasSettled && error !== lastError) {
     setLastError(error);
   }
-  return {
-    // The cache has any later edit, until the query is garbage collected.
-    data:
-      loaded &&
-      (queryClient.getQueryData<Data>(loaded.queryKey) ?? loaded.data),
-    error: lastError,
-  };
+  return { data: loaded?.data, error: lastError };
 }
