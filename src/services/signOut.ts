@@ -1,10 +1,12 @@
 import { signOut as revokeSession } from '../api/generated';
 import { setDraft, useDraftStore } from '../stores/draftStore';
+import { useExploreStore } from '../stores/exploreStore';
 import {
   getOutboxItems,
   removeOutboxItem,
   useOutboxStore,
 } from '../stores/outboxStore';
+import { useRecentPlacesStore } from '../stores/recentPlacesStore';
 import { endSession, useSessionStore } from '../stores/sessionStore';
 import {
   deleteUpdateDrafts,
@@ -41,8 +43,11 @@ export async function signOut(): Promise<void> {
   ]);
   // With the files' space free, an empty update repeats any rejected write.
   await Promise.allSettled([
+    useSessionStore.setState({}),
     useDraftStore.setState({}),
     useOutboxStore.setState({}),
     useUpdateDraftStore.setState({}),
+    useRecentPlacesStore.setState({}),
+    useExploreStore.setState({}),
   ]);
 }

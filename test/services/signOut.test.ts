@@ -24,16 +24,18 @@ function readStoredText() {
 }
 
 describe.each([
-  ['with free disk space', []],
-  ['on a disk that its files fill', ['dawuro.drafts', 'dawuro.outbox']],
-])('sign-out %s', (_, unwritableKeys) => {
+  ['with free disk space', false],
+  ['on a disk that its files fill', true],
+])('sign-out %s', (_, isDiskFull) => {
   beforeEach(() => {
-    services.storage.setItem.mockImplementation(async (key, value) => {
-      if (unwritableKeys.includes(key) && services.files.bytesByUri.size > 0) {
-        throw new Error('disk full');
-      }
-      services.storage.valuesByKey.set(key, value);
-    });
+    for (const storage of [services.storage, services.secureStorage]) {
+      storage.setItem.mockImplementation(async (key, value) => {
+        if (isDiskFull && services.files.bytesByUri.size > 0) {
+          throw new Error('disk full');
+        }
+        storage.valuesByKey.set(key, value);
+      });
+    }
   });
 
   it("removes the account's text", async () => {
