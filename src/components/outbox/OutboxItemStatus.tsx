@@ -34,6 +34,9 @@ function explainState(
   isBlocked: boolean,
 ): string {
   const { action, state, lastError } = item;
+  if (lastError === 'storage_error') {
+    return describeFailure(action, lastError);
+  }
   const reason =
     lastError && lastError !== 'network_error'
       ? `${describeFailure(action, lastError)}\n`
