@@ -16,7 +16,12 @@ import {
   test,
 } from '../e2e/support';
 import { openAccountTab } from '../e2e/support/accountSteps';
-import { createLongestReport, createPothole, recordVoiceNote } from './support';
+import {
+  createLongestReport,
+  createPothole,
+  disableDuplicateHint,
+  recordVoiceNote,
+} from './support';
 
 /** Presses the button named `buttonName`, and captures the question that it asks. */
 async function captureConfirmation(
@@ -81,7 +86,8 @@ test('recording again', async ({ page }) => {
 test.describe('with a refused report', () => {
   test.beforeEach(async ({ page }) => {
     await openApp(page, { account: await createResident() });
-    await page.route(/\/media$|duplicate-candidates/, route =>
+    await disableDuplicateHint(page);
+    await page.route('**/media', route =>
       route.fulfill({ status: 415, json: { code: 'unsupported_media' } }),
     );
     await draftReport(page, 'Burst pipe at the junction');

@@ -12,11 +12,17 @@ import {
   signIn,
   test,
 } from '../e2e/support';
-import { createPothole, suspendRequests } from './support';
+import {
+  createPothole,
+  disableDuplicateHint,
+  suspendRequests,
+} from './support';
 
 function openMyReports(page) {
   return page.getByRole('tab', { name: 'My Reports' }).click();
 }
+
+test.beforeEach(({ page }) => disableDuplicateHint(page));
 
 test('guest', async ({ page }) => {
   await openApp(page);

@@ -14,6 +14,7 @@ import {
   test,
 } from '../e2e/support';
 import {
+  disableDuplicateHint,
   LONGEST_TEXT,
   LONGEST_TITLE,
   recordVoiceNote,
@@ -50,7 +51,7 @@ test('the most photos, and their upload', async ({ page }) => {
   await advanceToReview(page);
   await captureScreen(page, 'review-photos-full');
 
-  await page.route('**/duplicate-candidates?*', route => route.abort());
+  await disableDuplicateHint(page);
   await suspendRequests(page, '**/media');
   await page.route('**/media', route => route.continue(), { times: 2 });
   await pressButton(page, 'Submit');

@@ -135,3 +135,8 @@ export async function createVerifiedResident(overrides = {}) {
   );
   return signIn(user.email);
 }
+
+/** The specs share a database, so an earlier one's report could match a draft. */
+export async function disableDuplicateHint(page: Page) {
+  await page.route(/duplicate-candidates/, route => route.abort());
+}
