@@ -1,4 +1,4 @@
-import { getDraft, setDraft } from '../stores/draftStore';
+import { getDraft, setDraft, useDraftStore } from '../stores/draftStore';
 import { removeOutboxItem } from '../stores/outboxStore';
 import type { Draft } from '../types/draft';
 import { deleteUnqueuedMedia } from './outbox/outbox';
@@ -26,8 +26,10 @@ export function buildReportAction({
 
 export async function discardDraft(userId: string): Promise<void> {
   const media = getDraft(userId)?.media ?? [];
-  await setDraft(userId, undefined);
+  await Promise.allSettled([setDraft(userId, undefined)]);
   await deleteUnqueuedMedia(media);
+  // With the files' space free, an empty update repeats a rejected write.
+  await useDraftStore.setState({});
 }
 
 /** The report keeps its id, so its uploaded files stay valid. */

@@ -2,6 +2,7 @@ import { act } from '@testing-library/react-native';
 import { signOut } from '../../src/services/signOut';
 import { buildUser } from '../support/factories';
 import { renderApp } from '../support/renderApp';
+import { rejectWritesWhileFilesExist } from '../support/storedState';
 import { createServicesWithWork } from './storedWork';
 
 const ACCOUNT_TEXT_PATTERN =
@@ -28,13 +29,8 @@ describe.each([
   ['on a disk that its files fill', true],
 ])('sign-out %s', (_, isDiskFull) => {
   beforeEach(() => {
-    for (const storage of [services.storage, services.secureStorage]) {
-      storage.setItem.mockImplementation(async (key, value) => {
-        if (isDiskFull && services.files.bytesByUri.size > 0) {
-          throw new Error('disk full');
-        }
-        storage.valuesByKey.set(key, value);
-      });
+    if (isDiskFull) {
+      rejectWritesWhileFilesExist(services);
     }
   });
 

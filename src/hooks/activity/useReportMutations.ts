@@ -8,11 +8,10 @@ import {
 } from '../../api/generated';
 import { queryClient } from '../../api/queryClient';
 import { uploadLocalMedia } from '../../api/upload';
-import { deleteLocalMedia } from '../../services/media/localMedia';
-import { getActionMedia } from '../../services/outbox/actions';
+import { removeItemAndFiles } from '../../services/outbox/removeItem';
 import { runWithReportLock } from '../../services/outbox/scheduler';
 import type { OutboxAction } from '../../services/outbox/types';
-import { getOutboxItems, removeOutboxItem } from '../../stores/outboxStore';
+import { getOutboxItems, useOutboxStore } from '../../stores/outboxStore';
 import { showErrorToast, showToast } from '../../stores/toastStore';
 import { deleteUpdateDrafts } from '../../stores/updateDraftStore';
 import type { LocalMedia } from '../../types/media';
@@ -41,10 +40,11 @@ function ignoreNotFound(error: unknown): void {
 async function removeUnsentItems(
   isMatch: (action: OutboxAction) => boolean,
 ): Promise<void> {
-  for (const { localId, action } of getOutboxItems()) {
-    if (isMatch(action)) {
-      await removeOutboxItem(localId);
-      await deleteLocalMedia(getActionMedia(action));
+  // A rejected write can have left a posted item in storage only.
+  await Promise.allSettled([useOutboxStore.setState({})]);
+  for (const item of getOutboxItems()) {
+    if (isMatch(item.action)) {
+      await removeItemAndFiles(item);
     }
   }
 }

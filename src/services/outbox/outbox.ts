@@ -11,6 +11,7 @@ import { getCurrentUser } from '../../stores/sessionStore';
 import type { LocalMedia } from '../../types/media';
 import { deleteLocalMedia } from '../media/localMedia';
 import { getActionMedia, getTargetKey, hasContent } from './actions';
+import { removeItemAndFiles } from './removeItem';
 import { fetchIsPosted } from './requests';
 import { runWithReportLock, sendDueItems } from './scheduler';
 import { completeItem } from './sendItem';
@@ -97,8 +98,10 @@ export function runIfUnposted(
 }
 
 export function discardOutboxItem(item: OutboxItem): Promise<void> {
-  return runIfUnposted(item, async () => {
-    await removeOutboxItem(item.localId);
-    await deleteLocalMedia(getActionMedia(item.action));
-  });
+  return runIfUnposted(item, () =>
+    removeItemAndFiles(item).catch(() =>
+      // The item is still in storage, so it stays listed for another Discard.
+      addOutboxItem({ ...item, state: 'failed', lastError: 'storage_error' }),
+    ),
+  );
 }

@@ -18,8 +18,8 @@ import {
 } from '../../stores/outboxStore';
 import { showToast } from '../../stores/toastStore';
 import { getTotalBytes } from '../../utils/mediaSize';
-import { deleteLocalMedia } from '../media/localMedia';
 import { describeFailure, getActionMedia, hasContent } from './actions';
+import { removeItemAndFiles } from './removeItem';
 import { postAction } from './requests';
 import {
   isPermanentFailure,
@@ -70,14 +70,14 @@ function updateQueryCache(
 }
 
 export async function completeItem(
-  { localId, action }: OutboxItem,
+  item: OutboxItem,
   report?: ReportDetail,
 ): Promise<void> {
+  const { action } = item;
   // Screens overlay pending items on cached data, so the cache changes first.
   await updateQueryCache(action, report);
-  // If this write fails, a later launch repeats the item, which is idempotent.
-  await Promise.allSettled([removeOutboxItem(localId)]);
-  await deleteLocalMedia(getActionMedia(action));
+  // The action has succeeded even if its removal cannot be stored.
+  await Promise.allSettled([removeItemAndFiles(item)]);
   if (hasContent(action)) {
     showToast(`Your ${action.kind} is posted.`, 'success');
   }

@@ -1,5 +1,8 @@
 import { capturePhotos } from '../../../src/services/media/capture';
-import { retryOutboxItem } from '../../../src/services/outbox/outbox';
+import {
+  discardOutboxItem,
+  retryOutboxItem,
+} from '../../../src/services/outbox/outbox';
 import { getOutboxItems } from '../../../src/stores/outboxStore';
 import { endSession, startSession } from '../../../src/stores/sessionStore';
 import { useActiveToastStore } from '../../../src/stores/toastStore';
@@ -19,6 +22,7 @@ import {
   submitAction,
   UNAVAILABLE_RESPONSE,
 } from '../../support/outbox';
+import { rejectWritesWhileFilesExist } from '../../support/storedState';
 
 const REPORT = { reportId: 'report-1', reportTitle: 'Burst pipe' };
 
@@ -157,6 +161,19 @@ it('announces a posted report although the disk has filled meanwhile', async () 
   );
 });
 
+it('discards a report from a disk that its files fill', async () => {
+  services.connectivity.setOnline(false);
+  const action = createReportAction(services);
+  await submitAction(action);
+  rejectWritesWhileFilesExist(services);
+
+  await discardOutboxItem(getOutboxItems()[0]);
+
+  expect(services.storage.valuesByKey.get('dawuro.outbox')).not.toContain(
+    action.reportId,
+  );
+});
+
 describe('a queued confirmation on a full disk', () => {
   const FAILED_ITEM = { state: 'failed', lastError: 'storage_error' };
 
@@ -169,6 +186,14 @@ describe('a queued confirmation on a full disk', () => {
   });
 
   it('stays in the outbox with the reason', () => {
+    expect(getOutboxItems()).toMatchObject([FAILED_ITEM]);
+  });
+
+  it('stays listed after a Discard that cannot be stored', async () => {
+    await expect(discardOutboxItem(getOutboxItems()[0])).rejects.toThrow(
+      'disk full',
+    );
+
     expect(getOutboxItems()).toMatchObject([FAILED_ITEM]);
   });
 

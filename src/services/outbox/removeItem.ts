@@ -1,0 +1,15 @@
+import { removeOutboxItem, useOutboxStore } from '../../stores/outboxStore';
+import { deleteLocalMedia } from '../media/localMedia';
+import { getActionMedia } from './actions';
+import type { OutboxItem } from './types';
+
+/** Rejects if the item stays in storage. It leaves memory either way. */
+export async function removeItemAndFiles({
+  localId,
+  action,
+}: OutboxItem): Promise<void> {
+  await Promise.allSettled([removeOutboxItem(localId)]);
+  await deleteLocalMedia(getActionMedia(action));
+  // With the files' space free, an empty update repeats a rejected write.
+  await useOutboxStore.setState({});
+}
