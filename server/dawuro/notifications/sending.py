@@ -57,6 +57,13 @@ def send_alert(session: Session, delivery: AlertDelivery, user: User) -> None:
 
 
 def send_digest(session: Session, digest: AlertDelivery, user: User) -> None:
+    uses_whatsapp = find_recipient(session, user, Channel.WHATSAPP) is not None
+    channel = Channel.WHATSAPP if uses_whatsapp else Channel.SMS
+    if digest.channel != channel:
+        # The sender of `channel` claims the digest at the next poll.
+        digest.channel = channel
+        return
+
     deferred_deliveries = session.scalars(
         select(AlertDelivery)
         .where(
@@ -72,8 +79,6 @@ def send_digest(session: Session, digest: AlertDelivery, user: User) -> None:
             Notification.id.in_(notification_ids), ~has_counted_delivery()
         )
     ).all()
-    uses_whatsapp = find_recipient(session, user, Channel.WHATSAPP) is not None
-    digest.channel = Channel.WHATSAPP if uses_whatsapp else Channel.SMS
     recipient = find_recipient(session, user, digest.channel)
     if recipient and notifications:
         attempt_delivery(digest, recipient, compose_digest(notifications))

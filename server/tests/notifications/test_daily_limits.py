@@ -159,6 +159,7 @@ def test_digest_uses_whatsapp_once_it_is_on(
     patch_preferences(client, resident, whatsapp=True)
 
     run_beat_after(UNTIL_DIGEST)
+    run_beat_after(POLL_INTERVAL)
 
     assert [digest.channel for digest in get_digests(sent_messages)] == ["whatsapp"]
 
