@@ -100,7 +100,7 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
           )}
         </View>
       )}
-      {/* Over the map: resizing it would start a new request and clear the error. */}
+      {/* Over the map: resizing it would start a new request. */}
       <View style={styles.overlay}>
         <SavedResultsBanner
           query={{

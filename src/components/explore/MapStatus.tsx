@@ -42,6 +42,7 @@ export default function MapStatus({
         icon="refresh"
         variant="secondary"
         size="compact"
+        isBusy={query.isFetching}
         onPress={query.refetch}
         style={styles.centered}
       />
@@ -50,6 +51,7 @@ export default function MapStatus({
         <RetryNotice
           title="Could not load the reports"
           error={query.error}
+          isRetrying={query.isFetching}
           onRetry={query.refetch}
         />
       </Card>
