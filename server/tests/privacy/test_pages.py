@@ -16,6 +16,10 @@ def submit_code(client, contact, code):
     return client.post("/delete-account/confirm", data={"contact": contact, "code": code})
 
 
+def has_invalid_field(response):
+    return ' aria-invalid="true"' in response.text
+
+
 def is_deleted(user):
     return reload_row(user).deletion_requested_at is not None
 
@@ -49,13 +53,21 @@ def test_spam_advice_is_shown_only_for_an_email(client, contact, expected):
     assert ("Look in spam" in request_code(client, contact).text) == expected
 
 
-@pytest.mark.parametrize(("contact", "expected"), [("024", True), ("ama@example.com", False)])
-def test_repeated_request_marks_only_an_invalid_field(client, contact, expected):
-    request_code(client, contact)
+def test_invalid_contact_marks_its_field(client):
+    assert has_invalid_field(request_code(client, "024"))
 
-    response = request_code(client, contact)
 
-    assert (' aria-invalid="true"' in response.text) == expected
+def test_wrong_code_marks_its_field(client):
+    assert has_invalid_field(submit_code(client, "ama@example.com", "1"))
+
+
+def test_early_resend_does_not_mark_the_code(client):
+    request_code(client, "ama@example.com")
+
+    response = request_code(client, "ama@example.com")
+
+    assert response.status_code == 429
+    assert not has_invalid_field(response)
 
 
 def test_unavailable_channel_does_not_mark_the_contact(client, settings):
@@ -64,7 +76,7 @@ def test_unavailable_channel_does_not_mark_the_contact(client, settings):
     response = request_code(client, "ama@example.com")
 
     assert response.status_code == 409
-    assert ' aria-invalid="true"' not in response.text
+    assert not has_invalid_field(response)
 
 
 def test_repeated_submission_shows_that_the_account_is_deleted(client, read_code):
