@@ -49,7 +49,7 @@ export function useDiscardConfirmation(
     [navigation, dismissConfirmation],
   );
 
-  // A suspension can unmount the form without a blur.
+  // A suspension or the end of a session can unmount the form without a blur.
   useEffect(() => dismissConfirmation, [dismissConfirmation]);
 
   // Media can finish preparing while the confirmation is open.

@@ -10,7 +10,7 @@ type Props = {
   size?: 'regular' | 'large';
 };
 
-function getInitials(name: string): string {
+function formatInitials(name: string): string {
   return name
     .trim()
     .split(/\s+/)
@@ -33,7 +33,7 @@ export default function Avatar({ name, size = 'regular' }: Props) {
         color={size === 'large' ? 'onPrimary' : 'textSecondary'}
         allowFontScaling={false}
       >
-        {getInitials(name)}
+        {formatInitials(name)}
       </Text>
     </View>
   );
