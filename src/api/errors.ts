@@ -4,6 +4,7 @@ import type { ErrorCode, ErrorResponse } from './generated';
 /** The API's codes, and the failures that have no API response. */
 export type FailureCode =
   | ErrorCode
+  | 'discard_error'
   | 'network_error'
   | 'storage_error'
   | 'unexpected_error';

@@ -1,3 +1,4 @@
+import { persistState } from '../stores/createPersistedStore';
 import { getDraft, setDraft, useDraftStore } from '../stores/draftStore';
 import { removeOutboxItem } from '../stores/outboxStore';
 import type { Draft } from '../types/draft';
@@ -28,8 +29,8 @@ export async function discardDraft(userId: string): Promise<void> {
   const media = getDraft(userId)?.media ?? [];
   await Promise.allSettled([setDraft(userId, undefined)]);
   await deleteUnqueuedMedia(media);
-  // With the files' space free, an empty update repeats a rejected write.
-  await useDraftStore.setState({});
+  // Deleting the files may have freed the space that a write lacked.
+  await persistState(useDraftStore);
 }
 
 /** The report keeps its id, so its uploaded files stay valid. */

@@ -1,4 +1,5 @@
 import { signOut as revokeSession } from '../api/generated';
+import { persistState } from '../stores/createPersistedStore';
 import { setDraft, useDraftStore } from '../stores/draftStore';
 import { useExploreStore } from '../stores/exploreStore';
 import {
@@ -41,13 +42,13 @@ export async function signOut(): Promise<void> {
     getServices().files.deleteTemporaryMedia(),
     getServices().sharing.deleteSharedFiles(),
   ]);
-  // With the files' space free, an empty update repeats any rejected write.
+  // Deleting the files may have freed the space that a write lacked.
   await Promise.allSettled([
-    useSessionStore.setState({}),
-    useDraftStore.setState({}),
-    useOutboxStore.setState({}),
-    useUpdateDraftStore.setState({}),
-    useRecentPlacesStore.setState({}),
-    useExploreStore.setState({}),
+    persistState(useSessionStore),
+    persistState(useDraftStore),
+    persistState(useOutboxStore),
+    persistState(useUpdateDraftStore),
+    persistState(useRecentPlacesStore),
+    persistState(useExploreStore),
   ]);
 }

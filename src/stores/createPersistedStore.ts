@@ -33,3 +33,10 @@ export function createPersistedStore<State extends object>({
     }),
   );
 }
+
+/** Writes the store's state again, which repeats any write that was rejected. */
+export async function persistState(store: {
+  setState(changes: object): unknown;
+}): Promise<void> {
+  await store.setState({});
+}

@@ -13,6 +13,8 @@ export default function OutboxItemActions({ item }: Props) {
   const { edit, discard } = useOutboxItemActions(item);
   const isOffline = useIsOffline();
   const hasFailed = item.state === 'failed';
+  // A failed Discard has already deleted the item's files.
+  const isIntact = item.lastError !== 'discard_error';
   const isBackingOff =
     item.state === 'queued' &&
     item.attempts > 0 &&
@@ -25,7 +27,7 @@ export default function OutboxItemActions({ item }: Props) {
 
   return (
     <View style={styles.actions}>
-      {(hasFailed || isBackingOff) && (
+      {isIntact && (hasFailed || isBackingOff) && (
         <Button
           label="Retry"
           icon="refresh"
@@ -40,7 +42,7 @@ export default function OutboxItemActions({ item }: Props) {
           style={styles.button}
         />
       )}
-      {isEditable && (
+      {isIntact && isEditable && (
         <Button
           label="Edit"
           variant="secondary"

@@ -34,7 +34,7 @@ function explainState(
   isBlocked: boolean,
 ): string {
   const { action, state, lastError } = item;
-  if (lastError === 'storage_error') {
+  if (lastError === 'storage_error' || lastError === 'discard_error') {
     return describeFailure(action, lastError);
   }
   const reason =

@@ -11,6 +11,7 @@ import { uploadLocalMedia } from '../../api/upload';
 import { removeItemAndFiles } from '../../services/outbox/removeItem';
 import { runWithReportLock } from '../../services/outbox/scheduler';
 import type { OutboxAction } from '../../services/outbox/types';
+import { persistState } from '../../stores/createPersistedStore';
 import { getOutboxItems, useOutboxStore } from '../../stores/outboxStore';
 import { showErrorToast, showToast } from '../../stores/toastStore';
 import { deleteUpdateDrafts } from '../../stores/updateDraftStore';
@@ -40,8 +41,8 @@ function ignoreNotFound(error: unknown): void {
 async function removeUnsentItems(
   isMatch: (action: OutboxAction) => boolean,
 ): Promise<void> {
-  // A rejected write can have left a posted item in storage only.
-  await Promise.allSettled([useOutboxStore.setState({})]);
+  // A posted item whose removal was not stored would be posted again at launch.
+  await persistState(useOutboxStore);
   for (const item of getOutboxItems()) {
     if (isMatch(item.action)) {
       await removeItemAndFiles(item);

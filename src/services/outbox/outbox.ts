@@ -101,7 +101,7 @@ export function discardOutboxItem(item: OutboxItem): Promise<void> {
   return runIfUnposted(item, () =>
     removeItemAndFiles(item).catch(() =>
       // The item is still in storage, so it stays listed for another Discard.
-      addOutboxItem({ ...item, state: 'failed', lastError: 'storage_error' }),
+      addOutboxItem({ ...item, state: 'failed', lastError: 'discard_error' }),
     ),
   );
 }

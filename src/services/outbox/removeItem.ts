@@ -1,3 +1,4 @@
+import { persistState } from '../../stores/createPersistedStore';
 import { removeOutboxItem, useOutboxStore } from '../../stores/outboxStore';
 import { deleteLocalMedia } from '../media/localMedia';
 import { getActionMedia } from './actions';
@@ -10,6 +11,6 @@ export async function removeItemAndFiles({
 }: OutboxItem): Promise<void> {
   await Promise.allSettled([removeOutboxItem(localId)]);
   await deleteLocalMedia(getActionMedia(action));
-  // With the files' space free, an empty update repeats a rejected write.
-  await useOutboxStore.setState({});
+  // Deleting the files may have freed the space that a write lacked.
+  await persistState(useOutboxStore);
 }

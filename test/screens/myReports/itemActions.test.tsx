@@ -141,6 +141,18 @@ it('deletes the files of a discarded report', async () => {
   await waitFor(() => expect(services.files.bytesByUri.size).toBe(0));
 });
 
+it('offers only Discard after a discard that cannot be stored', async () => {
+  const services = await renderFailedReport();
+  services.storage.setItem.mockRejectedValue(new Error('disk full'));
+
+  await discardItem();
+
+  await screen.findByText(/^Could not discard this/);
+  expect(
+    screen.getByRole('button', { name: /^(Retry|Edit|Discard)$/ }),
+  ).toHaveAccessibleName('Discard');
+});
+
 it('says that a report has posted instead of editing it', async () => {
   mockRoute('GET /reports/:id', buildReportDetail());
   await renderFailedReport({ wasSent: true });

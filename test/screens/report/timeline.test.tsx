@@ -15,10 +15,14 @@ function getCommentTexts() {
   return screen.getAllByText(/^Comment \d$/).map(text => text.props.children);
 }
 
-async function deleteOwnUpdate() {
+async function confirmDeletion() {
   await pressButton('Your update, options');
   await pressButton('Delete');
   await pressDialogButton('Delete this update?', 'Delete');
+}
+
+async function deleteOwnUpdate() {
+  await confirmDeletion();
   await screen.findByText('Your update is deleted.');
 }
 
@@ -72,6 +76,18 @@ it('deletes the user’s own comment', async () => {
   await deleteOwnUpdate();
 
   await waitFor(() => expect(screen.queryByText('Mine')).not.toBeOnTheScreen());
+});
+
+it('refuses to delete a comment while the outbox cannot be stored', async () => {
+  const requests = mockRoute('DELETE /updates/:id');
+  const entries = [buildTimelineEntry({ isAuthor: true })];
+  const { services } = await renderReport({}, { entries });
+  services.storage.setItem.mockRejectedValue(new Error('disk full'));
+
+  await confirmDeletion();
+
+  await screen.findByText(/^Could not save to your phone/);
+  expect(requests).toEqual([]);
 });
 
 it('does not post a deleted comment again after a lost response', async () => {
