@@ -94,6 +94,7 @@ export default function ExploreMap({ MapView, lastCameraRef }: Props) {
           {!selection && (
             <MapStatus
               query={query}
+              lastError={lastError}
               hasMarkers={hasMarkers}
               isOpeningCluster={isOpeningCluster}
             />

@@ -18,6 +18,8 @@ import TextLink from '../ui/TextLink';
 
 type Props = {
   query: UseQueryResult<unknown>;
+  /** Unlike `query.error`, it is kept during the next request. */
+  lastError: Error | null;
   hasMarkers: boolean;
   isOpeningCluster: boolean;
 };
@@ -25,6 +27,7 @@ type Props = {
 /** The map's offline, error, loading and empty states, drawn over it. */
 export default function MapStatus({
   query,
+  lastError,
   hasMarkers,
   isOpeningCluster,
 }: Props) {
@@ -34,7 +37,7 @@ export default function MapStatus({
     ({ filters }) => countFilters(filters) > 0,
   );
 
-  if (query.isError && !isOffline) {
+  if (lastError && !isOffline) {
     // With markers, the saved results banner gives the reason.
     return hasMarkers ? (
       <Button
@@ -50,7 +53,7 @@ export default function MapStatus({
       <Card variant="floating" style={styles.card}>
         <RetryNotice
           title="Could not load the reports"
-          error={query.error}
+          error={lastError}
           isRetrying={query.isFetching}
           onRetry={query.refetch}
         />

@@ -232,6 +232,14 @@ describe('after a pan whose request fails', () => {
     );
   });
 
+  it('shows Retry as busy during its request', async () => {
+    mockRoute('GET /reports/map', () => new Promise(() => {}));
+
+    await pressButton('Retry');
+
+    await waitFor(() => expect(screen.getByLabelText('Retry')).toBeBusy());
+  });
+
   it('loads the markers on Retry', async () => {
     mockMarkers({ pins: [POTHOLE] });
 
