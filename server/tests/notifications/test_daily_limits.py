@@ -164,6 +164,19 @@ def test_digest_uses_whatsapp_once_it_is_on(
     assert [digest.channel for digest in get_digests(sent_messages)] == ["whatsapp"]
 
 
+def test_sms_sender_does_not_send_a_whatsapp_digest(
+    client, create_nearby_reports, time_machine, sent_messages
+):
+    resident = create_resident(sms=True)
+    create_nearby_reports(4)
+    patch_preferences(client, resident, whatsapp=True)
+    time_machine.shift(UNTIL_DIGEST)
+
+    tasks.send_alerts("sms")
+
+    assert get_digests(sent_messages) == []
+
+
 def test_digest_is_dropped_once_paid_channels_are_off(
     client, create_nearby_reports, run_beat_after, sent_messages
 ):

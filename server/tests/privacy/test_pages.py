@@ -57,7 +57,7 @@ def test_invalid_contact_marks_its_field(client):
     assert has_invalid_field(request_code(client, "024"))
 
 
-def test_wrong_code_marks_its_field(client):
+def test_malformed_code_marks_its_field(client):
     assert has_invalid_field(submit_code(client, "ama@example.com", "1"))
 
 
