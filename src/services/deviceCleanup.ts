@@ -1,5 +1,10 @@
 import { getDraft, setDraft, useDraftStore } from '../stores/draftStore';
-import { removeUploadedMediaIds, useOutboxStore } from '../stores/outboxStore';
+import {
+  isMediaUploaded,
+  removeUploadedMediaIds,
+  updateOutboxItem,
+  useOutboxStore,
+} from '../stores/outboxStore';
 import type { LocalMedia } from '../types/media';
 import { deleteFiles, getMediaFileNames } from './media/localMedia';
 import { getActionMedia } from './outbox/actions';
@@ -21,6 +26,37 @@ export async function removeSubmittedDrafts(): Promise<void> {
       await setDraft(userId, undefined);
     }
   }
+}
+
+/** A Discard that could not be stored leaves a draft or item without its files. */
+export async function reconcileMissingMedia(): Promise<void> {
+  const fileNames = await getServices().files.listFileNames();
+  const hasFile = ({ fileName }: LocalMedia) => fileNames.includes(fileName);
+
+  const { draftsByUserId } = useDraftStore.getState();
+  const draftWrites = Object.entries(draftsByUserId).map(([userId, draft]) =>
+    draft && !draft.media.every(hasFile)
+      ? setDraft(userId, {
+          ...draft,
+          step: 'media',
+          media: draft.media.filter(hasFile),
+        })
+      : undefined,
+  );
+  const { items } = useOutboxStore.getState();
+  const itemWrites = items
+    .filter(({ action }) =>
+      getActionMedia(action).some(
+        media => !hasFile(media) && !isMediaUploaded(media.id),
+      ),
+    )
+    .map(({ localId }) =>
+      updateOutboxItem(localId, {
+        state: 'failed',
+        lastError: 'discard_error',
+      }),
+    );
+  await Promise.all([...draftWrites, ...itemWrites]);
 }
 
 /** Deletes the files, and the upload records, that no draft or item uses. */

@@ -12,6 +12,7 @@ import { useUpdateDraftStore } from '../stores/updateDraftStore';
 import { isInForeground, subscribeToForeground } from './appState';
 import {
   deleteUnreferencedMedia,
+  reconcileMissingMedia,
   removeSubmittedDrafts,
 } from './deviceCleanup';
 import { startOutbox } from './outbox/scheduler';
@@ -58,6 +59,7 @@ export async function restoreDeviceState(): Promise<boolean> {
   await Promise.allSettled([
     restoreOfflineCache(),
     removeSubmittedDrafts(),
+    reconcileMissingMedia(),
     deleteUnreferencedMedia(),
     getServices().files.deleteTemporaryMedia(),
   ]);

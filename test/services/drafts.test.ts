@@ -1,6 +1,6 @@
 import { discardDraft, moveReportToDraft } from '../../src/services/drafts';
 import { getOutboxItems } from '../../src/stores/outboxStore';
-import { setDraft } from '../../src/stores/draftStore';
+import { getDraft, setDraft } from '../../src/stores/draftStore';
 import { buildUser } from '../support/factories';
 import { createReportAction } from '../support/outbox';
 import { renderApp } from '../support/renderApp';
@@ -32,4 +32,24 @@ it('discards a draft from a disk that its files fill', async () => {
   expect(services.storage.valuesByKey.get('dawuro.drafts')).not.toContain(
     action.reportId,
   );
+});
+
+describe('a launch that finds no files', () => {
+  beforeEach(async () => {
+    const services = createServicesWithWork();
+    services.files.bytesByUri.clear();
+    await renderApp({ user: buildUser(), services });
+  });
+
+  it('returns the draft to its media step', () => {
+    expect(getDraft('user-1')).toMatchObject({ step: 'media', media: [] });
+  });
+
+  it('fails a report that has a file to upload', () => {
+    const item = getOutboxItems().find(
+      ({ action }) => action.kind === 'report',
+    );
+
+    expect(item).toMatchObject({ state: 'failed', lastError: 'discard_error' });
+  });
 });
