@@ -145,6 +145,20 @@ test('sign-up', async ({ page }) => {
   await captureScreen(page, 'sign-up-invalid');
 });
 
+test('offline sign-up on a small screen', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page);
+  await openScreen(page, 'SignUp', { email: 'akua@example.com' });
+  await fillField(page, 'Display name', 'Akua Darko');
+  await fillField(page, 'Password', 'a long password');
+  await setAirplaneMode(page, true);
+  const button = page.getByRole('button', { name: 'Create account' });
+  await button.click();
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+  await expect(button).toBeInViewport({ ratio: 1 });
+  await captureScreen(page, 'sign-up-offline', button);
+});
+
 test('account of a moderator', async ({ page }) => {
   await openApp(page, { account: await signIn('moderator@example.com') });
   await openAccountTab(page);

@@ -20,6 +20,7 @@ type Props = Pick<
   children: ReactNode;
   /** Stays at the bottom of a tall screen. */
   footer?: ReactNode;
+  shouldScrollToEnd?: boolean;
 };
 
 const ICON_TILE_SIZE = 64;
@@ -30,6 +31,7 @@ export default function AuthLayout({
   message,
   children,
   footer,
+  shouldScrollToEnd,
   ...headerProps
 }: Props) {
   const isShortScreen = useIsShortScreen();
@@ -44,7 +46,10 @@ export default function AuthLayout({
   return (
     <Screen background="surface">
       <ScreenHeader hasBorder={false} {...headerProps} />
-      <FormScrollView contentContainerStyle={styles.content}>
+      <FormScrollView
+        shouldScrollToEnd={shouldScrollToEnd}
+        contentContainerStyle={styles.content}
+      >
         {!isShortScreen && iconTile}
         <View style={styles.heading}>
           <Text role="heading" variant="title">

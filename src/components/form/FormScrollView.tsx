@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import {
   Keyboard,
   StyleSheet,
@@ -8,6 +8,7 @@ import {
 import {
   KeyboardAwareScrollView,
   useKeyboardState,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { spacing } from '../../config/theme';
 
@@ -15,6 +16,8 @@ type Props = {
   children: ReactNode;
   /** Blocks input, which a pending save would lose when it closes the form. */
   isLocked?: boolean;
+  /** Scrolls each time it becomes true, to reveal an error and the button under it. */
+  shouldScrollToEnd?: boolean;
   contentContainerStyle?: StyleProp<ViewStyle>;
 };
 
@@ -24,8 +27,10 @@ const KEYBOARD_BOTTOM_OFFSET = 136;
 export default function FormScrollView({
   children,
   isLocked = false,
+  shouldScrollToEnd = false,
   contentContainerStyle,
 }: Props) {
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const keyboardHeight = useKeyboardState(state => state.height);
 
   useEffect(() => {
@@ -34,8 +39,16 @@ export default function FormScrollView({
     }
   }, [isLocked]);
 
+  useEffect(() => {
+    if (shouldScrollToEnd) {
+      // The native view has its new content height in the next frame.
+      requestAnimationFrame(() => scrollViewRef.current?.scrollToEnd());
+    }
+  }, [shouldScrollToEnd]);
+
   return (
     <KeyboardAwareScrollView
+      ref={scrollViewRef}
       // Cancels the space for the keyboard, which `Screen` already ends above.
       extraKeyboardSpace={-keyboardHeight}
       // Unlike an inset, this mode's spacer cannot go negative when the keyboard shrinks.

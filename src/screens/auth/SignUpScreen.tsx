@@ -45,6 +45,7 @@ export default function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
       password: '',
     },
   });
+  const formError = getEmailErrorMessage(signUp.error) ? null : signUp.error;
 
   const submitForm = handleSubmit(values =>
     signUp.mutate(values, {
@@ -61,6 +62,7 @@ export default function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
     <AuthLayout
       title="Create an account"
       message="Your email is never shown to other people."
+      shouldScrollToEnd={formError !== null}
     >
       <FormTextField
         control={control}
@@ -90,7 +92,7 @@ export default function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
         label="Create account"
         trailingIcon="arrow-right"
         onPress={submitForm}
-        error={getEmailErrorMessage(signUp.error) ? null : signUp.error}
+        error={formError}
         isBusy={signUp.isPending}
       />
       <LegalLinks />
