@@ -5,6 +5,7 @@ import type { ErrorCode, ErrorResponse } from './generated';
 export type FailureCode =
   | ErrorCode
   | 'discard_error'
+  | 'file_missing'
   | 'network_error'
   | 'storage_error'
   | 'unexpected_error';

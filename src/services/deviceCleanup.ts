@@ -6,6 +6,7 @@ import {
   useOutboxStore,
 } from '../stores/outboxStore';
 import type { LocalMedia } from '../types/media';
+import { omitMissingMedia } from './drafts';
 import { deleteFiles, getMediaFileNames } from './media/localMedia';
 import { getActionMedia } from './outbox/actions';
 import { getServices } from './registry';
@@ -28,33 +29,27 @@ export async function removeSubmittedDrafts(): Promise<void> {
   }
 }
 
-/** A Discard that could not be stored leaves a draft or item without its files. */
+/** A write that a full disk rejected can leave a draft or item without its files. */
 export async function reconcileMissingMedia(): Promise<void> {
   const fileNames = await getServices().files.listFileNames();
-  const hasFile = ({ fileName }: LocalMedia) => fileNames.includes(fileName);
+  const isMissing = ({ fileName }: LocalMedia) => !fileNames.includes(fileName);
 
   const { draftsByUserId } = useDraftStore.getState();
   const draftWrites = Object.entries(draftsByUserId).map(([userId, draft]) =>
-    draft && !draft.media.every(hasFile)
-      ? setDraft(userId, {
-          ...draft,
-          step: 'media',
-          media: draft.media.filter(hasFile),
-        })
+    draft?.media.some(isMissing)
+      ? setDraft(userId, omitMissingMedia(draft, fileNames))
       : undefined,
   );
   const { items } = useOutboxStore.getState();
   const itemWrites = items
-    .filter(({ action }) =>
-      getActionMedia(action).some(
-        media => !hasFile(media) && !isMediaUploaded(media.id),
-      ),
+    .filter(({ action, state }) =>
+      getActionMedia(action)
+        .filter(isMissing)
+        // A queued item needs no file that it has uploaded.
+        .some(({ id }) => state === 'failed' || !isMediaUploaded(id)),
     )
     .map(({ localId }) =>
-      updateOutboxItem(localId, {
-        state: 'failed',
-        lastError: 'discard_error',
-      }),
+      updateOutboxItem(localId, { state: 'failed', lastError: 'file_missing' }),
     );
   await Promise.all([...draftWrites, ...itemWrites]);
 }

@@ -4,6 +4,7 @@ import { removeOutboxItem } from '../stores/outboxStore';
 import type { Draft } from '../types/draft';
 import { deleteUnqueuedMedia } from './outbox/outbox';
 import type { OutboxItem, ReportAction } from './outbox/types';
+import { getServices } from './registry';
 
 /** Returns null while a required part of the draft is missing. */
 export function buildReportAction({
@@ -25,6 +26,14 @@ export function buildReportAction({
   };
 }
 
+/** Returns the draft to its media step if one of its files is not in `fileNames`. */
+export function omitMissingMedia(draft: Draft, fileNames: string[]): Draft {
+  const media = draft.media.filter(item => fileNames.includes(item.fileName));
+  return media.length < draft.media.length
+    ? { ...draft, step: 'media', media }
+    : draft;
+}
+
 export async function discardDraft(userId: string): Promise<void> {
   const media = getDraft(userId)?.media ?? [];
   await Promise.allSettled([setDraft(userId, undefined)]);
@@ -38,13 +47,9 @@ export async function moveReportToDraft(
   { localId, userId }: OutboxItem,
   { reportId, media, location, details }: ReportAction,
 ): Promise<void> {
+  const draft: Draft = { reportId, step: 'review', media, location, details };
+  const fileNames = await getServices().files.listFileNames();
   await discardDraft(userId);
-  await setDraft(userId, {
-    reportId,
-    step: 'review',
-    media,
-    location,
-    details,
-  });
+  await setDraft(userId, omitMissingMedia(draft, fileNames));
   await removeOutboxItem(localId);
 }

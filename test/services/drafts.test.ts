@@ -34,6 +34,23 @@ it('discards a draft from a disk that its files fill', async () => {
   );
 });
 
+it('edits a report without its files from the media step', async () => {
+  const services = await renderApp({
+    user: buildUser(),
+    services: createServicesWithWork(),
+  });
+  const item = getOutboxItems().find(({ action }) => action.kind === 'report');
+  services.files.bytesByUri.clear();
+
+  await moveReportToDraft(item, item.action);
+
+  expect(getDraft(item.userId)).toMatchObject({
+    step: 'media',
+    media: [],
+    details: item.action.details,
+  });
+});
+
 describe('a launch that finds no files', () => {
   beforeEach(async () => {
     const services = createServicesWithWork();
@@ -50,6 +67,6 @@ describe('a launch that finds no files', () => {
       ({ action }) => action.kind === 'report',
     );
 
-    expect(item).toMatchObject({ state: 'failed', lastError: 'discard_error' });
+    expect(item).toMatchObject({ state: 'failed', lastError: 'file_missing' });
   });
 });

@@ -13,13 +13,16 @@ export default function OutboxItemActions({ item }: Props) {
   const { edit, discard } = useOutboxItemActions(item);
   const isOffline = useIsOffline();
   const hasFailed = item.state === 'failed';
-  // A failed Discard has already deleted the item's files.
-  const isIntact = item.lastError !== 'discard_error';
+  const hasDiscardFailed = item.lastError === 'discard_error';
   const isBackingOff =
     item.state === 'queued' &&
     item.attempts > 0 &&
     !item.isRateLimited &&
     !isOffline;
+  const canRetry =
+    (hasFailed || isBackingOff) &&
+    !hasDiscardFailed &&
+    item.lastError !== 'file_missing';
   // An update stays in the outbox while it is edited, so it must not be due.
   const isEditable =
     item.action.kind === 'report' ||
@@ -27,7 +30,7 @@ export default function OutboxItemActions({ item }: Props) {
 
   return (
     <View style={styles.actions}>
-      {isIntact && (hasFailed || isBackingOff) && (
+      {canRetry && (
         <Button
           label="Retry"
           icon="refresh"
@@ -42,7 +45,7 @@ export default function OutboxItemActions({ item }: Props) {
           style={styles.button}
         />
       )}
-      {isIntact && isEditable && (
+      {isEditable && !hasDiscardFailed && (
         <Button
           label="Edit"
           variant="secondary"

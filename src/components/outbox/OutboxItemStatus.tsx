@@ -34,7 +34,11 @@ function explainState(
   isBlocked: boolean,
 ): string {
   const { action, state, lastError } = item;
-  if (lastError === 'storage_error' || lastError === 'discard_error') {
+  if (
+    lastError === 'storage_error' ||
+    lastError === 'discard_error' ||
+    lastError === 'file_missing'
+  ) {
     return describeFailure(action, lastError);
   }
   const reason =
