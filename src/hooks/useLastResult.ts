@@ -1,20 +1,17 @@
-import type { QueryKey } from '@tanstack/react-query';
+import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { queryClient } from '../api/queryClient';
-
-type Result<Data> = { data?: Data; error: Error | null };
 
 /**
  * Follows a query across changes of its key. Returns the last data that it
  * loaded, and the error of the last request that ended, if that one failed.
  */
 export function useLastResult<Data>(
-  { data, error }: Result<Data>,
+  { data, error, fetchStatus }: UseQueryResult<Data>,
   queryKey: QueryKey,
-): Result<Data> {
+): { data?: Data; error: Error | null } {
   const [loaded, setLoaded] = useState<{ data: Data; queryKey: QueryKey }>();
   const [lastError, setLastError] = useState(error);
-  const hasSettled = data !== undefined || error !== null;
   const dataKey = data === undefined && loaded ? loaded.queryKey : queryKey;
   // The cache has any later edit; the copy in state outlasts garbage collection.
   const cachedData = queryClient.getQueryData<Data>(dataKey);
@@ -22,7 +19,7 @@ export function useLastResult<Data>(
   if (cachedData !== undefined && cachedData !== loaded?.data) {
     setLoaded({ data: cachedData, queryKey: dataKey });
   }
-  if (hasSettled && error !== lastError) {
+  if (fetchStatus === 'idle' && error !== lastError) {
     setLastError(error);
   }
   return { data: loaded?.data, error: lastError };

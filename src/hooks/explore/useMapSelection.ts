@@ -27,16 +27,31 @@ export function useMapSelection(
 ) {
   const [selection, setSelection] = useState<Selection | null>(null);
   const clusterLoad = useLoadClusterReports();
-  useBackHandler(useIsFocused() && selection !== null, clearSelection);
+  const isFocused = useIsFocused();
+  const selectedPin = pins.find(({ id }) => id === selection?.pinId);
+  useBackHandler(isFocused && selection !== null, clearSelection);
 
   // New filters may exclude the selection.
   const handleControlsChange = useEffectEvent(clearSelection);
   useEffect(() => useExploreStore.subscribe(() => handleControlsChange()), []);
 
+  // The report may have been deleted on the screen that its preview opened.
+  const deselectRemovedPin = useEffectEvent(() => {
+    if (selection?.pinId !== undefined && !selectedPin) {
+      clearSelection();
+    }
+  });
+  useEffect(() => {
+    if (isFocused) {
+      deselectRemovedPin();
+    }
+  }, [isFocused]);
+
   const uncoverSelectedPin = useEffectEvent(() => {
-    const pin = pins.find(({ id }) => id === selection?.pinId);
     const camera =
-      pin && viewport && getPreviewCamera(pin, viewport, previewLayout);
+      selectedPin &&
+      viewport &&
+      getPreviewCamera(selectedPin, viewport, previewLayout);
     if (camera) {
       moveCamera(camera);
     }

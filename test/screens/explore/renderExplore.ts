@@ -13,6 +13,7 @@ export const GUTTER = buildReportSummary({
   title: 'Choked gutter',
   category: 'drainage',
 });
+export const KUMASI = { lat: 6.6885, lng: -1.6244 };
 
 /** Starts the app with `state` stored as Explore's controls. */
 export function renderExplore(state = {}, services = createFakeServices()) {
@@ -23,6 +24,16 @@ export function renderExplore(state = {}, services = createFakeServices()) {
 export async function renderList(services = createFakeServices()) {
   await renderExplore({ view: 'list' }, services);
   return screen.findByText(POTHOLE.title);
+}
+
+export async function renderEmptyMap(initialFix, permission = 'granted') {
+  const services = createFakeServices();
+  services.location.initialFix = initialFix;
+  services.permissions.statuses.location = permission;
+  const requests = mockMarkers();
+  await renderExplore({}, services);
+  await screen.findByText('No reports here yet');
+  return { ...services, requests };
 }
 
 export function mockReports(...reports) {
