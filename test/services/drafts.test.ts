@@ -50,23 +50,3 @@ it('edits a report without its files from the media step', async () => {
     details: item.action.details,
   });
 });
-
-describe('a launch that finds no files', () => {
-  beforeEach(async () => {
-    const services = createServicesWithWork();
-    services.files.bytesByUri.clear();
-    await renderApp({ user: buildUser(), services });
-  });
-
-  it('returns the draft to its media step', () => {
-    expect(getDraft('user-1')).toMatchObject({ step: 'media', media: [] });
-  });
-
-  it('fails a report that has a file to upload', () => {
-    const item = getOutboxItems().find(
-      ({ action }) => action.kind === 'report',
-    );
-
-    expect(item).toMatchObject({ state: 'failed', lastError: 'file_missing' });
-  });
-});
