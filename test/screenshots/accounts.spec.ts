@@ -48,6 +48,12 @@ test('phone sign-in', async ({ page }) => {
   await fillField(page, '6-digit code', code);
   await expect(page.getByText('Akwaaba!')).toBeVisible();
   await captureScreen(page, 'choose-name');
+  await pressButton(page, 'Save name');
+  await captureScreen(page, 'choose-name-invalid');
+  await fillField(page, 'Display name', 'Akua Darko');
+  await setAirplaneMode(page, true);
+  await pressButton(page, 'Save name');
+  await captureScreen(page, 'choose-name-failed', page.getByRole('alert'));
 });
 
 test('sign-in offline', async ({ page }) => {
@@ -135,6 +141,21 @@ test('email sign-in and password reset', async ({ page }) => {
   await pressButton(page, 'Send code');
   await expect(page.getByText('Check your email')).toBeVisible();
   await captureScreen(page, 'reset-password');
+  await fillField(page, '6-digit code', '123456');
+  await pressButton(page, 'Save and sign in');
+  await captureScreen(page, 'reset-password-invalid', page.getByRole('alert'));
+  await fillField(page, 'New password', 'a long password');
+  await setAirplaneMode(page, true);
+  await pressButton(page, 'Save and sign in');
+  await captureScreen(page, 'reset-password-failed', page.getByRole('alert'));
+});
+
+test('password reset request, offline', async ({ page }) => {
+  await openApp(page);
+  await openScreen(page, 'PasswordResetRequest', { email: generateEmail() });
+  await setAirplaneMode(page, true);
+  await pressButton(page, 'Send code');
+  await captureScreen(page, 'forgot-password-failed', page.getByRole('alert'));
 });
 
 test('sign-up', async ({ page }) => {
@@ -143,6 +164,15 @@ test('sign-up', async ({ page }) => {
   await captureScreen(page, 'sign-up');
   await pressButton(page, 'Create account');
   await captureScreen(page, 'sign-up-invalid');
+});
+
+test('sign-up with a registered email', async ({ page }) => {
+  await openApp(page);
+  await openScreen(page, 'SignUp', { email: 'ama@example.com' });
+  await fillField(page, 'Display name', 'Akua Darko');
+  await fillField(page, 'Password', 'a long password');
+  await pressButton(page, 'Create account');
+  await captureScreen(page, 'sign-up-email-taken', page.getByRole('alert'));
 });
 
 test('offline sign-up on a small screen', async ({ page }) => {
@@ -194,7 +224,10 @@ test('suspended account with the longest text', async ({ page }) => {
 test('name that does not save', async ({ page }) => {
   await openApp(page, { account: await createResident() });
   await openScreen(page, 'EditProfile');
-  await page.getByLabel('Display name').fill('Ama Owusu');
+  await fillField(page, 'Display name', 'A');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'edit-profile-invalid');
+  await fillField(page, 'Display name', 'Ama Owusu');
   await setAirplaneMode(page, true);
   await pressButton(page, 'Save');
   await expect(page.getByRole('alert')).toBeVisible();

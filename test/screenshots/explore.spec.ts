@@ -6,6 +6,7 @@ import {
   expect,
   getUrls,
   openApp,
+  pressButton,
   setAirplaneMode,
   showList,
   test,
@@ -48,6 +49,9 @@ test('map that does not refresh', async ({ page }) => {
   );
   // Each resize for a capture requests the map again.
   await captureScreen(page, 'explore-map-error-pins');
+  await page.route(/reports\/map/, () => {});
+  await pressButton(page, 'Retry');
+  await captureScreen(page, 'explore-map-retrying');
 });
 
 test('pin preview that does not load', async ({ page }) => {

@@ -53,6 +53,7 @@ test('picker: photos', async ({ page }) => {
 
 test('picker: video', async ({ page }) => {
   await openMediaStep(page, 'Video');
+  await captureScreen(page, 'picker-video-empty');
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, 'From gallery');
   await (

@@ -1,5 +1,6 @@
 import {
   captureScreen,
+  confirmDialog,
   createResident,
   draftReport,
   executeSql,
@@ -8,6 +9,7 @@ import {
   openApp,
   openReport,
   pressButton,
+  restartApp,
   setAirplaneMode,
   signIn,
   test,
@@ -20,6 +22,17 @@ import {
 
 function openMyReports(page) {
   return page.getByRole('tab', { name: 'My Reports' }).click();
+}
+
+/** Lasts until the app restarts. */
+function rejectOutboxWrites(page) {
+  return page.evaluate(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = function (key, value) {
+      if (key === 'dawuro.outbox') throw new Error('disk full');
+      setItem.call(this, key, value);
+    };
+  });
 }
 
 test.beforeEach(({ page }) => disableDuplicateHint(page));
@@ -119,6 +132,27 @@ test('a refused report', async ({ page }) => {
   await setAirplaneMode(page, false);
   await expect(page.getByText('Could not upload')).toBeVisible();
   await captureScreen(page, 'my-reports-failed');
+});
+
+test('a report on a full disk', async ({ page }) => {
+  await openApp(page, { account: await createResident() });
+  await setAirplaneMode(page, true);
+  await draftReport(page, 'Burst pipe at the junction');
+  await pressButton(page, 'Submit');
+  await expect(page.getByText('Waiting to upload')).toBeVisible();
+  await rejectOutboxWrites(page);
+  await setAirplaneMode(page, false);
+  await expect(page.getByText('Could not upload')).toBeVisible();
+  await captureScreen(page, 'my-reports-disk-full');
+
+  await pressButton(page, 'Discard');
+  await confirmDialog(page, 'Discard');
+  await captureScreen(page, 'my-reports-discard-failed');
+
+  await restartApp(page);
+  await openMyReports(page);
+  await expect(page.getByText('Could not upload')).toBeVisible();
+  await captureScreen(page, 'my-reports-file-missing');
 });
 
 test('an uploading and a rate-limited report', async ({ page }) => {

@@ -64,6 +64,15 @@ test('edit-report: offline, saving and a failed save', async ({ page }) => {
   await captureScreen(page, 'edit-report-failed');
 });
 
+test('edit-report: an invalid title', async ({ page }) => {
+  const { author, report } = await createPothole();
+  await openApp(page, { account: author });
+  await openScreen(page, 'EditReport', { reportId: report.id });
+  await fillField(page, 'Title', 'Hole');
+  await pressButton(page, 'Save changes');
+  await captureScreen(page, 'edit-report-invalid');
+});
+
 test('edit-report and its location', async ({ page }) => {
   const { author, report } = await createPothole();
   await openReport(page, report.id, { account: author });
