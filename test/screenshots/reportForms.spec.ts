@@ -70,7 +70,7 @@ test('edit-report: an invalid title', async ({ page }) => {
   await openScreen(page, 'EditReport', { reportId: report.id });
   await fillField(page, 'Title', 'Hole');
   await pressButton(page, 'Save changes');
-  await captureScreen(page, 'edit-report-invalid');
+  await captureScreen(page, 'edit-report-invalid', page.getByLabel('Title'));
 });
 
 test('edit-report and its location', async ({ page }) => {
