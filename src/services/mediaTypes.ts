@@ -3,7 +3,12 @@ import type { StyleProp, ViewStyle } from 'react-native';
 export type MediaSource = 'camera' | 'gallery';
 
 /** A temporary file, which the OS may purge. The caller deletes it. */
-export type PickedAsset = { uri: string; durationS: number | null };
+export type PickedAsset = {
+  uri: string;
+  durationS: number | null;
+  /** Such a file crashes the iOS compressor. */
+  isUndecodable?: boolean;
+};
 
 export type PickResult =
   | { status: 'picked'; assets: PickedAsset[] }

@@ -69,7 +69,7 @@ const MP4_WITH_GPS = joinBytes(
   buildMp4Box('mdat', 'frames'),
 );
 
-function createTemporaryFile(
+export function createTemporaryFile(
   { files }: FakeServices,
   name: string,
   bytes: Uint8Array = new Uint8Array(2048),

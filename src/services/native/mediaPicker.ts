@@ -39,12 +39,12 @@ function parseResponse(response: ImagePickerResponse): PickResult {
     const reason = errorCode === 'others' ? 'other' : errorCode;
     return { status: 'failed', reason };
   }
-  // A file that the OS cannot decode has no width, and crashes the iOS compressor.
-  const readableAssets = assets.flatMap(({ uri, width = 0, duration }) =>
-    uri && width > 0 ? [{ uri, durationS: duration ?? null }] : [],
+  // A file that the OS cannot decode has no width.
+  const pickedAssets = assets.flatMap(({ uri, width = 0, duration = null }) =>
+    uri ? [{ uri, durationS: duration, isUndecodable: width <= 0 }] : [],
   );
-  return readableAssets.length > 0 && readableAssets.length === assets.length
-    ? { status: 'picked', assets: readableAssets }
+  return pickedAssets.length > 0 && pickedAssets.length === assets.length
+    ? { status: 'picked', assets: pickedAssets }
     : { status: 'failed', reason: 'other' };
 }
 

@@ -16,6 +16,7 @@ import {
   buildEsdsBox,
   buildMp4Box,
   buildMp4WithAudio,
+  createTemporaryFile,
   GPS_TEXT,
   joinBytes,
   stubPickedPhotos,
@@ -153,6 +154,40 @@ describe('video limits', () => {
     await captureVideo('gallery', buildOptions());
 
     expect(capturedMedia).toMatchObject([{ posterFileName: null }]);
+  });
+});
+
+describe('a file that the OS cannot decode', () => {
+  function buildAsset(name: string, isUndecodable: boolean) {
+    return {
+      uri: createTemporaryFile(services, name),
+      durationS: null,
+      isUndecodable,
+    };
+  }
+
+  it('does not discard the other photos', async () => {
+    services.mediaPicker.pickPhotos.mockResolvedValue({
+      status: 'picked',
+      assets: [buildAsset('damaged.jpg', true), buildAsset('road.jpg', false)],
+    });
+
+    await expect(
+      capturePhotos('gallery', 4, buildOptions()),
+    ).rejects.toMatchObject({ code: 'photo_failed' });
+    expect(capturedMedia).toHaveLength(1);
+  });
+
+  it('does not reach the video compressor', async () => {
+    services.mediaPicker.pickVideo.mockResolvedValue({
+      status: 'picked',
+      assets: [buildAsset('damaged.mp4', true)],
+    });
+
+    await expect(captureVideo('gallery', buildOptions())).rejects.toMatchObject(
+      { code: 'video_failed' },
+    );
+    expect(services.compressor.compressVideo).not.toHaveBeenCalled();
   });
 });
 

@@ -17,7 +17,7 @@ it('returns a camera photo without a duration', async () => {
 
   expect(await mediaPicker.pickPhotos('camera', 1)).toEqual({
     status: 'picked',
-    assets: [{ uri: asset.uri, durationS: null }],
+    assets: [{ uri: asset.uri, durationS: null, isUndecodable: false }],
   });
 });
 
@@ -77,7 +77,6 @@ it.each([
 it.each([
   ['no asset', []],
   ['an asset without a URI', [{ width: 10 }]],
-  ['an undecodable asset', [asset, { ...asset, width: 0 }]],
 ])('fails on a response with %s', async (_description, assets) => {
   launchImageLibrary.mockResolvedValue({ assets });
 
@@ -86,6 +85,22 @@ it.each([
     reason: 'other',
   });
 });
+
+it.each([0, -1, undefined])(
+  'marks only the asset with width %s as undecodable',
+  async width => {
+    launchImageLibrary.mockResolvedValue({
+      assets: [asset, { ...asset, width }],
+    });
+
+    const { assets } = await mediaPicker.pickPhotos('gallery', 4);
+
+    expect(assets).toMatchObject([
+      { isUndecodable: false },
+      { isUndecodable: true },
+    ]);
+  },
+);
 
 it('deletes the extra cache copies of a pick', async () => {
   launchImageLibrary.mockImplementation(async () => {
