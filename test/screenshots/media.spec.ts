@@ -56,6 +56,7 @@ test('picker: video', async ({ page }) => {
   await captureScreen(page, 'picker-video-empty');
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, 'From gallery');
+  await captureScreen(page, 'picker-video-pending');
   await (
     await fileChooser
   ).setFiles({

@@ -47,7 +47,7 @@ const TEXT_BY_KIND = {
     noun: 'video',
     hint: `Add one video of up to ${MAX_VIDEO_DURATION_S} seconds.`,
     advice: CAMERA_ADVICE,
-    busy: 'Wait for your video, or cancel it first.',
+    busy: 'Wait until your video is ready.',
   },
   audio: {
     noun: 'voice note',

@@ -6,7 +6,7 @@ type Props = { capture: MediaCapture; size?: 'regular' | 'compact' };
 
 export default function PhotoInput({ capture, size }: Props) {
   const { media, maxPhotoCount, isBusy } = capture;
-  const { pendingPhotoCount = 0 } = capture.progress;
+  const { pendingPhotoCount = 0, pendingSource } = capture.progress;
   const tileCount = media.length + pendingPhotoCount;
 
   return (
@@ -24,6 +24,7 @@ export default function PhotoInput({ capture, size }: Props) {
           kind="photo"
           size={size}
           isDisabled={isBusy}
+          pendingSource={pendingSource}
           onSelect={capture.addPhotos}
         />
       )}

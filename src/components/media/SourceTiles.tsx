@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { opacities, radii, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../hooks/theme/createThemedStyles';
+import { useTheme } from '../../hooks/theme/useTheme';
 import type { MediaSource } from '../../services/mediaTypes';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
@@ -9,6 +10,8 @@ import Touchable from '../ui/Touchable';
 type Props = {
   kind: 'photo' | 'video';
   isDisabled: boolean;
+  /** Its tile shows a spinner. */
+  pendingSource: MediaSource | undefined;
   size?: 'regular' | 'compact';
   onSelect(source: MediaSource): void;
 };
@@ -35,27 +38,47 @@ const TILES = {
 export default function SourceTiles({
   kind,
   isDisabled,
+  pendingSource,
   size = 'regular',
   onSelect,
 }: Props) {
   const styles = useStyles();
+  const { colors } = useTheme();
+  const iconSize = size === 'regular' ? 32 : 24;
 
   return (
-    <View style={[styles.row, isDisabled && styles.disabled]}>
-      {TILES[kind].map(({ source, icon, label }) => (
-        <Touchable
-          key={source}
-          aria-label={label}
-          disabled={isDisabled}
-          onPress={() => onSelect(source)}
-          style={[styles.tile, styles[size], styles[source]]}
-        >
-          <Icon name={icon} size={size === 'regular' ? 32 : 24} />
-          <Text variant="bodyStrong" align="center">
-            {label}
-          </Text>
-        </Touchable>
-      ))}
+    <View style={styles.row}>
+      {TILES[kind].map(({ source, icon, label }) => {
+        const isBusy = source === pendingSource;
+        return (
+          <Touchable
+            key={source}
+            aria-label={label}
+            aria-busy={isBusy}
+            disabled={isDisabled}
+            onPress={() => onSelect(source)}
+            style={[
+              styles.tile,
+              styles[size],
+              styles[source],
+              isDisabled && !isBusy && styles.disabled,
+            ]}
+          >
+            {isBusy ? (
+              <ActivityIndicator
+                aria-hidden
+                color={colors.text}
+                style={{ height: iconSize }}
+              />
+            ) : (
+              <Icon name={icon} size={iconSize} />
+            )}
+            <Text variant="bodyStrong" align="center">
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }

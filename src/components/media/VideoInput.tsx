@@ -8,7 +8,7 @@ import SourceTiles from './SourceTiles';
 type Props = { capture: MediaCapture; onRemove(): void };
 
 export default function VideoInput({ capture, onRemove }: Props) {
-  const { compressedFraction } = capture.progress;
+  const { compressedFraction, pendingSource } = capture.progress;
 
   if (capture.media.length > 0) {
     return (
@@ -30,6 +30,7 @@ export default function VideoInput({ capture, onRemove }: Props) {
     <SourceTiles
       kind="video"
       isDisabled={capture.isBusy}
+      pendingSource={pendingSource}
       onSelect={capture.addVideo}
     />
   );

@@ -22,6 +22,8 @@ type Options = {
 export type RecordingState = { elapsedMs: number; levels: number[] };
 
 type CaptureProgress = {
+  /** Set until the picker returns, which includes its copy or download of the file. */
+  pendingSource?: MediaSource;
   pendingPhotoCount?: number;
   compressedFraction?: number;
   recording?: RecordingState;
@@ -63,23 +65,25 @@ export function useMediaCapture({
 
   function addPhotos(source: MediaSource) {
     const photos = media.filter(item => item.kind === 'photo');
-    runTask('photo_failed', signal =>
-      capturePhotos(source, maxPhotoCount - photos.length, {
+    runTask('photo_failed', signal => {
+      setProgress({ pendingSource: source });
+      return capturePhotos(source, maxPhotoCount - photos.length, {
         signal,
         onProgress: pendingPhotoCount => setProgress({ pendingPhotoCount }),
         onCaptured: newPhotos => replaceMedia([...photos, ...newPhotos]),
-      }),
-    );
+      });
+    });
   }
 
   function addVideo(source: MediaSource) {
-    runTask('video_failed', signal =>
-      captureVideo(source, {
+    runTask('video_failed', signal => {
+      setProgress({ pendingSource: source });
+      return captureVideo(source, {
         signal,
         onProgress: compressedFraction => setProgress({ compressedFraction }),
         onCaptured: replaceMedia,
-      }),
-    );
+      });
+    });
   }
 
   function addLevelSample({ elapsedMs, level }: RecordingProgress) {

@@ -117,6 +117,22 @@ describe('video', () => {
   });
 });
 
+it.each([
+  ['Photos', 'pickPhotos'],
+  ['Video', 'pickVideo'],
+])(
+  'shows the %s gallery as busy until it returns',
+  async (kind, methodName) => {
+    const { services } = renderMediaPicker();
+    services.mediaPicker[methodName].mockReturnValue(new Promise(() => {}));
+    await selectKind(kind);
+
+    await pressButton('From gallery');
+
+    expect(screen.getByLabelText('From gallery')).toBeBusy();
+  },
+);
+
 describe('switching kind', () => {
   it('keeps the media when the user declines', async () => {
     const { state } = renderMediaPicker([{}]);
