@@ -5,7 +5,8 @@ const MESSAGES: Record<FailureCode, string> = {
   network_error: 'This needs a connection. Check your network and try again.',
   storage_error: 'Could not save to your phone. Free some space and try again.',
   discard_error: 'Could not discard this. Free some space and try again.',
-  file_missing: 'A photo or recording is no longer on your phone.',
+  file_missing:
+    'A photo or recording is no longer on your phone. Tap Edit to add another.',
   unexpected_error: 'Something went wrong. Please try again.',
   internal_error: 'Something went wrong on our side. Please try again.',
   service_unavailable: 'Dawuro is busy right now. Please try again shortly.',

@@ -45,7 +45,7 @@ export async function reconcileMissingMedia(): Promise<void> {
     .filter(({ action, state }) =>
       getActionMedia(action)
         .filter(isMissing)
-        // A queued item needs no file that it has uploaded.
+        // A queued item needs no file that it has uploaded; the uploads of a failed one can expire.
         .some(({ id }) => state === 'failed' || !isMediaUploaded(id)),
     )
     .map(({ localId }) =>

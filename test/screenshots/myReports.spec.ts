@@ -17,22 +17,12 @@ import {
 import {
   createPothole,
   disableDuplicateHint,
+  rejectStorageWrites,
   suspendRequests,
 } from './support';
 
 function openMyReports(page) {
   return page.getByRole('tab', { name: 'My Reports' }).click();
-}
-
-/** Lasts until the app restarts. */
-function rejectOutboxWrites(page) {
-  return page.evaluate(() => {
-    const { setItem } = Storage.prototype;
-    Storage.prototype.setItem = function (key, value) {
-      if (key === 'dawuro.outbox') throw new Error('disk full');
-      setItem.call(this, key, value);
-    };
-  });
 }
 
 test.beforeEach(({ page }) => disableDuplicateHint(page));
@@ -140,7 +130,7 @@ test('a report on a full disk', async ({ page }) => {
   await draftReport(page, 'Burst pipe at the junction');
   await pressButton(page, 'Submit');
   await expect(page.getByText('Waiting to upload')).toBeVisible();
-  await rejectOutboxWrites(page);
+  await rejectStorageWrites(page, 'dawuro.outbox');
   await setAirplaneMode(page, false);
   await expect(page.getByText('Could not upload')).toBeVisible();
   await captureScreen(page, 'my-reports-disk-full');

@@ -19,6 +19,7 @@ import {
   signIn,
   test,
 } from '../e2e/support';
+import { rejectStorageWrites } from './support';
 
 const TAMALE_FIX = { lat: 9.43, lng: -0.86, accuracyM: 12 };
 
@@ -44,13 +45,7 @@ test('unreadable drafts at launch', async ({ page }) => {
 test('draft that cannot be saved', async ({ page }) => {
   await openApp(page, { account: await createResident() });
   await completeMediaStep(page);
-  await page.evaluate(() => {
-    const { setItem } = Storage.prototype;
-    Storage.prototype.setItem = function (key, value) {
-      if (key === 'dawuro.drafts') throw new Error('storage quota exceeded');
-      setItem.call(this, key, value);
-    };
-  });
+  await rejectStorageWrites(page, 'dawuro.drafts');
   await pressButton(page, 'Use my location');
   await expect(page.getByText('Not saved', { exact: true })).toBeVisible();
   await captureScreen(page, 'draft-not-saved');

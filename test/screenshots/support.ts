@@ -96,6 +96,17 @@ export async function suspendRequests(page: Page, url: string | RegExp) {
   return failure.resolve;
 }
 
+/** Simulates a full disk for `rejectedKey`, until the app restarts. */
+export async function rejectStorageWrites(page: Page, rejectedKey: string) {
+  await page.evaluate(targetKey => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = function (key, value) {
+      if (key === targetKey) throw new Error('disk full');
+      setItem.call(this, key, value);
+    };
+  }, rejectedKey);
+}
+
 /** Keeps later toasts and banners on the screen, since four captures outlast them. */
 export async function extendTimeouts(page: Page) {
   await page.evaluate(() => {

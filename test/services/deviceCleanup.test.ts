@@ -1,6 +1,7 @@
 import { getDraft } from '../../src/stores/draftStore';
 import { getOutboxItems } from '../../src/stores/outboxStore';
 import { buildUser, createLocalMedia } from '../support/factories';
+import { buildOutboxItem, createReportAction } from '../support/outbox';
 import { renderApp } from '../support/renderApp';
 import { writeStoredState } from '../support/storedState';
 import { createServicesWithWork } from './storedWork';
@@ -61,16 +62,24 @@ describe('a launch that finds no files', () => {
     ]);
   });
 
-  it('keeps a report queued if its files are uploaded', async () => {
-    const { valuesByKey } = services.storage;
-    const { state } = JSON.parse(valuesByKey.get('dawuro.outbox'));
-    writeStoredState(services.storage, 'dawuro.outbox', {
-      ...state,
-      uploadedMediaIds: ['media-2'],
-    });
+  it.each([
+    ['queued', null],
+    ['failed', 'file_missing'],
+  ])(
+    'gives a %s report with uploaded files the error %s',
+    async (state, expectedError) => {
+      const action = createReportAction(services);
+      services.files.bytesByUri.clear();
+      writeStoredState(services.storage, 'dawuro.outbox', {
+        items: [buildOutboxItem(action, { state })],
+        uploadedMediaIds: [action.media[0].id],
+      });
 
-    await renderApp({ user, services });
+      await renderApp({ user, services });
 
-    expect(getOutboxItems()).toMatchObject([{ state: 'queued' }]);
-  });
+      expect(getOutboxItems()).toMatchObject([
+        { state, lastError: expectedError },
+      ]);
+    },
+  );
 });

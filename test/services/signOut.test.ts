@@ -2,7 +2,10 @@ import { act } from '@testing-library/react-native';
 import { signOut } from '../../src/services/signOut';
 import { buildUser } from '../support/factories';
 import { renderApp } from '../support/renderApp';
-import { rejectWritesWhileFilesExist } from '../support/storedState';
+import {
+  rejectOutboxWrites,
+  rejectWritesWhileFilesExist,
+} from '../support/storedState';
 import { createServicesWithWork } from './storedWork';
 
 const ACCOUNT_TEXT_PATTERN =
@@ -48,11 +51,7 @@ describe.each([
 });
 
 it('deletes shared files even if the outbox cannot be written', async () => {
-  services.storage.setItem.mockImplementation(async key => {
-    if (key === 'dawuro.outbox') {
-      throw new Error('disk full');
-    }
-  });
+  rejectOutboxWrites(services);
 
   await act(signOut);
 

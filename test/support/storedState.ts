@@ -13,3 +13,11 @@ export function rejectWritesWhileFilesExist(services) {
     });
   }
 }
+
+export function rejectOutboxWrites(services) {
+  services.storage.setItem.mockImplementation(async key => {
+    if (key === 'dawuro.outbox') {
+      throw new Error('disk full');
+    }
+  });
+}

@@ -16,7 +16,12 @@ function findFailedUpdate(
   localId: string | undefined,
 ): UpdateAction | undefined {
   const item = localId ? findOutboxItem(localId) : undefined;
-  return item?.action.kind === 'update' ? item.action : undefined;
+  if (item?.action.kind !== 'update') {
+    return undefined;
+  }
+  return item.lastError === 'file_missing'
+    ? { ...item.action, photo: null }
+    : item.action;
 }
 
 export default function AddUpdateScreen({ route }: ScreenProps<'AddUpdate'>) {

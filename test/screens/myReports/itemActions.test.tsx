@@ -38,6 +38,19 @@ it.each([
   });
 });
 
+it.each([
+  ['file_missing', ['Edit', 'Discard']],
+  ['discard_error', ['Discard']],
+])('after %s, offers only %j', async (lastError, expectedLabels) => {
+  await renderFailedReport({ lastError });
+
+  const buttons = screen.getAllByLabelText(/^(Retry|Edit|Discard)$/);
+
+  expect(buttons.map(({ props }) => props.accessibilityLabel)).toEqual(
+    expectedLabels,
+  );
+});
+
 describe('Edit of a report that a suspension refused', () => {
   beforeEach(() => renderFailedReport({ lastError: 'account_suspended' }));
 

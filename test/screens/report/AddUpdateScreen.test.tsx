@@ -8,6 +8,7 @@ import { buildTimelineEntry, renderReport } from '../../support/activity';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { stubPickedPhotos } from '../../support/mediaFiles';
 import { openRoute, restartApp } from '../../support/renderApp';
+import { rejectOutboxWrites } from '../../support/storedState';
 import {
   fillField,
   pressButton,
@@ -18,6 +19,17 @@ async function renderFormWithText(text: string, reportFields = {}) {
   const result = await renderReport(reportFields);
   await pressButton('Add a comment');
   await fillField('Your comment', text);
+  return result;
+}
+
+async function postRefusedPhoto() {
+  mockRoute('POST /media', buildErrorResponse(422, 'validation_failed'));
+  const result = await renderFormWithText('Still flooded.');
+  stubPickedPhotos(result.services);
+  await pressButton('From gallery');
+  await screen.findByLabelText(/^Remove photo/);
+  await pressButton('Post');
+  await screen.findByText('Could not upload');
   return result;
 }
 
@@ -156,11 +168,7 @@ it('keeps the edit draft when the edited update cannot be stored', async () => {
   const { services } = await postRefusedUpdate();
   await pressButton('Edit');
   await fillField('Your comment', 'Second attempt');
-  services.storage.setItem.mockImplementation(async key => {
-    if (key === 'dawuro.outbox') {
-      throw new Error('disk full');
-    }
-  });
+  rejectOutboxWrites(services);
 
   await pressButton('Post');
 
@@ -182,14 +190,21 @@ it('says only once that the typed text cannot be stored', async () => {
   expect(useActiveToastStore.getState().toast).toBe(toast);
 });
 
+it('edits an update without the photo whose file is missing', async () => {
+  const { report, services } = await postRefusedPhoto();
+  services.files.bytesByUri.clear();
+  await restartApp(services);
+  await openRoute('ReportDetail', { reportId: report.id });
+
+  await pressButton('Edit');
+
+  await screen.findByDisplayValue('Still flooded.');
+  expect(screen.queryByLabelText(/^Remove photo/)).toBeNull();
+});
+
 describe('removing the photo of a refused update', () => {
   async function editRefusedUpdateWithPhoto() {
-    mockRoute('POST /media', buildErrorResponse(422, 'validation_failed'));
-    const { services } = await renderFormWithText('Still flooded.');
-    stubPickedPhotos(services);
-    await pressButton('From gallery');
-    await screen.findByLabelText(/^Remove photo/);
-    await pressButton('Post');
+    const { services } = await postRefusedPhoto();
     await pressButton('Edit');
     return services;
   }
