@@ -1,7 +1,7 @@
 """Each pytest process has its own migrated database.
 
-Tests commit for real, so that concurrent transactions behave as in production. Every table is
-emptied after each test.
+Tests commit for real, so that concurrent transactions behave as in production. Every row
+except the bundled places is deleted after each test.
 """
 
 import os

@@ -71,7 +71,7 @@ def test_user_cannot_delete_the_token_of_another_user(client):
 
     client.request(
         "DELETE", "/me/push-token", json=PUSH_TOKEN_BODY, headers=create_auth_headers(create_user())
-    )
+    ).raise_for_status()
 
     assert count_rows(PushToken) == 1
 
