@@ -105,6 +105,16 @@ test('opening a cluster', async ({ page }) => {
 
   failSheetRequests();
   await captureScreenAtText(page, 'Could not load', 'explore-cluster-error');
+
+  await page.route(/\/reports\?.*bbox=/, route =>
+    route.fulfill({ json: EMPTY_PAGE }),
+  );
+  await pressButton(page, 'Retry');
+  await captureScreenAtText(
+    page,
+    'no longer available',
+    'explore-cluster-empty',
+  );
 });
 
 test('list, filters and sort', async ({ page }) => {

@@ -9,6 +9,7 @@ import { isInsideBounds } from '../../utils/geo';
 import ReportCard from '../reports/ReportCard';
 import ReportCardSkeleton from '../reports/ReportCardSkeleton';
 import Button from '../ui/Button';
+import Notice from '../ui/Notice';
 import PagedListFooter from '../ui/PagedListFooter';
 import SectionLabel from '../ui/SectionLabel';
 import PreviewFallback from './PreviewFallback';
@@ -29,6 +30,9 @@ export default function ClusterPreview({ cluster, savedReports = [] }: Props) {
   const reportCount =
     query.data && !query.hasNextPage ? reports.length : cluster.reportCount;
 
+  if (reportCount === 0) {
+    return <Notice message="These reports are no longer available" />;
+  }
   return (
     <View style={styles.preview}>
       <SectionLabel>{`${formatCount(

@@ -191,6 +191,17 @@ describe('a merged cluster', () => {
     mockMarkers({ clusters });
   });
 
+  it('says so when its reports have been deleted', async () => {
+    mockReportsByBbox([]);
+    await renderExplore();
+
+    await pressButton('5 reports');
+
+    expect(
+      await screen.findByText('These reports are no longer available'),
+    ).toBeOnTheScreen();
+  });
+
   it('lists no report of a neighbouring tile', async () => {
     mockReportsByBbox([
       ...reports,
