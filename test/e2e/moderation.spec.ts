@@ -57,7 +57,7 @@ test('acceptance check 11: a moderator hides a flagged report, which only its au
   await secondPage.getByRole('tab', { name: 'My Reports' }).click();
   await getButton(secondPage, new RegExp(`^${report.title}`)).click();
   await expect(
-    secondPage.getByText('Hidden by moderators').first(),
+    secondPage.getByText('Hidden by moderators', { exact: true }),
   ).toBeInViewport();
 });
 

@@ -35,7 +35,7 @@ export default function ReportFallback({
         <EmptyState
           icon="map-marker-off-outline"
           title="This report is no longer available"
-          message="It may have been deleted or hidden."
+          message="It may have been deleted or hidden, or you may have blocked it or its author."
           action={{ label: 'See other reports', onPress: openExplore }}
         />
       ) : (

@@ -38,7 +38,7 @@ export default function DeleteDataScreen() {
           </Text>
           <Text color="textSecondary">
             It deletes your account and everything you have posted. We will send
-            a confirmation to the number or email you signed up with.
+            a confirmation to your number or email.
           </Text>
         </View>
         <RowSection label="What goes, and when">
