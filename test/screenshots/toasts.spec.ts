@@ -30,7 +30,7 @@ test('information', async ({ page }) => {
   await pressButton(page, 'Record a video');
   await extendTimeouts(page);
   await page.getByRole('radio', { name: 'Photos' }).click();
-  await captureScreenAtText(page, 'Wait for your video', 'toast-info');
+  await captureScreenAtText(page, 'Wait until your video', 'toast-info');
 });
 
 test('error with the longest title', async ({ page }) => {

@@ -63,23 +63,24 @@ describe('a launch that finds no files', () => {
   });
 
   it.each([
-    ['queued', null],
-    ['failed', 'file_missing'],
-  ])(
-    'gives a %s report with uploaded files the error %s',
-    async (state, expectedError) => {
-      const action = createReportAction(services);
-      services.files.bytesByUri.clear();
-      writeStoredState(services.storage, 'dawuro.outbox', {
-        items: [buildOutboxItem(action, { state })],
-        uploadedMediaIds: [action.media[0].id],
-      });
+    ['keeps a queued report whose files are uploaded', 'queued', null],
+    [
+      'names the cause on a failed report whose files are uploaded',
+      'failed',
+      'file_missing',
+    ],
+  ])('%s', async (_case, state, expectedError) => {
+    const action = createReportAction(services);
+    services.files.bytesByUri.clear();
+    writeStoredState(services.storage, 'dawuro.outbox', {
+      items: [buildOutboxItem(action, { state })],
+      uploadedMediaIds: [action.media[0].id],
+    });
 
-      await renderApp({ user, services });
+    await renderApp({ user, services });
 
-      expect(getOutboxItems()).toMatchObject([
-        { state, lastError: expectedError },
-      ]);
-    },
-  );
+    expect(getOutboxItems()).toMatchObject([
+      { state, lastError: expectedError },
+    ]);
+  });
 });

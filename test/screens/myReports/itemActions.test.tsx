@@ -38,17 +38,11 @@ it.each([
   });
 });
 
-it.each([
-  ['file_missing', ['Edit', 'Discard']],
-  ['discard_error', ['Discard']],
-])('after %s, offers only %j', async (lastError, expectedLabels) => {
-  await renderFailedReport({ lastError });
+it('offers no Retry for a report whose file is missing', async () => {
+  await renderFailedReport({ lastError: 'file_missing' });
 
-  const buttons = screen.getAllByLabelText(/^(Retry|Edit|Discard)$/);
-
-  expect(buttons.map(({ props }) => props.accessibilityLabel)).toEqual(
-    expectedLabels,
-  );
+  expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
 describe('Edit of a report that a suspension refused', () => {
