@@ -60,6 +60,7 @@ export default function AuthLayout({
         {children}
         <View style={styles.footer}>{footer}</View>
       </FormScrollView>
+      <View style={styles.bottomStripe} />
     </Screen>
   );
 }
@@ -76,4 +77,13 @@ const styles = StyleSheet.create({
   },
   heading: { gap: spacing.xs },
   footer: { marginTop: 'auto' },
+  bottomStripe: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: spacing.sm,
+    backgroundColor: fixedColors.primary,
+    pointerEvents: 'none',
+  },
 });
