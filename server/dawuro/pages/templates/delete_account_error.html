@@ -1,7 +1,7 @@
 {% if error %}
 <p class="field-error" id="error" role="alert">
 {% if error.code == "validation_failed" %}
-Enter a Ghana mobile number, like 024 123 4567, or an email address.
+Enter a Ghana mobile number, like 024&nbsp;123&nbsp;4567, or an email address.
 {% elif error.code == "invalid_code" %}
 That code is wrong or has expired.
 {% elif error.code == "code_locked" %}
