@@ -26,7 +26,12 @@ export default function DetailsStep({ draft, onChange }: StepProps) {
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => onChange({ details: { ...values } }),
+        callback: ({ name, values }) => {
+          if (name === 'category') {
+            hideToast();
+          }
+          onChange({ details: { ...values } });
+        },
       }),
     [subscribe, onChange],
   );

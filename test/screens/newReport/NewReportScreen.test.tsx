@@ -9,7 +9,7 @@ import { createDeferred } from '../../support/deferred';
 import { buildReportSummary, buildUser } from '../../support/factories';
 import { mockSubmitRoutes } from '../../support/outbox';
 import { renderApp, restartApp } from '../../support/renderApp';
-import { pressButton } from '../../support/userActions';
+import { pressButton, pressElement } from '../../support/userActions';
 import { renderStep, user } from './support';
 
 describe('details step', () => {
@@ -37,6 +37,16 @@ describe('details step', () => {
     expect(
       await screen.findByRole('alert', { name: /Choose a category/ }),
     ).toBeOnTheScreen();
+  });
+
+  it('removes the category error once a category is chosen', async () => {
+    await renderStep('details', { details: { title: 'Road flood' } });
+    await pressButton('Review');
+    await screen.findByRole('alert', { name: /Choose a category/ });
+
+    await pressElement(screen.getByRole('radio', { name: 'Road' }));
+
+    expect(screen.queryAllByText(/Choose a category/)).toHaveLength(0);
   });
 
   it('restores half-typed text after the process ends', async () => {
