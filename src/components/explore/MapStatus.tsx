@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { radii, sizes, spacing } from '../../config/theme';
+import { radii, shadows, sizes, spacing } from '../../config/theme';
 import { useIsOffline } from '../../hooks/device/useIsOffline';
 import { useTheme } from '../../hooks/theme/useTheme';
 import { openNewReport } from '../../navigation/signInFlow';
@@ -47,7 +47,7 @@ export default function MapStatus({
         size="compact"
         isBusy={query.isFetching}
         onPress={query.refetch}
-        style={styles.centered}
+        style={[styles.centered, styles.retryButton]}
       />
     ) : (
       <Card variant="floating" style={styles.card}>
@@ -117,6 +117,7 @@ const styles = StyleSheet.create({
   // The parent's padding is the rest of the attribution's height.
   card: { marginBottom: sizes.mapAttribution - spacing.lg },
   centered: { position: 'absolute', bottom: spacing.lg, alignSelf: 'center' },
+  retryButton: { borderRadius: radii.pill, boxShadow: shadows.floating },
   loading: {
     flexDirection: 'row',
     alignItems: 'center',
