@@ -17,7 +17,6 @@
   --success: #047857;
   --success-soft: #ecfdf5;
   --danger: #b91c1c;
-  --danger-soft: #fef2f2;
 }
 @media (prefers-color-scheme: dark) {
   :root {
@@ -37,8 +36,7 @@
     --success: #6ee7b7;
     --success-soft: #0b3328;
     --danger: #fca5a5;
-    --danger-soft: #421619;
-  }
+    }
 }
 * {
   box-sizing: border-box;
@@ -75,7 +73,6 @@ main {
 }
 h1,
 h2,
-h3,
 strong,
 label,
 a {
@@ -136,10 +133,6 @@ footer {
 .success {
   background: var(--success-soft);
   color: var(--success);
-}
-.danger {
-  background: var(--danger-soft);
-  color: var(--danger);
 }
 label {
   display: block;
