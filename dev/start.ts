@@ -64,7 +64,7 @@ function startProcesses(config: BackendConfig): void {
     [
       {
         name: 'api',
-        command: `${api} --reload --reload-dir dawuro --reload-include '*.html' --reload-include '*.css'`,
+        command: `${api} --reload --reload-dir dawuro --reload-include '*.html' --reload-include '*.css' --reload-include '*.svg' --reload-include '*.txt'`,
         ...options,
       },
       { name: 'worker', command: worker, ...options },
