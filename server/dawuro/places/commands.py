@@ -20,4 +20,4 @@ def import_places(file: Annotated[Path, typer.Argument(exists=True, dir_okay=Fal
     with open_transaction() as session:
         imported_count = import_settlements(session, settlements)
     skipped_count = len(settlements) - imported_count
-    typer.echo(f"Imported {imported_count} places; skipped {skipped_count} that are bundled.")
+    typer.echo(f"Places imported: {imported_count}. Already bundled: {skipped_count}.")

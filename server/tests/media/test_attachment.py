@@ -18,7 +18,7 @@ def create_media_ids(uploader, kinds, report_id=REPORT_ID):
     return [str(media.id) for media in rows]
 
 
-def attach_media(client, author, media_ids):
+def post_report_with_media(client, author, media_ids):
     body = build_report_body(REPORT_ID, media_ids)
     return client.post("/reports", json=body, headers=create_auth_headers(author))
 
@@ -27,7 +27,7 @@ def attach_media(client, author, media_ids):
 def test_report_has_its_media_in_the_order_of_media_ids(client, author, kinds):
     media_ids = create_media_ids(author, kinds)[::-1]
 
-    response = attach_media(client, author, media_ids)
+    response = post_report_with_media(client, author, media_ids)
 
     assert [media["id"] for media in response.json()["media"]] == media_ids
 
@@ -36,32 +36,41 @@ def test_report_has_its_media_in_the_order_of_media_ids(client, author, kinds):
 def test_report_needs_one_to_four_photos(client, author, photo_count):
     media_ids = create_media_ids(author, ["photo"] * photo_count)
 
-    assert get_error(attach_media(client, author, media_ids)) == (422, "invalid_media_set")
+    assert get_error(post_report_with_media(client, author, media_ids)) == (
+        422,
+        "invalid_media_set",
+    )
 
 
 @pytest.mark.parametrize("kinds", [["photo", "video"], ["video", "video"], ["audio", "photo"]])
 def test_recording_cannot_be_combined_with_other_media(client, author, kinds):
     media_ids = create_media_ids(author, kinds)
 
-    assert get_error(attach_media(client, author, media_ids)) == (422, "invalid_media_set")
+    assert get_error(post_report_with_media(client, author, media_ids)) == (
+        422,
+        "invalid_media_set",
+    )
 
 
 def test_repeated_media_id_is_refused(client, author):
     media_ids = create_media_ids(author, ["photo"]) * 2
 
-    assert get_error(attach_media(client, author, media_ids)) == (422, "invalid_media_set")
+    assert get_error(post_report_with_media(client, author, media_ids)) == (
+        422,
+        "invalid_media_set",
+    )
 
 
 def test_media_of_another_user_is_not_found(client, author):
     media_ids = create_media_ids(create_user(), ["photo"])
 
-    assert get_error(attach_media(client, author, media_ids)) == (422, "media_not_found")
+    assert get_error(post_report_with_media(client, author, media_ids)) == (422, "media_not_found")
 
 
 def test_media_uploaded_for_another_report_is_not_found(client, author):
     media_ids = create_media_ids(author, ["photo"], report_id=uuid4())
 
-    assert get_error(attach_media(client, author, media_ids)) == (422, "media_not_found")
+    assert get_error(post_report_with_media(client, author, media_ids)) == (422, "media_not_found")
 
 
 def test_update_cannot_have_a_video(client, report, author):

@@ -39,8 +39,9 @@ def test_every_action_is_logged_with_its_moderator(client, report, moderator):
 
 
 def test_refused_action_is_not_logged(client, report, moderator):
-    moderate_target(client, report, moderator, "restore")
+    response = moderate_target(client, report, moderator, "restore")
 
+    assert response.status_code == 409
     assert list_actions(client, moderator) == []
 
 

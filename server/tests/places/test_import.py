@@ -59,7 +59,7 @@ def test_repeated_import_updates_in_place(import_dump):
     ],
 )
 def test_bundled_place_is_not_duplicated(import_dump, line):
-    assert import_dump(line).output == "Imported 0 places; skipped 1 that are bundled.\n"
+    assert import_dump(line).output == "Places imported: 0. Already bundled: 1.\n"
 
 
 def test_distant_place_with_a_bundled_name_is_imported(import_dump):
