@@ -36,7 +36,7 @@
     --success: #6ee7b7;
     --success-soft: #0b3328;
     --danger: #fca5a5;
-    }
+  }
 }
 * {
   box-sizing: border-box;

@@ -1,4 +1,5 @@
-img, video {
+img,
+video {
   display: block;
   width: 100%;
   aspect-ratio: 3/2;
@@ -11,7 +12,8 @@ img {
 video {
   background: #000;
 }
-.gallery, .comparison {
+.gallery,
+.comparison {
   display: flex;
   gap: 8px;
 }
@@ -42,7 +44,8 @@ audio {
   font-size: 0.875rem;
   font-weight: 600;
 }
-.badge, .comparison span {
+.badge,
+.comparison span {
   display: inline-block;
   margin-right: 4px;
   padding: 3px 8px;
