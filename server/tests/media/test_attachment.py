@@ -36,29 +36,26 @@ def test_report_has_its_media_in_the_order_of_media_ids(client, author, kinds):
 def test_report_needs_one_to_four_photos(client, author, photo_count):
     media_ids = create_media_ids(author, ["photo"] * photo_count)
 
-    assert get_error(post_report_with_media(client, author, media_ids)) == (
-        422,
-        "invalid_media_set",
-    )
+    response = post_report_with_media(client, author, media_ids)
+
+    assert get_error(response) == (422, "invalid_media_set")
 
 
 @pytest.mark.parametrize("kinds", [["photo", "video"], ["video", "video"], ["audio", "photo"]])
 def test_recording_cannot_be_combined_with_other_media(client, author, kinds):
     media_ids = create_media_ids(author, kinds)
 
-    assert get_error(post_report_with_media(client, author, media_ids)) == (
-        422,
-        "invalid_media_set",
-    )
+    response = post_report_with_media(client, author, media_ids)
+
+    assert get_error(response) == (422, "invalid_media_set")
 
 
 def test_repeated_media_id_is_refused(client, author):
     media_ids = create_media_ids(author, ["photo"]) * 2
 
-    assert get_error(post_report_with_media(client, author, media_ids)) == (
-        422,
-        "invalid_media_set",
-    )
+    response = post_report_with_media(client, author, media_ids)
+
+    assert get_error(response) == (422, "invalid_media_set")
 
 
 def test_media_of_another_user_is_not_found(client, author):

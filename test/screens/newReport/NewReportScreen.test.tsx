@@ -39,6 +39,16 @@ describe('details step', () => {
     ).toBeOnTheScreen();
   });
 
+  it('repeats the category error in a toast', async () => {
+    await renderStep('details', { details: { title: 'Road flood' } });
+
+    await pressButton('Review');
+
+    await waitFor(() =>
+      expect(screen.getAllByText(/Choose a category/)).toHaveLength(2),
+    );
+  });
+
   it('removes the category error once a category is chosen', async () => {
     await renderStep('details', { details: { title: 'Road flood' } });
     await pressButton('Review');
