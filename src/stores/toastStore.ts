@@ -29,3 +29,9 @@ export function showErrorToast(error: unknown): void {
 export function hideToast(): void {
   useActiveToastStore.setState({ toast: null });
 }
+
+export function hideToastWithMessage(message: string): void {
+  if (useActiveToastStore.getState().toast?.message === message) {
+    hideToast();
+  }
+}

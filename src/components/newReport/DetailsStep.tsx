@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import type { StepProps } from '../../hooks/newReport/useDraft';
 import { useReportDetailsForm } from '../../hooks/reports/useReportDetailsForm';
-import { hideToast, showToast } from '../../stores/toastStore';
+import { hideToastWithMessage, showToast } from '../../stores/toastStore';
 import type { ReportDetails } from '../../types/draft';
 import FormScrollView from '../form/FormScrollView';
 import BottomActionBar from '../ui/BottomActionBar';
@@ -18,26 +18,28 @@ function showCategoryError({ category }: FieldErrors<ReportDetails>): void {
 }
 
 export default function DetailsStep({ draft, onChange }: StepProps) {
-  const { control, handleSubmit, subscribe } = useReportDetailsForm(
+  const { control, formState, handleSubmit, subscribe } = useReportDetailsForm(
     draft.details,
   );
+  const categoryError = formState.errors.category?.message;
+
+  // The toast ends with its error.
+  useEffect(() => {
+    if (categoryError) {
+      return () => hideToastWithMessage(categoryError);
+    }
+  }, [categoryError]);
 
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ name, values }) => {
-          if (name === 'category') {
-            hideToast();
-          }
-          onChange({ details: { ...values } });
-        },
+        callback: ({ values }) => onChange({ details: { ...values } }),
       }),
     [subscribe, onChange],
   );
 
   function showReview(details: ReportDetails) {
-    hideToast();
     onChange({ details, step: 'review' });
   }
 

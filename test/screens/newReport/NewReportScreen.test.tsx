@@ -4,6 +4,7 @@ import { queryClient } from '../../../src/api/queryClient';
 import { rootNavigation } from '../../../src/navigation/rootNavigation';
 import { getDraft } from '../../../src/stores/draftStore';
 import { endSession } from '../../../src/stores/sessionStore';
+import { showToast } from '../../../src/stores/toastStore';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { createDeferred } from '../../support/deferred';
 import { buildReportSummary, buildUser } from '../../support/factories';
@@ -57,6 +58,17 @@ describe('details step', () => {
     await pressElement(screen.getByRole('radio', { name: 'Road' }));
 
     expect(screen.queryAllByText(/Choose a category/)).toHaveLength(0);
+  });
+
+  it('keeps an unrelated toast when a category is chosen', async () => {
+    await renderStep('details', { details: { title: 'Road flood' } });
+    await pressButton('Review');
+    await screen.findByRole('alert', { name: /Choose a category/ });
+    act(() => showToast('Your update is posted.'));
+
+    await pressElement(screen.getByRole('radio', { name: 'Road' }));
+
+    expect(screen.getByText('Your update is posted.')).toBeOnTheScreen();
   });
 
   it('restores half-typed text after the process ends', async () => {
