@@ -73,7 +73,7 @@ export default function OutboxItemStatus({ item }: Props) {
       <View style={styles.state}>
         <Icon name={icon} size={16} color={tone} />
         <Text variant="label" color={tone} style={styles.label}>
-          {label}
+          {item.lastError === 'discard_error' ? 'Not discarded' : label}
         </Text>
       </View>
       <Text variant="caption" color="textMuted">

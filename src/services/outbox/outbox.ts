@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import { getFailureMessage } from '../../api/errorMessages';
 import {
   addOutboxItem,
   findOutboxItem,
@@ -8,6 +9,7 @@ import {
   useOutboxStore,
 } from '../../stores/outboxStore';
 import { getCurrentUser } from '../../stores/sessionStore';
+import { showToast } from '../../stores/toastStore';
 import type { LocalMedia } from '../../types/media';
 import { deleteLocalMedia } from '../media/localMedia';
 import { getActionMedia, getTargetKey, hasContent } from './actions';
@@ -98,10 +100,15 @@ export function runIfUnposted(
 }
 
 export function discardOutboxItem(item: OutboxItem): Promise<void> {
-  return runIfUnposted(item, () =>
-    removeItemAndFiles(item).catch(() =>
+  return runIfUnposted(item, async () => {
+    try {
+      await removeItemAndFiles(item);
+    } catch {
       // The item is still in storage, so it stays listed for another Discard.
-      addOutboxItem({ ...item, state: 'failed', lastError: 'discard_error' }),
-    ),
-  );
+      await Promise.allSettled([
+        addOutboxItem({ ...item, state: 'failed', lastError: 'discard_error' }),
+      ]);
+      showToast(getFailureMessage('discard_error'), 'error');
+    }
+  });
 }

@@ -154,7 +154,7 @@ it('offers only Discard after a discard that cannot be stored', async () => {
 
   await discardItem();
 
-  await screen.findByText(/^Could not discard this/);
+  await screen.findByText('Not discarded');
   expect(
     screen.getByRole('button', { name: /^(Retry|Edit|Discard)$/ }),
   ).toHaveAccessibleName('Discard');

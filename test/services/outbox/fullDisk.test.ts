@@ -85,10 +85,16 @@ describe('a queued confirmation on a full disk', () => {
     expect(getOutboxItems()).toMatchObject([FAILED_ITEM]);
   });
 
-  it('stays listed if its Discard cannot be stored', async () => {
-    await expect(discardOutboxItem(getOutboxItems()[0])).rejects.toThrow(
-      'disk full',
+  it('says so if its Discard cannot be stored', async () => {
+    await discardOutboxItem(getOutboxItems()[0]);
+
+    expect(useActiveToastStore.getState().toast?.message).toMatch(
+      /^Could not discard this/,
     );
+  });
+
+  it('stays listed if its Discard cannot be stored', async () => {
+    await discardOutboxItem(getOutboxItems()[0]);
 
     expect(getOutboxItems()).toMatchObject([
       { state: 'failed', lastError: 'discard_error' },
