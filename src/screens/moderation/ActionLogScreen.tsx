@@ -1,5 +1,5 @@
 import RecordCard from '../../components/moderation/RecordCard';
-import RowSkeleton from '../../components/moderation/RowSkeleton';
+import RecordCardSkeleton from '../../components/moderation/RecordCardSkeleton';
 import EmptyState from '../../components/ui/EmptyState';
 import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
@@ -23,7 +23,7 @@ export default function ActionLogScreen() {
             title={describeAction(entry)}
           />
         )}
-        skeleton={<RowSkeleton />}
+        skeleton={<RecordCardSkeleton />}
         emptyState={
           <EmptyState
             icon="history"

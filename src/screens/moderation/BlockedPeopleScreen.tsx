@@ -1,5 +1,5 @@
 import BlockCard from '../../components/moderation/BlockCard';
-import RowSkeleton from '../../components/moderation/RowSkeleton';
+import BlockCardSkeleton from '../../components/moderation/BlockCardSkeleton';
 import EmptyState from '../../components/ui/EmptyState';
 import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
@@ -16,7 +16,7 @@ export default function BlockedPeopleScreen() {
         query={query}
         getItemKey={block => block.id}
         renderItem={block => <BlockCard key={block.id} block={block} />}
-        skeleton={<RowSkeleton />}
+        skeleton={<BlockCardSkeleton />}
         emptyState={
           <EmptyState
             icon="account-cancel-outline"

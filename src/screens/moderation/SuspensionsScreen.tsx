@@ -1,4 +1,4 @@
-import RowSkeleton from '../../components/moderation/RowSkeleton';
+import RecordCardSkeleton from '../../components/moderation/RecordCardSkeleton';
 import SuspensionCard from '../../components/moderation/SuspensionCard';
 import EmptyState from '../../components/ui/EmptyState';
 import PagedList from '../../components/ui/PagedList';
@@ -18,7 +18,7 @@ export default function SuspensionsScreen() {
         renderItem={suspension => (
           <SuspensionCard key={suspension.id} suspension={suspension} />
         )}
-        skeleton={<RowSkeleton />}
+        skeleton={<RecordCardSkeleton hasButton />}
         emptyState={
           <EmptyState
             icon="account-lock-open-outline"
