@@ -2,7 +2,7 @@ import { configure } from '@testing-library/react-native';
 import { queryClient } from '../../src/api/queryClient';
 import { setDevicePoint } from '../../src/hooks/device/useDevicePoint';
 import { resolveConfirmation } from '../../src/stores/dialogStore';
-import { hideToast } from '../../src/stores/toastStore';
+import { clearToasts } from '../../src/stores/toastStore';
 import { apiServer } from './apiServer';
 
 configure({ asyncUtilTimeout: 15_000 });
@@ -15,7 +15,7 @@ beforeAll(() => {
   global.IS_REACT_ACT_ENVIRONMENT = false;
 });
 beforeEach(() => {
-  hideToast();
+  clearToasts();
   setDevicePoint(undefined);
   resolveConfirmation(false);
 });

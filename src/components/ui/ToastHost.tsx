@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, type Tone } from '../../config/theme';
 import { useTheme } from '../../hooks/theme/useTheme';
 import {
+  clearToasts,
   hideToast,
   useActiveToastStore,
   type ToastKind,
@@ -39,7 +40,7 @@ export default function ToastHost() {
     return () => clearTimeout(timeout);
   }, [toast]);
   // On Android, the store outlives the activity.
-  useEffect(() => hideToast, []);
+  useEffect(() => clearToasts, []);
 
   if (!toast) {
     return null;

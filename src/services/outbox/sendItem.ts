@@ -16,7 +16,7 @@ import {
   updateOutboxItem,
   useUploadProgressStore,
 } from '../../stores/outboxStore';
-import { showToast } from '../../stores/toastStore';
+import { enqueueToast } from '../../stores/toastStore';
 import { getTotalBytes } from '../../utils/mediaSize';
 import { describeFailure, getActionMedia, hasContent } from './actions';
 import { removeItemAndFiles } from './removeItem';
@@ -79,7 +79,10 @@ export async function completeItem(
   // The action has succeeded even if its removal cannot be stored.
   await Promise.allSettled([removeItemAndFiles(item)]);
   if (hasContent(action)) {
-    showToast(`Your ${action.kind} is posted.`, 'success');
+    enqueueToast({
+      message: `Your ${action.kind} is posted.`,
+      kind: 'success',
+    });
   }
 }
 
@@ -93,8 +96,11 @@ async function recordFailure(
     !hasContent(item.action)
   ) {
     await removeOutboxItem(item.localId);
-    const reason = describeFailure(item.action, failure.code);
-    showToast(reason, 'error', item.action.reportTitle);
+    enqueueToast({
+      message: describeFailure(item.action, failure.code),
+      kind: 'error',
+      caption: item.action.reportTitle,
+    });
     return;
   }
   if (failure.code === 'media_not_found') {

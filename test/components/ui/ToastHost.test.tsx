@@ -1,7 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import ToastHost from '../../../src/components/ui/ToastHost';
-import { showToast } from '../../../src/stores/toastStore';
+import { enqueueToast, showToast } from '../../../src/stores/toastStore';
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -28,6 +28,15 @@ it('restarts the timeout for a toast that replaces it', () => {
   act(() => jest.advanceTimersByTime(2000));
 
   expect(screen.getByText('Copied')).toBeOnTheScreen();
+});
+
+it('shows a queued toast once an error has had its duration', () => {
+  act(() => showToast('Refused', 'error'));
+  act(() => enqueueToast({ message: 'Posted', kind: 'success' }));
+
+  act(() => jest.advanceTimersByTime(6000));
+
+  expect(screen.getByText('Posted')).toBeOnTheScreen();
 });
 
 it('does not return when the app is mounted again', () => {

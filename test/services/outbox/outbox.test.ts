@@ -121,6 +121,20 @@ describe('refusals', () => {
     });
   });
 
+  it('keeps the message of a refusal when the next item posts', async () => {
+    mockRoute(
+      'POST /reports/:id/confirm',
+      buildErrorResponse(403, 'own_report'),
+    );
+    await submitAction({ kind: 'confirm', ...REPORT });
+
+    await submitAction(createReportAction(services));
+
+    expect(useActiveToastStore.getState().toast?.message).toBe(
+      'You cannot confirm your own report.',
+    );
+  });
+
   it('counts "already confirmed" as success', async () => {
     mockRoute(
       'POST /reports/:id/confirm',
