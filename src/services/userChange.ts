@@ -6,6 +6,7 @@ import type { RootStackParamList } from '../navigation/types';
 import { clearPlace } from '../stores/exploreStore';
 import { clearRecentPlaces } from '../stores/recentPlacesStore';
 import { getCurrentUser, subscribeToUserChange } from '../stores/sessionStore';
+import { clearQueuedToasts } from '../stores/toastStore';
 import type { Unsubscribe } from './types';
 
 type RouteNames = (keyof RootStackParamList)[];
@@ -47,6 +48,7 @@ export function startUserChangeCleanup(): Unsubscribe {
     const userId = getCurrentUser()?.id;
     clearOfflineCache();
     removeQueuedMutations();
+    clearQueuedToasts();
     if (!userId) {
       closeScreens(ACCOUNT_ROUTE_NAMES);
       clearRecentPlaces();

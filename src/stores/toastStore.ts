@@ -13,16 +13,17 @@ export const useActiveToastStore = create<ActiveToastState>(() => ({
   queuedToasts: [],
 }));
 
-export function showToast(
-  message: string,
-  kind: ToastKind = 'success',
-  caption?: string,
-): void {
-  useActiveToastStore.setState({ toast: { message, kind, caption } });
+export function showToast(message: string, kind: ToastKind = 'success'): void {
+  useActiveToastStore.setState({ toast: { message, kind } });
 }
 
-/** For the result of background work, which must not replace an error that is being read. */
-export function enqueueToast(toast: Toast): void {
+/** Like `showToast`, but waits in `queuedToasts` while the active toast is an error. */
+export function enqueueToast(
+  message: string,
+  kind: ToastKind,
+  caption?: string,
+): void {
+  const toast = { message, kind, caption };
   useActiveToastStore.setState(state =>
     state.toast?.kind === 'error'
       ? { queuedToasts: [...state.queuedToasts, toast] }
@@ -36,7 +37,7 @@ export function showErrorToast(error: unknown): void {
   }
 }
 
-/** The next queued toast, if any, replaces it. */
+/** Hides the active toast, and shows the first of `queuedToasts` if there is one. */
 export function hideToast(): void {
   useActiveToastStore.setState(({ queuedToasts }) => ({
     toast: queuedToasts[0] ?? null,
@@ -48,6 +49,10 @@ export function hideToastWithMessage(message: string): void {
   if (useActiveToastStore.getState().toast?.message === message) {
     hideToast();
   }
+}
+
+export function clearQueuedToasts(): void {
+  useActiveToastStore.setState({ queuedToasts: [] });
 }
 
 export function clearToasts(): void {

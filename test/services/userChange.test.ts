@@ -8,6 +8,11 @@ import {
   useRecentPlacesStore,
 } from '../../src/stores/recentPlacesStore';
 import { endSession, startSession } from '../../src/stores/sessionStore';
+import {
+  enqueueToast,
+  hideToast,
+  showToast,
+} from '../../src/stores/toastStore';
 import { mockAlertSettings } from '../support/alerts';
 import { mockRoute } from '../support/apiServer';
 import { createDeferred } from '../support/deferred';
@@ -99,4 +104,15 @@ it('does not send a queued change of settings as the next user', async () => {
 
   await waitFor(() => expect(queryClient.isMutating()).toBe(0));
   expect(requests).toHaveLength(1);
+});
+
+it("drops the user's queued toasts when the session ends", async () => {
+  await renderApp({ user: buildUser() });
+  act(() => showToast('Refused', 'error'));
+  act(() => enqueueToast('Posted', 'success'));
+
+  await act(async () => endSession());
+  act(hideToast);
+
+  expect(screen.queryByText('Posted')).toBeNull();
 });

@@ -23,7 +23,7 @@ export default function DetailsStep({ draft, onChange }: StepProps) {
   );
   const categoryError = formState.errors.category?.message;
 
-  // The toast ends with its error.
+  // Hides the category toast when `categoryError` clears or the step unmounts.
   useEffect(() => {
     if (categoryError) {
       return () => hideToastWithMessage(categoryError);

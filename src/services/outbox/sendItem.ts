@@ -79,10 +79,7 @@ export async function completeItem(
   // The action has succeeded even if its removal cannot be stored.
   await Promise.allSettled([removeItemAndFiles(item)]);
   if (hasContent(action)) {
-    enqueueToast({
-      message: `Your ${action.kind} is posted.`,
-      kind: 'success',
-    });
+    enqueueToast(`Your ${action.kind} is posted.`, 'success');
   }
 }
 
@@ -96,11 +93,8 @@ async function recordFailure(
     !hasContent(item.action)
   ) {
     await removeOutboxItem(item.localId);
-    enqueueToast({
-      message: describeFailure(item.action, failure.code),
-      kind: 'error',
-      caption: item.action.reportTitle,
-    });
+    const reason = describeFailure(item.action, failure.code);
+    enqueueToast(reason, 'error', item.action.reportTitle);
     return;
   }
   if (failure.code === 'media_not_found') {

@@ -32,7 +32,7 @@ it('restarts the timeout for a toast that replaces it', () => {
 
 it('shows a queued toast once an error has had its duration', () => {
   act(() => showToast('Refused', 'error'));
-  act(() => enqueueToast({ message: 'Posted', kind: 'success' }));
+  act(() => enqueueToast('Posted', 'success'));
 
   act(() => jest.advanceTimersByTime(6000));
 
@@ -45,4 +45,14 @@ it('does not return when the app is mounted again', () => {
   render(<ToastHost />);
 
   expect(screen.queryByText('Saved')).toBeNull();
+});
+
+it('drops a queued toast when the app is mounted again', () => {
+  act(() => showToast('Refused', 'error'));
+  act(() => enqueueToast('Posted', 'success'));
+  screen.unmount();
+
+  render(<ToastHost />);
+
+  expect(screen.queryByText('Posted')).toBeNull();
 });
