@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ReportSummary } from '../../api/generated';
 import { spacing } from '../../config/theme';
 import { useClusterReports } from '../../hooks/explore/useClusterReports';
+import { useExploreParams } from '../../hooks/explore/useExploreParams';
 import type { ClusterMarker } from '../../hooks/explore/useMapMarkers';
 import { openReport } from '../../navigation/openReport';
 import { formatCount } from '../../utils/formatQuantity';
@@ -22,6 +23,7 @@ type Props = {
 
 export default function ClusterPreview({ cluster, savedReports = [] }: Props) {
   const query = useClusterReports(cluster);
+  const { origin } = useExploreParams();
   const savedMembers = savedReports.filter(report =>
     cluster.memberBounds.some(bounds => isInsideBounds(report, bounds)),
   );
@@ -40,7 +42,12 @@ export default function ClusterPreview({ cluster, savedReports = [] }: Props) {
         'report',
       )} around here`}</SectionLabel>
       {reports.map(report => (
-        <ReportCard key={report.id} report={report} onPress={openReport} />
+        <ReportCard
+          key={report.id}
+          report={report}
+          origin={origin}
+          onPress={openReport}
+        />
       ))}
       {!query.data && reports.length < reportCount && (
         <PreviewFallback query={query} />

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '../../../src/api/queryClient';
 import { ACCRA } from '../../../src/utils/geo';
+import { createFakeServices } from '../../fakes/services';
 import { buildErrorResponse, mockRoute } from '../../support/apiServer';
 import { createDeferred } from '../../support/deferred';
 import {
@@ -100,6 +101,21 @@ describe('a pressed cluster', () => {
     await pressButton('2 reports');
 
     expect(await screen.findAllByText('Burst pipe')).toHaveLength(2);
+  });
+
+  it('gives the distance of each report', async () => {
+    const services = createFakeServices();
+    services.location.initialFix = {
+      ...ACCRA,
+      lat: ACCRA.lat + 0.018,
+      accuracyM: 10,
+    };
+    mockReportsByBbox(buildReportsAt(ACCRA, 2));
+    await renderExplore({}, services);
+
+    await pressButton('2 reports');
+
+    expect(await screen.findAllByText(/ · 2\skm$/)).toHaveLength(2);
   });
 
   it('zooms far enough to separate reports that are 100 m apart', async () => {
