@@ -17,6 +17,7 @@
   --success: #047857;
   --success-soft: #ecfdf5;
   --danger: #b91c1c;
+  --media-background: #000;
 }
 @media (prefers-color-scheme: dark) {
   :root {

@@ -10,7 +10,7 @@ img {
   object-fit: cover;
 }
 video {
-  background: #000;
+  background: var(--media-background);
 }
 .gallery,
 .comparison {
