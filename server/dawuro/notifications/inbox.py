@@ -21,7 +21,7 @@ MAX_UNREAD_COUNT = 100
 def select_notifications(user: User) -> Select[tuple[Notification]]:
     """Select the notifications of `user`, newest first, with all that their text needs."""
     load_event = contains_eager(Notification.event)
-    return select_visible(user).options(
+    return select_visible_notifications(user).options(
         load_event.contains_eager(ReportEvent.report),
         load_event.contains_eager(ReportEvent.update).joinedload(ReportUpdate.author),
     )
@@ -42,19 +42,19 @@ def get_notification(session: Session, user: User, notification_id: UUID) -> Not
     return build_response(notification, user)
 
 
-def count_unread(session: Session, user: User) -> int:
-    unread = select_visible(user).where(~Notification.is_read).limit(MAX_UNREAD_COUNT)
+def count_unread_notifications(session: Session, user: User) -> int:
+    unread = select_visible_notifications(user).where(~Notification.is_read).limit(MAX_UNREAD_COUNT)
     return session.execute(select(func.count()).select_from(unread.subquery())).scalar_one()
 
 
-def mark_read(session: Session, user: User, report_id: UUID | None) -> None:
+def mark_notifications_read(session: Session, user: User, report_id: UUID | None) -> None:
     statement = update(Notification).where(Notification.user_id == user.id, ~Notification.is_read)
     if report_id is not None:
         statement = statement.where(Notification.event.has(report_id=report_id))
     session.execute(statement.values(is_read=True))
 
 
-def select_visible(user: User) -> Select[tuple[Notification]]:
+def select_visible_notifications(user: User) -> Select[tuple[Notification]]:
     return (
         audience.join_event_content(select(Notification).join(Notification.event))
         .where(Notification.user_id == user.id, audience.is_event_visible(user))

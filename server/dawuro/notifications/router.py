@@ -58,14 +58,14 @@ def list_notifications(
 
 @router.get("/me/notifications/unread-count")
 def count_unread_notifications(session: DatabaseSession, user: CurrentUser) -> UnreadCountResponse:
-    return UnreadCountResponse(unread_count=inbox.count_unread(session, user))
+    return UnreadCountResponse(unread_count=inbox.count_unread_notifications(session, user))
 
 
 @router.post("/me/notifications/read", status_code=status.HTTP_204_NO_CONTENT)
 def mark_notifications_read(
     session: DatabaseSession, user: CurrentUser, body: MarkNotificationsReadRequest | None = None
 ) -> None:
-    inbox.mark_read(session, user, body.report_id if body else None)
+    inbox.mark_notifications_read(session, user, body.report_id if body else None)
 
 
 @router.get("/me/notifications/{id}")

@@ -66,7 +66,7 @@ def search_places(session: Session, text: str) -> list[PlaceResult]:
     # "Report 62" is similar enough to "Airport" to match it.
     if LABELLED_NUMBER.fullmatch(text) or not any(character.isalnum() for character in text):
         return []
-    places = find_by_prefix(session, text) or find_by_similarity(session, text)
+    places = find_places_by_prefix(session, text) or find_places_by_similarity(session, text)
     return [PlaceResult.model_validate(place) for place in places]
 
 
@@ -79,7 +79,7 @@ def describe_point(session: Session, point: Point) -> PlaceResult:
     return PlaceResult(area_name=area_name, region=region, lat=point.lat, lng=point.lng)
 
 
-def find_by_prefix(session: Session, text: str) -> Sequence[Place]:
+def find_places_by_prefix(session: Session, text: str) -> Sequence[Place]:
     """Find the places in which each word of `text`, in order, starts a word."""
     # Folded text holds only letters, digits and spaces, so it is safe in a pattern.
     folded_text = func.fold_text(text)
@@ -99,7 +99,7 @@ def find_by_prefix(session: Session, text: str) -> Sequence[Place]:
     ).all()
 
 
-def find_by_similarity(session: Session, text: str) -> Sequence[Place]:
+def find_places_by_similarity(session: Session, text: str) -> Sequence[Place]:
     is_local = True
     session.execute(
         select(

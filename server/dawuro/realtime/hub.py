@@ -56,11 +56,11 @@ class Hub:
 
     def send_report_changed(self, report_id: UUID) -> None:
         event = ReportChangedEvent(type="report_changed", report_id=report_id)
-        self._send_throttled(get_report_topic(report_id), event, REPORT_EVENT_INTERVAL_S)
+        self._send_throttled_event(get_report_topic(report_id), event, REPORT_EVENT_INTERVAL_S)
 
     def send_reports_created(self) -> None:
         event = SignalEvent(type="reports_created")
-        self._send_throttled(NEW_REPORTS_TOPIC, event, NEW_REPORTS_EVENT_INTERVAL_S)
+        self._send_throttled_event(NEW_REPORTS_TOPIC, event, NEW_REPORTS_EVENT_INTERVAL_S)
 
     def send_notification(self, user_id: UUID, notification_id: UUID) -> None:
         event = NotificationEvent(type="notification", notification_id=notification_id)
@@ -75,7 +75,7 @@ class Hub:
         for subscriber in self._subscribers_by_topic.get(topic, ()):
             subscriber.enqueue_event(event)
 
-    def _send_throttled(self, topic: str, event: Event, interval_s: float) -> None:
+    def _send_throttled_event(self, topic: str, event: Event, interval_s: float) -> None:
         """Send the first event at once, then at most one for each `interval_s`."""
         if topic in self._deferred_events:
             self._deferred_events[topic] = event
@@ -86,4 +86,4 @@ class Hub:
 
     def _end_interval(self, topic: str, interval_s: float) -> None:
         if event := self._deferred_events.pop(topic):
-            self._send_throttled(topic, event, interval_s)
+            self._send_throttled_event(topic, event, interval_s)

@@ -47,11 +47,11 @@ def list_items(client, path, viewer, **query):
     return client.get(path, headers=headers, params=query).raise_for_status().json()["items"]
 
 
-def list_waiting(client, moderator):
+def list_waiting_items(client, moderator):
     return list_items(client, "/moderation/flags", moderator)
 
 
-def list_handled(client, moderator, **query):
+def list_handled_items(client, moderator, **query):
     states = ["actioned", "dismissed"]
     return list_items(client, "/moderation/flags", moderator, state=states, **query)
 

@@ -10,9 +10,9 @@ from tests.factories import create_block, create_report, create_update
 from tests.helpers import count_rows, get_error, reload_row, run_concurrently
 from tests.moderation.helpers import (
     flag_target,
-    list_handled,
+    list_handled_items,
     list_items,
-    list_waiting,
+    list_waiting_items,
     moderate_target,
 )
 
@@ -23,8 +23,8 @@ def test_decision_moves_the_item_to_handled(client, target, moderator, action, s
 
     moderate_target(client, target, moderator, action)
 
-    assert list_waiting(client, moderator) == []
-    assert [item["state"] for item in list_handled(client, moderator)] == [state]
+    assert list_waiting_items(client, moderator) == []
+    assert [item["state"] for item in list_handled_items(client, moderator)] == [state]
     assert count_rows(Flag, Flag.state == state) == 1
 
 

@@ -7,7 +7,7 @@ from tests.helpers import count_rows, get_error, reload_row, run_concurrently
 from tests.moderation.helpers import (
     flag_target,
     list_items,
-    list_waiting,
+    list_waiting_items,
     mark_duplicate,
     moderate_target,
 )
@@ -52,7 +52,7 @@ def test_duplicate_is_removed_from_the_queue(client, report, original, moderator
 
     mark_duplicate(client, report, original, moderator)
 
-    assert list_waiting(client, moderator) == []
+    assert list_waiting_items(client, moderator) == []
 
 
 def test_author_and_followers_follow_the_original(client, report, original, author, moderator):

@@ -8,14 +8,14 @@ from dawuro.moderation.models import Flag, ModerationCase
 from dawuro.reports.models import ReportStatus
 from tests.factories import create_block, create_report, create_update, create_user
 from tests.helpers import count_rows, get_error, run_concurrently
-from tests.moderation.helpers import flag_target, list_waiting, moderate_target
+from tests.moderation.helpers import flag_target, list_waiting_items, moderate_target
 
 
 @pytest.mark.parametrize("reason", ["false_info", "offensive", "personal_data", "spam", "other"])
 def test_flag_is_queued_with_its_reason(client, report, moderator, reason):
     flag_target(client, report, reason=reason)
 
-    [item] = list_waiting(client, moderator)
+    [item] = list_waiting_items(client, moderator)
     assert item["reasons"] == [{"reason": reason, "flagCount": 1}]
 
 
@@ -45,7 +45,7 @@ def test_repeating_a_dismissed_flag_does_not_queue_it_again(client, report, mode
 
     flag_target(client, report, resident).raise_for_status()
 
-    assert list_waiting(client, moderator) == []
+    assert list_waiting_items(client, moderator) == []
 
 
 def test_flag_does_not_hide_the_report(client, report):

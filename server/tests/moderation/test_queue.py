@@ -10,7 +10,12 @@ from tests.factories import (
     create_update,
     create_user,
 )
-from tests.moderation.helpers import flag_target, list_handled, list_waiting, moderate_target
+from tests.moderation.helpers import (
+    flag_target,
+    list_handled_items,
+    list_waiting_items,
+    moderate_target,
+)
 
 
 def get_target_ids(items):
@@ -21,7 +26,7 @@ def test_flags_are_grouped_by_target_with_the_most_frequent_reason_first(client,
     for reason in ("false_info", "spam", "spam"):
         flag_target(client, target, reason=reason)
 
-    [item] = list_waiting(client, moderator)
+    [item] = list_waiting_items(client, moderator)
 
     assert item["flagCount"] == 3
     assert item["reasons"] == [
@@ -34,21 +39,25 @@ def test_report_and_its_comment_are_separate_items(client, report, moderator):
     flag_target(client, report)
     flag_target(client, create_update(report))
 
-    assert [item["targetType"] for item in list_waiting(client, moderator)] == ["report", "update"]
+    items = list_waiting_items(client, moderator)
+
+    assert [item["targetType"] for item in items] == ["report", "update"]
 
 
 def test_another_flag_keeps_the_oldest_item_first(client, report, comment, moderator):
     for target in (report, comment, report):
         flag_target(client, target)
 
-    assert get_target_ids(list_waiting(client, moderator)) == [str(report.id), str(comment.id)]
+    items = list_waiting_items(client, moderator)
+
+    assert get_target_ids(items) == [str(report.id), str(comment.id)]
 
 
 def test_report_preview_has_its_description_and_media(client, author, moderator):
     report = create_report(author, description="Knee deep by the market.")
     flag_target(client, report)
 
-    preview = list_waiting(client, moderator)[0]["preview"]
+    preview = list_waiting_items(client, moderator)[0]["preview"]
 
     assert (preview["authorName"], preview["text"]) == ("Abena Owusu", "Knee deep by the market.")
     assert [media["id"] for media in preview["media"]] == [str(report.cover_media_id)]
@@ -60,7 +69,7 @@ def test_comment_preview_has_its_text_and_photo(client, comment, author, moderat
     )
     flag_target(client, comment)
 
-    preview = list_waiting(client, moderator)[0]["preview"]
+    preview = list_waiting_items(client, moderator)[0]["preview"]
 
     assert preview["text"] == comment.text
     assert [media["id"] for media in preview["media"]] == [str(photo.id)]
@@ -71,7 +80,7 @@ def test_anonymous_author_is_not_named(client, author, moderator):
     flag_target(client, report)
     flag_target(client, create_update(report, author))
 
-    names = [item["preview"]["authorName"] for item in list_waiting(client, moderator)]
+    names = [item["preview"]["authorName"] for item in list_waiting_items(client, moderator)]
 
     assert names == ["Community member", "Community member"]
 
@@ -80,7 +89,7 @@ def test_queue_does_not_identify_the_user_who_flagged(client, report, moderator)
     resident = create_user(display_name="Yaw Boakye")
     flag_target(client, report, resident)
 
-    [item] = list_waiting(client, moderator)
+    [item] = list_waiting_items(client, moderator)
 
     assert "Yaw Boakye" not in str(item)
     assert str(resident.id) not in str(item)
@@ -90,7 +99,7 @@ def test_moderators_own_block_does_not_filter_the_queue(client, target, author, 
     create_block(moderator, blocked_user_id=author.id)
     flag_target(client, target)
 
-    assert get_target_ids(list_waiting(client, moderator)) == [str(target.id)]
+    assert get_target_ids(list_waiting_items(client, moderator)) == [str(target.id)]
 
 
 def test_new_flag_returns_a_dismissed_item_without_its_old_flags(client, report, moderator):
@@ -99,7 +108,7 @@ def test_new_flag_returns_a_dismissed_item_without_its_old_flags(client, report,
 
     flag_target(client, report, reason="offensive")
 
-    [item] = list_waiting(client, moderator)
+    [item] = list_waiting_items(client, moderator)
     assert item["reasons"] == [{"reason": "offensive", "flagCount": 1}]
 
 
@@ -128,13 +137,15 @@ def test_handled_list_is_newest_first(client, report, comment, moderator):
     moderate_target(client, report, moderator, "hide")
     moderate_target(client, comment, moderator, "hide")
 
-    assert get_target_ids(list_handled(client, moderator)) == [str(comment.id), str(report.id)]
+    items = list_handled_items(client, moderator)
+
+    assert get_target_ids(items) == [str(comment.id), str(report.id)]
 
 
 def test_handled_item_names_its_action_and_moderator(client, target, moderator):
     moderate_target(client, target, moderator, "hide")
 
-    last_action = list_handled(client, moderator)[0]["lastAction"]
+    last_action = list_handled_items(client, moderator)[0]["lastAction"]
 
     assert (last_action["kind"], last_action["moderatorName"]) == ("hide", "Nana Adjei")
 
@@ -146,7 +157,7 @@ def test_report_hidden_last_week_is_found_by_number(
     time_machine.move_to(timedelta(days=7))
     moderate_target(client, comment, moderator, "hide")
 
-    items = list_handled(client, moderator, reportNumber=report.report_number)
+    items = list_handled_items(client, moderator, reportNumber=report.report_number)
 
     assert get_target_ids(items) == [str(report.id)]
 
@@ -157,4 +168,4 @@ def test_deleted_resolution_note_is_removed_from_the_queue(client, report, autho
 
     delete_update(client, note.id, author)
 
-    assert list_waiting(client, moderator) == []
+    assert list_waiting_items(client, moderator) == []

@@ -17,8 +17,8 @@ from tests.helpers import count_rows, reload_row, run_concurrently
 from tests.media.helpers import list_stored_files, publish_media
 from tests.moderation.helpers import (
     flag_target,
-    list_handled,
-    list_waiting,
+    list_handled_items,
+    list_waiting_items,
     mark_duplicate,
     moderate_target,
 )
@@ -126,7 +126,8 @@ def test_purge_of_the_only_flagger_deletes_the_case(client, report, moderator, d
 
     delete_and_purge(flagger)
 
-    assert (list_waiting(client, moderator), list_handled(client, moderator)) == ([], [])
+    assert list_waiting_items(client, moderator) == []
+    assert list_handled_items(client, moderator) == []
 
 
 def test_purge_keeps_a_case_with_another_pending_flag(client, report, moderator, delete_and_purge):
@@ -136,30 +137,30 @@ def test_purge_keeps_a_case_with_another_pending_flag(client, report, moderator,
 
     delete_and_purge(flagger)
 
-    assert [item["flagCount"] for item in list_waiting(client, moderator)] == [1]
+    assert [item["flagCount"] for item in list_waiting_items(client, moderator)] == [1]
 
 
 def test_purge_returns_a_dismissed_case_to_handled(client, report, moderator, delete_and_purge):
     flag_target(client, report)
     moderate_target(client, report, moderator, "dismiss")
-    [handled_item] = list_handled(client, moderator)
+    [handled_item] = list_handled_items(client, moderator)
     flagger = create_user()
     flag_target(client, report, flagger).raise_for_status()
 
     delete_and_purge(flagger)
 
-    assert list_handled(client, moderator) == [handled_item]
+    assert list_handled_items(client, moderator) == [handled_item]
 
 
 def test_purge_returns_an_actioned_case_to_handled(client, report, moderator, delete_and_purge):
     mark_duplicate(client, report, create_report(), moderator)
-    [handled_item] = list_handled(client, moderator)
+    [handled_item] = list_handled_items(client, moderator)
     flagger = create_user()
     flag_target(client, report, flagger).raise_for_status()
 
     delete_and_purge(flagger)
 
-    assert list_handled(client, moderator) == [handled_item]
+    assert list_handled_items(client, moderator) == [handled_item]
 
 
 def test_purge_frees_the_email(client, delete_and_purge):

@@ -4,7 +4,7 @@ import pytest
 
 from tests.factories import create_block
 from tests.helpers import update_row
-from tests.moderation.helpers import flag_target, list_handled, suspend_author
+from tests.moderation.helpers import flag_target, list_handled_items, suspend_author
 from tests.visibility.helpers import ANY_CONTENT, DELETIONS, find_exposing_paths, hide_content
 
 
@@ -28,7 +28,7 @@ def waiting_markers(client, content, moderator):
 def hidden_markers(client, content, moderator, report_photo, comment_photo):
     """The Handled list, and the signed URLs of the photo in its preview."""
     hide_content(client, *content)
-    [item] = list_handled(client, moderator)
+    [item] = list_handled_items(client, moderator)
     photo_ids = (report_photo["id"], comment_photo["id"])
     [photo] = [media for media in item["preview"]["media"] if media["id"] in photo_ids]
     return {

@@ -24,7 +24,7 @@ export async function preparePhoto(asset: PickedAsset): Promise<LocalMedia> {
   const id = createUuid();
   const fileName = `${id}.jpg`;
   try {
-    checkDecodable('photo', asset);
+    checkAssetDecodable('photo', asset);
     const jpeg = stripJpegMetadata(await compressor.compressPhoto(asset.uri));
     checkSize('photo', jpeg.length, MAX_PHOTO_BYTES);
     await files.appendBytes(fileName, jpeg);
@@ -55,7 +55,7 @@ export async function prepareVideo(
   const fileName = `${id}.mp4`;
   const temporaryUris = [asset.uri];
   try {
-    checkDecodable('video', asset);
+    checkAssetDecodable('video', asset);
     checkVideoDuration(asset.durationS);
     // Android's compressor copies audio as it is, and labels every codec as AAC.
     if (Platform.OS === 'android') {
@@ -139,7 +139,10 @@ async function savePoster(videoUri: string, mediaId: string): Promise<string> {
   return fileName;
 }
 
-function checkDecodable(kind: 'photo' | 'video', asset: PickedAsset): void {
+function checkAssetDecodable(
+  kind: 'photo' | 'video',
+  asset: PickedAsset,
+): void {
   if (asset.isUndecodable) {
     throw new MediaError(
       `${kind}_failed`,
