@@ -15,7 +15,14 @@ import type { OutboxItem } from '../../services/outbox/types';
 import { requestConfirmation } from '../../stores/dialogStore';
 import { getDraft, isDraftEmpty } from '../../stores/draftStore';
 import { getCurrentUser, setCurrentUser } from '../../stores/sessionStore';
-import { showErrorToast, showToast } from '../../stores/toastStore';
+import {
+  hideToastWithMessage,
+  showErrorToast,
+  showToast,
+} from '../../stores/toastStore';
+
+const UNKNOWN_OUTCOME_MESSAGE =
+  'This may already be posted. Connect so that Dawuro can check.';
 
 /** Asks the server whether a known suspension still holds, and returns the code that prevents editing. */
 async function fetchEditFailureCode({
@@ -63,13 +70,16 @@ async function confirmDiscard({ action }: OutboxItem): Promise<boolean> {
 
 function showActionError(error: unknown): void {
   if (hasErrorCode(error, 'network_error') && !isCancel(error)) {
-    showToast(
-      'This may already be posted. Connect so that Dawuro can check.',
-      'error',
-    );
+    showToast(UNKNOWN_OUTCOME_MESSAGE, 'error');
   } else {
     showErrorToast(error);
   }
+}
+
+/** An earlier attempt's error toast would delay or contradict this attempt's result. */
+function hidePreviousError(): void {
+  hideToastWithMessage(UNKNOWN_OUTCOME_MESSAGE);
+  hideToastWithMessage(getFailureMessage('discard_error'));
 }
 
 export function useOutboxItemActions(item: OutboxItem) {
@@ -122,8 +132,9 @@ export function useOutboxItemActions(item: OutboxItem) {
     }
   }
 
+  const callbacks = { onMutate: hidePreviousError, onError: handleError };
   return {
-    edit: useMutation({ mutationFn: editItem, onError: handleError }),
-    discard: useMutation({ mutationFn: discardItem, onError: handleError }),
+    edit: useMutation({ mutationFn: editItem, ...callbacks }),
+    discard: useMutation({ mutationFn: discardItem, ...callbacks }),
   };
 }

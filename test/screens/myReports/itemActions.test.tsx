@@ -204,3 +204,29 @@ it('shows no toast if the user signs out while the server is asked', async () =>
   await waitFor(() => expect(queryClient.isMutating()).toBe(0));
   expect(useActiveToastStore.getState().toast).toBeNull();
 });
+
+it('hides the error of an earlier Discard once the server has answered', async () => {
+  mockRoute('GET /reports/:id', Response.error());
+  await renderFailedReport({ wasSent: true });
+  await discardItem();
+  await screen.findByText(/^This may already be posted/);
+  mockRoute('GET /reports/:id', buildReportDetail());
+
+  await discardItem();
+
+  await waitFor(() => expect(getOutboxItems()).toEqual([]));
+  expect(screen.queryByText(/^This may already be posted/)).toBeNull();
+});
+
+it('hides the error of a failed Discard once the next one succeeds', async () => {
+  const services = await renderFailedReport();
+  services.storage.setItem.mockRejectedValue(new Error('disk full'));
+  await discardItem();
+  await screen.findByText('Not discarded');
+  services.storage.setItem.mockResolvedValue();
+
+  await discardItem();
+
+  await waitFor(() => expect(getOutboxItems()).toEqual([]));
+  expect(useActiveToastStore.getState().toast).toBeNull();
+});
