@@ -4,7 +4,13 @@ import { getErrorMessage } from '../api/errorMessages';
 
 export type ToastKind = 'success' | 'error' | 'info';
 
-type Toast = { message: string; kind: ToastKind; caption?: string };
+type Toast = {
+  message: string;
+  kind: ToastKind;
+  caption?: string;
+  /** Set by `enqueueToast`. */
+  isBackground?: boolean;
+};
 
 type ActiveToastState = { toast: Toast | null; queuedToasts: Toast[] };
 
@@ -17,13 +23,13 @@ export function showToast(message: string, kind: ToastKind = 'success'): void {
   useActiveToastStore.setState({ toast: { message, kind } });
 }
 
-/** Like `showToast`, but waits in `queuedToasts` while the active toast is an error. */
+/** For background work: waits in `queuedToasts` while the active toast is an error. */
 export function enqueueToast(
   message: string,
   kind: ToastKind,
   caption?: string,
 ): void {
-  const toast = { message, kind, caption };
+  const toast = { message, kind, caption, isBackground: true };
   useActiveToastStore.setState(state =>
     state.toast?.kind === 'error'
       ? { queuedToasts: [...state.queuedToasts, toast] }
@@ -47,6 +53,14 @@ export function hideToast(): void {
 
 export function hideToastWithMessage(message: string): void {
   if (useActiveToastStore.getState().toast?.message === message) {
+    hideToast();
+  }
+}
+
+/** Hides the error of an earlier user action. A background error stays, since nothing repeats it. */
+export function hideActionError(): void {
+  const { toast } = useActiveToastStore.getState();
+  if (toast?.kind === 'error' && !toast.isBackground) {
     hideToast();
   }
 }

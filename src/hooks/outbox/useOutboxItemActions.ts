@@ -16,13 +16,10 @@ import { requestConfirmation } from '../../stores/dialogStore';
 import { getDraft, isDraftEmpty } from '../../stores/draftStore';
 import { getCurrentUser, setCurrentUser } from '../../stores/sessionStore';
 import {
-  hideToastWithMessage,
+  hideActionError,
   showErrorToast,
   showToast,
 } from '../../stores/toastStore';
-
-const UNKNOWN_OUTCOME_MESSAGE =
-  'This may already be posted. Connect so that Dawuro can check.';
 
 /** Asks the server whether a known suspension still holds, and returns the code that prevents editing. */
 async function fetchEditFailureCode({
@@ -70,16 +67,13 @@ async function confirmDiscard({ action }: OutboxItem): Promise<boolean> {
 
 function showActionError(error: unknown): void {
   if (hasErrorCode(error, 'network_error') && !isCancel(error)) {
-    showToast(UNKNOWN_OUTCOME_MESSAGE, 'error');
+    showToast(
+      'This may already be posted. Connect so that Dawuro can check.',
+      'error',
+    );
   } else {
     showErrorToast(error);
   }
-}
-
-/** An earlier attempt's error toast would delay or contradict this attempt's result. */
-function hidePreviousError(): void {
-  hideToastWithMessage(UNKNOWN_OUTCOME_MESSAGE);
-  hideToastWithMessage(getFailureMessage('discard_error'));
 }
 
 export function useOutboxItemActions(item: OutboxItem) {
@@ -132,7 +126,7 @@ export function useOutboxItemActions(item: OutboxItem) {
     }
   }
 
-  const callbacks = { onMutate: hidePreviousError, onError: handleError };
+  const callbacks = { onMutate: hideActionError, onError: handleError };
   return {
     edit: useMutation({ mutationFn: editItem, ...callbacks }),
     discard: useMutation({ mutationFn: discardItem, ...callbacks }),

@@ -1,7 +1,11 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import ToastHost from '../../../src/components/ui/ToastHost';
-import { enqueueToast, showToast } from '../../../src/stores/toastStore';
+import {
+  enqueueToast,
+  hideToast,
+  showToast,
+} from '../../../src/stores/toastStore';
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -53,6 +57,7 @@ it('drops a queued toast when the app is mounted again', () => {
   screen.unmount();
 
   render(<ToastHost />);
+  act(hideToast);
 
   expect(screen.queryByText('Posted')).toBeNull();
 });
