@@ -34,7 +34,7 @@ def get_error(response):
     return response.status_code, response.json().get("code")
 
 
-def run_concurrently(function, arguments):
+def run_concurrent_calls(function, arguments):
     """Call `function` with each argument, on threads that start together; return the results."""
     barrier = Barrier(len(arguments))
 

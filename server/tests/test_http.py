@@ -15,7 +15,7 @@ from dawuro.main import create_app
 from dawuro.users.models import User
 from tests.auth.helpers import SIGN_UP_BODY, sign_up
 from tests.factories import create_auth_headers, create_report, create_user
-from tests.helpers import count_rows, get_error, run_concurrently
+from tests.helpers import count_rows, get_error, run_concurrent_calls
 
 OVERSIZED_BODY = b" " * (64 * 1024 + 1)
 
@@ -115,7 +115,7 @@ def test_full_disk_answers_503(client, monkeypatch):
 
 def test_more_requests_than_threads_and_connections_all_complete(client):
     # /health holds its connection between worker threads, so it deadlocks without the semaphore.
-    responses = run_concurrently(client.get, ["/health"] * 100)
+    responses = run_concurrent_calls(client.get, ["/health"] * 100)
 
     assert {response.status_code for response in responses} == {204}
 

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 from dawuro.activity.schemas import EditReportRequest
 from dawuro.activity.status import (
     publish_duplicates_changed,
-    require_not_hidden,
+    require_report_not_hidden,
     restore_report_status,
 )
 from dawuro.clock import get_current_time
@@ -36,7 +36,7 @@ def edit_report(
     # An author's safety can depend on hiding their name, so no rule prevents it.
     only_hides_name = request.model_dump(exclude_none=True) == {"anonymous": True}
     if not only_hides_name:
-        require_editable(report, user)
+        require_editable_report(report, user)
 
     if request.title is not None:
         report.title = request.title
@@ -59,10 +59,10 @@ def edit_report(
     return report
 
 
-def require_editable(report: Report, author: User) -> None:
+def require_editable_report(report: Report, author: User) -> None:
     if author.is_suspended:
         raise ApiError(ErrorCode.ACCOUNT_SUSPENDED, "a suspended account cannot edit a report")
-    require_not_hidden(report)
+    require_report_not_hidden(report)
     if get_current_time() > report.editable_until:
         message = f"edit window closed at {report.editable_until.isoformat()}"
         raise ApiError(ErrorCode.EDIT_WINDOW_CLOSED, message)

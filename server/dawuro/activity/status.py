@@ -22,7 +22,7 @@ def require_status(report: Report, *allowed_statuses: ReportStatus) -> None:
         )
 
 
-def require_not_hidden(report: Report) -> None:
+def require_report_not_hidden(report: Report) -> None:
     if report.status is ReportStatus.HIDDEN:
         raise ApiError(ErrorCode.INVALID_STATUS, "report status is hidden")
 

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from dawuro.activity.models import ReportUpdate, UpdateKind
 from dawuro.activity.schemas import CreateUpdateRequest
-from dawuro.activity.status import require_not_hidden
+from dawuro.activity.status import require_report_not_hidden
 from dawuro.errors import ApiError, ErrorCode
 from dawuro.limits.service import RateLimit, consume_limit, lock_user
 from dawuro.media.attachment import attach_update_photo
@@ -50,7 +50,7 @@ def create_update(
     if update is None:
         return get_repeated_update(session, request.id, report.id, author)
 
-    require_not_hidden(report)
+    require_report_not_hidden(report)
     consume_limit(session, author, UPDATE_LIMIT)
     if request.media_id is not None:
         attach_update_photo(session, update, request.media_id, author)

@@ -32,7 +32,7 @@ class SessionClaims(BaseModel):
 
 
 def start_session(session: Session, user: User) -> SessionResponse:
-    require_not_deleted(user)
+    require_account_not_deleted(user)
     auth_session = AuthSession(user=user, expires_at=get_current_time() + SESSION_IDLE_TIMEOUT)
     session.add(auth_session)
     session.flush()
@@ -62,9 +62,9 @@ def refresh_session(session: Session, refresh_token: str) -> SessionResponse:
     if auth_session is None:
         # This answer tells the account's other phones to erase its drafts and files.
         if user := session.get(User, claims.sub):
-            require_not_deleted(user)
+            require_account_not_deleted(user)
         raise ApiError(ErrorCode.INVALID_REFRESH_TOKEN, "refreshToken is expired or revoked")
-    require_not_deleted(auth_session.user)
+    require_account_not_deleted(auth_session.user)
     auth_session.generation = claims.generation + 1
     auth_session.expires_at = now + SESSION_IDLE_TIMEOUT
     return build_session_response(auth_session)
@@ -93,11 +93,11 @@ def authenticate_user(session: Session, access_token: str) -> User:
     ).one_or_none()
     if user is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "session has ended")
-    require_not_deleted(user)
+    require_account_not_deleted(user)
     return user
 
 
-def require_not_deleted(user: User) -> None:
+def require_account_not_deleted(user: User) -> None:
     if user.deletion_requested_at is not None:
         raise ApiError(ErrorCode.ACCOUNT_DELETED, "account is deleted")
 

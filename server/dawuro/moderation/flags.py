@@ -11,7 +11,7 @@ from dawuro.moderation.models import Flag, FlagReason, FlagState, ModerationCase
 from dawuro.moderation.targets import (
     Target,
     lock_public_target,
-    require_not_own,
+    require_other_author,
     require_user_content,
 )
 from dawuro.reports.locks import lock_reports
@@ -30,7 +30,7 @@ def flag_target(
 ) -> None:
     lock_user(session, reporter)
     target = lock_public_target(session, target_type, target_id)
-    require_not_own(target, reporter)
+    require_other_author(target, reporter)
     require_user_content(target)
     if find_flag(session, target, reporter) is None:
         consume_limit(session, reporter, FLAG_LIMIT)

@@ -83,7 +83,7 @@ def get_moderation_target(
     raise ApiError(ErrorCode.NOT_FOUND, f"update {target_id} not found")
 
 
-def require_not_own(target: Target, user: User) -> None:
+def require_other_author(target: Target, user: User) -> None:
     if target.author_id == user.id:
         raise ApiError(ErrorCode.OWN_CONTENT, f"user is the author of {target.type} {target.id}")
 
@@ -96,7 +96,7 @@ def require_user_content(target: Target) -> None:
 
 def get_other_author_id(target: Target, user: User) -> UUID:
     """Return the id of the author whom `user` can block or suspend through `target`."""
-    require_not_own(target, user)
+    require_other_author(target, user)
     if target.author_id is None:
         raise ApiError(ErrorCode.FORBIDDEN, f"update {target.id} has no author")
     return target.author_id

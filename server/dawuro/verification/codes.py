@@ -75,7 +75,7 @@ def verify_code(session: Session, scope: CodeScope, code: str) -> VerificationCo
         latest.locked_until = now + LOCK_DURATION
     # Raising rolls back, and the failure must stay counted.
     session.commit()
-    require_not_locked(latest)
+    require_address_not_locked(latest)
     raise ApiError(ErrorCode.INVALID_CODE, "code is incorrect")
 
 
@@ -133,7 +133,7 @@ def lock_latest_code(session: Session, contact: Contact) -> VerificationCode | N
         .limit(1)
     )
     if latest is not None:
-        require_not_locked(latest)
+        require_address_not_locked(latest)
     return latest
 
 
@@ -141,7 +141,7 @@ def acquire_advisory_lock(session: Session, digest: bytes) -> None:
     session.execute(select(func.pg_advisory_xact_lock(int.from_bytes(digest[:8], signed=True))))
 
 
-def require_not_locked(latest: VerificationCode) -> None:
+def require_address_not_locked(latest: VerificationCode) -> None:
     now = get_current_time()
     if latest.locked_until is not None and latest.locked_until > now:
         raise ApiError(

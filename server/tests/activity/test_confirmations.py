@@ -3,7 +3,7 @@ import pytest
 from dawuro.reports.models import ReportStatus
 from tests.activity.helpers import get_timeline, post_action
 from tests.factories import create_auth_headers, create_confirmation, create_report, create_user
-from tests.helpers import get_error, reload_row, run_concurrently
+from tests.helpers import get_error, reload_row, run_concurrent_calls
 
 
 def test_confirmation_is_counted(client, report, neighbour):
@@ -68,7 +68,7 @@ def test_next_confirmation_acknowledges_reopened_report(client, author, neighbou
 
 
 def test_20_simultaneous_confirmations_by_one_user_count_once(client, report, neighbour):
-    responses = run_concurrently(
+    responses = run_concurrent_calls(
         lambda headers: client.post(f"/reports/{report.id}/confirm", headers=headers),
         [create_auth_headers(neighbour)] * 20,
     )
@@ -78,7 +78,7 @@ def test_20_simultaneous_confirmations_by_one_user_count_once(client, report, ne
 
 
 def test_simultaneous_confirmations_by_many_users_acknowledge_once(client, report):
-    run_concurrently(
+    run_concurrent_calls(
         lambda headers: client.post(f"/reports/{report.id}/confirm", headers=headers),
         [create_auth_headers(create_user()) for _ in range(10)],
     )

@@ -3,7 +3,7 @@ import pytest
 from dawuro.reports.models import ReportStatus
 from tests.activity.helpers import post_action
 from tests.factories import create_auth_headers, create_follow, create_report, create_user
-from tests.helpers import reload_row, run_concurrently
+from tests.helpers import reload_row, run_concurrent_calls
 
 
 def list_followed_ids(client, user):
@@ -32,7 +32,7 @@ def test_unfollow_removes_only_the_caller(client, report, neighbour, request_cou
 
 
 def test_simultaneous_follows_by_one_user_count_once(client, report, neighbour):
-    run_concurrently(
+    run_concurrent_calls(
         lambda headers: client.post(f"/reports/{report.id}/follow", headers=headers),
         [create_auth_headers(neighbour)] * 10,
     )

@@ -3,7 +3,7 @@ import pytest
 from dawuro.reports.models import ReportStatus
 from tests.activity.helpers import get_timeline, post_action
 from tests.factories import create_auth_headers, create_media, create_report
-from tests.helpers import get_error, run_concurrently
+from tests.helpers import get_error, run_concurrent_calls
 
 
 @pytest.fixture(params=["author", "moderator"])
@@ -52,7 +52,7 @@ def test_report_stays_open_if_photo_is_another_users(client, report, author, nei
 
 
 def test_simultaneous_resolutions_make_one_entry(client, report, author, moderator):
-    run_concurrently(
+    run_concurrent_calls(
         lambda headers: client.post(f"/reports/{report.id}/resolve", headers=headers),
         [create_auth_headers(author), create_auth_headers(moderator)] * 3,
     )

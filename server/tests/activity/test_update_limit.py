@@ -7,7 +7,7 @@ from dawuro.activity.updates import UPDATE_LIMIT
 from dawuro.limits.service import consume_limit
 from tests.activity.helpers import delete_update, post_action, post_update
 from tests.factories import create_auth_headers
-from tests.helpers import get_error, run_concurrently
+from tests.helpers import get_error, run_concurrent_calls
 
 LIMIT_ERROR = (429, "update_limit_reached")
 
@@ -54,7 +54,7 @@ def test_status_changes_by_reporter_count(client, report, author):
 def test_simultaneous_updates_do_not_exceed_limit(client, report, author):
     headers = create_auth_headers(author)
 
-    responses = run_concurrently(
+    responses = run_concurrent_calls(
         lambda body: client.post(f"/reports/{report.id}/updates", headers=headers, json=body),
         [{"id": str(uuid4()), "kind": "comment", "text": "Still flooded."} for _ in range(10)],
     )

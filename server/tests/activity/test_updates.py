@@ -14,7 +14,7 @@ from tests.factories import (
     create_report,
     create_update,
 )
-from tests.helpers import get_error, reload_row, run_concurrently, update_row
+from tests.helpers import get_error, reload_row, run_concurrent_calls, update_row
 from tests.media.helpers import add_report_media, list_stored_files
 
 
@@ -56,7 +56,7 @@ def test_author_cannot_comment_on_hidden_report(client, author):
 def test_simultaneous_repeats_post_once(client, report, neighbour):
     body = {"id": str(uuid4()), "kind": "comment", "text": "Still flooded."}
 
-    responses = run_concurrently(
+    responses = run_concurrent_calls(
         lambda headers: client.post(f"/reports/{report.id}/updates", headers=headers, json=body),
         [create_auth_headers(neighbour)] * 5,
     )

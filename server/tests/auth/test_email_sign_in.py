@@ -6,7 +6,7 @@ import pytest
 from dawuro.clock import get_current_time
 from tests.auth.helpers import lock_account, sign_in, sign_up
 from tests.factories import PASSWORD, create_user
-from tests.helpers import get_error, run_concurrently
+from tests.helpers import get_error, run_concurrent_calls
 
 
 def test_sign_up_returns_the_new_account(client):
@@ -101,6 +101,8 @@ def test_successful_sign_ins_do_not_count_toward_the_lock(client):
 def test_parallel_wrong_passwords_get_ten_attempts(client):
     user = create_user()
 
-    responses = run_concurrently(lambda guess: sign_in(client, user.email, guess), ["wrong"] * 14)
+    responses = run_concurrent_calls(
+        lambda guess: sign_in(client, user.email, guess), ["wrong"] * 14
+    )
 
     assert Counter(response.status_code for response in responses) == {401: 10, 429: 4}

@@ -2,7 +2,7 @@ import pytest
 
 from tests.activity.helpers import get_timeline
 from tests.factories import create_auth_headers, create_report, create_update, create_user
-from tests.helpers import get_error, run_concurrently
+from tests.helpers import get_error, run_concurrent_calls
 from tests.moderation.helpers import build_target_body, list_items
 from tests.privacy.helpers import delete_account
 
@@ -88,7 +88,7 @@ def test_list_omits_a_deleted_account(client, author, blocker):
 def test_repeats_return_the_same_block(client, author, blocker):
     report = create_report(author)
 
-    responses = run_concurrently(lambda _: block_author(client, report, blocker), range(3))
+    responses = run_concurrent_calls(lambda _: block_author(client, report, blocker), range(3))
 
     assert len({response.json()["id"] for response in responses}) == 1
 

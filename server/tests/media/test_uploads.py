@@ -9,7 +9,7 @@ import pytest
 from dawuro.media.limits import MAX_UNATTACHED_BYTES, MAX_UNATTACHED_COUNT
 from dawuro.media.models import Media
 from tests.factories import create_media, create_report, create_user
-from tests.helpers import count_rows, get_error, run_concurrently
+from tests.helpers import count_rows, get_error, run_concurrent_calls
 from tests.media.helpers import list_stored_files, post_media
 
 
@@ -58,7 +58,7 @@ def test_repeated_upload_returns_the_first_response(client):
 def test_concurrent_repeats_store_one_photo_and_one_thumbnail(client, settings):
     fields = {"id": uuid4(), "reportId": uuid4()}
 
-    run_concurrently(
+    run_concurrent_calls(
         lambda user: post_media(client, user, **fields).raise_for_status(), [create_user()] * 3
     )
 

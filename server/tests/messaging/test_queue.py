@@ -14,7 +14,7 @@ from dawuro.messaging.senders.base import SendError
 from dawuro.messaging.service import queue_message
 from dawuro.settings import get_settings
 from tests.factories import PHONE
-from tests.helpers import count_rows, run_concurrently
+from tests.helpers import count_rows, run_concurrent_calls
 
 pytestmark = pytest.mark.usefixtures("clock_at_noon")
 
@@ -77,7 +77,7 @@ def test_concurrent_workers_send_each_message_once(sent_messages):
     for _ in range(10):
         commit_message(NOTICE)
 
-    run_concurrently(tasks.send_queued_messages, ["sms"] * 4)
+    run_concurrent_calls(tasks.send_queued_messages, ["sms"] * 4)
 
     assert len(sent_messages) == len({message.id for message in sent_messages}) == 10
 
@@ -201,7 +201,7 @@ def test_unconfigured_channel_is_refused(settings):
 def test_daily_code_limit_holds_under_concurrent_requests(settings):
     settings.daily_code_limit = 2
 
-    error_codes = run_concurrently(get_queue_error_code, [CODE] * 5)
+    error_codes = run_concurrent_calls(get_queue_error_code, [CODE] * 5)
 
     assert error_codes.count("code_limit_reached") == 3
 

@@ -5,7 +5,7 @@ import pytest
 
 from tests.activity.helpers import post_action
 from tests.factories import create_auth_headers, create_report, create_update, create_user
-from tests.helpers import run_concurrently
+from tests.helpers import run_concurrent_calls
 from tests.moderation.helpers import flag_target, moderate_target, suspend_author
 
 ATTEMPT_COUNT = 10
@@ -27,18 +27,18 @@ def test_action_during_the_deletion_of_its_comment_is_applied_or_not_found(
             partial(client.delete, f"/updates/{comment.id}", headers=headers),
         ]
 
-        response, deletion_response = run_concurrently(call, requests)
+        response, deletion_response = run_concurrent_calls(call, requests)
 
         assert deletion_response.status_code == 204
         assert response.is_success or response.status_code == 404
 
 
-def delete_concurrently(client, *paths_and_users):
+def send_concurrent_deletions(client, *paths_and_users):
     requests = [
         partial(client.delete, path, headers=create_auth_headers(user))
         for path, user in paths_and_users
     ]
-    return [response.status_code for response in run_concurrently(call, requests)]
+    return [response.status_code for response in run_concurrent_calls(call, requests)]
 
 
 def test_suspension_is_lifted_during_the_deletion_of_its_report(client, author, moderator):
@@ -46,7 +46,7 @@ def test_suspension_is_lifted_during_the_deletion_of_its_report(client, author, 
         report = create_report(author)
         suspension_id = suspend_author(client, report, moderator).json()["id"]
 
-        status_codes = delete_concurrently(
+        status_codes = send_concurrent_deletions(
             client,
             (f"/moderation/suspensions/{suspension_id}", moderator),
             (f"/reports/{report.id}", author),
@@ -60,7 +60,7 @@ def test_moderator_is_deleted_during_the_deletion_of_a_report_that_they_resolved
         report, moderator = create_report(author), create_user(is_moderator=True)
         post_action(client, report, moderator, "resolve", text="Drained.").raise_for_status()
 
-        status_codes = delete_concurrently(
+        status_codes = send_concurrent_deletions(
             client, ("/me", moderator), (f"/reports/{report.id}", author)
         )
 

@@ -7,7 +7,7 @@ from dawuro.moderation.models import Flag, ModerationAction
 from dawuro.reports.models import ReportStatus
 from tests.activity.helpers import get_timeline
 from tests.factories import create_block, create_report, create_update
-from tests.helpers import count_rows, get_error, reload_row, run_concurrently
+from tests.helpers import count_rows, get_error, reload_row, run_concurrent_calls
 from tests.moderation.helpers import (
     flag_target,
     list_handled_items,
@@ -51,7 +51,7 @@ def test_timeline_does_not_name_the_moderator(client, report, author, moderator)
 
 
 def test_concurrent_hides_take_effect_once(client, report, moderator):
-    responses = run_concurrently(
+    responses = run_concurrent_calls(
         lambda _: moderate_target(client, report, moderator, "hide"), range(3)
     )
 

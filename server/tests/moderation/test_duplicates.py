@@ -3,7 +3,7 @@ import pytest
 from dawuro.reports.models import Report, ReportStatus
 from tests.activity.helpers import patch_report
 from tests.factories import create_follow, create_report, create_user
-from tests.helpers import count_rows, get_error, reload_row, run_concurrently
+from tests.helpers import count_rows, get_error, reload_row, run_concurrent_calls
 from tests.moderation.helpers import (
     flag_target,
     list_items,
@@ -122,7 +122,7 @@ def test_earlier_duplicates_move_to_the_new_original(client, report, original, m
 def test_two_reports_cannot_become_duplicates_of_each_other(client, report, original, moderator):
     pairs = [(report, original), (original, report)]
 
-    responses = run_concurrently(lambda pair: mark_duplicate(client, *pair, moderator), pairs)
+    responses = run_concurrent_calls(lambda pair: mark_duplicate(client, *pair, moderator), pairs)
 
     assert sorted(response.status_code for response in responses) == [204, 422]
     assert count_rows(Report, Report.status == ReportStatus.DUPLICATE) == 1

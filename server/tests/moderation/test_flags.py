@@ -7,7 +7,7 @@ from dawuro.moderation import flags
 from dawuro.moderation.models import Flag, ModerationCase
 from dawuro.reports.models import ReportStatus
 from tests.factories import create_block, create_report, create_update, create_user
-from tests.helpers import count_rows, get_error, run_concurrently
+from tests.helpers import count_rows, get_error, run_concurrent_calls
 from tests.moderation.helpers import flag_target, list_waiting_items, moderate_target
 
 
@@ -26,14 +26,16 @@ def test_unknown_reason_is_refused(client, report):
 def test_repeated_flag_succeeds_and_counts_once(client, target):
     resident = create_user()
 
-    responses = run_concurrently(lambda _: flag_target(client, target, resident), range(3))
+    responses = run_concurrent_calls(lambda _: flag_target(client, target, resident), range(3))
 
     assert [response.status_code for response in responses] == [204, 204, 204]
     assert count_rows(Flag) == 1
 
 
 def test_concurrent_first_flags_share_one_case(client, target):
-    run_concurrently(lambda user: flag_target(client, target, user), [create_user(), create_user()])
+    run_concurrent_calls(
+        lambda user: flag_target(client, target, user), [create_user(), create_user()]
+    )
 
     assert (count_rows(Flag), count_rows(ModerationCase)) == (2, 1)
 

@@ -2,7 +2,7 @@ from dawuro.activity.models import UpdateKind
 from dawuro.reports.models import ReportStatus
 from tests.activity.helpers import delete_report, delete_update
 from tests.factories import create_auth_headers, create_report, create_update, create_user
-from tests.helpers import get_error, run_concurrently
+from tests.helpers import get_error, run_concurrent_calls
 from tests.moderation.helpers import lift_suspension, list_items, suspend_author
 
 
@@ -57,7 +57,7 @@ def test_anonymous_author_who_is_a_moderator_is_not_revealed(client, moderator):
 
 
 def test_repeats_make_one_suspension(client, target, moderator):
-    run_concurrently(lambda _: suspend_author(client, target, moderator), range(3))
+    run_concurrent_calls(lambda _: suspend_author(client, target, moderator), range(3))
 
     assert len(list_suspensions(client, moderator)) == 1
 

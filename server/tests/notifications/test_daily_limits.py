@@ -7,7 +7,7 @@ from dawuro.messaging.delivery import POLL_INTERVAL
 from dawuro.notifications import tasks
 from dawuro.reports.models import Report
 from tests.factories import create_report, create_user
-from tests.helpers import run_concurrently, update_row
+from tests.helpers import run_concurrent_calls, update_row
 from tests.notifications.factories import (
     create_comment_with_event,
     create_report_with_event,
@@ -86,7 +86,7 @@ def test_limit_holds_with_concurrent_workers(run_beat_after, sent_messages):
         create_report_with_event()
     tasks.fan_out_events()
 
-    run_concurrently(tasks.send_alerts, ["sms", "whatsapp"] * 2)
+    run_concurrent_calls(tasks.send_alerts, ["sms", "whatsapp"] * 2)
     run_beat_after(POLL_INTERVAL)
 
     assert len(sent_messages) == 3

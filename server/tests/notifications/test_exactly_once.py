@@ -7,7 +7,7 @@ from dawuro.messaging.delivery import POLL_INTERVAL
 from dawuro.notifications import tasks
 from dawuro.notifications.models import ReportEvent
 from tests.factories import create_report
-from tests.helpers import run_concurrently
+from tests.helpers import run_concurrent_calls
 from tests.notifications.factories import (
     create_comment_with_event,
     create_follower,
@@ -56,7 +56,7 @@ def test_event_fanned_out_twice_sends_once(session, sent_messages):
 def test_concurrent_workers_send_once(sent_messages, run_beat_after):
     expected = create_comment_for_followers(12)
 
-    run_concurrently(run_worker, ["email"] * 4)
+    run_concurrent_calls(run_worker, ["email"] * 4)
     run_beat_after(POLL_INTERVAL)
 
     assert get_recipients(sent_messages) == expected
@@ -99,13 +99,13 @@ def test_gateway_outage_loses_nothing(sender, run_tasks, run_beat_after):
 def test_crash_between_sending_and_recording_repeats_the_message_id(
     sender, monkeypatch, run_beat_after
 ):
-    def send_and_crash(message):
+    def send_message_and_crash(message):
         sender.messages.append(message)
         raise SystemExit
 
     create_comment_for_followers(1)
     with monkeypatch.context() as patch:
-        patch.setattr(sender, "send_message", send_and_crash)
+        patch.setattr(sender, "send_message", send_message_and_crash)
         with pytest.raises(SystemExit):
             run_worker("email")
 

@@ -6,7 +6,7 @@ from dawuro.users.models import ContactKind
 from tests.activity.helpers import get_timeline, post_action
 from tests.auth.helpers import refresh_session, sign_in
 from tests.factories import PHONE, create_auth_headers, create_report, create_update, create_user
-from tests.helpers import get_error, reload_row, run_concurrently
+from tests.helpers import get_error, reload_row, run_concurrent_calls
 from tests.media.helpers import add_report_media, post_media
 from tests.privacy.helpers import delete_account
 
@@ -137,7 +137,7 @@ def test_confirmation_sms_states_the_purge_date(client, run_tasks, sent_messages
 def test_parallel_requests_send_one_confirmation(client, run_tasks, sent_messages):
     headers = create_auth_headers(create_user())
 
-    run_concurrently(lambda headers: client.delete("/me", headers=headers), [headers] * 5)
+    run_concurrent_calls(lambda headers: client.delete("/me", headers=headers), [headers] * 5)
     run_tasks()
 
     assert len(sent_messages) == 1

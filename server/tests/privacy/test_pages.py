@@ -4,7 +4,7 @@ import pytest
 
 from dawuro.clock import get_current_time
 from tests.factories import PHONE, create_user
-from tests.helpers import reload_row, run_concurrently
+from tests.helpers import reload_row, run_concurrent_calls
 from tests.verification.helpers import build_wrong_code, request_sign_in_code
 
 
@@ -84,7 +84,9 @@ def test_repeated_submission_shows_that_the_account_is_deleted(client, read_code
     request_code(client, user.email)
     code = read_code()
 
-    responses = run_concurrently(lambda code: submit_code(client, user.email, code), [code, code])
+    responses = run_concurrent_calls(
+        lambda code: submit_code(client, user.email, code), [code, code]
+    )
 
     assert ["Your account has been deleted" in item.text for item in responses] == [True, True]
 

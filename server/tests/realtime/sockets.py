@@ -7,7 +7,7 @@ from tests.factories import create_tokens
 from tests.notifications.helpers import register_device
 
 
-def receive_until(socket, last_event):
+def receive_events_until(socket, last_event):
     return list(iter(socket.receive_json, last_event))
 
 
@@ -15,7 +15,7 @@ def send_message(socket, **message):
     """Send `message`, wait until it has taken effect, and return the events received meanwhile."""
     socket.send_json(message)
     socket.send_json({"type": "ping"})
-    return receive_until(socket, {"type": "pong"})
+    return receive_events_until(socket, {"type": "pong"})
 
 
 def authenticate_socket(socket, access_token):
@@ -40,4 +40,4 @@ def record_events(socket, report_ids=(), new_reports=False):
     yield events
     with open_transaction() as session:
         publish_report_changed(session, sentinel_id)
-    events += receive_until(socket, {"type": "report_changed", "reportId": str(sentinel_id)})
+    events += receive_events_until(socket, {"type": "report_changed", "reportId": str(sentinel_id)})

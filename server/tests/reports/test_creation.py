@@ -9,7 +9,7 @@ from dawuro.media.models import Media
 from dawuro.notifications.models import ReportEvent
 from dawuro.reports.models import Report
 from tests.factories import create_auth_headers, create_report, create_user
-from tests.helpers import count_rows, get_error, run_concurrently
+from tests.helpers import count_rows, get_error, run_concurrent_calls
 from tests.reports.helpers import prepare_report_body
 
 
@@ -100,7 +100,7 @@ def test_refused_report_is_rolled_back(client, author):
 def test_simultaneous_repeats_make_one_report_and_one_alert(client, author):
     bodies = [prepare_report_body(author)] * 12
 
-    responses = run_concurrently(lambda body: post_report(client, author, body), bodies)
+    responses = run_concurrent_calls(lambda body: post_report(client, author, body), bodies)
 
     assert {response.status_code for response in responses} == {201}
     assert count_rows(Report) == count_rows(ReportEvent) == 1
@@ -114,7 +114,9 @@ def test_one_of_several_users_racing_for_an_id_gets_it(client):
     report_id = uuid4()
     authors = [create_user() for _ in range(4)]
 
-    responses = run_concurrently(lambda author: post_report(client, author, id=report_id), authors)
+    responses = run_concurrent_calls(
+        lambda author: post_report(client, author, id=report_id), authors
+    )
 
     assert Counter(response.status_code for response in responses) == {201: 1, 409: 3}
 
@@ -122,7 +124,7 @@ def test_one_of_several_users_racing_for_an_id_gets_it(client):
 def test_exactly_ten_of_twenty_simultaneous_reports_are_created(client, author):
     bodies = [prepare_report_body(author) for _ in range(20)]
 
-    responses = run_concurrently(lambda body: post_report(client, author, body), bodies)
+    responses = run_concurrent_calls(lambda body: post_report(client, author, body), bodies)
 
     assert Counter(map(get_error, responses)) == {
         (201, None): 10,

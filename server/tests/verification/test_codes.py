@@ -9,7 +9,7 @@ from dawuro.verification.codes import hash_text
 from dawuro.verification.models import VerificationCode
 from dawuro.verification.tasks import delete_expired_codes
 from tests.factories import PHONE
-from tests.helpers import count_rows, get_error, run_concurrently
+from tests.helpers import count_rows, get_error, run_concurrent_calls
 from tests.verification.helpers import (
     build_wrong_code,
     request_sign_in_code,
@@ -132,7 +132,7 @@ def test_number_has_three_attempts_again_after_the_lock(client, code, read_code,
 
 
 def test_parallel_wrong_codes_get_three_attempts(client, code):
-    responses = run_concurrently(
+    responses = run_concurrent_calls(
         lambda guess: submit_sign_in_code(client, guess), [build_wrong_code(code)] * 20
     )
 
@@ -140,7 +140,7 @@ def test_parallel_wrong_codes_get_three_attempts(client, code):
 
 
 def test_parallel_uses_of_one_code_sign_in_once(client, code):
-    responses = run_concurrently(lambda guess: submit_sign_in_code(client, guess), [code] * 10)
+    responses = run_concurrent_calls(lambda guess: submit_sign_in_code(client, guess), [code] * 10)
 
     assert Counter(response.status_code for response in responses) == {200: 1, 400: 9}
 
@@ -162,7 +162,9 @@ def test_used_code_does_not_delay_the_next_one(client, code):
 
 
 def test_parallel_requests_issue_one_code(client):
-    responses = run_concurrently(lambda phone: request_sign_in_code(client, phone), [PHONE] * 10)
+    responses = run_concurrent_calls(
+        lambda phone: request_sign_in_code(client, phone), [PHONE] * 10
+    )
 
     assert Counter(response.status_code for response in responses) == {204: 1, 429: 9}
 

@@ -57,13 +57,13 @@ export default function PhotoPager({ photos }: Props) {
               photo={photo}
               loadState={paging.getLoadState(photo)}
               resizeMode="cover"
-              onError={paging.markFailed}
+              onError={paging.markUriFailed}
             />
           </Touchable>
         ))}
       </ScrollView>
       {paging.hasCurrentFailed && (
-        <LoadFailure kind="photo" isRemote onRetry={paging.retryCurrent} />
+        <LoadFailure kind="photo" isRemote onRetry={paging.retryCurrentPhoto} />
       )}
       {photos.length > 1 && (
         <MediaLabel

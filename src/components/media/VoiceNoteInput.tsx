@@ -11,7 +11,7 @@ type Props = { capture: MediaCapture; onRemove(): void };
 export default function VoiceNoteInput({ capture, onRemove }: Props) {
   const { recording } = capture.progress;
 
-  async function recordAgain() {
+  async function confirmNewRecording() {
     const isConfirmed = await requestConfirmation({
       title: 'Record again?',
       message: 'The new recording will replace this one.',
@@ -41,7 +41,7 @@ export default function VoiceNoteInput({ capture, onRemove }: Props) {
           icon="microphone-outline"
           variant="secondary"
           size="compact"
-          onPress={recordAgain}
+          onPress={confirmNewRecording}
           style={styles.action}
         />
         <Button

@@ -42,7 +42,7 @@ export default function ZoomGallery({ photos, initialIndex, onClose }: Props) {
           photo={photo}
           loadState={loadState}
           resizeMode="contain"
-          onError={paging.markFailed}
+          onError={paging.markUriFailed}
         />
       </FittedFrame>
     );
@@ -79,7 +79,7 @@ export default function ZoomGallery({ photos, initialIndex, onClose }: Props) {
           <LoadFailure
             kind="photo"
             isRemote={photos[currentIndex].isRemote}
-            onRetry={paging.retryCurrent}
+            onRetry={paging.retryCurrentPhoto}
           />
         )}
       </View>

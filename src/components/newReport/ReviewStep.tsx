@@ -89,7 +89,7 @@ export default function ReviewStep({ userId, action, onEdit }: Props) {
         label="Submit"
         trailingIcon="send"
         isBusy={isBusy}
-        onPress={submission.submitUnlessDuplicate}
+        onPress={submission.submitReportUnlessDuplicate}
       />
       {duplicate && (
         <DuplicateSheet

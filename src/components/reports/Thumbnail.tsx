@@ -32,7 +32,7 @@ export default function Thumbnail({ kind, uri, durationS, style }: Props) {
   const duration = durationS ? formatDuration(durationS) : null;
   const isOffline = useIsOffline();
   const [failedUri, setFailedUri] = useState<Props['uri']>();
-  const markFailed = useCallback(() => setFailedUri(uri), [uri]);
+  const markUriFailed = useCallback(() => setFailedUri(uri), [uri]);
 
   // Mounting the image again repeats its request.
   useEffect(() => {
@@ -70,7 +70,7 @@ export default function Thumbnail({ kind, uri, durationS, style }: Props) {
         <Image
           key={uri}
           source={{ uri }}
-          onError={markFailed}
+          onError={markUriFailed}
           style={StyleSheet.absoluteFill}
         />
       ) : null}

@@ -11,7 +11,7 @@ import { useUnsentItems } from '../outbox/useUnsentItems';
 export function useSignOut() {
   const unsentCount = useUnsentItems().length;
 
-  return async function confirmAndSignOut(userId: string) {
+  return async function confirmSignOut(userId: string) {
     const draft = getDraft(userId);
     const unsentWork = [
       unsentCount > 0 && formatCount(unsentCount, 'unsent item'),

@@ -26,7 +26,7 @@ export function usePhotoPaging(photos: Photo[], initialIndex = 0) {
     }
   }, [isOffline, urisKey]);
 
-  const markFailed = useCallback(
+  const markUriFailed = useCallback(
     (uri: string) => setFailedUris(uris => [...uris, uri]),
     [],
   );
@@ -43,8 +43,8 @@ export function usePhotoPaging(photos: Photo[], initialIndex = 0) {
     setCurrentIndex,
     hasCurrentFailed: failedUris.includes(currentUri),
     getLoadState,
-    markFailed,
-    retryCurrent: () =>
+    markUriFailed,
+    retryCurrentPhoto: () =>
       setFailedUris(uris => uris.filter(uri => uri !== currentUri)),
   };
 }

@@ -30,7 +30,7 @@ async function findDuplicate({
 }
 
 /** Resolves false without an answer, so that a follow can wait in the outbox. */
-async function fetchIsRemoved(reportId: string): Promise<boolean> {
+async function fetchIsReportRemoved(reportId: string): Promise<boolean> {
   const { error } = await getReport({
     path: { id: reportId },
     timeout: HINT_REQUEST_TIMEOUT_MS,
@@ -42,7 +42,7 @@ async function fetchIsRemoved(reportId: string): Promise<boolean> {
 export function useSubmitReport(userId: string, action: ReportAction) {
   const navigation = useNavigation();
   const duplicateSearch = useMutation({ mutationFn: findDuplicate });
-  const removalCheck = useMutation({ mutationFn: fetchIsRemoved });
+  const removalCheck = useMutation({ mutationFn: fetchIsReportRemoved });
 
   function replaceScreen(
     routeName: 'SendingReport' | 'ReportDetail',
@@ -73,7 +73,7 @@ export function useSubmitReport(userId: string, action: ReportAction) {
     onError: showErrorToast,
   });
 
-  function submitUnlessDuplicate() {
+  function submitReportUnlessDuplicate() {
     // A callback given to `mutate` is dropped if the user leaves the step.
     duplicateSearch.mutate(action, {
       onSuccess: duplicate => {
@@ -107,7 +107,7 @@ export function useSubmitReport(userId: string, action: ReportAction) {
     isBusy:
       duplicateSearch.isPending || submission.isPending || following.isPending,
     isFollowPending: removalCheck.isPending,
-    submitUnlessDuplicate,
+    submitReportUnlessDuplicate,
     submitReport: () => submission.mutate(),
     followDuplicate,
     dismissDuplicate,

@@ -10,7 +10,10 @@ import {
 import { getProfile } from '../../api/generated';
 import { moveReportToDraft } from '../../services/drafts';
 import { hasContent } from '../../services/outbox/actions';
-import { discardOutboxItem, runIfUnposted } from '../../services/outbox/outbox';
+import {
+  discardOutboxItem,
+  runTaskIfUnposted,
+} from '../../services/outbox/outbox';
 import type { OutboxItem } from '../../services/outbox/types';
 import { requestConfirmation } from '../../stores/dialogStore';
 import { getDraft, isDraftEmpty } from '../../stores/draftStore';
@@ -106,7 +109,7 @@ export function useOutboxItemActions(item: OutboxItem) {
       return;
     }
     const draft = getDraft(userId);
-    await runIfUnposted(item, async () => {
+    await runTaskIfUnposted(item, async () => {
       // The user can leave, or change the draft, during the request to the server.
       if (navigation.isFocused() && getDraft(userId) === draft) {
         await openEditor();

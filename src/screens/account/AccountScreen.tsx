@@ -18,7 +18,7 @@ import { useSignOut } from '../../hooks/account/useSignOut';
 export default function AccountScreen() {
   const navigation = useNavigation();
   const user = useProfile();
-  const confirmAndSignOut = useSignOut();
+  const confirmSignOut = useSignOut();
 
   return (
     <Screen background="surface" isTab>
@@ -66,7 +66,7 @@ export default function AccountScreen() {
               label="Sign out"
               icon="logout"
               variant="secondary"
-              onPress={() => confirmAndSignOut(user.id)}
+              onPress={() => confirmSignOut(user.id)}
             />
           )}
         </View>

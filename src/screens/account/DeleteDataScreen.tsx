@@ -14,7 +14,7 @@ import { requestConfirmation } from '../../stores/dialogStore';
 export default function DeleteDataScreen() {
   const deletion = useAccountDeletion();
 
-  async function confirmAndDelete() {
+  async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({
       title: 'Delete everything?',
       message:
@@ -69,7 +69,7 @@ export default function DeleteDataScreen() {
         <SubmitButton
           label="Delete my account and data"
           variant="danger"
-          onPress={confirmAndDelete}
+          onPress={confirmDeletion}
           error={deletion.error}
           isBusy={deletion.isPending}
         />

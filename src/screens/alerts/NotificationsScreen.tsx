@@ -37,7 +37,7 @@ export default function NotificationsScreen({
   const hasUnread =
     unreadCount > 0 || query.data?.pages[0].items.some(item => !item.isRead);
 
-  function markAllRead() {
+  function markAllNotificationsRead() {
     markRead.mutate({}, { onError: showErrorToast });
   }
 
@@ -71,7 +71,7 @@ export default function NotificationsScreen({
               label="Mark all read"
               size="compact"
               isDisabled={markRead.isPending}
-              onPress={markAllRead}
+              onPress={markAllNotificationsRead}
             />
           )
         }

@@ -45,7 +45,7 @@ export async function capturePhotos(
       errors.push(error);
     }
   }
-  await deliverUnlessAborted(photos, options);
+  await deliverMediaUnlessAborted(photos, options);
 
   if (errors.length > 0) {
     throw errors[0];
@@ -73,7 +73,7 @@ export async function captureVideo(
   onProgress(0);
   try {
     const video = await prepareVideo(asset, { signal, onProgress });
-    await deliverUnlessAborted([video], options);
+    await deliverMediaUnlessAborted([video], options);
   } catch (error) {
     if (!signal.aborted) {
       throw error;
@@ -120,7 +120,7 @@ async function pickAssets(
   return result.status === 'picked' ? result.assets : [];
 }
 
-async function deliverUnlessAborted(
+async function deliverMediaUnlessAborted(
   media: LocalMedia[],
   { signal, onCaptured }: CaptureOptions<number>,
 ) {

@@ -61,7 +61,7 @@ export async function prepareVideo(
     if (Platform.OS === 'android') {
       await checkAudioCodec(asset.uri);
     }
-    const compressedUri = await compressInForeground(asset.uri, options);
+    const compressedUri = await compressVideoInForeground(asset.uri, options);
     temporaryUris.push(compressedUri);
     const bytes = await files.getSizeBytes(compressedUri);
     checkSize('video', bytes, MAX_VIDEO_BYTES);
@@ -111,7 +111,7 @@ export async function prepareVoiceNote(
 }
 
 /** iOS ends an export in the background, so that one is repeated on return. */
-async function compressInForeground(
+async function compressVideoInForeground(
   uri: string,
   options: CompressionOptions,
 ): Promise<string> {
@@ -126,7 +126,7 @@ async function compressInForeground(
       throw error;
     }
     await waitForForeground();
-    return compressInForeground(uri, options);
+    return compressVideoInForeground(uri, options);
   } finally {
     unsubscribe();
   }

@@ -44,7 +44,7 @@ export const compressor: CompressorService = {
         reject(abortError);
         return;
       }
-      function cancelOnAbort(cancellationId: string) {
+      function cancelCompressionOnAbort(cancellationId: string) {
         signal.addEventListener('abort', () => {
           Video.cancelCompression(cancellationId);
           // The library ignores a cancellation that precedes the start of encoding.
@@ -54,7 +54,7 @@ export const compressor: CompressorService = {
       const options = {
         maxSize: VIDEO_MAX_SIDE_PX,
         progressDivider: PROGRESS_STEP_PERCENT,
-        getCancellationId: cancelOnAbort,
+        getCancellationId: cancelCompressionOnAbort,
       };
       Video.compress(uri, options, onProgress).then(resolve, reject);
     });

@@ -14,7 +14,7 @@ import type { LocalMedia } from '../../types/media';
 import { deleteLocalMedia } from '../media/localMedia';
 import { getActionMedia, getTargetKey, hasContent } from './actions';
 import { removeItemAndFiles } from './removeItem';
-import { fetchIsPosted } from './requests';
+import { fetchIsActionPosted } from './requests';
 import { runWithReportLock, sendDueItems } from './scheduler';
 import { completeItem } from './sendItem';
 import type { OutboxAction, OutboxItem } from './types';
@@ -81,7 +81,7 @@ export async function retryOutboxItem({ localId }: OutboxItem): Promise<void> {
  * Stops the item's upload and runs `runTask`, unless the item turns out to have
  * posted. Rejects if the server has to be asked and cannot be reached.
  */
-export function runIfUnposted(
+export function runTaskIfUnposted(
   { localId, action }: OutboxItem,
   runTask: () => Promise<void> | void,
 ): Promise<void> {
@@ -90,7 +90,11 @@ export function runIfUnposted(
     if (!item) {
       return;
     }
-    if (item.wasSent && hasContent(action) && (await fetchIsPosted(action))) {
+    if (
+      item.wasSent &&
+      hasContent(action) &&
+      (await fetchIsActionPosted(action))
+    ) {
       await completeItem(item);
     } else if (findOutboxItem(localId)) {
       // Checked again, because signing out during the request removes the item.
@@ -100,7 +104,7 @@ export function runIfUnposted(
 }
 
 export function discardOutboxItem(item: OutboxItem): Promise<void> {
-  return runIfUnposted(item, async () => {
+  return runTaskIfUnposted(item, async () => {
     try {
       await removeItemAndFiles(item);
     } catch {

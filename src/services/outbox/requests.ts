@@ -55,7 +55,7 @@ export async function postAction(
 }
 
 /** Asks the server whether a request whose response was lost took effect. */
-export async function fetchIsPosted(
+export async function fetchIsActionPosted(
   action: ReportAction | UpdateAction,
 ): Promise<boolean> {
   try {

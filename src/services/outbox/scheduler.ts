@@ -84,7 +84,7 @@ function abortRunningTasks(): void {
   locksByReportId.forEach(({ controller }) => controller.abort());
 }
 
-function sendWithoutBackoff(): void {
+function sendItemsWithoutBackoff(): void {
   for (const { localId, state } of getOutboxItems()) {
     // An item that is uploading may be about to report a lost request.
     if (state !== 'failed') {
@@ -106,21 +106,21 @@ function requeueInterruptedItems(): void {
 export function startOutbox(): Unsubscribe {
   const subscriptions = [
     onlineManager.subscribe(isOnline =>
-      isOnline ? sendWithoutBackoff() : abortRunningTasks(),
+      isOnline ? sendItemsWithoutBackoff() : abortRunningTasks(),
     ),
     focusManager.subscribe(isFocused => {
       if (isFocused) {
-        sendWithoutBackoff();
+        sendItemsWithoutBackoff();
       }
     }),
     subscribeToUserChange(() => {
       abortRunningTasks();
-      sendWithoutBackoff();
+      sendItemsWithoutBackoff();
     }),
   ];
   isStarted = true;
   requeueInterruptedItems();
-  sendWithoutBackoff();
+  sendItemsWithoutBackoff();
 
   return () => {
     isStarted = false;

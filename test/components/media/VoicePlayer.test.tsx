@@ -32,7 +32,7 @@ async function renderPlayingVoiceNote() {
   return { audioPlayer, listeners };
 }
 
-function seekForward() {
+function incrementSeekPosition() {
   fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
@@ -95,7 +95,7 @@ describe('voice player', () => {
   it('seeks during playback', async () => {
     const { audioPlayer } = await renderPlayingVoiceNote();
 
-    seekForward();
+    incrementSeekPosition();
 
     expect(audioPlayer.seekTo).toHaveBeenCalledWith(5000);
   });
@@ -118,7 +118,7 @@ describe('voice player', () => {
 
   it('starts from a position chosen beforehand', async () => {
     const audioPlayer = renderPlayers();
-    seekForward();
+    incrementSeekPosition();
 
     await pressButton('Play voice note');
 

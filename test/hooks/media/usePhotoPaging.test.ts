@@ -6,7 +6,7 @@ it('requests a failed photo again after its report is hidden and restored', () =
   const { result, rerender } = renderHook(photos => usePhotoPaging(photos), {
     initialProps: [photo],
   });
-  act(() => result.current.markFailed(photo.uri));
+  act(() => result.current.markUriFailed(photo.uri));
 
   rerender([{ ...photo, uri: '/a.jpg?signature=1' }]);
   rerender([photo]);

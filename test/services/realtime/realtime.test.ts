@@ -7,7 +7,7 @@ import { mockRoute } from '../../support/apiServer';
 import { buildSession } from '../../support/factories';
 import { setUpRealtime } from '../../support/setUpRealtime';
 
-function connectSignedIn() {
+function connectSignedInSocket() {
   startSession(buildSession({ accessToken: 'first-token' }));
   FakeWebSocket.latest.acceptConnection();
   return FakeWebSocket.latest;
@@ -46,7 +46,7 @@ it('subscribes again on returning to the foreground', () => {
 });
 
 it('sends the token in a message, not in the URL', () => {
-  const socket = connectSignedIn();
+  const socket = connectSignedInSocket();
 
   expect(getSentTokens(socket)).toEqual(['first-token']);
   expect(socket.url).toBe('ws://127.0.0.1:1/realtime');
@@ -54,7 +54,7 @@ it('sends the token in a message, not in the URL', () => {
 
 it('refreshes a refused token and authenticates again', async () => {
   mockRoute('POST /auth/refresh', buildSession({ accessToken: 'new-token' }));
-  const socket = connectSignedIn();
+  const socket = connectSignedInSocket();
 
   socket.emitEvent({ type: 'unauthenticated' });
 
@@ -64,7 +64,7 @@ it('refreshes a refused token and authenticates again', async () => {
 });
 
 it('sends a token that was refreshed meanwhile without another refresh', () => {
-  const socket = connectSignedIn();
+  const socket = connectSignedInSocket();
   startSession(buildSession({ accessToken: 'new-token' }));
 
   socket.emitEvent({ type: 'unauthenticated' });
@@ -74,7 +74,7 @@ it('sends a token that was refreshed meanwhile without another refresh', () => {
 
 it('drops the connection when the refresh fails with a network error', async () => {
   mockRoute('POST /auth/refresh', () => Response.error());
-  const socket = connectSignedIn();
+  const socket = connectSignedInSocket();
 
   socket.emitEvent({ type: 'unauthenticated' });
 
@@ -82,7 +82,7 @@ it('drops the connection when the refresh fails with a network error', async () 
 });
 
 it('reconnects as a guest after sign-out', () => {
-  connectSignedIn();
+  connectSignedInSocket();
 
   endSession();
   FakeWebSocket.latest.acceptConnection();
