@@ -33,7 +33,8 @@ def test_every_orientation_is_applied_to_the_pixels(client, orientation):
 
     photo = download_photo(client, content)
 
-    assert photo.getbbox() == ImageOps.exif_transpose(decode_image(content)).getbbox()
+    expected = ImageOps.exif_transpose(decode_image(content))
+    assert (photo.size, photo.getbbox()) == (expected.size, expected.getbbox())
 
 
 @pytest.mark.parametrize("url_field", ["remoteUrl", "thumbUrl"])
