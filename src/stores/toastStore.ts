@@ -23,7 +23,7 @@ export function showToast(message: string, kind: ToastKind = 'success'): void {
   useActiveToastStore.setState({ toast: { message, kind } });
 }
 
-/** For background work: waits in `queuedToasts` while the active toast is an error. */
+/** For background work: waits in `queuedToasts` while an earlier background error is active. */
 export function enqueueToast(
   message: string,
   kind: ToastKind,
@@ -31,7 +31,7 @@ export function enqueueToast(
 ): void {
   const toast = { message, kind, caption, isBackground: true };
   useActiveToastStore.setState(state =>
-    state.toast?.kind === 'error'
+    state.toast?.isBackground && state.toast.kind === 'error'
       ? { queuedToasts: [...state.queuedToasts, toast] }
       : { toast },
   );
@@ -53,14 +53,6 @@ export function hideToast(): void {
 
 export function hideToastWithMessage(message: string): void {
   if (useActiveToastStore.getState().toast?.message === message) {
-    hideToast();
-  }
-}
-
-/** Hides the error of an earlier user action. A background error stays, since nothing repeats it. */
-export function hideActionError(): void {
-  const { toast } = useActiveToastStore.getState();
-  if (toast?.kind === 'error' && !toast.isBackground) {
     hideToast();
   }
 }

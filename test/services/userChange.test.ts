@@ -8,11 +8,7 @@ import {
   useRecentPlacesStore,
 } from '../../src/stores/recentPlacesStore';
 import { endSession, startSession } from '../../src/stores/sessionStore';
-import {
-  enqueueToast,
-  hideToast,
-  showToast,
-} from '../../src/stores/toastStore';
+import { enqueueToast, hideToast } from '../../src/stores/toastStore';
 import { mockAlertSettings } from '../support/alerts';
 import { mockRoute } from '../support/apiServer';
 import { createDeferred } from '../support/deferred';
@@ -108,7 +104,7 @@ it('does not send a queued change of settings as the next user', async () => {
 
 it("drops the user's queued toasts when the session ends", async () => {
   await renderApp({ user: buildUser() });
-  act(() => showToast('Refused', 'error'));
+  act(() => enqueueToast('Refused', 'error'));
   act(() => enqueueToast('Posted', 'success'));
 
   await act(async () => endSession());

@@ -18,11 +18,7 @@ import type { OutboxItem } from '../../services/outbox/types';
 import { requestConfirmation } from '../../stores/dialogStore';
 import { getDraft, isDraftEmpty } from '../../stores/draftStore';
 import { getCurrentUser, setCurrentUser } from '../../stores/sessionStore';
-import {
-  hideActionError,
-  showErrorToast,
-  showToast,
-} from '../../stores/toastStore';
+import { showErrorToast, showToast } from '../../stores/toastStore';
 
 /** Asks the server whether a known suspension still holds, and returns the code that prevents editing. */
 async function fetchEditFailureCode({
@@ -129,9 +125,8 @@ export function useOutboxItemActions(item: OutboxItem) {
     }
   }
 
-  const callbacks = { onMutate: hideActionError, onError: handleError };
   return {
-    edit: useMutation({ mutationFn: editItem, ...callbacks }),
-    discard: useMutation({ mutationFn: discardItem, ...callbacks }),
+    edit: useMutation({ mutationFn: editItem, onError: handleError }),
+    discard: useMutation({ mutationFn: discardItem, onError: handleError }),
   };
 }

@@ -3,8 +3,8 @@ import { AccessibilityInfo } from 'react-native';
 import ToastHost from '../../../src/components/ui/ToastHost';
 import {
   enqueueToast,
-  hideToast,
   showToast,
+  useActiveToastStore,
 } from '../../../src/stores/toastStore';
 
 beforeEach(() => {
@@ -34,8 +34,8 @@ it('restarts the timeout for a toast that replaces it', () => {
   expect(screen.getByText('Copied')).toBeOnTheScreen();
 });
 
-it('shows a queued toast once an error has had its duration', () => {
-  act(() => showToast('Refused', 'error'));
+it('shows a queued toast once a background error has had its duration', () => {
+  act(() => enqueueToast('Refused', 'error'));
   act(() => enqueueToast('Posted', 'success'));
 
   act(() => jest.advanceTimersByTime(6000));
@@ -51,13 +51,14 @@ it('does not return when the app is mounted again', () => {
   expect(screen.queryByText('Saved')).toBeNull();
 });
 
-it('drops a queued toast when the app is mounted again', () => {
-  act(() => showToast('Refused', 'error'));
+it('drops its queue when it unmounts', () => {
+  act(() => enqueueToast('Refused', 'error'));
   act(() => enqueueToast('Posted', 'success'));
+
   screen.unmount();
 
-  render(<ToastHost />);
-  act(hideToast);
-
-  expect(screen.queryByText('Posted')).toBeNull();
+  expect(useActiveToastStore.getState()).toEqual({
+    toast: null,
+    queuedToasts: [],
+  });
 });
