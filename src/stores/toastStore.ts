@@ -30,11 +30,17 @@ export function enqueueToast(
   caption?: string,
 ): void {
   const toast = { message, kind, caption, isBackground: true };
-  useActiveToastStore.setState(state =>
-    state.toast?.isBackground && state.toast.kind === 'error'
-      ? { queuedToasts: [...state.queuedToasts, toast] }
-      : { toast },
+  const { toast: activeToast, queuedToasts } = useActiveToastStore.getState();
+  if (!activeToast?.isBackground || activeToast.kind !== 'error') {
+    useActiveToastStore.setState({ toast });
+    return;
+  }
+  const isRepeated = [activeToast, ...queuedToasts].some(
+    other => other.message === message && other.caption === caption,
   );
+  if (!isRepeated) {
+    useActiveToastStore.setState({ queuedToasts: [...queuedToasts, toast] });
+  }
 }
 
 export function showErrorToast(error: unknown): void {

@@ -1,7 +1,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { getErrorMessage } from '../../api/errorMessages';
 import { getOutboxItems, useOutboxStore } from '../../stores/outboxStore';
 import { subscribeToUserChange } from '../../stores/sessionStore';
-import { showErrorToast } from '../../stores/toastStore';
+import { enqueueToast } from '../../stores/toastStore';
 import type { Unsubscribe } from '../types';
 import { sendItem } from './sendItem';
 import type { OutboxItem } from './types';
@@ -72,7 +73,7 @@ export function sendDueItems(): void {
       // `sendItem` rejects only if it cannot store the attempt's outcome.
       runWithReportLock(item.action.reportId, signal =>
         sendItem(item, signal),
-      ).catch(showErrorToast);
+      ).catch(error => enqueueToast(getErrorMessage(error), 'error'));
     }
   }
   if (delaysMs.length > 0) {

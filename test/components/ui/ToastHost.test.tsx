@@ -43,6 +43,15 @@ it('shows a queued toast once a background error has had its duration', () => {
   expect(screen.getByText('Posted')).toBeOnTheScreen();
 });
 
+it('does not queue a repeat of the active error', () => {
+  act(() => enqueueToast('Refused', 'error'));
+  act(() => enqueueToast('Refused', 'error'));
+
+  act(() => jest.advanceTimersByTime(6000));
+
+  expect(screen.queryByText('Refused')).toBeNull();
+});
+
 it('does not return when the app is mounted again', () => {
   screen.unmount();
 

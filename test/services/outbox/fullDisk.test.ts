@@ -3,7 +3,10 @@ import {
   retryOutboxItem,
 } from '../../../src/services/outbox/outbox';
 import { getOutboxItems } from '../../../src/stores/outboxStore';
-import { useActiveToastStore } from '../../../src/stores/toastStore';
+import {
+  enqueueToast,
+  useActiveToastStore,
+} from '../../../src/stores/toastStore';
 import { mockRoute } from '../../support/apiServer';
 import { advanceTime, installFakeClock } from '../../support/clock';
 import { buildReportDetail } from '../../support/factories';
@@ -48,6 +51,21 @@ it('announces a posted report although the disk has filled meanwhile', async () 
   expect(useActiveToastStore.getState().toast?.message).toBe(
     'Your report is posted.',
   );
+});
+
+it('keeps an earlier refusal on screen when an attempt cannot be stored', async () => {
+  services.connectivity.setOnline(false);
+  await submitAction({ kind: 'confirm', ...REPORT });
+  enqueueToast('Refused', 'error');
+  services.storage.setItem.mockRejectedValue(new Error('disk full'));
+
+  services.connectivity.setOnline(true);
+  await advanceTime();
+
+  expect(useActiveToastStore.getState()).toMatchObject({
+    toast: { message: 'Refused' },
+    queuedToasts: [{ message: expect.stringMatching(/^Could not save/) }],
+  });
 });
 
 it('discards a report from a disk that its files fill', async () => {
