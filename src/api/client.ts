@@ -42,7 +42,7 @@ function addAccessToken(
 }
 
 /** A late response must not store one user's data or session under the next. */
-function rejectIfUserChanged(response: AxiosResponse): AxiosResponse {
+function rejectRequestIfUserChanged(response: AxiosResponse): AxiosResponse {
   const { userId } = response.config;
   if (userId !== getCurrentUser()?.id) {
     throw new CanceledError(`userId changed from ${userId} during the request`);
@@ -50,7 +50,7 @@ function rejectIfUserChanged(response: AxiosResponse): AxiosResponse {
   return response;
 }
 
-async function retryWithNewToken(error: AxiosError): Promise<unknown> {
+async function retryRequestWithNewToken(error: AxiosError): Promise<unknown> {
   const request = error.config;
   if (
     !request?.userId ||
@@ -84,7 +84,10 @@ async function refreshProfileIfOutdated(error: AxiosError): Promise<never> {
 }
 
 axiosInstance.interceptors.request.use(addAccessToken);
-axiosInstance.interceptors.response.use(rejectIfUserChanged, retryWithNewToken);
+axiosInstance.interceptors.response.use(
+  rejectRequestIfUserChanged,
+  retryRequestWithNewToken,
+);
 axiosInstance.interceptors.response.use(null, refreshProfileIfOutdated);
 
 export function configureApiClient(baseUrl: string): void {

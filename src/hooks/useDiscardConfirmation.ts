@@ -84,7 +84,7 @@ export function useDiscardConfirmation(
     }
   });
 
-  return function closeAfterSave() {
+  return function closeScreenAfterSave() {
     isSavedRef.current = true;
     dismissConfirmation();
     closeScreen();

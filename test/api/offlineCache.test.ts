@@ -53,7 +53,7 @@ function fetchList(page) {
   });
 }
 
-async function readAfterRestart() {
+async function readCacheAfterRestart() {
   await advanceTime(600_000);
   stopOfflineCache();
   queryClient.clear();
@@ -64,7 +64,7 @@ async function readAfterRestart() {
 it('saves only the first page of a list', async () => {
   await fetchList(buildPage([buildReportSummary()], 2));
 
-  expect((await readAfterRestart()).pages).toHaveLength(1);
+  expect((await readCacheAfterRestart()).pages).toHaveLength(1);
 });
 
 it('replaces a saved page with an empty result', async () => {
@@ -72,7 +72,7 @@ it('replaces a saved page with an empty result', async () => {
 
   await fetchList(buildPage([]));
 
-  expect((await readAfterRestart()).pages[0].items).toEqual([]);
+  expect((await readCacheAfterRestart()).pages[0].items).toEqual([]);
 });
 
 it('drops a response after 30 days, even if the cache was saved since', async () => {
@@ -82,7 +82,7 @@ it('drops a response after 30 days, even if the cache was saved since', async ()
     updatedAt: Date.now() - 31 * 24 * 3_600_000,
   });
 
-  expect(await readAfterRestart()).toBeUndefined();
+  expect(await readCacheAfterRestart()).toBeUndefined();
 });
 
 it('keeps a report whose refetch failed', async () => {
@@ -90,7 +90,7 @@ it('keeps a report whose refetch failed', async () => {
 
   await fetchDetail(buildErrorResponse(503, 'service_unavailable'));
 
-  expect(await readAfterRestart()).toEqual(report);
+  expect(await readCacheAfterRestart()).toEqual(report);
 });
 
 it('drops a report that is not found', async () => {
@@ -98,5 +98,5 @@ it('drops a report that is not found', async () => {
 
   await fetchDetail(buildErrorResponse(404, 'not_found'));
 
-  expect(await readAfterRestart()).toBeUndefined();
+  expect(await readCacheAfterRestart()).toBeUndefined();
 });

@@ -34,7 +34,11 @@ const LISTS = [
   { screen: 'BlockedPeople', path: '/me/blocks', name: 'blocked' },
 ];
 
-async function openAsModerator(page: Page, screen: string, params?: object) {
+async function openScreenAsModerator(
+  page: Page,
+  screen: string,
+  params?: object,
+) {
   await openApp(page, { account: await signIn('moderator@example.com') });
   await openScreen(page, screen, params);
 }
@@ -54,7 +58,7 @@ async function findReportId(searchText: string): Promise<string> {
 }
 
 test('queue', async ({ page }) => {
-  await openAsModerator(page, 'Moderation');
+  await openScreenAsModerator(page, 'Moderation');
   await captureScreenWhenVisible(
     page,
     'False information · 3',
@@ -73,7 +77,7 @@ test('handled queue, empty and without a match', async ({ page }) => {
   await page.route(`${getUrls().api}/moderation/flags*`, route =>
     route.fulfill({ json: EMPTY_PAGE }),
   );
-  await openAsModerator(page, 'Moderation');
+  await openScreenAsModerator(page, 'Moderation');
   await page.getByRole('radio', { name: 'Handled' }).click();
   await captureScreenWhenVisible(
     page,
@@ -85,7 +89,7 @@ test('handled queue, empty and without a match', async ({ page }) => {
 });
 
 test('suspensions and action log', async ({ page }) => {
-  await openAsModerator(page, 'Suspensions');
+  await openScreenAsModerator(page, 'Suspensions');
   await captureScreenWhenVisible(page, 'Lift suspension', 'suspensions');
   await openScreen(page, 'ActionLog');
   await captureScreenWhenVisible(page, 'Dismissed by', 'action-log');
@@ -98,7 +102,7 @@ for (const { screen, path, name } of LISTS) {
       await response.promise;
       await route.fulfill({ json: EMPTY_PAGE });
     });
-    await openAsModerator(page, screen);
+    await openScreenAsModerator(page, screen);
     await captureScreen(page, `${name}-loading`);
     response.resolve();
     await captureScreen(page, `${name}-empty`);
@@ -106,7 +110,7 @@ for (const { screen, path, name } of LISTS) {
 
   test(`${name}, error and offline`, async ({ page }) => {
     await page.route(`${getUrls().api}${path}*`, route => route.abort());
-    await openAsModerator(page, screen);
+    await openScreenAsModerator(page, screen);
     await captureScreenWhenVisible(
       page,
       'Could not load this',
@@ -119,7 +123,7 @@ for (const { screen, path, name } of LISTS) {
 
 test('mark duplicate', async ({ page }) => {
   const reportId = await findReportId('market road under water');
-  await openAsModerator(page, 'MarkDuplicate', { reportId });
+  await openScreenAsModerator(page, 'MarkDuplicate', { reportId });
   await captureScreenWhenVisible(page, 'Choose report', 'duplicate-nearby');
   await page.getByRole('searchbox').fill('99999');
   await captureScreenWhenVisible(
@@ -132,7 +136,7 @@ test('mark duplicate', async ({ page }) => {
 test('mark duplicate, loading, error and offline', async ({ page }) => {
   const reportId = await findReportId('market road under water');
   const failRequests = await suspendRequests(page, /\/reports\?/);
-  await openAsModerator(page, 'MarkDuplicate', { reportId });
+  await openScreenAsModerator(page, 'MarkDuplicate', { reportId });
   await captureScreenWhenVisible(page, 'Nearby reports', 'duplicate-loading');
   failRequests();
   await captureScreenWhenVisible(
@@ -147,7 +151,7 @@ test('mark duplicate, loading, error and offline', async ({ page }) => {
 test('mark duplicate without nearby reports', async ({ page }) => {
   const reportId = await findReportId('market road under water');
   await page.route(/\/reports\?/, route => route.fulfill({ json: EMPTY_PAGE }));
-  await openAsModerator(page, 'MarkDuplicate', { reportId });
+  await openScreenAsModerator(page, 'MarkDuplicate', { reportId });
   await captureScreenWhenVisible(
     page,
     'No reports nearby',
@@ -157,7 +161,7 @@ test('mark duplicate without nearby reports', async ({ page }) => {
 
 test('menu and flag', async ({ page }) => {
   const reportId = await findReportId('market road under water');
-  await openAsModerator(page, 'ReportDetail', { reportId });
+  await openScreenAsModerator(page, 'ReportDetail', { reportId });
   await getFirstButton(page, 'More options').click();
   await captureScreenWhenVisible(page, 'Suspend author', 'moderator-menu');
   await getFirstButton(page, 'Flag report').click();
@@ -194,7 +198,7 @@ test('longest text and blocked people', async ({ page }) => {
     await callApi(moderator, 'POST', '/me/blocks', target);
   }
 
-  await openAsModerator(page, 'Moderation');
+  await openScreenAsModerator(page, 'Moderation');
   await page.getByRole('radio', { name: 'Handled' }).click();
   await captureScreenWhenVisible(page, LONGEST_NAME, 'queue-longest');
   await openScreen(page, 'BlockedPeople');
@@ -207,7 +211,7 @@ for (const fileName of ['flooding.mp4', 'voice_note.m4a']) {
     const author = await createResident();
     const report = await createReport(author, { fileNames: [fileName] });
     await callApi(moderator, 'POST', `/moderation/reports/${report.id}/hide`);
-    await openAsModerator(page, 'Moderation');
+    await openScreenAsModerator(page, 'Moderation');
     await page.getByRole('radio', { name: 'Handled' }).click();
     await getFirstButton(page, 'Preview').click();
     await captureScreen(page, `queue-${report.mediaKind}`);

@@ -23,7 +23,7 @@ import { fillField, pressButton } from '../support/userActions';
 const user = buildUser();
 
 /** Types a comment, loses the session, presses Post, and signs in as `nextUserId`. */
-async function postAfterSessionEnds(nextUserId: string) {
+async function postCommentAfterSessionEnds(nextUserId: string) {
   const report = buildReportDetail();
   mockRoute(`GET /reports/${report.id}`, report);
   const services = await renderApp({
@@ -45,7 +45,7 @@ async function postAfterSessionEnds(nextUserId: string) {
 }
 
 it('posts the comment when the same user signs in', async () => {
-  await postAfterSessionEnds(user.id);
+  await postCommentAfterSessionEnds(user.id);
 
   expect(getOutboxItems()).toMatchObject([
     { action: { text: 'Still flooded' } },
@@ -53,7 +53,7 @@ it('posts the comment when the same user signs in', async () => {
 });
 
 it('closes the form without posting when a different user signs in', async () => {
-  await postAfterSessionEnds('user-2');
+  await postCommentAfterSessionEnds('user-2');
 
   expect(getOutboxItems()).toEqual([]);
   expect(rootNavigation.getCurrentRoute()?.name).toBe('Explore');

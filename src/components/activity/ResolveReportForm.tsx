@@ -31,7 +31,7 @@ export default function ResolveReportForm({ report }: Props) {
     deleteLocalMedia(photo ? [photo] : []);
   }
 
-  const closeAfterSave = useDiscardConfirmation(
+  const closeScreenAfterSave = useDiscardConfirmation(
     form.hasChangedText || photo !== null || isPreparingPhoto,
     {
       title: 'Leave without marking resolved?',
@@ -49,7 +49,7 @@ export default function ResolveReportForm({ report }: Props) {
       { text, photo, signal: uploadController.signal },
       {
         onSuccess: () => {
-          closeAfterSave();
+          closeScreenAfterSave();
           deleteLocalContent();
         },
       },

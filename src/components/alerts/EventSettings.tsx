@@ -31,7 +31,7 @@ export default function EventSettings({ preferences, homeArea }: Props) {
     navigation.navigate('ChooseArea');
   }
 
-  function toggleNearby(isOn: boolean) {
+  function toggleNearbyAlerts(isOn: boolean) {
     updatePreferences({ nearbyRadiusKm: isOn ? DEFAULT_RADIUS_KM : 0 });
     if (isOn && !hasArea) {
       chooseArea();
@@ -58,7 +58,7 @@ export default function EventSettings({ preferences, homeArea }: Props) {
           title="New reports near my area"
           subtitle={homeArea ?? 'No area chosen yet'}
           value={isNearbyOn}
-          onChange={toggleNearby}
+          onChange={toggleNearbyAlerts}
         />
         {isNearbyOn && (
           <SegmentedControl

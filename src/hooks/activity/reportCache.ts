@@ -63,7 +63,7 @@ export function refetchReport(reportId: string): Promise<void> {
 }
 
 /** Also edits the cached lists and maps that are not shown, so the report cannot return offline. */
-export function removeFromLists(reportId: string): void {
+export function removeReportFromLists(reportId: string): void {
   patchCachedRows(items => items.filter(item => item.id !== reportId));
   queryClient.setQueriesData<ReportMapResponse>(
     { queryKey: reportKeys.map({}) },
@@ -78,7 +78,7 @@ export function reconcileLists(
   report: ReportDetail | null,
 ): void {
   if (!report) {
-    removeFromLists(reportId);
+    removeReportFromLists(reportId);
     refreshQueries(notificationKeys.all);
     return;
   }

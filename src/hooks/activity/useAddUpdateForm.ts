@@ -34,7 +34,7 @@ export function useAddUpdateForm({
 
   const hasChangedPhoto = photo?.id !== failedUpdate?.photo?.id;
   const unsavedPhotos = photo && hasChangedPhoto ? [photo] : [];
-  const closeAfterSave = useDiscardConfirmation(
+  const closeScreenAfterSave = useDiscardConfirmation(
     form.hasChangedText || hasChangedPhoto || isPreparingPhoto,
     {
       title: failedUpdate ? 'Discard your changes?' : 'Discard this update?',
@@ -71,7 +71,9 @@ export function useAddUpdateForm({
     isPosting: posting.isPending,
     error: posting.error,
     postUpdate: form.handleSubmit(({ text }) =>
-      requireSignIn(() => posting.mutate(text, { onSuccess: closeAfterSave })),
+      requireSignIn(() =>
+        posting.mutate(text, { onSuccess: closeScreenAfterSave }),
+      ),
     ),
   };
 }

@@ -69,7 +69,7 @@ export function useEditReportForm(report: ReportDetail) {
 
   useEffect(() => saveText(changesJson), [saveText, changesJson]);
 
-  const closeAfterSave = useDiscardConfirmation(hasChanges, {
+  const closeScreenAfterSave = useDiscardConfirmation(hasChanges, {
     title: 'Discard your changes?',
     message: 'Anything that has not been saved will be lost.',
     submission: edit,
@@ -84,7 +84,7 @@ export function useEditReportForm(report: ReportDetail) {
       },
       {
         onSuccess: () => {
-          closeAfterSave();
+          closeScreenAfterSave();
           deleteDraft();
           showToast('Your changes are saved.');
         },

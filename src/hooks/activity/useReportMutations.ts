@@ -9,7 +9,7 @@ import {
 import { queryClient } from '../../api/queryClient';
 import { uploadLocalMedia } from '../../api/upload';
 import { removeItemAndFiles } from '../../services/outbox/removeItem';
-import { runWithReportLock } from '../../services/outbox/scheduler';
+import { runTaskWithReportLock } from '../../services/outbox/scheduler';
 import type { OutboxAction } from '../../services/outbox/types';
 import { persistState } from '../../stores/createPersistedStore';
 import { getOutboxItems, useOutboxStore } from '../../stores/outboxStore';
@@ -21,7 +21,7 @@ import { useCloseScreen } from '../useCloseScreen';
 import {
   cacheChangedReport,
   refetchReport,
-  removeFromLists,
+  removeReportFromLists,
 } from './reportCache';
 import { useStatusChange } from './useStatusChange';
 
@@ -53,7 +53,7 @@ async function removeUnsentItems(
 // Content that is still queued after a lost response would be posted again. Its item
 // is removed before the request, because the deletion's response can be lost too.
 function deletePostedReport(id: string): Promise<void> {
-  return runWithReportLock(id, async () => {
+  return runTaskWithReportLock(id, async () => {
     await removeUnsentItems(
       action => action.kind === 'report' && action.reportId === id,
     );
@@ -63,7 +63,7 @@ function deletePostedReport(id: string): Promise<void> {
 }
 
 function deletePostedUpdate(reportId: string, id: string): Promise<void> {
-  return runWithReportLock(reportId, async () => {
+  return runTaskWithReportLock(reportId, async () => {
     await removeUnsentItems(
       action => action.kind === 'update' && action.updateId === id,
     );
@@ -115,7 +115,7 @@ export function useDeleteReport(id: string) {
     onSuccess: () => {
       closeScreen();
       queryClient.removeQueries({ queryKey: reportKeys.report(id) });
-      removeFromLists(id);
+      removeReportFromLists(id);
       deleteUpdateDrafts(id);
       showToast('Your report is deleted.');
     },

@@ -4,11 +4,11 @@ import { refetchReport } from '../activity/reportCache';
 import { useMarkNotificationsRead } from './useMarkNotificationsRead';
 
 export function useOpenNotification() {
-  const { mutate: markRead } = useMarkNotificationsRead();
+  const { mutate: markNotificationsRead } = useMarkNotificationsRead();
 
   return function openNotification({ reportId, isRead }: NotificationResponse) {
     if (!isRead) {
-      markRead({ reportId });
+      markNotificationsRead({ reportId });
       // A cached copy of the report may predate the event.
       refetchReport(reportId);
     }

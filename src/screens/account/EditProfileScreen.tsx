@@ -23,7 +23,7 @@ export default function EditProfileScreen() {
     user?.displayName ?? '',
     finishEditing,
   );
-  const closeAfterSave = useDiscardConfirmation(hasChanges, {
+  const closeScreenAfterSave = useDiscardConfirmation(hasChanges, {
     title: 'Discard your new name?',
     message: 'It has not been saved.',
     submission: update,
@@ -31,7 +31,7 @@ export default function EditProfileScreen() {
 
   function finishEditing() {
     showToast('Your name has been saved.');
-    closeAfterSave();
+    closeScreenAfterSave();
   }
 
   return (
@@ -51,7 +51,7 @@ export default function EditProfileScreen() {
       <BottomActionBar>
         <SubmitButton
           label={hasChanges ? 'Save' : 'Done'}
-          onPress={hasChanges ? saveName : closeAfterSave}
+          onPress={hasChanges ? saveName : closeScreenAfterSave}
           error={update.error}
           isBusy={update.isPending}
         />

@@ -31,14 +31,14 @@ export default function NotificationsScreen({
 }: ScreenProps<'Notifications'>) {
   const query = useNotifications();
   const unreadCount = useUnreadCount();
-  const markRead = useMarkNotificationsRead();
+  const markReadMutation = useMarkNotificationsRead();
   const openNotification = useOpenNotification();
   // The list can be newer than the count, and the count covers unloaded pages.
   const hasUnread =
     unreadCount > 0 || query.data?.pages[0].items.some(item => !item.isRead);
 
   function markAllNotificationsRead() {
-    markRead.mutate({}, { onError: showErrorToast });
+    markReadMutation.mutate({}, { onError: showErrorToast });
   }
 
   function renderNotification(
@@ -70,7 +70,7 @@ export default function NotificationsScreen({
             <TextLink
               label="Mark all read"
               size="compact"
-              isDisabled={markRead.isPending}
+              isDisabled={markReadMutation.isPending}
               onPress={markAllNotificationsRead}
             />
           )

@@ -15,7 +15,7 @@ import { deleteLocalMedia } from '../media/localMedia';
 import { getActionMedia, getTargetKey, hasContent } from './actions';
 import { removeItemAndFiles } from './removeItem';
 import { fetchIsActionPosted } from './requests';
-import { runWithReportLock, sendDueItems } from './scheduler';
+import { runTaskWithReportLock, sendDueItems } from './scheduler';
 import { completeItem } from './sendItem';
 import type { OutboxAction, OutboxItem } from './types';
 
@@ -85,7 +85,7 @@ export function runTaskIfUnposted(
   { localId, action }: OutboxItem,
   runTask: () => Promise<void> | void,
 ): Promise<void> {
-  return runWithReportLock(action.reportId, async () => {
+  return runTaskWithReportLock(action.reportId, async () => {
     const item = findOutboxItem(localId);
     if (!item) {
       return;

@@ -17,7 +17,7 @@ let retryTimer: ReturnType<typeof setTimeout> | undefined;
 let isStarted = false;
 
 /** Aborts the report's running task, waits for it to end, then runs `runTask`. */
-export async function runWithReportLock<Result>(
+export async function runTaskWithReportLock<Result>(
   reportId: string,
   runTask: (signal: AbortSignal) => Promise<Result>,
 ): Promise<Result> {
@@ -71,7 +71,7 @@ export function sendDueItems(): void {
       delaysMs.push(delayMs);
     } else {
       // `sendItem` rejects only if it cannot store the attempt's outcome.
-      runWithReportLock(item.action.reportId, signal =>
+      runTaskWithReportLock(item.action.reportId, signal =>
         sendItem(item, signal),
       ).catch(error => enqueueToast(getErrorMessage(error), 'error'));
     }

@@ -5,7 +5,7 @@ import { pressButton } from '../../support/userActions';
 import { leaveScreen } from '../../support/renderInScreen';
 import { renderMediaPicker, selectKind } from './support';
 
-function renderWithPendingCompression() {
+function renderPickerWithPendingCompression() {
   const { services, state } = renderMediaPicker();
   stubPickedVideo(services);
   services.compressor.compressVideo.mockImplementation(
@@ -71,7 +71,7 @@ describe('photos', () => {
 
 describe('video', () => {
   it('shows the compression progress', async () => {
-    renderWithPendingCompression();
+    renderPickerWithPendingCompression();
 
     await recordVideo();
 
@@ -81,7 +81,7 @@ describe('video', () => {
   });
 
   it('reports that it is busy while it compresses', async () => {
-    const state = renderWithPendingCompression();
+    const state = renderPickerWithPendingCompression();
 
     await recordVideo();
 
@@ -89,7 +89,7 @@ describe('video', () => {
   });
 
   it('keeps compressing while another screen covers the picker', async () => {
-    const state = renderWithPendingCompression();
+    const state = renderPickerWithPendingCompression();
     await recordVideo();
 
     await leaveScreen();
@@ -98,7 +98,7 @@ describe('video', () => {
   });
 
   it('cancels the compression without an error message', async () => {
-    const state = renderWithPendingCompression();
+    const state = renderPickerWithPendingCompression();
     await recordVideo();
 
     await pressButton('Cancel');

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { removeFromLists } from '../../../src/hooks/activity/reportCache';
+import { removeReportFromLists } from '../../../src/hooks/activity/reportCache';
 import { addRecentPlace } from '../../../src/stores/recentPlacesStore';
 import { API_BASE_URL, mockRoute } from '../../support/apiServer';
 import { buildReportSummary, buildUser } from '../../support/factories';
@@ -124,7 +124,7 @@ it('removes a report that is deleted while it is open', async () => {
   await renderHomeArea();
   mockRoute('GET /statistics', { ...STATISTICS, mostConfirmed: [] });
 
-  removeFromLists(STATISTICS.mostConfirmed[0].id);
+  removeReportFromLists(STATISTICS.mostConfirmed[0].id);
 
   await waitFor(() =>
     expect(screen.queryByText('Deep pothole')).not.toBeOnTheScreen(),

@@ -13,7 +13,7 @@ import {
 import { createDeferred } from '../../support/deferred';
 import { renderApp } from '../../support/renderApp';
 
-function renderWithSocketPush() {
+function renderAppWithSocketPush() {
   const services = { ...createFakeServices(), push: createSocketPushService() };
   return renderApp({ user: buildUser(), services });
 }
@@ -27,7 +27,7 @@ function announceNotification(notificationId: string) {
 it('stores its token on the server', async () => {
   const requests = mockRoute('POST /me/push-token');
 
-  await renderWithSocketPush();
+  await renderAppWithSocketPush();
 
   await waitFor(() =>
     expect(requests[0].body).toEqual({
@@ -42,7 +42,7 @@ it.each([
   ['does not store an accepted token again', undefined, 1],
 ])('on reconnecting, %s', async (_, response, expectedRequestCount) => {
   const requests = mockRoute('POST /me/push-token', response);
-  await renderWithSocketPush();
+  await renderAppWithSocketPush();
   installFakeClock();
   await advanceTime();
 
@@ -54,7 +54,7 @@ it.each([
 
 it('delivers the notification that the socket announces', async () => {
   mockRoute('GET /me/notifications/notification-1', buildNotification());
-  await renderWithSocketPush();
+  await renderAppWithSocketPush();
 
   announceNotification('notification-1');
 
@@ -73,7 +73,7 @@ it.each([
       'GET /me/notifications/second',
       buildNotification({ id: 'second' }),
     );
-    const { push } = await renderWithSocketPush();
+    const { push } = await renderAppWithSocketPush();
     const deliveredIds = [];
     push.onMessage(({ id }) => deliveredIds.push(id));
     announceNotification('first');
