@@ -8,7 +8,6 @@ import {
   callApi,
   captureScreen,
   createResident,
-  executeSql,
   expect,
   generateEmail,
   generatePhone,
@@ -27,6 +26,7 @@ import {
   createVerifiedResident,
   LONGEST_NAME,
   suspendRequests,
+  suspendUser,
 } from './support';
 
 async function requestPhoneCode(page: Page): Promise<string> {
@@ -210,9 +210,7 @@ test('suspended account with the longest text', async ({ page }) => {
     homeArea: 'Airport Residential Area, Sekondi-Takoradi',
     homePoint: { lat: 4.9, lng: -1.77 },
   });
-  await executeSql(
-    `UPDATE users SET is_suspended = true WHERE id = '${account.user.id}'`,
-  );
+  await suspendUser(account.user.id);
   await openApp(page, { account });
   await openAccountTab(page);
   await expect(page.getByText('Account suspended')).toBeVisible();

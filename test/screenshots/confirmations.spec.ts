@@ -20,6 +20,7 @@ import {
   createLongestReport,
   createPothole,
   disableDuplicateHint,
+  hideReport,
   recordVoiceNote,
 } from './support';
 
@@ -144,7 +145,7 @@ test('suspending an author and lifting the suspension', async ({ page }) => {
 test('restoring a report', async ({ page }) => {
   const { report } = await createPothole();
   const moderator = await signIn('moderator@example.com');
-  await callApi(moderator, 'POST', `/moderation/reports/${report.id}/hide`);
+  await hideReport(report.id);
   await openReport(page, report.id, { account: moderator });
   await pressButton(page, 'More options');
   await captureConfirmation(page, 'Restore', 'restore');

@@ -18,6 +18,7 @@ import { createDeferred } from '../support/deferred';
 import {
   EMPTY_PAGE,
   getFirstButton,
+  hideReport,
   LONGEST_NAME,
   LONGEST_TITLE,
   suspendRequests,
@@ -207,10 +208,9 @@ test('longest text and blocked people', async ({ page }) => {
 
 for (const fileName of ['flooding.mp4', 'voice_note.m4a']) {
   test(`preview of a hidden ${fileName}`, async ({ page }) => {
-    const moderator = await signIn('moderator@example.com');
     const author = await createResident();
     const report = await createReport(author, { fileNames: [fileName] });
-    await callApi(moderator, 'POST', `/moderation/reports/${report.id}/hide`);
+    await hideReport(report.id);
     await openScreenAsModerator(page, 'Moderation');
     await page.getByRole('radio', { name: 'Handled' }).click();
     await getFirstButton(page, 'Preview').click();

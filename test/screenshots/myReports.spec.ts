@@ -3,7 +3,6 @@ import {
   confirmDialog,
   createResident,
   draftReport,
-  executeSql,
   expect,
   getUrls,
   openApp,
@@ -19,6 +18,7 @@ import {
   disableDuplicateHint,
   rejectStorageWrites,
   suspendRequests,
+  suspendUser,
 } from './support';
 
 function openMyReports(page) {
@@ -116,9 +116,7 @@ test('a refused report', async ({ page }) => {
   await setAirplaneMode(page, true);
   await draftReport(page, 'Burst pipe at the junction');
   await pressButton(page, 'Submit');
-  await executeSql(
-    `UPDATE users SET is_suspended = true WHERE id = '${account.user.id}'`,
-  );
+  await suspendUser(account.user.id);
   await setAirplaneMode(page, false);
   await expect(page.getByText('Could not upload')).toBeVisible();
   await captureScreen(page, 'my-reports-failed');

@@ -6,7 +6,6 @@ import {
   createReport,
   createResident,
   draftReport,
-  executeSql,
   expect,
   getUrls,
   openApp,
@@ -19,7 +18,7 @@ import {
   signIn,
   test,
 } from '../e2e/support';
-import { rejectStorageWrites } from './support';
+import { rejectStorageWrites, suspendUser } from './support';
 
 const TAMALE_FIX = { lat: 9.43, lng: -0.86, accuracyM: 12 };
 
@@ -60,9 +59,7 @@ test('without a session', async ({ page }) => {
 test('suspended', async ({ page }) => {
   const account = await createResident();
   const report = await createReport(account);
-  await executeSql(
-    `UPDATE users SET is_suspended = true WHERE id = '${account.user.id}'`,
-  );
+  await suspendUser(account.user.id);
   await openApp(page, { account });
   await openScreen(page, 'NewReport');
   await expect(

@@ -21,6 +21,7 @@ import {
   createLongestReport,
   createPothole,
   createResolvedPothole,
+  hideReport,
   POTHOLE,
 } from './support';
 
@@ -114,7 +115,7 @@ test('resolved report for its owner', async ({ page }) => {
 test('hidden report for a moderator', async ({ page }) => {
   const { report } = await createPothole();
   const moderator = await signIn('moderator@example.com');
-  await callApi(moderator, 'POST', `/moderation/reports/${report.id}/hide`);
+  await hideReport(report.id);
   await openReport(page, report.id, { account: moderator });
   await expect(page.getByText('Only its author')).toBeVisible();
   await captureScreen(page, 'report-hidden-moderator');
@@ -146,7 +147,7 @@ test('duplicate of a hidden report', async ({ page }) => {
     `/moderation/reports/${duplicate.id}/duplicate`,
     { duplicateOfId: report.id },
   );
-  await callApi(moderator, 'POST', `/moderation/reports/${report.id}/hide`);
+  await hideReport(report.id);
   await openReport(page, duplicate.id);
   await expect(page.getByText('The original report is no')).toBeVisible();
   await captureScreen(page, 'report-duplicate-no-original');

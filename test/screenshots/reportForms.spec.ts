@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import {
-  callApi,
   captureScreen,
   expect,
   openApp,
@@ -12,7 +11,12 @@ import {
   test,
 } from '../e2e/support';
 import { fillField } from '../e2e/support/accountSteps';
-import { captureScreenAtText, createPothole, suspendRequests } from './support';
+import {
+  captureScreenAtText,
+  createPothole,
+  hideReport,
+  suspendRequests,
+} from './support';
 
 const FORMS = [
   { screen: 'AddUpdate', name: 'add-update' },
@@ -120,8 +124,7 @@ test('adding an update to an own anonymous report', async ({ page }) => {
 
 test('editing a hidden report, offline', async ({ page }) => {
   const { author, report } = await createPothole();
-  const moderator = await signIn('moderator@example.com');
-  await callApi(moderator, 'POST', `/moderation/reports/${report.id}/hide`);
+  await hideReport(report.id);
   await openReport(page, report.id, { account: author });
   await setAirplaneMode(page, true);
   await openScreen(page, 'EditReport', { reportId: report.id });

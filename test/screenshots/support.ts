@@ -41,6 +41,17 @@ export async function addReactions(reportId: string, logins: string[]) {
   }
 }
 
+export async function hideReport(reportId: string) {
+  const moderator = await signIn('moderator@example.com');
+  await callApi(moderator, 'POST', `/moderation/reports/${reportId}/hide`);
+}
+
+export async function suspendUser(userId: string) {
+  await executeSql(
+    `UPDATE users SET is_suspended = true WHERE id = '${userId}'`,
+  );
+}
+
 export async function createResolvedPothole() {
   const { author, report } = await createPothole({ anonymous: true });
   const kofi = await signIn('kofi@example.com');

@@ -3,7 +3,6 @@ import {
   captureScreen,
   createResident,
   createUpdate,
-  executeSql,
   expect,
   openReport,
   openScreen,
@@ -13,7 +12,7 @@ import {
   test,
   uploadMedia,
 } from '../e2e/support';
-import { captureScreenAtText, createPothole } from './support';
+import { captureScreenAtText, createPothole, suspendUser } from './support';
 
 test('long timeline', async ({ page }) => {
   const { author, report } = await createPothole();
@@ -91,9 +90,7 @@ test('refused comment', async ({ page }) => {
   await openScreen(page, 'AddUpdate', { reportId: report.id });
   await page.getByRole('textbox').fill('It has grown since Monday.');
   await pressButton(page, 'Post');
-  await executeSql(
-    `UPDATE users SET is_suspended = true WHERE id = '${author.user.id}'`,
-  );
+  await suspendUser(author.user.id);
   await setAirplaneMode(page, false);
   await captureScreenAtText(page, 'Could not upload', 'comment-failed');
 });
