@@ -16,18 +16,18 @@ const ADAPTIVE_ICON_VISIBLE_DP = 72;
 const SPLASH_CANVAS_DP = 288;
 const APP_STORE_ICON_PX = 1024;
 
-function centerOnCanvas(svg: string, canvasSize: number): string {
+function centerSvgOnCanvas(svg: string, canvasSize: number): string {
   const origin = (LOGO_SIZE - canvasSize) / 2;
   const viewBox = `${origin} ${origin} ${canvasSize} ${canvasSize}`;
   return svg.replace(/viewBox="[^"]*"/, `viewBox="${viewBox}"`);
 }
 
 async function generateAndroidIcons(logo: string): Promise<void> {
-  const foreground = centerOnCanvas(
+  const foreground = centerSvgOnCanvas(
     logo.replace(/<rect [^>]*\/>/, ''),
     (LOGO_SIZE * ADAPTIVE_ICON_DP) / ADAPTIVE_ICON_VISIBLE_DP,
   );
-  const splash = centerOnCanvas(logo, SPLASH_CANVAS_DP);
+  const splash = centerSvgOnCanvas(logo, SPLASH_CANVAS_DP);
   for (const [density, scale] of Object.entries(ANDROID_SCALES)) {
     await writePalettePng(
       renderSvg(logo, LEGACY_ICON_DP * scale),

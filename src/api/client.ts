@@ -42,7 +42,7 @@ function addAccessToken(
 }
 
 /** A late response must not store one user's data or session under the next. */
-function rejectRequestIfUserChanged(response: AxiosResponse): AxiosResponse {
+function rejectResponseIfUserChanged(response: AxiosResponse): AxiosResponse {
   const { userId } = response.config;
   if (userId !== getCurrentUser()?.id) {
     throw new CanceledError(`userId changed from ${userId} during the request`);
@@ -85,7 +85,7 @@ async function refreshProfileIfOutdated(error: AxiosError): Promise<never> {
 
 axiosInstance.interceptors.request.use(addAccessToken);
 axiosInstance.interceptors.response.use(
-  rejectRequestIfUserChanged,
+  rejectResponseIfUserChanged,
   retryRequestWithNewToken,
 );
 axiosInstance.interceptors.response.use(null, refreshProfileIfOutdated);

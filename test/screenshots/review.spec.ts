@@ -30,7 +30,7 @@ async function takePhotos(page: Page, photoCount: number) {
 }
 
 /** Starts on the media step, with its media chosen. */
-async function advanceToReview(page: Page) {
+async function advanceToReviewStep(page: Page) {
   await pressButton(page, 'Next');
   await completeLocationStep(page);
   await completeDetailsStep(page, TITLE);
@@ -40,7 +40,7 @@ async function advanceToReview(page: Page) {
 test('several photos', async ({ page }) => {
   await openMediaStep(page, 'Photos');
   await takePhotos(page, 3);
-  await advanceToReview(page);
+  await advanceToReviewStep(page);
   await captureScreen(page, 'review-photos');
 });
 
@@ -48,7 +48,7 @@ test('the most photos, and their upload', async ({ page }) => {
   await openMediaStep(page, 'Photos');
   await takePhotos(page, 4);
   await captureScreen(page, 'picker-photos-full');
-  await advanceToReview(page);
+  await advanceToReviewStep(page);
   await captureScreen(page, 'review-photos-full');
 
   await disableDuplicateHint(page);
@@ -62,14 +62,14 @@ test('the most photos, and their upload', async ({ page }) => {
 test('video', async ({ page }) => {
   await openMediaStep(page, 'Video');
   await pressButton(page, 'Record a video');
-  await advanceToReview(page);
+  await advanceToReviewStep(page);
   await captureScreen(page, 'review-video');
 });
 
 test('voice note', async ({ page }) => {
   await openMediaStep(page, 'Voice note');
   await recordVoiceNote(page);
-  await advanceToReview(page);
+  await advanceToReviewStep(page);
   await captureScreen(page, 'review-voice');
 });
 

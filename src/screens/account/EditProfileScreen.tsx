@@ -21,7 +21,7 @@ export default function EditProfileScreen() {
   const user = useCurrentUser();
   const { control, hasChanges, update, saveName } = useDisplayNameForm(
     user?.displayName ?? '',
-    finishEditing,
+    finishNameEdit,
   );
   const closeScreenAfterSave = useDiscardConfirmation(hasChanges, {
     title: 'Discard your new name?',
@@ -29,7 +29,7 @@ export default function EditProfileScreen() {
     submission: update,
   });
 
-  function finishEditing() {
+  function finishNameEdit() {
     showToast('Your name has been saved.');
     closeScreenAfterSave();
   }

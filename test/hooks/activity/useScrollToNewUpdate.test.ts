@@ -6,7 +6,7 @@ import { installFakeClock } from '../../support/clock';
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
 jest.mock('react-native-reanimated', () => ({ useReducedMotion: jest.fn() }));
 
-function renderReportAndPostUpdate() {
+function renderHookAndPostUpdate() {
   const scrollToEnd = jest.fn();
   const { result, rerender } = renderHook(useScrollToNewUpdate, {
     initialProps: [],
@@ -24,7 +24,7 @@ it.each([
   (isMotionReduced, expectedOptions) => {
     jest.mocked(useReducedMotion).mockReturnValue(isMotionReduced);
 
-    const { scrollToEnd } = renderReportAndPostUpdate();
+    const { scrollToEnd } = renderHookAndPostUpdate();
 
     expect(scrollToEnd).toHaveBeenCalledWith(expectedOptions);
   },
@@ -34,7 +34,7 @@ describe('when more rows render', () => {
   beforeEach(() => installFakeClock());
 
   it('scrolls again', () => {
-    const { listProps, scrollToEnd } = renderReportAndPostUpdate();
+    const { listProps, scrollToEnd } = renderHookAndPostUpdate();
 
     listProps.onContentSizeChange();
 
@@ -42,7 +42,7 @@ describe('when more rows render', () => {
   });
 
   it('does not scroll again once the user drags the list', () => {
-    const { listProps, scrollToEnd } = renderReportAndPostUpdate();
+    const { listProps, scrollToEnd } = renderHookAndPostUpdate();
     listProps.onScrollBeginDrag();
 
     listProps.onContentSizeChange();

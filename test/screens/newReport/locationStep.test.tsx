@@ -8,7 +8,7 @@ import { renderStep } from './support';
 
 const POINT = { lat: 5.6, lng: -0.2 };
 
-async function startLocating(accuracyM: number) {
+async function startLocationSearch(accuracyM: number) {
   const services = await renderStep('location', { location: null });
   services.location.initialFix = { ...POINT, accuracyM };
   await pressButton('Use my location');
@@ -17,7 +17,7 @@ async function startLocating(accuracyM: number) {
 }
 
 it('warns about an accuracy worse than 100 m', async () => {
-  await startLocating(140);
+  await startLocationSearch(140);
 
   expect(screen.getByText(/GPS is weak here/)).toBeOnTheScreen();
 });
@@ -28,7 +28,7 @@ it.each([
 ])(
   'given fixes of %i m then %i m, uses %i m',
   async (firstM, secondM, expectedM) => {
-    const services = await startLocating(firstM);
+    const services = await startLocationSearch(firstM);
 
     act(() => services.location.emitFix({ ...POINT, accuracyM: secondM }));
 
@@ -37,7 +37,7 @@ it.each([
 );
 
 it('keeps the better fix after a second press during the search', async () => {
-  const { location, permissions } = await startLocating(40);
+  const { location, permissions } = await startLocationSearch(40);
   const permission = createDeferred();
   jest
     .spyOn(permissions, 'requestPermission')
@@ -51,7 +51,7 @@ it('keeps the better fix after a second press during the search', async () => {
 });
 
 it('ignores a fix that arrives in the background', async () => {
-  const services = await startLocating(40);
+  const services = await startLocationSearch(40);
   await setAppState('background');
 
   act(() => services.location.emitFix({ ...POINT, accuracyM: 15 }));
@@ -70,7 +70,7 @@ it('says so when the phone finds no position', async () => {
 });
 
 it('keeps a placed pin when a later fix arrives', async () => {
-  const services = await startLocating(900);
+  const services = await startLocationSearch(900);
 
   fireEvent(screen.getByTestId('map'), 'mapPress', { lat: 6.7, lng: -1.6 });
   act(() => services.location.emitFix({ ...POINT, accuracyM: 15 }));
