@@ -23,7 +23,10 @@ export function showToast(message: string, kind: ToastKind = 'success'): void {
   useActiveToastStore.setState({ toast: { message, kind } });
 }
 
-/** For background work: waits in `queuedToasts` while an earlier background error is active. */
+/**
+ * For background work. While an earlier background error is active, the toast waits
+ * in `queuedToasts`, or is dropped if it repeats an active or queued one.
+ */
 export function enqueueToast(
   message: string,
   kind: ToastKind,
